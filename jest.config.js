@@ -1,0 +1,7 @@
+module.exports = {
+  projects: [
+    '<rootDir>/{domain,backend,dev}/jest.config.js',
+    '<rootDir>/frontend/*/jest*.config.js',
+  ],
+  testTimeout: 60_000,
+};
