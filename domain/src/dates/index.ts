@@ -1,0 +1,60 @@
+import { tzOffset } from '@date-fns/tz';
+import { addDays, differenceInCalendarDays, formatISO, parseISO } from 'date-fns';
+
+/** A day as `YYYY-MM-DD`. Such strings sort and compare in calendar order. */
+export type CalendarDate = string;
+
+/** An instant as ISO 8601 UTC with milliseconds. Such strings sort and compare in time order. */
+export type Timestamp = string;
+
+const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
+const MILLISECONDS_PER_MINUTE = 60_000;
+
+/** Returns the wall-clock time of `instant` in `timeZone` as `YYYY-MM-DDTHH:mm`. */
+export function getLocalDateTime(instant: Timestamp, timeZone: string): string {
+  const date = new Date(instant);
+  const offsetMs = tzOffset(timeZone, date) * MILLISECONDS_PER_MINUTE;
+  return new Date(date.getTime() + offsetMs).toISOString().slice(0, 16);
+}
+
+export function getLocalDate(instant: Timestamp, timeZone: string): CalendarDate {
+  return getLocalDateTime(instant, timeZone).slice(0, 10);
+}
+
+/** Returns the instant at which clocks in `timeZone` show `date` and `time` (`HH:mm`). */
+export function getTimestamp(date: CalendarDate, time: string, timeZone: string): Timestamp {
+  const wallClockMs = Date.parse(`${date}T${time}:00Z`);
+  const applyOffset = (instantMs: number): number =>
+    wallClockMs - tzOffset(timeZone, new Date(instantMs)) * MILLISECONDS_PER_MINUTE;
+  // The second pass corrects the offset when a daylight saving change lies in between.
+  return new Date(applyOffset(applyOffset(wallClockMs))).toISOString();
+}
+
+export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return formatISO(addDays(parseISO(date), dayCount), { representation: 'date' });
+}
+
+/** The result is negative when `endDate` is before `startDate`. */
+export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
+  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+}
+
+/** Formats `2026-03-05` as "Mar 5, 2026". */
+export function formatDate(date: CalendarDate): string {
+  const [year, month, day] = date.split('-');
+  return `${MONTH_NAMES[Number(month) - 1]} ${Number(day)}, ${year}`;
+}
+
+/** Formats an instant as "Mar 5, 2026, 2:30 PM" in `timeZone`. */
+export function formatTimestamp(instant: Timestamp, timeZone: string): string {
+  const localDateTime = getLocalDateTime(instant, timeZone);
+  const hour = Number(localDateTime.slice(11, 13));
+  const time = `${hour % 12 || 12}:${localDateTime.slice(14, 16)} ${hour < 12 ? 'AM' : 'PM'}`;
+  return `${formatDate(localDateTime.slice(0, 10))}, ${time}`;
+}
+
+/** Accepts IANA names only: PostgreSQL reads an offset such as "+05:00" with the opposite sign. */
+export function isTimeZone(name: string): boolean {
+  if (name !== 'UTC' && !/^[A-Za-z]+\/[A-Za-z_/-]+$/.test(name)) return false;
+  return !Number.isNaN(tzOffset(name, new Date(0)));
+}

@@ -1,0 +1,4 @@
+export * from './area';
+export * from './rings';
+export * from './types';
+export * from './validation';

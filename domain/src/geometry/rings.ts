@@ -1,0 +1,25 @@
+import type { AreaGeometry, Position } from './types';
+
+export function getPolygons(geometry: AreaGeometry): Position[][][] {
+  return geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates;
+}
+
+export function isSamePosition(first: Position, second: Position | undefined): boolean {
+  return first[0] === second?.[0] && first[1] === second[1];
+}
+
+/** Repeats the first position at the end of `ring` unless it is already there. */
+export function closeRing(ring: Position[]): Position[] {
+  const [firstPosition] = ring;
+  if (!firstPosition || isSamePosition(firstPosition, ring.at(-1))) return ring;
+  return [...ring, firstPosition];
+}
+
+/** The edges of `ring` in order, without the zero-length edges of repeated vertices. */
+export function getEdges(ring: Position[]): [start: Position, end: Position][] {
+  const positions = closeRing(ring);
+  return positions.flatMap((start, index): [Position, Position][] => {
+    const end = positions[index + 1];
+    return end && !isSamePosition(start, end) ? [[start, end]] : [];
+  });
+}

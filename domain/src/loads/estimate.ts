@@ -1,0 +1,88 @@
+import Big from 'big.js';
+import type { Bmp, BmpType, BmpView, LoadingRate } from '../schemas';
+import { groupDigits, normalizeText } from '../text';
+import { POLLUTANTS } from './pollutants';
+import type { Pollutant } from './pollutants';
+
+export type DrainageArea = Pick<Bmp, 'drainageAcres' | 'landUse' | 'additionalLandUses'>;
+export type LoadInputs = DrainageArea & Pick<Bmp, 'bmpTypeId'>;
+export type BmpLoads = Pick<BmpView, Pollutant['loadField']>;
+
+/** An organization's efficiencies and rates, indexed for many estimates. */
+export interface LoadFactors {
+  bmpTypesById: ReadonlyMap<string, BmpType>;
+  /** Keyed by `normalizeText(landUse)`. */
+  ratesByLandUse: ReadonlyMap<string, LoadingRate>;
+}
+
+export function createLoadFactors(
+  bmpTypes: readonly BmpType[],
+  loadingRates: readonly LoadingRate[],
+): LoadFactors {
+  return {
+    bmpTypesById: new Map(bmpTypes.map((bmpType) => [bmpType.id, bmpType])),
+    ratesByLandUse: new Map(loadingRates.map((rate) => [normalizeText(rate.landUse), rate])),
+  };
+}
+
+export function sumAdditionalAcres(area: Pick<DrainageArea, 'additionalLandUses'>): Big {
+  return area.additionalLandUses.reduce((sum, part) => sum.plus(part.acres), new Big(0));
+}
+
+/** The acres of each land use, the main one first. Empty when the drainage area is unknown. */
+export function splitDrainageArea(area: DrainageArea): { landUse: string | null; acres: Big }[] {
+  if (area.drainageAcres === null) return [];
+  const remainingAcres = new Big(area.drainageAcres).minus(sumAdditionalAcres(area));
+  const parts = area.additionalLandUses.map(({ landUse, acres }) => ({
+    landUse,
+    acres: new Big(acres),
+  }));
+  return remainingAcres.gt(0)
+    ? [{ landUse: area.landUse, acres: remainingAcres }, ...parts]
+    : parts;
+}
+
+/** The exact lb/yr that the drainage area generates, or `null` when an input is unknown. */
+export function calculateGeneratedLb(
+  area: DrainageArea,
+  pollutant: Pollutant,
+  factors: LoadFactors,
+): Big | null {
+  let generatedLb: Big | null = null;
+  for (const { landUse, acres } of splitDrainageArea(area)) {
+    const rate = factors.ratesByLandUse.get(normalizeText(landUse ?? ''))?.[pollutant.rateField];
+    if (rate == null) return null;
+    generatedLb = acres.times(rate).plus(generatedLb ?? 0);
+  }
+  return generatedLb;
+}
+
+/** The exact lb/yr that the BMP removes on its own, or `null` when an input is unknown. */
+export function calculateLoadLb(
+  bmp: LoadInputs,
+  pollutant: Pollutant,
+  factors: LoadFactors,
+): Big | null {
+  const removalPercent = factors.bmpTypesById.get(bmp.bmpTypeId)?.[pollutant.removalField];
+  if (removalPercent == null) return null;
+  return calculateGeneratedLb(bmp, pollutant, factors)?.times(removalPercent).times(0.01) ?? null;
+}
+
+/** Rounds half up to 0.1 lb/yr. */
+export function roundLoadLb(loadLb: Big | null): number | null {
+  return loadLb?.round(1, Big.roundHalfUp).toNumber() ?? null;
+}
+
+export function estimateLoads(bmp: LoadInputs, factors: LoadFactors): BmpLoads {
+  const [sediment, nitrogen, phosphorus] = POLLUTANTS;
+  return {
+    loadSedimentLb: roundLoadLb(calculateLoadLb(bmp, sediment, factors)),
+    loadNLb: roundLoadLb(calculateLoadLb(bmp, nitrogen, factors)),
+    loadPLb: roundLoadLb(calculateLoadLb(bmp, phosphorus, factors)),
+  };
+}
+
+/** Formats a load as "1,360.0", or an unknown load as "—". */
+export function formatLoad(loadLb: number | null): string {
+  return loadLb === null ? '—' : groupDigits(new Big(loadLb).toFixed(1, Big.roundHalfUp));
+}

@@ -1,0 +1,74 @@
+import { countDaysBetween } from '../dates';
+import type { CalendarDate } from '../dates';
+import { estimateLoads } from '../loads';
+import type { LoadFactors } from '../loads';
+import type { Bmp, BmpStatus, BmpView } from '../schemas';
+import { formatCount } from '../text';
+
+export type MaintenanceInputs = Pick<
+  Bmp,
+  | 'bmpTypeId'
+  | 'status'
+  | 'installDate'
+  | 'removedDate'
+  | 'maintenanceIntervalDays'
+  | 'lastInspectedDate'
+>;
+
+export interface MaintenanceContext {
+  factors: LoadFactors;
+  today: CalendarDate;
+  openWorkItemCount: number;
+}
+
+/** A BMP that is recorded as removed without a `removedDate` counts as removed on every date. */
+export function isRemovedBy(bmp: Pick<Bmp, 'status' | 'removedDate'>, date: CalendarDate): boolean {
+  return bmp.removedDate === null ? bmp.status === 'removed' : bmp.removedDate <= date;
+}
+
+export function getIntervalDays(bmp: MaintenanceInputs, factors: LoadFactors): number | null {
+  const bmpType = factors.bmpTypesById.get(bmp.bmpTypeId);
+  return bmp.maintenanceIntervalDays ?? bmpType?.defaultMaintenanceIntervalDays ?? null;
+}
+
+/** Negative when overdue, and `null` when the BMP has no inspection schedule. */
+export function countDaysUntilDue(
+  bmp: MaintenanceInputs,
+  factors: LoadFactors,
+  today: CalendarDate,
+): number | null {
+  if (bmp.status === 'planned' || isRemovedBy(bmp, today)) return null;
+  const intervalDays = getIntervalDays(bmp, factors);
+  const startDate = bmp.lastInspectedDate ?? bmp.installDate;
+  if (intervalDays === null || startDate === null) return null;
+  return intervalDays - countDaysBetween(startDate, today);
+}
+
+export function getMaintenanceState(
+  bmp: MaintenanceInputs,
+  { factors, today, openWorkItemCount }: MaintenanceContext,
+): { status: BmpStatus; maintenanceReasons: string[] } {
+  if (bmp.status === 'removed' || isRemovedBy(bmp, today)) {
+    return { status: 'removed', maintenanceReasons: [] };
+  }
+  const maintenanceReasons: string[] = [];
+  const daysUntilDue = countDaysUntilDue(bmp, factors, today);
+  if (daysUntilDue !== null && daysUntilDue < 0) {
+    maintenanceReasons.push(`Inspection ${formatCount(-daysUntilDue, 'day')} overdue`);
+  }
+  if (openWorkItemCount > 0)
+    maintenanceReasons.push(formatCount(openWorkItemCount, 'open work item'));
+  return {
+    status: maintenanceReasons.length > 0 ? 'needs_maintenance' : bmp.status,
+    maintenanceReasons,
+  };
+}
+
+export function createBmpView(bmp: Bmp, context: MaintenanceContext): BmpView {
+  return {
+    ...bmp,
+    recordedStatus: bmp.status,
+    ...getMaintenanceState(bmp, context),
+    ...estimateLoads(bmp, context.factors),
+  };
+}

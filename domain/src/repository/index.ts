@@ -1,0 +1,2 @@
+export * from './memory-repository';
+export * from './record-reader';

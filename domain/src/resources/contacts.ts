@@ -1,0 +1,47 @@
+import type { RecordReader } from '../repository';
+import { contactSchema } from '../schemas';
+import type { Contact, Project } from '../schemas';
+import type { ResourceDefinition } from './definition';
+import { ALL_STAFF, allowRoles, createInUseError } from './shared-rules';
+
+/** Projects that link to `contact` as owner, assignee, reporter, BMP owner or plain contact. */
+export async function findLinkedProjects(
+  contact: Contact,
+  reader: RecordReader,
+): Promise<Project[]> {
+  const ownedProjects = await reader.findByReference('projects', 'ownerContactId', contact.id);
+  const linkingRecords = [
+    ...(await reader.findByReference('work-items', 'assigneeContactId', contact.id)),
+    ...(await reader.findByReference('complaints', 'reporterContactId', contact.id)),
+    ...(await reader.findByReference('bmps', 'responsibleContactId', contact.id)),
+  ];
+  const projectIds = new Set([
+    ...contact.projectIds,
+    ...ownedProjects.map((project) => project.id),
+    ...linkingRecords.flatMap((record) => record.projectId ?? []),
+  ]);
+  const projects: Project[] = [];
+  for (const projectId of projectIds) {
+    const project = await reader.getRecord('projects', projectId);
+    if (project) projects.push(project);
+  }
+  return projects;
+}
+
+export const contacts: ResourceDefinition<'contacts'> = {
+  label: 'contact',
+  schema: contactSchema,
+  roles: allowRoles(ALL_STAFF),
+  references: { projectIds: 'projects' },
+  listMergeRules: { projectIds: { getKey: String, removesOmittedEntries: true } },
+  getDisplayName: (contact) => contact.name,
+
+  async checkDeletion(contact, { reader }) {
+    const projects = await findLinkedProjects(contact, reader);
+    if (projects.length === 0) return;
+    throw createInUseError(
+      contact.name,
+      projects.map(({ id, name }) => ({ resource: 'projects', id, name })),
+    );
+  },
+};

@@ -1,0 +1,93 @@
+import { createForbiddenError, createValidationError } from '../errors';
+import { calculateAreaAcres } from '../geometry';
+import type { RecordReader } from '../repository';
+import { commentSchema, isBondHeld, isWorkItemOpen, projectSchema } from '../schemas';
+import type { RecordLink } from '../schemas';
+import { capitalizeText, formatCount } from '../text';
+import type { ResourceDefinition } from './definition';
+import { bonds } from './finance';
+import { ALL_STAFF, OFFICE_STAFF, allowRoles, truncateText } from './shared-rules';
+import { workItems } from './work-items';
+
+const OFFICE_ONLY_FIELDS = projectSchema.omit({ boundary: true, location: true }).keyof().options;
+
+async function checkClosable(projectId: string, reader: RecordReader): Promise<void> {
+  const heldBonds = (await reader.findByReference('bonds', 'projectId', projectId)).filter(
+    isBondHeld,
+  );
+  const openWorkItems = (await reader.findByReference('work-items', 'projectId', projectId)).filter(
+    isWorkItemOpen,
+  );
+  const steps = [
+    heldBonds.length > 0 && `release ${formatCount(heldBonds.length, 'held bond')}`,
+    openWorkItems.length > 0 && `finish ${formatCount(openWorkItems.length, 'open work item')}`,
+  ].filter(Boolean);
+  if (steps.length === 0) return;
+
+  const records = [
+    ...heldBonds.map((bond): RecordLink => ({
+      resource: 'bonds',
+      id: bond.id,
+      name: bonds.getDisplayName(bond),
+    })),
+    ...openWorkItems.map((workItem): RecordLink => ({
+      resource: 'work-items',
+      id: workItem.id,
+      name: workItems.getDisplayName(workItem),
+    })),
+  ];
+  const message = `${capitalizeText(steps.join(' and '))} before closing this project.`;
+  throw createValidationError({ status: message }, { records });
+}
+
+export const projects: ResourceDefinition<'projects'> = {
+  label: 'project',
+  schema: projectSchema,
+  serverFields: { boundaryAcres: null, statusHistory: [], lastInspectedDate: null },
+  roles: { create: OFFICE_STAFF, update: ALL_STAFF, delete: OFFICE_STAFF },
+  references: { ownerContactId: 'contacts', assignedInspectorId: 'users' },
+  uniqueField: 'permitNo',
+  statusField: 'status',
+  getDisplayName: (project) => project.name,
+  getProjectId: (project) => project.id,
+
+  checkAccess(_project, { user, hasChanged }) {
+    if (user.role === 'inspector' && OFFICE_ONLY_FIELDS.some(hasChanged)) {
+      throw createForbiddenError("An inspector can change only a project's boundary.");
+    }
+  },
+
+  async applyRules(project, { previous, reader, hasChanged, getEventDate }) {
+    const boundaryAcres =
+      project.boundary && Number(calculateAreaAcres(project.boundary).toFixed(6));
+    if (!hasChanged('status')) return { ...project, boundaryAcres };
+
+    if (project.status === 'closed') await checkClosable(project.id, reader);
+    const date = getEventDate();
+    const isApproval = previous !== null && project.status === 'approved';
+    return {
+      ...project,
+      boundaryAcres,
+      approvedDate: project.approvedDate ?? (isApproval ? date : null),
+      statusHistory: [...project.statusHistory, { status: project.status, date }],
+    };
+  },
+};
+
+export const comments: ResourceDefinition<'comments'> = {
+  label: 'comment',
+  schema: commentSchema,
+  serverFields: { authorId: '' },
+  roles: allowRoles(ALL_STAFF),
+  references: { projectId: 'projects' },
+  getDisplayName: (comment) => truncateText(comment.text),
+
+  checkAccess(_comment, { previous, user }) {
+    if (previous && previous.authorId !== user.id && user.role !== 'admin') {
+      throw createForbiddenError('Only its author or an administrator can change a comment.');
+    }
+  },
+
+  applyRules: (comment, { previous, user }) =>
+    previous ? comment : { ...comment, authorId: user.id },
+};

@@ -1,0 +1,118 @@
+import { z } from 'zod';
+import type { Timestamp } from '../dates';
+import type { BaseRecord } from './base';
+import {
+  MAX_TEXT_LENGTH,
+  allowBlank,
+  createIdSchema,
+  createIntegerSchema,
+  createNumberSchema,
+  createOptionalTextSchema,
+  createRequiredTextSchema,
+  createTextSchema,
+  idListSchema,
+  idSchema,
+  timestampSchema,
+} from './fields';
+import { projectIdSchema } from './project';
+import { checklistKeySchema } from './template';
+
+export const ANSWERS = ['pass', 'fail', 'na'] as const;
+export type Answer = (typeof ANSWERS)[number];
+export const INSPECTION_RESULTS = ['compliant', 'minor_issues', 'non_compliant'] as const;
+export type InspectionResult = (typeof INSPECTION_RESULTS)[number];
+export const INSPECTION_STATUSES = ['draft', 'submitted'] as const;
+export const VISIT_TYPES = ['routine', 'after_rain', 'follow_up', 'complaint', 'final'] as const;
+
+export const checklistResponseSchema = z.object({
+  key: checklistKeySchema,
+  /** Set in a section that repeats for each BMP. */
+  bmpId: idSchema.nullish(),
+  answer: allowBlank(z.enum(ANSWERS, 'Choose Pass, Fail or N/A.')),
+  /** The number, the chosen option's label or the text, by the item's `answerType`. */
+  value: z.union([z.number(), createTextSchema(MAX_TEXT_LENGTH)]).nullish(),
+  note: createOptionalTextSchema(MAX_TEXT_LENGTH),
+  photoIds: idListSchema,
+});
+
+export type ChecklistResponse = z.output<typeof checklistResponseSchema>;
+
+/** Identifies a response within its inspection. */
+export function getResponseKey(response: Pick<ChecklistResponse, 'key' | 'bmpId'>): string {
+  return response.bmpId ? `${response.key}:${response.bmpId}` : response.key;
+}
+
+export const certificationSchema = z.object({
+  name: createRequiredTextSchema('Enter your name.'),
+  certificateNumber: createRequiredTextSchema('Enter your certificate number.'),
+});
+
+export const inspectionSchema = z.object({
+  projectId: projectIdSchema,
+  templateId: createIdSchema('Choose a checklist.'),
+  /** `null` on creation selects the latest version. */
+  templateVersion: allowBlank(createIntegerSchema(1, 1_000_000)),
+  /** `null` on creation means the time of creation. */
+  date: allowBlank(timestampSchema),
+  status: z.enum(INSPECTION_STATUSES, 'Choose draft or submitted.').default('draft'),
+  visitType: z.enum(VISIT_TYPES, 'Choose the kind of visit.').default('routine'),
+  bmpIds: idListSchema,
+  weather: createOptionalTextSchema(),
+  rainfallInches: allowBlank(
+    createNumberSchema(
+      (inches) => inches >= 0 && inches <= 100,
+      'Enter rainfall from 0 to 100 inches.',
+    ),
+  ),
+  attendees: createOptionalTextSchema(1000),
+  siteInaccessible: z.boolean().default(false),
+  overviewPhotoIds: idListSchema,
+  notes: createOptionalTextSchema(MAX_TEXT_LENGTH),
+  responses: z
+    .array(checklistResponseSchema)
+    .max(20_000, 'An inspection can have at most 20,000 answers.')
+    .default([]),
+  result: allowBlank(z.enum(INSPECTION_RESULTS, 'Choose an overall result.')),
+  certification: allowBlank(certificationSchema),
+  reopenReason: createOptionalTextSchema(2000),
+});
+
+export type InspectionValues = z.output<typeof inspectionSchema>;
+
+/** A BMP as it was when inspected, so that renaming or retyping it does not change the record. */
+export interface InspectedBmp {
+  id: string;
+  name: string;
+  bmpTypeId: string;
+}
+
+export interface InspectionContent extends InspectionValues {
+  templateVersion: number;
+  templateVersionId: string;
+  date: Timestamp;
+  inspectorId: string;
+  inspectedBmps: InspectedBmp[];
+  submittedAt: Timestamp | null;
+  submittedBy: string | null;
+}
+
+/** What was submitted before an administrator reopened the inspection for `reopenReason`. */
+export interface PreviousSubmission extends InspectionContent {
+  reopenedAt: Timestamp;
+  reopenedBy: string;
+}
+
+export interface Inspection extends BaseRecord, InspectionContent {
+  previousSubmissions: PreviousSubmission[];
+}
+
+export function wasEverSubmitted(inspection: Inspection): boolean {
+  return inspection.status === 'submitted' || inspection.previousSubmissions.length > 0;
+}
+
+/** Whether the visit counts as an inspection of its site and BMPs. */
+export function isCompletedInspection(
+  inspection: Pick<Inspection, 'status' | 'siteInaccessible'>,
+): boolean {
+  return inspection.status === 'submitted' && !inspection.siteInaccessible;
+}

@@ -1,0 +1,67 @@
+/** The form in which permit numbers, names and land uses are compared. */
+export function normalizeText(text: string): string {
+  return text.trim().toLowerCase();
+}
+
+/** Groups thousands without `Intl`, which is slow on Hermes. `decimalText` has no exponent. */
+export function groupDigits(decimalText: string): string {
+  return decimalText.replace(/\d+/, (digits) => digits.replace(/\B(?=(\d{3})+$)/g, ','));
+}
+
+/** `formatCount(2, 'held bond')` returns "2 held bonds". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${groupDigits(String(count))} ${count === 1 ? singular : plural}`;
+}
+
+/** Joins names as "A, B and C", and counts those past `maxNameCount`. */
+export function formatList(names: readonly string[], maxNameCount = 10): string {
+  const parts = names.slice(0, maxNameCount);
+  if (names.length > maxNameCount) parts.push(`${names.length - maxNameCount} more`);
+  const lastPart = parts.pop() ?? '';
+  return parts.length > 0 ? `${parts.join(', ')} and ${lastPart}` : lastPart;
+}
+
+/** Formats a decimal string such as "1250.00" as "$1,250.00". */
+export function formatAmount(amount: string): string {
+  return `$${groupDigits(amount)}`;
+}
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+const IRREGULAR_ENUM_LABELS = new Map([
+  ['na', 'N/A'],
+  ['non_compliant', 'Non-compliant'],
+  ['post_construction', 'Post-construction'],
+  ['follow_up', 'Follow-up'],
+  ['admin', 'Administrator'],
+  ['reviewer', 'Plan reviewer'],
+]);
+
+/** The label of any enum value: `active_construction` becomes "Active construction". */
+export function formatEnumValue(value: string): string {
+  return IRREGULAR_ENUM_LABELS.get(value) ?? capitalizeText(value.replaceAll('_', ' '));
+}
+
+const IRREGULAR_FIELD_LABELS = new Map([
+  ['permitNo', 'permit number'],
+  ['removalSedimentPct', 'sediment removal'],
+  ['removalNPct', 'nitrogen removal'],
+  ['removalPPct', 'phosphorus removal'],
+  ['sedimentLbAcYr', 'sediment rate'],
+  ['nLbAcYr', 'nitrogen rate'],
+  ['pLbAcYr', 'phosphorus rate'],
+  ['responses', 'answer'],
+]);
+
+/** The lower-case label of a record field: `downstreamBmpId` becomes "downstream BMP". */
+export function formatFieldName(field: string): string {
+  return (
+    IRREGULAR_FIELD_LABELS.get(field) ??
+    field
+      .replace(/Id(s?)$/, '$1')
+      .replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`)
+      .replace('bmp', 'BMP')
+  );
+}

@@ -1,0 +1,40 @@
+import { formatEnumValue } from '@siltline/domain/text';
+import type { Tone } from './colors';
+
+const STATUSES_BY_TONE: Record<Exclude<Tone, 'neutral'>, string[]> = {
+  warning: [
+    'in_review',
+    'pending',
+    'due',
+    'minor_issues',
+    'open',
+    'investigating',
+    'revisions_required',
+    'draft',
+  ],
+  info: ['submitted', 'planned', 'held', 'done', 'approved'],
+  active: ['active_construction', 'in_progress', 'partially_released'],
+  success: [
+    'stabilized',
+    'post_construction',
+    'installed',
+    'paid',
+    'released',
+    'compliant',
+    'verified',
+    'resolved',
+    'pass',
+  ],
+  error: ['denied', 'called', 'needs_maintenance', 'non_compliant', 'new', 'fail'],
+};
+
+const TONES_BY_STATUS = new Map(
+  Object.entries(STATUSES_BY_TONE).flatMap(([tone, statuses]) =>
+    statuses.map((status) => [status, tone as Tone] as const),
+  ),
+);
+
+/** The label and badge tone of any status, decision, result or answer. */
+export function getStatusAppearance(status: string): { label: string; tone: Tone } {
+  return { label: formatEnumValue(status), tone: TONES_BY_STATUS.get(status) ?? 'neutral' };
+}
