@@ -1,0 +1,51 @@
+const SETUP_STEPS = [
+  {
+    resource: 'bmp-types',
+    title: 'Add BMP types',
+    description: 'Removal efficiencies that your regulator accepts. Examples are offered.',
+    minimumCount: 1,
+  },
+  {
+    resource: 'loading-rates',
+    title: 'Add loading rates',
+    description: 'Pounds per acre per year for each land use. Load estimates need them.',
+    minimumCount: 1,
+  },
+  {
+    resource: 'templates',
+    title: 'Set up a checklist',
+    description: 'Inspectors need one to start an inspection. Use a starter or build your own.',
+    minimumCount: 1,
+  },
+  {
+    resource: 'projects',
+    title: 'Add your projects',
+    description: 'Create the first one, or import your inventory in the web app.',
+    minimumCount: 1,
+  },
+  {
+    resource: 'users',
+    title: 'Invite your staff',
+    description: 'Each person signs in with an invitation code and starts as an inspector.',
+    minimumCount: 2,
+  },
+] as const;
+
+export type SetupResource = (typeof SETUP_STEPS)[number]['resource'];
+
+export const SETUP_RESOURCES: readonly SetupResource[] = SETUP_STEPS.map((step) => step.resource);
+
+export interface SetupStep {
+  resource: SetupResource;
+  title: string;
+  description: string;
+  isComplete: boolean;
+}
+
+/** What the administrator of a new organization sets up, in order. */
+export function listSetupSteps(getRecordCount: (resource: SetupResource) => number): SetupStep[] {
+  return SETUP_STEPS.map(({ minimumCount, ...step }) => ({
+    ...step,
+    isComplete: getRecordCount(step.resource) >= minimumCount,
+  }));
+}
