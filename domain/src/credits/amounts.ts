@@ -1,0 +1,48 @@
+import Big from 'big.js';
+import { POLLUTANTS } from '../loads/pollutants';
+import type { Pollutant } from '../loads/pollutants';
+
+export type ByPollutant<Value> = Record<Pollutant['key'], Value>;
+
+/** Exact lb/yr of each pollutant. `null` means unknown. */
+export type PollutantAmounts = ByPollutant<Big | null>;
+
+export interface PollutantTotals {
+  totalLb: ByPollutant<Big>;
+  /** How many of the summed items have an unknown amount, which `totalLb` leaves out. */
+  unknownCount: number;
+}
+
+export const ZERO = new Big(0);
+
+export function mapPollutants<Value>(
+  getValue: (pollutant: Pollutant) => Value,
+): ByPollutant<Value> {
+  return {
+    sediment: getValue(POLLUTANTS[0]),
+    nitrogen: getValue(POLLUTANTS[1]),
+    phosphorus: getValue(POLLUTANTS[2]),
+  };
+}
+
+export function hasUnknownAmount(amounts: PollutantAmounts): boolean {
+  return POLLUTANTS.some(({ key }) => amounts[key] === null);
+}
+
+export function sumAmounts(items: Iterable<PollutantAmounts>): PollutantTotals {
+  const totalLb = mapPollutants(() => ZERO);
+  let unknownCount = 0;
+  for (const amounts of items) {
+    if (hasUnknownAmount(amounts)) unknownCount += 1;
+    for (const { key } of POLLUTANTS)
+      totalLb[key] = amounts[key]?.plus(totalLb[key]) ?? totalLb[key];
+  }
+  return { totalLb, unknownCount };
+}
+
+export function subtractAmounts(
+  minuend: ByPollutant<Big>,
+  subtrahend: ByPollutant<Big>,
+): ByPollutant<Big> {
+  return mapPollutants(({ key }) => minuend[key].minus(subtrahend[key]));
+}

@@ -1,0 +1,4 @@
+export * from './amounts';
+export * from './credits';
+export * from './network';
+export * from './risk';

@@ -1,0 +1,76 @@
+import Big from 'big.js';
+import { calculateGeneratedLb } from '../loads/estimate';
+import type { LoadFactors, LoadInputs } from '../loads/estimate';
+import type { Bmp, BmpType } from '../schemas';
+import { mapPollutants } from './amounts';
+import type { PollutantAmounts } from './amounts';
+
+export type CreditInputs = LoadInputs &
+  Pick<Bmp, 'id' | 'status' | 'installDate' | 'removedDate' | 'downstreamBmpId'>;
+
+export interface DrainageNode<Inputs extends CreditInputs = CreditInputs> {
+  bmp: Inputs;
+  downstream: DrainageNode<Inputs> | null;
+  generatedLb: PollutantAmounts;
+  /** From 0 to 1. */
+  removalFraction: PollutantAmounts;
+  /** The credit when nothing upstream removes any load. */
+  loadLb: PollutantAmounts;
+}
+
+/** Every BMP, each one before the BMP that it drains into. */
+export type DrainageNetwork<Inputs extends CreditInputs = CreditInputs> =
+  readonly DrainageNode<Inputs>[];
+
+function getRemovalFractions(bmpType?: BmpType): PollutantAmounts {
+  return mapPollutants(({ removalField }) => {
+    const percent = bmpType?.[removalField];
+    return percent == null ? null : new Big(percent).times(0.01);
+  });
+}
+
+/** Kahn's topological sort. */
+function sortUpstreamFirst<Node extends DrainageNode>(nodes: readonly Node[]): Node[] {
+  const inflowCounts = new Map<DrainageNode, number>();
+  for (const { downstream } of nodes) {
+    if (downstream) inflowCounts.set(downstream, (inflowCounts.get(downstream) ?? 0) + 1);
+  }
+  const sortedNodes = nodes.filter((node) => !inflowCounts.has(node));
+  for (let index = 0; index < sortedNodes.length; index += 1) {
+    const downstream = sortedNodes[index]?.downstream;
+    if (!downstream) continue;
+    const inflowCount = (inflowCounts.get(downstream) ?? 0) - 1;
+    inflowCounts.set(downstream, inflowCount);
+    if (inflowCount === 0) sortedNodes.push(downstream as Node);
+  }
+  // The server refuses a cycle, but a phone holds one until its queued edit is rejected.
+  for (const [node, inflowCount] of inflowCounts) {
+    if (inflowCount === 0) continue;
+    node.downstream = null;
+    sortedNodes.push(node as Node);
+  }
+  return sortedNodes;
+}
+
+/** `bmps` includes planned and removed BMPs, because runoff still passes through their sites. */
+export function createDrainageNetwork<Inputs extends CreditInputs>(
+  bmps: readonly Inputs[],
+  factors: LoadFactors,
+): DrainageNetwork<Inputs> {
+  const fractionsByTypeId = new Map(
+    [...factors.bmpTypesById].map(([id, bmpType]) => [id, getRemovalFractions(bmpType)]),
+  );
+  const nodesById = new Map<string | null, DrainageNode<Inputs>>();
+  for (const bmp of bmps) {
+    const removalFraction = fractionsByTypeId.get(bmp.bmpTypeId) ?? getRemovalFractions();
+    const generatedLb = mapPollutants((pollutant) => calculateGeneratedLb(bmp, pollutant, factors));
+    const loadLb = mapPollutants(({ key }) => {
+      const fraction = removalFraction[key];
+      return fraction && (generatedLb[key]?.times(fraction) ?? null);
+    });
+    nodesById.set(bmp.id, { bmp, downstream: null, generatedLb, removalFraction, loadLb });
+  }
+  const nodes = [...nodesById.values()];
+  for (const node of nodes) node.downstream = nodesById.get(node.bmp.downstreamBmpId) ?? null;
+  return sortUpstreamFirst(nodes);
+}
