@@ -44,6 +44,12 @@ export function countDaysUntilDue(
   return intervalDays - countDaysBetween(startDate, today);
 }
 
+export function describeDaysUntilDue(daysUntilDue: number): string {
+  if (daysUntilDue < 0) return `Inspection ${formatCount(-daysUntilDue, 'day')} overdue`;
+  if (daysUntilDue === 0) return 'Inspection due today';
+  return `Inspection due in ${formatCount(daysUntilDue, 'day')}`;
+}
+
 export function getMaintenanceState(
   bmp: MaintenanceInputs,
   { factors, today, openWorkItemCount }: MaintenanceContext,
@@ -54,7 +60,7 @@ export function getMaintenanceState(
   const maintenanceReasons: string[] = [];
   const daysUntilDue = countDaysUntilDue(bmp, factors, today);
   if (daysUntilDue !== null && daysUntilDue < 0) {
-    maintenanceReasons.push(`Inspection ${formatCount(-daysUntilDue, 'day')} overdue`);
+    maintenanceReasons.push(describeDaysUntilDue(daysUntilDue));
   }
   if (openWorkItemCount > 0)
     maintenanceReasons.push(formatCount(openWorkItemCount, 'open work item'));
