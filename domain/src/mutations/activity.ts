@@ -1,9 +1,11 @@
+import { calculateAreaAcres } from '../geometry';
+import type { Geometry } from '../geometry';
 import type { RecordReader } from '../repository';
 import { createBaseRecord, getDefinition, listReferences, truncateText } from '../resources';
 import type { RecordWrite, RuleContext } from '../resources';
 import { getFieldValue, isBlank } from '../schemas';
 import type { ActivityEntry, AnyRecord, ConflictNote, ResourceName } from '../schemas';
-import { formatEnumValue, formatFieldName } from '../text';
+import { formatCount, formatEnumValue, formatFieldName } from '../text';
 import type { Overwrite } from './merge';
 
 type Context = RuleContext<ResourceName>;
@@ -13,22 +15,35 @@ function describeRecord(resource: ResourceName, record: AnyRecord): string {
   return `${definition.label} "${definition.getDisplayName(record)}"`;
 }
 
-/** Describes a value for users. The note's `details` keep the exact value. */
+function describeObject(value: object): string {
+  if (Array.isArray(value)) return `a list of ${formatCount(value.length, 'entry', 'entries')}`;
+  if (!('coordinates' in value)) return `"${Object.values(value).join(', ')}"`;
+  const geometry = value as Geometry;
+  if (geometry.type !== 'Point')
+    return `an area of ${calculateAreaAcres(geometry).toFixed(2)} acres`;
+  const [longitude, latitude] = geometry.coordinates;
+  return `a pin at ${latitude.toFixed(5)}, ${longitude.toFixed(5)}`;
+}
+
+/** Describes a value for users. The conflict note also keeps the exact value. */
 async function describeValue(
   resource: ResourceName,
   field: string,
   value: unknown,
   reader: RecordReader,
 ): Promise<string> {
-  if (isBlank(value)) return 'empty';
-  const definition = getDefinition(resource);
-  if (typeof value === 'object')
-    return `"${truncateText(definition.describeValue?.(field, value) ?? JSON.stringify(value), 120)}"`;
-  if (field === definition.statusField) return `"${formatEnumValue(String(value))}"`;
+  if (isBlank(value)) return 'nothing';
+  if (typeof value === 'object') return describeObject(value as object);
+  if (typeof value === 'boolean') return value ? '"Yes"' : '"No"';
+  const text = String(value);
   const target = new Map(listReferences(resource)).get(field);
-  if (!target) return `"${truncateText(String(value), 200)}"`;
-  const record = await reader.getRecord(target, String(value));
-  return record ? `"${getDefinition(target).getDisplayName(record)}"` : 'a deleted record';
+  if (target) {
+    const record = await reader.getRecord(target, text);
+    return record ? `"${getDefinition(target).getDisplayName(record)}"` : 'a deleted record';
+  }
+  const isEnumValue =
+    field === getDefinition(resource).statusField || /^[a-z]+(_[a-z]+)+$/.test(text);
+  return `"${isEnumValue ? formatEnumValue(text) : truncateText(text, 200)}"`;
 }
 
 export async function createConflictNote(
@@ -42,8 +57,11 @@ export async function createConflictNote(
   const overwrittenUser = overwrittenUserId
     ? await reader.getRecord('users', overwrittenUserId)
     : null;
-  const overwrittenText = await describeValue(resource, field, overwrite.overwrittenValue, reader);
-  const newText = await describeValue(resource, field, overwrite.newValue, reader);
+  const describeFieldValue = async (value: unknown): Promise<string> =>
+    (await getDefinition(resource).describeValue?.(field, value, record, reader)) ??
+    describeValue(resource, field, value, reader);
+  const overwrittenText = await describeFieldValue(overwrite.overwrittenValue);
+  const newText = await describeFieldValue(overwrite.newValue);
   const message =
     `${user.displayName} set the ${formatFieldName(field)} of ${describeRecord(resource, record)} to ${newText}, ` +
     `replacing ${overwrittenText} from ${overwrittenUser?.displayName ?? 'another user'}.`;

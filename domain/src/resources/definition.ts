@@ -58,8 +58,13 @@ export interface ResourceDefinition<Name extends ResourceName> {
   getDisplayName(record: RecordOf<Name>): string;
   /** The project whose activity lists this record's changes. Defaults to `record.projectId`. */
   getProjectId?(record: RecordOf<Name>): string;
-  /** Describes an object or list value of `field` in a conflict note. */
-  describeValue?(field: string, value: unknown): string | undefined;
+  /** Describes a value of `field` in a conflict note. `null` selects the generic description. */
+  describeValue?(
+    field: string,
+    value: unknown,
+    record: RecordOf<Name>,
+    reader: RecordReader,
+  ): Promise<string | null>;
   /** Restores stored fields that a derived value replaces in the view. */
   getRecordedValues?(view: ViewOf<Name>): Partial<RecordOf<Name>>;
   /** Throws when the user may not write this particular record. Runs before the other rules. */

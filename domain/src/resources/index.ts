@@ -1,6 +1,7 @@
 export { findLinkedProjects } from './contacts';
 export * from './definition';
-export { canEditInspection, listPhotoIds } from './inspections';
+export { listPhotoIds } from './inspection-photos';
+export { canEditInspection } from './inspections';
 export { checkPhotoAccess } from './photo-records';
 export * from './registry';
 export {

@@ -3,7 +3,8 @@ import type { RecordReader } from '../repository';
 import { PHOTO_PARENT_RESOURCES, photoRecordSchema, wasEverSubmitted } from '../schemas';
 import type { Inspection, PhotoRecord } from '../schemas';
 import type { ResourceDefinition, WriteEnvironment } from './definition';
-import { checkInspectionOwner, listPhotoIds } from './inspections';
+import { listPhotoIds } from './inspection-photos';
+import { checkInspectionOwner } from './inspections';
 import { ALL_STAFF, OFFICE_STAFF, allowRoles } from './shared-rules';
 
 async function findParentInspection(
