@@ -1,32 +1,26 @@
-import { getEdges, getPolygons } from './rings';
+import { convertToGeocentric, subtractVectors } from './ellipsoid';
+import type { Vector } from './ellipsoid';
+import { getPolygons } from './rings';
 import type { AreaGeometry, Position } from './types';
 
-const WGS84_SEMI_MAJOR_AXIS_METERS = 6_378_137;
-const WGS84_ECCENTRICITY_SQUARED = 0.006_694_379_990_14;
 const SQUARE_METERS_PER_ACRE = 4046.856_422_4;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
-/** A shoelace sum in degrees, scaled by the ellipsoid's radii of curvature at the centroid. */
+/**
+ * The shoelace sum in three dimensions. Seen from above, a chord follows the geodesic, so long
+ * narrow sites are as accurate as compact ones. A sum in degrees would bend their long edges.
+ */
 function calculateRingSquareMeters(ring: Position[]): number {
-  const [originLongitude, originLatitude] = ring[0] ?? [0, 0];
-  let doubleArea = 0;
-  let latitudeMoment = 0;
-  for (const [start, end] of getEdges(ring)) {
-    const startY = start[1] - originLatitude;
-    const endY = end[1] - originLatitude;
-    const crossProduct = (start[0] - originLongitude) * endY - (end[0] - originLongitude) * startY;
-    doubleArea += crossProduct;
-    latitudeMoment += (startY + endY) * crossProduct;
+  const origin = convertToGeocentric(ring[0] ?? [0, 0]);
+  const normal: Vector = [0, 0, 0];
+  let start: Vector = [0, 0, 0];
+  for (const position of ring) {
+    const end = subtractVectors(convertToGeocentric(position), origin);
+    normal[0] += start[1] * end[2] - start[2] * end[1];
+    normal[1] += start[2] * end[0] - start[0] * end[2];
+    normal[2] += start[0] * end[1] - start[1] * end[0];
+    start = end;
   }
-  if (doubleArea === 0) return 0;
-
-  const latitude = (originLatitude + latitudeMoment / (3 * doubleArea)) * RADIANS_PER_DEGREE;
-  const curvatureTerm = 1 - WGS84_ECCENTRICITY_SQUARED * Math.sin(latitude) ** 2;
-  const meridianRadius =
-    (WGS84_SEMI_MAJOR_AXIS_METERS * (1 - WGS84_ECCENTRICITY_SQUARED)) / curvatureTerm ** 1.5;
-  const parallelRadius =
-    (WGS84_SEMI_MAJOR_AXIS_METERS * Math.cos(latitude)) / Math.sqrt(curvatureTerm);
-  return Math.abs(doubleArea / 2) * RADIANS_PER_DEGREE ** 2 * meridianRadius * parallelRadius;
+  return Math.hypot(...normal) / 2;
 }
 
 export function calculateAreaAcres(geometry: AreaGeometry): number {

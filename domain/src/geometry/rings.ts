@@ -23,3 +23,8 @@ export function getEdges(ring: Position[]): [start: Position, end: Position][] {
     return end && !isSamePosition(start, end) ? [[start, end]] : [];
   });
 }
+
+/** Positive when `point` is left of the line from `start` to `end`, and zero when it is on it. */
+export function calculateCrossProduct(start: Position, end: Position, point: Position): number {
+  return (end[0] - start[0]) * (point[1] - start[1]) - (end[1] - start[1]) * (point[0] - start[0]);
+}
