@@ -1,5 +1,5 @@
 import { tzOffset } from '@date-fns/tz';
-import { addDays, differenceInCalendarDays, formatISO, parseISO } from 'date-fns';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
 /** A day as `YYYY-MM-DD`. Such strings sort and compare in calendar order. */
 export type CalendarDate = string;
@@ -8,12 +8,11 @@ export type CalendarDate = string;
 export type Timestamp = string;
 
 const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
-const MILLISECONDS_PER_MINUTE = 60_000;
 
 /** Returns the wall-clock time of `instant` in `timeZone` as `YYYY-MM-DDTHH:mm`. */
 export function getLocalDateTime(instant: Timestamp, timeZone: string): string {
   const date = new Date(instant);
-  const offsetMs = tzOffset(timeZone, date) * MILLISECONDS_PER_MINUTE;
+  const offsetMs = tzOffset(timeZone, date) * millisecondsInMinute;
   return new Date(date.getTime() + offsetMs).toISOString().slice(0, 16);
 }
 
@@ -25,18 +24,19 @@ export function getLocalDate(instant: Timestamp, timeZone: string): CalendarDate
 export function getTimestamp(date: CalendarDate, time: string, timeZone: string): Timestamp {
   const wallClockMs = Date.parse(`${date}T${time}:00Z`);
   const applyOffset = (instantMs: number): number =>
-    wallClockMs - tzOffset(timeZone, new Date(instantMs)) * MILLISECONDS_PER_MINUTE;
+    wallClockMs - tzOffset(timeZone, new Date(instantMs)) * millisecondsInMinute;
   // The second pass corrects the offset when a daylight saving change lies in between.
   return new Date(applyOffset(applyOffset(wallClockMs))).toISOString();
 }
 
+/** `Date.parse` reads a date-only string as UTC, so no time zone can shift the day. */
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return formatISO(addDays(parseISO(date), dayCount), { representation: 'date' });
+  return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
 }
 
 /** The result is negative when `endDate` is before `startDate`. */
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
-  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }
 
 /** Formats `2026-03-05` as "Mar 5, 2026". */
