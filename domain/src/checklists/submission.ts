@@ -40,11 +40,13 @@ export function findSubmissionErrors(
   return fieldErrors;
 }
 
+export function listFailures(groups: QuestionGroup[]): Question[] {
+  return groups.flatMap((group) => group.questions).filter(({ answer }) => answer === 'fail');
+}
+
 /** A failed critical item suggests non-compliant, and any other failure suggests minor issues. */
 export function suggestResult(groups: QuestionGroup[]): InspectionResult {
-  const failures = groups
-    .flatMap((group) => group.questions)
-    .filter(({ answer }) => answer === 'fail');
+  const failures = listFailures(groups);
   if (failures.some(({ item }) => item.critical)) return 'non_compliant';
   return failures.length > 0 ? 'minor_issues' : 'compliant';
 }

@@ -1,4 +1,9 @@
-import { buildQuestionGroups, findSubmissionErrors, suggestResult } from '../checklists';
+import {
+  buildQuestionGroups,
+  findSubmissionErrors,
+  listFailures,
+  suggestResult,
+} from '../checklists';
 import { addCalendarDays } from '../dates';
 import { createForbiddenError, createRuleError, createValidationError } from '../errors';
 import type { RecordReader } from '../repository';
@@ -84,10 +89,19 @@ export async function submitInspection(
   if (Object.keys(fieldErrors).length > 0) throw createValidationError(fieldErrors);
   await checkPhotos(inspection, listPhotoIds(inspection), reader);
 
-  const result = inspection.siteInaccessible
-    ? null
-    : (inspection.result ?? suggestResult(buildQuestionGroups(template, inspection)));
-  return { ...inspection, result, reopenReason: '', submittedAt: eventTime, submittedBy: user.id };
+  const submitted = {
+    ...inspection,
+    reopenReason: '',
+    submittedAt: eventTime,
+    submittedBy: user.id,
+  };
+  if (inspection.siteInaccessible) return { ...submitted, result: null };
+  const groups = buildQuestionGroups(template, inspection);
+  return {
+    ...submitted,
+    result: inspection.result ?? suggestResult(groups),
+    failedItemKeys: [...new Set(listFailures(groups).map(({ item }) => item.key))],
+  };
 }
 
 /** Reopening is the only change that a submitted inspection accepts. */
@@ -110,6 +124,7 @@ export function reopenInspection(
     inspection;
   return {
     ...inspection,
+    failedItemKeys: [],
     submittedAt: null,
     submittedBy: null,
     certification: null,

@@ -46,6 +46,7 @@ export const inspections: ResourceDefinition<'inspections'> = {
     templateVersionId: '',
     inspectorId: '',
     inspectedBmps: [],
+    failedItemKeys: [],
     submittedAt: null,
     submittedBy: null,
     previousSubmissions: [],

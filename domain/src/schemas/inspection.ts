@@ -92,6 +92,8 @@ export interface InspectionContent extends InspectionValues {
   date: Timestamp;
   inspectorId: string;
   inspectedBmps: InspectedBmp[];
+  /** The items that failed, set on submission so that reports need not evaluate each response. */
+  failedItemKeys: string[];
   submittedAt: Timestamp | null;
   submittedBy: string | null;
 }
