@@ -1,6 +1,6 @@
 module.exports = {
   projects: [
-    '<rootDir>/{domain,backend,dev}/jest.config.js',
+    '<rootDir>/{domain,tiles,backend,dev}/jest.config.js',
     '<rootDir>/frontend/*/jest*.config.js',
   ],
   testTimeout: 60_000,
