@@ -1,0 +1,11 @@
+export * from './drawing';
+export { getVertexKey, listVertices } from './drawing-shape';
+export type { DrawingMode, Shape, Vertex, VertexAddress } from './drawing-shape';
+export * from './drawing-summary';
+export * from './feature-index';
+export * from './features';
+export * from './hit-test';
+export * from './initial-bounds';
+export * from './markers';
+export * from './projection';
+export * from './tiles';
