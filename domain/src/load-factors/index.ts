@@ -1,1 +1,3 @@
+export * from './change-preview';
+export * from './change-text';
 export * from './examples';

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import type { Bmp, BmpType, BmpView, LoadingRate } from '../schemas';
+import type { BaseRecord, Bmp, BmpType, BmpView, LoadingRate } from '../schemas';
 import { groupDigits, normalizeText } from '../text';
 import { POLLUTANTS } from './pollutants';
 import type { Pollutant } from './pollutants';
@@ -12,16 +12,33 @@ export type BmpLoads = Pick<BmpView, Pollutant['loadField']>;
 export interface LoadFactors {
   bmpTypesById: ReadonlyMap<string, BmpType>;
   /** Keyed by `normalizeText(landUse)`. */
-  ratesByLandUse: ReadonlyMap<string, LoadingRate>;
+  ratesByLandUse: ReadonlyMap<string, RateValues>;
+  /** The same rates as decimals, parsed once. */
+  exactRatesByLandUse: ReadonlyMap<string, ExactRates>;
+}
+
+type RateValues = Omit<LoadingRate, keyof BaseRecord>;
+type ExactRates = Record<Pollutant['rateField'], Big | null>;
+
+function parseRates({ sedimentLbAcYr, nLbAcYr, pLbAcYr }: RateValues): ExactRates {
+  const parseRate = (rate: number | null): Big | null => (rate == null ? null : new Big(rate));
+  return {
+    sedimentLbAcYr: parseRate(sedimentLbAcYr),
+    nLbAcYr: parseRate(nLbAcYr),
+    pLbAcYr: parseRate(pLbAcYr),
+  };
 }
 
 export function createLoadFactors(
   bmpTypes: readonly BmpType[],
-  loadingRates: readonly LoadingRate[],
+  loadingRates: readonly RateValues[],
 ): LoadFactors {
   return {
     bmpTypesById: new Map(bmpTypes.map((bmpType) => [bmpType.id, bmpType])),
     ratesByLandUse: new Map(loadingRates.map((rate) => [normalizeText(rate.landUse), rate])),
+    exactRatesByLandUse: new Map(
+      loadingRates.map((rate) => [normalizeText(rate.landUse), parseRates(rate)]),
+    ),
   };
 }
 
@@ -32,7 +49,9 @@ export function sumAdditionalAcres(area: Pick<DrainageArea, 'additionalLandUses'
 /** The acres of each land use, the main one first. Empty when the drainage area is unknown. */
 export function splitDrainageArea(area: DrainageArea): { landUse: string | null; acres: Big }[] {
   if (area.drainageAcres === null) return [];
-  const remainingAcres = new Big(area.drainageAcres).minus(sumAdditionalAcres(area));
+  const totalAcres = new Big(area.drainageAcres);
+  if (area.additionalLandUses.length === 0) return [{ landUse: area.landUse, acres: totalAcres }];
+  const remainingAcres = totalAcres.minus(sumAdditionalAcres(area));
   const parts = area.additionalLandUses.map(({ landUse, acres }) => ({
     landUse,
     acres: new Big(acres),
@@ -50,9 +69,12 @@ export function calculateGeneratedLb(
 ): Big | null {
   let generatedLb: Big | null = null;
   for (const { landUse, acres } of splitDrainageArea(area)) {
-    const rate = factors.ratesByLandUse.get(normalizeText(landUse ?? ''))?.[pollutant.rateField];
+    const rate = factors.exactRatesByLandUse.get(normalizeText(landUse ?? ''))?.[
+      pollutant.rateField
+    ];
     if (rate == null) return null;
-    generatedLb = acres.times(rate).plus(generatedLb ?? 0);
+    const partLb = acres.times(rate);
+    generatedLb = generatedLb ? partLb.plus(generatedLb) : partLb;
   }
   return generatedLb;
 }
@@ -85,4 +107,9 @@ export function estimateLoads(bmp: LoadInputs, factors: LoadFactors): BmpLoads {
 /** Formats a load as "1,360.0", or an unknown load as "—". */
 export function formatLoad(loadLb: number | null): string {
   return loadLb === null ? '—' : groupDigits(new Big(loadLb).toFixed(1, Big.roundHalfUp));
+}
+
+/** Formats an input, such as acres or a rate, with all its digits: "2,953.49", or "—" when unknown. */
+export function formatQuantity(quantity: Big | number | null): string {
+  return quantity === null ? '—' : groupDigits(new Big(quantity).toFixed());
 }

@@ -1,2 +1,3 @@
 export * from './estimate';
+export * from './explanation';
 export * from './pollutants';

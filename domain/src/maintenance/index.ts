@@ -1,2 +1,3 @@
 export * from './flags';
 export * from './sites';
+export * from './work-item-counts';

@@ -1,0 +1,3 @@
+export * from './credit';
+export * from './draft-loads';
+export * from './series';

@@ -1,0 +1,72 @@
+import { formatList, normalizeText } from '../text';
+import { calculateLoadLb, formatQuantity, roundLoadLb, splitDrainageArea } from './estimate';
+import type { LoadFactors, LoadInputs } from './estimate';
+import { POLLUTANTS } from './pollutants';
+import type { Pollutant } from './pollutants';
+
+/** An area converted from square feet has more digits than a reader can use. */
+const MAX_ACRE_DECIMAL_PLACES = 6;
+
+export interface LoadLine {
+  label: Pollutant['label'];
+  loadLb: number | null;
+  /** Such as "2 ac × 800 lb/ac/yr × 85%". `null` when the load is unknown. */
+  formula: string | null;
+}
+
+export interface LoadExplanation {
+  lines: LoadLine[];
+  missingInputs: string[];
+}
+
+function describeFormula(bmp: LoadInputs, pollutant: Pollutant, factors: LoadFactors): string {
+  const terms = splitDrainageArea(bmp).map(({ landUse, acres }) => {
+    const rate = factors.ratesByLandUse.get(normalizeText(landUse ?? ''))?.[pollutant.rateField];
+    return `${formatQuantity(acres.round(MAX_ACRE_DECIMAL_PLACES))} ac × ${formatQuantity(rate ?? null)} lb/ac/yr`;
+  });
+  const sum = terms.join(' + ');
+  const removalPercent = factors.bmpTypesById.get(bmp.bmpTypeId)?.[pollutant.removalField];
+  return `${terms.length > 1 ? `(${sum})` : sum} × ${formatQuantity(removalPercent ?? null)}%`;
+}
+
+function formatPollutantNames(isIncluded: (pollutant: Pollutant) => boolean): string {
+  return formatList(POLLUTANTS.filter(isIncluded).map(({ key }) => key));
+}
+
+function describeMissingRates(landUse: string | null, factors: LoadFactors): string[] {
+  if (landUse === null) return ['The land use is missing.'];
+  const rate = factors.ratesByLandUse.get(normalizeText(landUse));
+  if (!rate) return [`The land use "${landUse}" has no loading rates.`];
+  const names = formatPollutantNames(({ rateField }) => rate[rateField] === null);
+  return names ? [`The land use "${rate.landUse}" has no loading rate for ${names}.`] : [];
+}
+
+function describeMissingEfficiencies(bmpTypeId: string, factors: LoadFactors): string[] {
+  const bmpType = factors.bmpTypesById.get(bmpTypeId);
+  if (!bmpType) return ['The BMP type is missing.'];
+  const names = formatPollutantNames(({ removalField }) => bmpType[removalField] === null);
+  return names ? [`The type "${bmpType.name}" has no removal efficiency for ${names}.`] : [];
+}
+
+/** One sentence for each input that leaves a load unknown. */
+export function listMissingLoadInputs(bmp: LoadInputs, factors: LoadFactors): string[] {
+  const isAreaMissing = bmp.drainageAcres === null;
+  const parts = isAreaMissing ? [bmp] : splitDrainageArea(bmp);
+  return [
+    ...describeMissingEfficiencies(bmp.bmpTypeId, factors),
+    ...(isAreaMissing ? ['The drainage area is missing.'] : []),
+    ...new Set(parts.flatMap(({ landUse }) => describeMissingRates(landUse, factors))),
+  ];
+}
+
+export function explainLoads(bmp: LoadInputs, factors: LoadFactors): LoadExplanation {
+  const lines = POLLUTANTS.map((pollutant): LoadLine => {
+    const loadLb = calculateLoadLb(bmp, pollutant, factors);
+    return {
+      label: pollutant.label,
+      loadLb: roundLoadLb(loadLb),
+      formula: loadLb && describeFormula(bmp, pollutant, factors),
+    };
+  });
+  return { lines, missingInputs: listMissingLoadInputs(bmp, factors) };
+}
