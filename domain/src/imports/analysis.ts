@@ -1,0 +1,116 @@
+import { isBlank } from '../schemas';
+import { cleanText, toKeyword, toMatchKey } from './cells/text';
+import { getImportDefinition } from './definitions';
+import type { ImportField } from './definitions';
+import type { ImportResource, SourceOptions } from './options';
+import { HEADER_SEARCH_ROW_COUNT, findTable } from './table';
+import type { Sheet, SourceRow } from './table';
+
+export const MAX_DISTINCT_VALUE_COUNT = 200;
+const MAX_SAMPLE_LENGTH = 300;
+/** A shorter synonym, such as "area", is part of too many unrelated headers. */
+const MIN_PARTIAL_MATCH_LENGTH = 11;
+
+export interface ColumnSummary {
+  header: string;
+  /** The first `MAX_DISTINCT_VALUE_COUNT` different values, ignoring letter case and spacing. */
+  distinctValues: string[];
+  hasMoreValues: boolean;
+}
+
+/** The response of `POST /imports/analysis`. */
+export interface FileAnalysis {
+  sheetNames: string[];
+  sheetName: string;
+  headerRowNumber: number;
+  /** The rows that could be chosen as the header. Empty for GeoJSON. */
+  leadingRows: { rowNumber: number; text: string }[];
+  rowCount: number;
+  columns: ColumnSummary[];
+  suggestedMappings: Record<string, string>;
+}
+
+function listSynonyms({ synonyms = [], label, name, kind }: ImportField): string[] {
+  // A column named "ID" is the agency's own, and one named "Location" holds a description.
+  const isNameMisleading = name === 'id' || kind === 'geometry';
+  return [...synonyms, label, ...(isNameMisleading ? [] : [name])].map(toKeyword);
+}
+
+function isExactMatch(keyword: string, synonym: string): boolean {
+  return keyword === synonym;
+}
+
+function isPartialMatch(keyword: string, synonym: string): boolean {
+  return synonym.length >= MIN_PARTIAL_MATCH_LENGTH && keyword.includes(synonym);
+}
+
+/** Suggests each header for at most one field. */
+export function suggestColumnMappings(
+  resource: ImportResource,
+  headers: string[],
+): Record<string, string> {
+  const mappings: Record<string, string> = {};
+  let unusedColumns = headers.map((header) => ({ header, keyword: toKeyword(header) }));
+  for (const isMatch of [isExactMatch, isPartialMatch]) {
+    for (const field of getImportDefinition(resource).fields) {
+      if (mappings[field.name]) continue;
+      const [column] = listSynonyms(field).flatMap((synonym) =>
+        unusedColumns.filter(({ keyword }) => isMatch(keyword, synonym)),
+      );
+      if (!column) continue;
+      mappings[field.name] = column.header;
+      unusedColumns = unusedColumns.filter((other) => other !== column);
+    }
+  }
+  return mappings;
+}
+
+function summarizeColumn(header: string, columnIndex: number, rows: SourceRow[]): ColumnSummary {
+  const seenCells = new Set<unknown>();
+  const valuesByKey = new Map<string, string>();
+  for (const { cells } of rows) {
+    const cell = cells[columnIndex] ?? '';
+    if (seenCells.has(cell)) continue;
+    seenCells.add(cell);
+    const text = cleanText(String(cell).slice(0, MAX_SAMPLE_LENGTH));
+    if (text && !valuesByKey.has(toMatchKey(text))) valuesByKey.set(toMatchKey(text), text);
+    if (valuesByKey.size > MAX_DISTINCT_VALUE_COUNT) break;
+  }
+  return {
+    header,
+    distinctValues: [...valuesByKey.values()].slice(0, MAX_DISTINCT_VALUE_COUNT),
+    hasMoreValues: valuesByKey.size > MAX_DISTINCT_VALUE_COUNT,
+  };
+}
+
+function listFilledCells(row: SourceRow): string[] {
+  return row.cells.filter((cell) => !isBlank(cell)).map(cleanText);
+}
+
+export function analyzeSheets(sheets: Sheet[], options: SourceOptions): FileAnalysis {
+  // A header has recognized names, and more words than a title or a row of numbers and dates.
+  const { sheet, headers, headerRowNumber, rows } = findTable(
+    sheets,
+    options,
+    (candidates, row) => {
+      const suggestionCount = Object.keys(
+        suggestColumnMappings(options.resource, candidates),
+      ).length;
+      return (
+        2 * suggestionCount + listFilledCells(row).filter((text) => /^\p{L}/u.test(text)).length
+      );
+    },
+  );
+  return {
+    sheetNames: sheets.filter((other) => other.rows.length > 0).map(({ name }) => name),
+    sheetName: sheet.name,
+    headerRowNumber,
+    leadingRows: sheet.rows.slice(0, sheet.isLayer ? 0 : HEADER_SEARCH_ROW_COUNT).map((row) => ({
+      rowNumber: row.rowNumber,
+      text: listFilledCells(row).join(', ').slice(0, MAX_SAMPLE_LENGTH),
+    })),
+    rowCount: rows.length,
+    columns: headers.map((header, index) => summarizeColumn(header, index, rows)),
+    suggestedMappings: suggestColumnMappings(options.resource, headers),
+  };
+}

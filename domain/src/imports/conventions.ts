@@ -1,0 +1,77 @@
+/** Decides how to read ambiguous cells, such as 3/4/2024 and 1,250, from the unambiguous ones. */
+import { NUMERIC_DATE_PATTERN } from './cells/dates';
+import { parseDecimal, parseNumberCell, splitQuantity } from './cells/numbers';
+import { toMatchKey } from './cells/text';
+import type { Cell } from './cells/text';
+import { getCell } from './columns';
+import type { Column } from './columns';
+import type { ImportField } from './definitions';
+import type { Conventions } from './options';
+import type { SourceRow } from './table';
+
+type ListCells = (...kinds: ImportField['kind'][]) => Cell[];
+
+function inferDateOrder(listCells: ListCells, stated: Conventions): Conventions['dateOrder'] {
+  const dates = listCells('date').flatMap((cell) => {
+    const [, first, separator, second] = NUMERIC_DATE_PATTERN.exec(toMatchKey(cell)) ?? [];
+    return separator ? [{ first: Number(first), second: Number(second), separator }] : [];
+  });
+  if (dates.length === 0) return undefined;
+  const monthFirstCount = dates.filter(({ second }) => second > 12).length;
+  const dayFirstCount = dates.filter(({ first }) => first > 12).length;
+  // Dates written with points, such as 03.04.2024, are European.
+  const isDayFirst =
+    dayFirstCount === monthFirstCount
+      ? dates.every(({ separator }) => separator === '.')
+      : dayFirstCount > monthFirstCount;
+  return stated.dateOrder ?? (isDayFirst ? 'day_first' : 'month_first');
+}
+
+function countReadings(cells: Cell[]): { ambiguousCount: number; commaMajority: number } {
+  let ambiguousCount = 0;
+  let commaMajority = 0;
+  for (const cell of cells) {
+    const { amount } = splitQuantity(cell);
+    const pointValue = parseDecimal(amount, '.');
+    const commaValue = parseDecimal(amount, ',');
+    if (pointValue === commaValue) continue;
+    if (pointValue === null) commaMajority += 1;
+    else if (commaValue === null) commaMajority -= 1;
+    else ambiguousCount += 1;
+  }
+  return { ambiguousCount, commaMajority };
+}
+
+function inferDecimalSeparator(
+  listCells: ListCells,
+  stated: Conventions,
+): Conventions['decimalSeparator'] {
+  const { ambiguousCount, commaMajority } = countReadings(listCells('number', 'percent', 'area'));
+  if (ambiguousCount === 0) return undefined;
+  const majority = commaMajority || countReadings(listCells('coordinate')).commaMajority;
+  return stated.decimalSeparator ?? (majority > 0 ? ',' : '.');
+}
+
+function inferPercentScale(listCells: ListCells, stated: Conventions): Conventions['percentScale'] {
+  const values = listCells('percent').flatMap((cell) => parseNumberCell(cell, stated).value ?? []);
+  const areFractions =
+    values.some((value) => value > 0 && value < 1) && values.every((value) => value <= 1);
+  return stated.percentScale ?? (areFractions ? 'fraction' : undefined);
+}
+
+/** A `stated` convention takes precedence. One that no cell depends on is left `undefined`. */
+export function inferConventions(
+  rows: SourceRow[],
+  columns: Column[],
+  stated: Conventions,
+): Conventions {
+  const listCells: ListCells = (...kinds) =>
+    columns
+      .filter(({ field }) => kinds.includes(field.kind))
+      .flatMap((column) => [...new Set(rows.map((row) => getCell(row, column)))]);
+  return {
+    dateOrder: inferDateOrder(listCells, stated),
+    decimalSeparator: inferDecimalSeparator(listCells, stated),
+    percentScale: inferPercentScale(listCells, stated),
+  };
+}

@@ -1,0 +1,26 @@
+import { OFFICE_STAFF, canWrite } from '../../resources';
+import type { Role } from '../../schemas';
+import type { ImportResource } from '../options';
+import { bmps } from './bmps';
+import { contacts } from './contacts';
+import { bmpTypes, loadingRates } from './load-factors';
+import { projects } from './projects';
+import type { ImportDefinition } from './types';
+
+export * from './types';
+
+const DEFINITIONS: Record<ImportResource, ImportDefinition> = {
+  bmps,
+  projects,
+  contacts,
+  'bmp-types': bmpTypes,
+  'loading-rates': loadingRates,
+};
+
+export function getImportDefinition(resource: ImportResource): ImportDefinition {
+  return DEFINITIONS[resource];
+}
+
+export function canImport(role: Role, resource: ImportResource): boolean {
+  return OFFICE_STAFF.includes(role) && canWrite(role, resource, 'create');
+}

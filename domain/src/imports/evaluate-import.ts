@@ -1,0 +1,113 @@
+import type { FieldErrors } from '../errors';
+import type { MemoryRepository } from '../repository';
+import { toMatchKey } from './cells/text';
+import { createChangeSet } from './change-set';
+import type { ImportEnvironment, ImportWrite } from './change-set';
+import { saveLinks } from './links';
+import type { PendingLink } from './links';
+import type { ImportPlan } from './plan';
+import type { ImportResult, RowProblem } from './result';
+import { createRowImporter } from './row-importer';
+import { findOutlierRowNumbers, sumAreas } from './summary';
+import type { AcceptedRow } from './summary';
+
+const STEPS_PER_PROGRESS_REPORT = 100;
+
+/** Names each stored field as the options do: `bmpTypeId` becomes `bmpTypeName` unless they use it. */
+function listProblems(
+  rowNumber: number,
+  messages: FieldErrors,
+  { definition, options }: ImportPlan,
+): RowProblem[] {
+  return Object.entries(messages).map(([recordField, message]) => {
+    const name =
+      definition.fields.find((field) => field.recordField === recordField)?.name ?? recordField;
+    const usesRecordField =
+      recordField in options.columnMappings ||
+      (recordField in options.defaultValues && !(name in options.columnMappings));
+    return { rowNumber, field: usesRecordField ? recordField : name, message };
+  });
+}
+
+/**
+ * Passes every row of `plan` through the write rules, and returns the records to save.
+ *
+ * @param repository A disposable copy of the records that the rules read. It is modified.
+ * @param onProgress Awaited at short intervals, so that the caller can yield to other work.
+ */
+export async function evaluateImport(
+  plan: ImportPlan,
+  repository: MemoryRepository,
+  environment: ImportEnvironment,
+  onProgress?: (completedRowCount: number) => Promise<void>,
+): Promise<{ result: ImportResult; writes: ImportWrite[] }> {
+  const { resource } = plan.options;
+  const changeSet = createChangeSet(repository, environment);
+  const importer = createRowImporter(plan, changeSet);
+  const areaField = plan.columns.find(({ field }) => field.kind === 'area')?.field;
+  const linkField = plan.definition.fields.find(({ lookup }) => lookup?.resource === resource);
+
+  const acceptedRows: AcceptedRow[] = [];
+  const rowErrors: RowProblem[] = [];
+  let rowWarnings: RowProblem[] = [];
+  const links: PendingLink[] = [];
+  const recordIdsByFileId = new Map<string, string>();
+  let stepCount = 0;
+
+  async function onStep(): Promise<void> {
+    stepCount += 1;
+    if (stepCount % STEPS_PER_PROGRESS_REPORT === 0)
+      await onProgress?.(Math.min(stepCount, plan.table.rows.length));
+  }
+
+  for (const sourceRow of plan.table.rows) {
+    await onStep();
+    const row = plan.parseRow(sourceRow);
+    const { rowNumber, values } = row;
+    const linkTarget = linkField && values[linkField.name];
+    if (linkTarget) values[linkField.name] = undefined;
+
+    const record = await importer.importRow(row);
+    if (!record) {
+      rowErrors.push(...listProblems(rowNumber, row.errors, plan));
+      continue;
+    }
+    rowWarnings.push(...listProblems(rowNumber, row.warnings, plan));
+    acceptedRows.push({
+      rowNumber,
+      record,
+      acres: (areaField && (values[areaField.name] as number | null)) ?? null,
+    });
+    if (linkTarget) links.push({ rowNumber, recordId: record.id, targetText: String(linkTarget) });
+    if (values.id && values.id !== record.id)
+      recordIdsByFileId.set(toMatchKey(String(values.id)), record.id);
+  }
+
+  if (linkField?.lookup && links.length > 0) {
+    const context = {
+      field: linkField.name,
+      lookup: linkField.lookup,
+      changeSet,
+      recordIdsByFileId,
+      onStep,
+    };
+    rowWarnings = rowWarnings.concat(await saveLinks(links, context));
+  }
+
+  const writes = [...changeSet.writesByKey.values()];
+  const rowWrites = writes.filter((write) => write.resource === resource);
+  const createdCount = rowWrites.filter(({ previous }) => !previous).length;
+  const result: ImportResult = {
+    createdCount,
+    updatedCount: rowWrites.length - createdCount,
+    unchangedCount: acceptedRows.length - rowWrites.length,
+    rejectedCount: plan.table.rows.length - acceptedRows.length,
+    rowErrors,
+    rowWarnings: rowWarnings.sort((first, second) => first.rowNumber - second.rowNumber),
+    area: areaField ? sumAreas(acceptedRows) : null,
+    conventions: plan.conventions,
+    createdValues: importer.getCreatedValues(),
+    outlierRowNumbers: findOutlierRowNumbers(acceptedRows),
+  };
+  return { result, writes };
+}

@@ -1,0 +1,12 @@
+export * from './analysis';
+export { findHeaderUnit } from './cells/areas';
+export { findChoice } from './cells/parse-cell';
+export { toMatchKey } from './cells/text';
+export type { Cell } from './cells/text';
+export type { ImportEnvironment, ImportWrite } from './change-set';
+export * from './definitions';
+export * from './evaluate-import';
+export * from './options';
+export * from './plan';
+export * from './result';
+export * from './table';

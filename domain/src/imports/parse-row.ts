@@ -1,0 +1,87 @@
+import type { FieldErrors } from '../errors';
+import type { FieldValues } from '../mutations';
+import { isBlank } from '../schemas';
+import { parseCell } from './cells/parse-cell';
+import type { CellContext } from './cells/parse-cell';
+import { parsePosition } from './cells/positions';
+import { toKeyword } from './cells/text';
+import type { Cell, CellResult } from './cells/text';
+import { getCell } from './columns';
+import type { Column } from './columns';
+import { getRecordField } from './definitions';
+import type { SourceRow, Table } from './table';
+
+/** A row's values and problems, by stored field. An empty cell's value is `null`. */
+export interface ParsedRow {
+  rowNumber: number;
+  values: FieldValues;
+  errors: FieldErrors;
+  warnings: FieldErrors;
+}
+
+const TOTALS_LABEL_PATTERN = /^((grand)?totals?|sum)$/;
+const MAX_CACHED_CELL_COUNT = 5000;
+
+export function applyCellResult(
+  row: ParsedRow,
+  field: string,
+  { value, error, warning }: CellResult,
+): void {
+  row.values[field] = value;
+  if (error) row.errors[field] = error;
+  if (warning) row.warnings[field] = warning;
+}
+
+function findStructureError(row: SourceRow, { headers, rows, sheet }: Table): string | undefined {
+  if (row.error || sheet.isLayer) return row.error;
+  if (!row.cells.slice(headers.length).every(isBlank)) {
+    return `This row has ${row.cells.length} cells, but the header has ${headers.length}. Put quotation marks around a value that contains the separator.`;
+  }
+  const isTotalsRow =
+    row === rows.at(-1) &&
+    TOTALS_LABEL_PATTERN.test(toKeyword(row.cells.find((cell) => !isBlank(cell)) ?? ''));
+  return isTotalsRow ? 'This row holds totals, not a record.' : undefined;
+}
+
+/** Replaces `latitude` and `longitude` with `location`, unless a shape has already set it. */
+function combineCoordinates(row: ParsedRow): ParsedRow {
+  const { latitude, longitude, ...values } = row.values;
+  const warnings = { ...row.warnings };
+  if (values.location || warnings.latitude || warnings.longitude) return { ...row, values };
+
+  if (typeof latitude === 'number' && typeof longitude === 'number') {
+    const { value, warning } = parsePosition([longitude, latitude]);
+    values.location = value;
+    const isOnlyLongitudeInvalid = Math.abs(latitude) <= 90 && Math.abs(longitude) > 180;
+    if (warning) warnings[isOnlyLongitudeInvalid ? 'longitude' : 'latitude'] = warning;
+  } else if (latitude != null || longitude != null) {
+    const missingField = latitude == null ? 'latitude' : 'longitude';
+    warnings[missingField] = `The position is left out: it has no ${missingField}.`;
+  } else if (latitude === null && !warnings.location) {
+    values.location = null;
+  }
+  return { ...row, values, warnings };
+}
+
+export function createRowParser(
+  table: Table,
+  columns: Column[],
+  context: CellContext,
+): (row: SourceRow) => ParsedRow {
+  // Dates, types and statuses repeat down a column, and a date is slow to parse.
+  const cachedColumns = columns.map((column) => ({ column, cache: new Map<Cell, CellResult>() }));
+
+  return (sourceRow) => {
+    const row: ParsedRow = { rowNumber: sourceRow.rowNumber, values: {}, errors: {}, warnings: {} };
+    const structureError = findStructureError(sourceRow, table);
+    if (structureError) return { ...row, errors: { row: structureError } };
+
+    for (const { column, cache } of cachedColumns) {
+      const cell = getCell(sourceRow, column);
+      const result = cache.get(cell) ?? parseCell(cell, column.field, context);
+      if (cache.size < MAX_CACHED_CELL_COUNT) cache.set(cell, result);
+      applyCellResult(row, getRecordField(column.field), result);
+    }
+    return combineCoordinates(row);
+  };
+}

@@ -1,0 +1,67 @@
+import type { DateContext } from './cells/dates';
+import { bindColumns, getAreaUnit, getImportField } from './columns';
+import type { Column } from './columns';
+import { inferConventions } from './conventions';
+import type { CalendarDate } from '../dates';
+import type { FieldValues } from '../mutations';
+import { isBlank } from '../schemas';
+import { getImportDefinition, getRecordField } from './definitions';
+import type { ImportDefinition, ImportField } from './definitions';
+import type { Conventions, ImportOptions } from './options';
+import { createRowParser } from './parse-row';
+import type { ParsedRow } from './parse-row';
+import { findColumnIndex, findTable } from './table';
+import type { Sheet, SourceRow, Table } from './table';
+
+/** Everything about an import that follows from the file and the options alone. */
+export interface ImportPlan {
+  options: ImportOptions;
+  definition: ImportDefinition;
+  table: Table;
+  columns: Column[];
+  conventions: Conventions;
+  /** Keyed by stored field. */
+  defaultValues: FieldValues;
+  creatableFields: ImportField[];
+  today: CalendarDate;
+  parseRow: (row: SourceRow) => ParsedRow;
+}
+
+/** @throws DomainError when the options do not fit the file. */
+export function planImport(
+  sheets: Sheet[],
+  options: ImportOptions,
+  { today, timeZone }: DateContext,
+): ImportPlan {
+  const { resource } = options;
+  const mappedHeaders = Object.entries(options.columnMappings)
+    .filter(([name]) => getImportField(resource, name, 'columnMappings'))
+    .map(([, header]) => header);
+  const table = findTable(
+    sheets,
+    options,
+    (headers) => mappedHeaders.filter((header) => findColumnIndex(headers, header) >= 0).length,
+  );
+  const columns = bindColumns(table, options);
+  const areaUnit = getAreaUnit(columns, options);
+  const conventions = inferConventions(table.rows, columns, options);
+  const defaultEntries = Object.entries(options.defaultValues)
+    .map(([name, value]) => [
+      getRecordField(getImportField(resource, name, 'defaultValues')),
+      value,
+    ])
+    .filter(([, value]) => !isBlank(value));
+  return {
+    options,
+    definition: getImportDefinition(resource),
+    table,
+    columns,
+    conventions,
+    defaultValues: Object.fromEntries(defaultEntries),
+    creatableFields: options.createMissing.map((name) =>
+      getImportField(resource, name, 'createMissing'),
+    ),
+    today,
+    parseRow: createRowParser(table, columns, { ...conventions, areaUnit, today, timeZone }),
+  };
+}

@@ -1,0 +1,110 @@
+import { DomainError, createValidationError } from '../errors';
+import { formatCount, formatList } from '../text';
+import { cleanText, quoteCell, toKeyword, toMatchKey } from './cells/text';
+import type { Cell } from './cells/text';
+import { MAX_IMPORT_ROW_COUNT } from './options';
+import type { SourceOptions } from './options';
+
+export interface SourceRow {
+  rowNumber: number;
+  cells: Cell[];
+  /** Why the row could not be split into cells. */
+  error?: string;
+}
+
+/** A worksheet, a CSV file or a GeoJSON layer, without its empty rows. */
+export interface Sheet {
+  name: string;
+  rows: SourceRow[];
+  /** In a GeoJSON layer, the header is row 0 and the last column holds the geometry. */
+  isLayer?: boolean;
+}
+
+export interface Table {
+  sheet: Sheet;
+  headerRowNumber: number;
+  /** Distinct and never empty. */
+  headers: string[];
+  rows: SourceRow[];
+}
+
+/** The number of leading rows that are searched for the header. */
+export const HEADER_SEARCH_ROW_COUNT = 50;
+export const MAX_COLUMN_COUNT = 1000;
+
+export function createFileError(message: string, status = 422): DomainError {
+  const code = status === 413 ? 'payload_too_large' : 'invalid_file';
+  return new DomainError(status, { code, message, fieldErrors: { file: message } });
+}
+
+export function createRowLimitError(): DomainError {
+  const limit = formatCount(MAX_IMPORT_ROW_COUNT, 'row');
+  return createFileError(`An import can have at most ${limit}. Split this file into smaller ones.`);
+}
+
+export function checkColumnCount(columnCount: number): void {
+  if (columnCount <= MAX_COLUMN_COUNT) return;
+  throw createFileError(`An import can have at most ${formatCount(MAX_COLUMN_COUNT, 'column')}.`);
+}
+
+function createHeaders(cells: Cell[]): string[] {
+  checkColumnCount(cells.length);
+  const keys = cells.map(toMatchKey);
+  return keys.map((key, index) => {
+    if (key === '') return `Column ${index + 1}`;
+    const text = cleanText(cells[index] ?? '');
+    return keys.indexOf(key) === keys.lastIndexOf(key) ? text : `${text} (column ${index + 1})`;
+  });
+}
+
+/** Ignores letter case and spacing, and then punctuation. Returns -1 when no column matches. */
+export function findColumnIndex(headers: string[], header: string): number {
+  const index = headers.map(toMatchKey).indexOf(toMatchKey(header));
+  const keyword = toKeyword(header);
+  return index >= 0 || keyword === '' ? index : headers.map(toKeyword).indexOf(keyword);
+}
+
+function selectSheets(sheets: Sheet[], sheetName: string | undefined): Sheet[] {
+  if (sheetName === undefined) return sheets;
+  const sheet = sheets.find(({ name }) => toMatchKey(name) === toMatchKey(sheetName));
+  if (sheet) return [sheet];
+  const names = formatList(sheets.map(({ name }) => quoteCell(name)));
+  throw createValidationError({
+    sheetName: `This file has no sheet ${quoteCell(sheetName)}. It has ${names}.`,
+  });
+}
+
+function listHeaderCandidates(
+  { rows, isLayer }: Sheet,
+  headerRowNumber: number | undefined,
+): SourceRow[] {
+  if (isLayer) return rows.slice(0, 1);
+  if (headerRowNumber === undefined) return rows.slice(0, HEADER_SEARCH_ROW_COUNT);
+  return rows.filter((row) => row.rowNumber === headerRowNumber);
+}
+
+/** Returns the table under the first of the rows that `scoreHeaders` rates highest. */
+export function findTable(
+  sheets: Sheet[],
+  options: SourceOptions,
+  scoreHeaders: (headers: string[], row: SourceRow) => number,
+): Table {
+  const candidates = selectSheets(sheets, options.sheetName).flatMap((sheet) =>
+    listHeaderCandidates(sheet, options.headerRowNumber).map((row) => {
+      const headers = createHeaders(row.cells);
+      return { sheet, headers, headerRowNumber: row.rowNumber, score: scoreHeaders(headers, row) };
+    }),
+  );
+  const [best] = candidates.sort((first, second) => second.score - first.score);
+  if (!best && options.headerRowNumber) {
+    throw createValidationError({
+      headerRowNumber: `Row ${options.headerRowNumber} is empty. Choose the row with the column names.`,
+    });
+  }
+  if (!best) throw createFileError('This file is empty.');
+
+  const { sheet, headers, headerRowNumber } = best;
+  const rows = sheet.rows.filter((row) => row.rowNumber > headerRowNumber);
+  if (rows.length > MAX_IMPORT_ROW_COUNT) throw createRowLimitError();
+  return { sheet, headers, headerRowNumber, rows };
+}
