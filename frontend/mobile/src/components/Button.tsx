@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button as PaperButton, IconButton as PaperIconButton } from 'react-native-paper';
+import { usePalette } from '../theme/use-palette';
+import type { IconName } from './Icon';
+
+/** A labeled command that a component renders as a button. */
+export interface Action {
+  label: string;
+  icon?: IconName;
+  onPress: () => void;
+}
+
+const PAPER_MODES = {
+  primary: 'contained',
+  secondary: 'contained-tonal',
+  text: 'text',
+  danger: 'text',
+} as const;
+
+interface ButtonProps extends Action {
+  variant?: keyof typeof PAPER_MODES;
+  isLoading?: boolean;
+  disabled?: boolean;
+  /** Distinguishes buttons that share a `label`. */
+  accessibilityLabel?: string;
+}
+
+export function Button({
+  label,
+  icon,
+  onPress,
+  variant = 'primary',
+  isLoading = false,
+  disabled = false,
+  accessibilityLabel = label,
+}: ButtonProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <PaperButton
+      mode={PAPER_MODES[variant]}
+      icon={icon}
+      textColor={variant === 'danger' ? palette.danger : undefined}
+      loading={isLoading}
+      disabled={disabled || isLoading}
+      accessibilityLabel={accessibilityLabel}
+      onPress={() => onPress()}
+      style={styles.button}
+      contentStyle={styles.content}
+      labelStyle={styles.label}
+    >
+      {label}
+    </PaperButton>
+  );
+}
+
+interface IconButtonProps extends Required<Action> {
+  color?: string;
+  disabled?: boolean;
+}
+
+export function IconButton({
+  label,
+  icon,
+  onPress,
+  color,
+  disabled,
+}: IconButtonProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <PaperIconButton
+      icon={icon}
+      iconColor={color ?? palette.primary}
+      accessibilityLabel={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={styles.iconButton}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { borderRadius: 12 },
+  content: { minHeight: 48 },
+  label: { fontSize: 16, fontWeight: '600', letterSpacing: 0 },
+  iconButton: { width: 48, height: 48, borderRadius: 24, margin: 0 },
+});

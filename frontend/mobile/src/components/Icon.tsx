@@ -1,0 +1,17 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ComponentProps, ReactElement } from 'react';
+import { usePalette } from '../theme/use-palette';
+
+export type IconName = ComponentProps<typeof Ionicons>['name'];
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: string;
+}
+
+/** A decorative icon. The control that holds it carries the accessible name. */
+export function Icon({ name, size = 22, color }: IconProps): ReactElement {
+  const palette = usePalette();
+  return <Ionicons name={name} size={size} color={color ?? palette.secondaryText} aria-hidden />;
+}

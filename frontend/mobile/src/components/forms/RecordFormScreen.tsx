@@ -1,0 +1,99 @@
+import type { FieldValues } from '@siltline/domain/mutations';
+import { getDefinition } from '@siltline/domain/resources';
+import type { RecordLink, RecordOf, ResourceName } from '@siltline/domain/schemas';
+import { capitalizeText } from '@siltline/domain/text';
+import { useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useAppNavigation } from '../../navigation/param-list';
+import { useAccount, useRejection } from '../../sync';
+import { BlockingRecordsDialog, listBlockingRecords } from '../BlockingRecordsDialog';
+import { DeleteButton } from '../DeleteButton';
+import { getErrorMessage } from '../error-message';
+import { Notice } from '../Notice';
+import { MissingRecordState } from '../ScreenStates';
+import { showErrorToast, showToast } from '../ToastHost';
+import { useCanWrite } from '../use-can-write';
+import { useDiscardGuard } from '../use-discard-guard';
+import { useHeader } from '../use-header';
+import { FormScreen } from './FormScreen';
+import { getPhotoChanges } from './PhotoField';
+import type { RecordForm } from './use-record-form';
+
+interface RecordFormScreenProps<Name extends ResourceName> {
+  form: RecordForm<Name>;
+  /** Defaults to "New fee", "Edit fee" or, when read-only, "Fee". */
+  title?: string;
+  /** The form is also read-only for a role that cannot write the resource. */
+  isReadOnly?: boolean;
+  /** Turn it off when the record's detail screen has the button. */
+  hasDeleteButton?: boolean;
+  /** Runs after validation. Resolving to `false` cancels the save. */
+  confirmSave?: (values: FieldValues) => Promise<boolean>;
+  /** Defaults to closing the screen. */
+  onSaved?: (record: RecordOf<Name>) => void;
+  children: ReactNode;
+}
+
+/** The screen that creates, edits and deletes one record. */
+export function RecordFormScreen<Name extends ResourceName>(
+  props: RecordFormScreenProps<Name>,
+): ReactElement {
+  const { form, hasDeleteButton = true, confirmSave, onSaved, children } = props;
+  const { resource, recordId, isNew } = form;
+  const { label } = getDefinition(resource);
+  const account = useAccount();
+  const navigation = useAppNavigation();
+  const rejection = useRejection(recordId);
+  const isReadOnly = !useCanWrite(resource, isNew ? 'create' : 'update') || props.isReadOnly;
+  const [refusal, setRefusal] = useState<{ message: string; records: RecordLink[] } | null>(null);
+  const { isDirty } = useFormState({ control: form.control });
+  const disableGuard = useDiscardGuard(isDirty, () => deletePhotos(getPhotoChanges(form).addedIds));
+  useHeader(
+    props.title ?? (isReadOnly ? capitalizeText(label) : `${isNew ? 'New' : 'Edit'} ${label}`),
+  );
+
+  async function deletePhotos(photoIds: string[]): Promise<void> {
+    for (const id of photoIds)
+      await account.deleteRecord('photo-records', id).catch(showErrorToast);
+  }
+
+  async function saveForm(values: FieldValues): Promise<void> {
+    if (confirmSave && !(await confirmSave(values))) return;
+    const record = await form.saveRecord(values).catch((error: unknown) => {
+      const records = listBlockingRecords(error);
+      if (records.length > 0) setRefusal({ message: getErrorMessage(error), records });
+      throw error;
+    });
+    showToast(`${capitalizeText(label)} saved`);
+    await deletePhotos(getPhotoChanges(form).removedIds);
+    disableGuard();
+    if (onSaved) onSaved(record);
+    else navigation.goBack();
+  }
+
+  function closeDeletedRecord(): void {
+    disableGuard();
+    navigation.goBack();
+  }
+
+  if (!isNew && !form.record) return <MissingRecordState label={label} />;
+  return (
+    <FormScreen form={form} isReadOnly={isReadOnly} onSubmit={saveForm}>
+      {rejection && (
+        <Notice tone="error" title="The server refused this change" message={rejection.message} />
+      )}
+      {children}
+      {!isNew && !isReadOnly && hasDeleteButton && (
+        <DeleteButton resource={resource} id={recordId} onDeleted={closeDeletedRecord} />
+      )}
+      {refusal && (
+        <BlockingRecordsDialog
+          title="Not saved yet"
+          {...refusal}
+          onDismiss={() => setRefusal(null)}
+        />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,10 @@
+import { formatEnumValue } from '@siltline/domain/text';
+
+export interface Option<Value = string> {
+  value: Value;
+  label: string;
+}
+
+export function createEnumOptions<Value extends string>(values: readonly Value[]): Option<Value>[] {
+  return values.map((value) => ({ value, label: formatEnumValue(value) }));
+}

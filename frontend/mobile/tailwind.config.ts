@@ -1,0 +1,29 @@
+import { PALETTES, listColorTokens } from '@siltline/theme';
+import type { Palette } from '@siltline/theme';
+import nativewindPreset from 'nativewind/preset';
+import type { Config } from 'tailwindcss';
+import plugin from 'tailwindcss/plugin';
+
+function createColorVariables(palette: Palette): Record<string, string> {
+  return Object.fromEntries(
+    listColorTokens(palette).map(([name, hexColor]) => [`--color-${name}`, hexColor]),
+  );
+}
+
+const colors = Object.fromEntries(
+  listColorTokens(PALETTES.light).map(([name]) => [name, `var(--color-${name})`]),
+);
+
+export default {
+  content: { relative: true, files: ['./src/**/*.{ts,tsx}'] },
+  presets: [nativewindPreset],
+  theme: { extend: { colors } },
+  plugins: [
+    plugin(({ addBase }) =>
+      addBase({
+        ':root': createColorVariables(PALETTES.light),
+        '@media (prefers-color-scheme: dark)': { ':root': createColorVariables(PALETTES.dark) },
+      }),
+    ),
+  ],
+} satisfies Config;
