@@ -1,2 +1,4 @@
 export * from './colors';
+export * from './map';
 export * from './status';
+export * from './tokens';

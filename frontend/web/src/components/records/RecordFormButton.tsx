@@ -1,0 +1,53 @@
+import { getDefinition } from '@siltline/domain/resources';
+import type { ResourceName } from '@siltline/domain/schemas';
+import type { ReactNode } from 'react';
+import { IoAddOutline, IoCreateOutline } from 'react-icons/io5';
+import { useNavigate } from 'react-router';
+import { useCanWrite } from '../../session/SessionProvider';
+import { RecordFormDialog } from '../forms/FormDialog';
+import type { RecordFormDialogProps } from '../forms/FormDialog';
+import type { ButtonStyleProps } from '../ui/Button';
+import { DialogButton } from '../ui/DialogButton';
+import { getRecordPath } from './record-names';
+
+interface RecordFormButtonProps<Name extends ResourceName>
+  extends ButtonStyleProps, Omit<RecordFormDialogProps<Name>, 'onClose' | 'size'> {
+  label?: string;
+  dialogSize?: RecordFormDialogProps<Name>['size'];
+  /** Goes to the record's page after the save, in place of `onSaved`. */
+  opensSavedRecord?: boolean;
+}
+
+/** "New …" or, with `record`, "Edit". Opens `children` as a form. Hidden from roles that may not. */
+export function RecordFormButton<Name extends ResourceName>({
+  label,
+  variant,
+  size,
+  icon,
+  className,
+  dialogSize,
+  opensSavedRecord,
+  onSaved,
+  ...dialogProps
+}: RecordFormButtonProps<Name>): ReactNode {
+  const { resource, record } = dialogProps;
+  const navigate = useNavigate();
+  if (!useCanWrite(resource, record ? 'update' : 'create')) return null;
+
+  return (
+    <DialogButton
+      label={label ?? (record ? 'Edit' : `New ${getDefinition(resource).label}`)}
+      icon={icon ?? (record ? IoCreateOutline : IoAddOutline)}
+      {...{ variant, size, className }}
+    >
+      {(closeDialog) => (
+        <RecordFormDialog
+          {...dialogProps}
+          size={dialogSize}
+          onClose={closeDialog}
+          onSaved={opensSavedRecord ? ({ id }) => navigate(getRecordPath(resource, id)) : onSaved}
+        />
+      )}
+    </DialogButton>
+  );
+}

@@ -1,0 +1,22 @@
+import { useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { Button } from './Button';
+import type { ButtonStyleProps } from './Button';
+
+interface DialogButtonProps extends ButtonStyleProps {
+  label: string;
+  children: (closeDialog: () => void) => ReactNode;
+}
+
+/** A button that mounts a dialog. */
+export function DialogButton({ label, children, ...styleProps }: DialogButtonProps): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button {...styleProps} onClick={() => setIsOpen(true)}>
+        {label}
+      </Button>
+      {isOpen && children(() => setIsOpen(false))}
+    </>
+  );
+}

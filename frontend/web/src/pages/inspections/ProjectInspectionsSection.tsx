@@ -1,0 +1,6 @@
+import type { Project } from '@siltline/domain/schemas';
+import type { ReactNode } from 'react';
+
+export function ProjectInspectionsSection(_props: { project: Project }): ReactNode {
+  return null;
+}
