@@ -1,4 +1,4 @@
-import { convertToGeocentric, subtractVectors } from './ellipsoid';
+import { convertToGeocentric, getSurfaceNormal, subtractVectors } from './ellipsoid';
 import type { Vector } from './ellipsoid';
 import { getPolygons } from './rings';
 import type { AreaGeometry, Position } from './types';
@@ -6,21 +6,24 @@ import type { AreaGeometry, Position } from './types';
 const SQUARE_METERS_PER_ACRE = 4046.856_422_4;
 
 /**
- * The shoelace sum in three dimensions. Seen from above, a chord follows the geodesic, so long
- * narrow sites are as accurate as compact ones. A sum in degrees would bend their long edges.
+ * A shoelace sum on the plane that touches the ellipsoid at the ring's first vertex. Geodesics are
+ * straight on it, so long narrow sites are as accurate as compact ones, unlike in degrees.
  */
 function calculateRingSquareMeters(ring: Position[]): number {
-  const origin = convertToGeocentric(ring[0] ?? [0, 0]);
-  const normal: Vector = [0, 0, 0];
+  const [originPosition = [0, 0]] = ring;
+  const origin = convertToGeocentric(originPosition);
+  const normal = getSurfaceNormal(originPosition);
+  let doubleArea = 0;
   let start: Vector = [0, 0, 0];
   for (const position of ring) {
     const end = subtractVectors(convertToGeocentric(position), origin);
-    normal[0] += start[1] * end[2] - start[2] * end[1];
-    normal[1] += start[2] * end[0] - start[0] * end[2];
-    normal[2] += start[0] * end[1] - start[1] * end[0];
+    doubleArea +=
+      normal[0] * (start[1] * end[2] - start[2] * end[1]) +
+      normal[1] * (start[2] * end[0] - start[0] * end[2]) +
+      normal[2] * (start[0] * end[1] - start[1] * end[0]);
     start = end;
   }
-  return Math.hypot(...normal) / 2;
+  return Math.abs(doubleArea) / 2;
 }
 
 export function calculateAreaAcres(geometry: AreaGeometry): number {

@@ -23,3 +23,13 @@ export function convertToGeocentric([longitude, latitude]: Position): Vector {
 export function subtractVectors(first: Vector, second: Vector): Vector {
   return [first[0] - second[0], first[1] - second[1], first[2] - second[2]];
 }
+
+/** The unit vector that points straight up. */
+export function getSurfaceNormal([longitude, latitude]: Position): Vector {
+  const latitudeCosine = Math.cos(latitude * RADIANS_PER_DEGREE);
+  return [
+    latitudeCosine * Math.cos(longitude * RADIANS_PER_DEGREE),
+    latitudeCosine * Math.sin(longitude * RADIANS_PER_DEGREE),
+    Math.sin(latitude * RADIANS_PER_DEGREE),
+  ];
+}

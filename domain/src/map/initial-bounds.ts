@@ -1,5 +1,5 @@
 import { calculateBounds, getGeometryBounds } from '../geometry';
-import type { Bounds, Position } from '../geometry';
+import type { Bounds, Geometry, Position } from '../geometry';
 import type { MapFeature } from './features';
 
 /** The contiguous United States, for an organization that has mapped nothing yet. */
@@ -8,6 +8,26 @@ export const DEFAULT_BOUNDS: Bounds = [-125, 25, -67, 49];
 /** About 25 km: nothing this close to the middle of the data is an outlier. */
 const MIN_OUTLIER_DEGREES = 0.25;
 const OUTLIER_DISTANCE_FACTOR = 4;
+
+/** About 50 m, which gives a single point some surroundings. */
+const MIN_MARGIN_DEGREES = 0.0005;
+const MARGIN_RATIO = 0.12;
+
+function addMargin([west, south, east, north]: Bounds): Bounds {
+  const longitudeMargin = Math.max(MIN_MARGIN_DEGREES, (east - west) * MARGIN_RATIO);
+  const latitudeMargin = Math.max(MIN_MARGIN_DEGREES, (north - south) * MARGIN_RATIO);
+  return [
+    Math.max(-180, west - longitudeMargin),
+    Math.max(-90, south - latitudeMargin),
+    Math.min(180, east + longitudeMargin),
+    Math.min(90, north + latitudeMargin),
+  ];
+}
+
+/** The bounds at which a map of one record opens. */
+export function getDisplayBounds(geometry: Geometry): Bounds {
+  return addMargin(getGeometryBounds(geometry));
+}
 
 function getQuantile(values: number[], fraction: number): number {
   return new Float64Array(values).sort()[Math.floor((values.length - 1) * fraction)] ?? 0;
@@ -37,5 +57,5 @@ export function getInitialBounds(features: readonly MapFeature[]): Bounds {
     const [west, south, east, north] = getGeometryBounds(feature.geometry);
     corners.push([west, south], [east, north]);
   }
-  return calculateBounds(corners);
+  return addMargin(calculateBounds(corners));
 }

@@ -6,8 +6,6 @@ export const TILE_SIZE = 256;
 export const MAX_MAP_ZOOM = 20;
 
 const MAX_MERCATOR_LATITUDE = 85.051_128;
-const MAX_FIT_ZOOM = 18;
-const FIT_FILL_RATIO = 0.8;
 
 /** At zoom `z` the world is `256 * 2 ** z` density-independent pixels wide. */
 export interface MapCamera {
@@ -71,7 +69,7 @@ export function getViewportBounds(viewport: Viewport): Bounds {
   ];
 }
 
-/** The camera that shows all of `bounds` with a margin. */
+/** The closest camera that shows all of `bounds`. */
 export function fitCamera([west, south, east, north]: Bounds, size: MapSize): MapCamera {
   const northwest = projectToWorld([west, north], 0);
   const southeast = projectToWorld([east, south], 0);
@@ -82,6 +80,6 @@ export function fitCamera([west, south, east, north]: Bounds, size: MapSize): Ma
   const center = { x: (northwest.x + southeast.x) / 2, y: (northwest.y + southeast.y) / 2 };
   return {
     center: unprojectFromWorld(center, 0),
-    zoom: Math.min(MAX_FIT_ZOOM, Math.log2(scale * FIT_FILL_RATIO)),
+    zoom: Math.min(MAX_MAP_ZOOM, Math.log2(scale)),
   };
 }
