@@ -19,12 +19,12 @@ interface FieldVersions {
   incoming: unknown;
 }
 
-function getListMergeRule(resource: ResourceName, field: string): ListMergeRule | undefined {
+export function getListMergeRule(resource: ResourceName, field: string): ListMergeRule | undefined {
   return getFieldValue(getDefinition(resource).listMergeRules ?? {}, field) as
     ListMergeRule | undefined;
 }
 
-function indexEntries(list: unknown, rule: ListMergeRule): Map<string, unknown> {
+export function indexEntries(list: unknown, rule: ListMergeRule): Map<string, unknown> {
   const entries = (Array.isArray(list) ? list : []) as never[];
   return new Map(entries.map((entry) => [rule.getKey(entry), entry]));
 }
