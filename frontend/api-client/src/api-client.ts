@@ -9,7 +9,7 @@ import type { Mutation } from '@siltline/domain/mutations';
 import type { ResourceName, User, ViewOf } from '@siltline/domain/schemas';
 import { createAuthorizedTransport } from './session';
 import type { SessionOptions } from './session';
-import { createTransport, getContentType, readJson } from './transport';
+import { createTransport, getContentType, getFileName, readJson } from './transport';
 import type { ApiRequest, HttpAdapter } from './transport';
 
 export interface ApiClientOptions extends SessionOptions {
@@ -29,9 +29,13 @@ export interface Credentials {
 /** A `File` in browsers and Node. React Native streams the file at `uri`. */
 export type FilePart = Blob | { uri: string; name: string; type: string };
 
+export type UploadOptions = Pick<ApiRequest, 'onUploadProgress' | 'signal'>;
+
 export interface BinaryResponse {
   bytes: Uint8Array<ArrayBuffer>;
   contentType: string;
+  /** The name that the server suggests for saving the file. */
+  fileName: string | null;
 }
 
 /** Every method throws `DomainError` for a refusal by the API, or else `ConnectionError`. */
@@ -41,7 +45,11 @@ export interface ApiClient {
   requestText(request: ApiRequest): Promise<string>;
   requestBinary(request: ApiRequest): Promise<BinaryResponse>;
   /** Posts `parts` in their key order. */
-  requestMultipart<Body>(path: string, parts: Record<string, string | FilePart>): Promise<Body>;
+  requestMultipart<Body>(
+    path: string,
+    parts: Record<string, string | FilePart>,
+    options?: UploadOptions,
+  ): Promise<Body>;
 
   checkHealth(): Promise<void>;
   signIn(credentials: Credentials): Promise<User>;
@@ -66,7 +74,7 @@ export interface ApiClient {
   ): Promise<MutationResponse<Name>>;
   getChanges(cursor: string | null): Promise<ChangesResponse>;
 
-  uploadPhoto(photoId: string, file: FilePart): Promise<{ url: string }>;
+  uploadPhoto(photoId: string, file: FilePart, options?: UploadOptions): Promise<{ url: string }>;
   /** `url` is the `url` of a photo record. */
   downloadPhoto(url: string): Promise<BinaryResponse>;
 }
@@ -89,7 +97,7 @@ function createMutationRequest(mutation: Mutation & { mutationId: string }): Api
   }
 }
 
-function createMultipartRequest(
+export function createMultipartRequest(
   path: string,
   parts: Record<string, string | FilePart>,
 ): ApiRequest {
@@ -121,9 +129,14 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
         ...request,
         responseType: 'arraybuffer',
       });
-      return { bytes: new Uint8Array(response.data), contentType: getContentType(response) };
+      return {
+        bytes: new Uint8Array(response.data),
+        contentType: getContentType(response),
+        fileName: getFileName(response),
+      };
     },
-    requestMultipart: (path, parts) => requestJson(createMultipartRequest(path, parts)),
+    requestMultipart: (path, parts, uploadOptions) =>
+      requestJson({ ...createMultipartRequest(path, parts), ...uploadOptions }),
 
     async checkHealth() {
       readJson(await sendAnonymous({ path: '/health' }));
@@ -177,7 +190,8 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
         'changes',
       ),
 
-    uploadPhoto: (id, file) => requestJson(createMultipartRequest('/photos', { id, file }), 'url'),
+    uploadPhoto: (id, file, uploadOptions) =>
+      requestJson({ ...createMultipartRequest('/photos', { id, file }), ...uploadOptions }, 'url'),
     downloadPhoto: (url) =>
       client.requestBinary({ path: url, timeoutMs: FILE_TRANSFER_TIMEOUT_MS }),
   };

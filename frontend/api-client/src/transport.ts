@@ -14,6 +14,9 @@ export interface ApiRequest {
   body?: unknown;
   timeoutMs?: number;
   signal?: AbortSignal;
+  /** Receives the part of the body that has been sent, from 0 to 1. */
+  onUploadProgress?: (fraction: number) => void;
+  onDownloadProgress?: AxiosRequestConfig['onDownloadProgress'];
 }
 
 export interface TransportRequest extends ApiRequest {
@@ -27,6 +30,10 @@ const DEFAULT_TIMEOUT_MS = 30_000;
 
 export function getContentType(response: AxiosResponse): string {
   return String(response.headers['content-type'] ?? '');
+}
+
+export function getFileName(response: AxiosResponse): string | null {
+  return /filename="([^"]+)"/.exec(String(response.headers['content-disposition']))?.[1] ?? null;
 }
 
 /** Returns `null` when the body is not a JSON object or array. */
@@ -69,7 +76,7 @@ export function createTransport(baseUrl: string, adapter: HttpAdapter): Transpor
     transitional: { clarifyTimeoutError: true },
   });
 
-  return (request, accessToken) =>
+  return ({ onUploadProgress, ...request }, accessToken) =>
     instance
       .request({
         method: request.method ?? 'GET',
@@ -78,6 +85,8 @@ export function createTransport(baseUrl: string, adapter: HttpAdapter): Transpor
         data: request.body,
         timeout: request.timeoutMs ?? DEFAULT_TIMEOUT_MS,
         signal: request.signal,
+        onDownloadProgress: request.onDownloadProgress,
+        onUploadProgress: onUploadProgress && ((event) => onUploadProgress(event.progress ?? 0)),
         responseType: request.responseType ?? 'text',
         headers: accessToken ? { Authorization: `Bearer ${accessToken}` } : {},
       })

@@ -1,0 +1,13 @@
+export type { Account } from './account';
+export type { AccountState, SyncStatus } from './account-context';
+export type * from './dependencies';
+export * from './hooks/download-hooks';
+export * from './hooks/record-hooks';
+export * from './hooks/session-hooks';
+export * from './hooks/status-hooks';
+export type { NewPhoto } from './photos/photo-files';
+export type { RecordKey } from './queue/queued-mutation';
+export type { SignInValues } from './session/authenticate';
+export * from './session/sync-engine';
+export { StorageFullError } from './storage/device-storage';
+export type { SyncState, UnsyncedItem } from './unsynced-work';

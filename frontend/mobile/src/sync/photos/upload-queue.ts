@@ -1,0 +1,64 @@
+import type { Timestamp } from '@siltline/domain/dates';
+import type { ErrorBody } from '@siltline/domain/errors';
+import type { FileStorage } from '../dependencies';
+import type { RecordKey } from '../queue/queued-mutation';
+import type { AccountStorage } from '../storage/account-storage';
+import { UPLOAD_PREFIX } from '../storage/keys';
+
+/** A photo or plan file that was added on this phone. */
+export interface Upload {
+  photoId: string;
+  parent: RecordKey;
+  name: string;
+  /** Relative to the document directory. */
+  localPath: string;
+  contentType: string;
+  savedAt: Timestamp;
+  /** Attempts that failed while the server was reachable. */
+  failureCount: number;
+  /** Set when only a manual retry sends the file again. */
+  error: ErrorBody | null;
+  uploadedAt: Timestamp | null;
+}
+
+export interface UploadQueue {
+  getUpload(photoId: string): Upload | undefined;
+  /** Oldest first. */
+  listUploads(): Upload[];
+  addUpload(upload: Upload): Promise<void>;
+  /** Does nothing when the upload has been removed. */
+  updateUpload(photoId: string, values: Partial<Upload>): Promise<void>;
+  /** Also deletes the file. */
+  removeUpload(photoId: string): Promise<void>;
+}
+
+export async function loadUploadQueue(
+  storage: AccountStorage,
+  files: FileStorage,
+): Promise<UploadQueue> {
+  const storedUploads = [...(await storage.readValues<Upload>(UPLOAD_PREFIX)).values()];
+  storedUploads.sort((first, second) => Date.parse(first.savedAt) - Date.parse(second.savedAt));
+  const uploadsById = new Map(storedUploads.map((upload) => [upload.photoId, upload]));
+
+  async function saveUpload(upload: Upload): Promise<void> {
+    await storage.writeValue(UPLOAD_PREFIX + upload.photoId, upload);
+    uploadsById.set(upload.photoId, upload);
+  }
+
+  return {
+    getUpload: (photoId) => uploadsById.get(photoId),
+    listUploads: () => [...uploadsById.values()],
+    addUpload: saveUpload,
+    async updateUpload(photoId, values) {
+      const upload = uploadsById.get(photoId);
+      if (upload) await saveUpload({ ...upload, ...values });
+    },
+    async removeUpload(photoId) {
+      const upload = uploadsById.get(photoId);
+      if (!upload) return;
+      await storage.removeValue(UPLOAD_PREFIX + photoId);
+      uploadsById.delete(photoId);
+      await files.deleteDocument(upload.localPath);
+    },
+  };
+}

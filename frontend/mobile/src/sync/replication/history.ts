@@ -1,0 +1,98 @@
+/** History is older inspections, their photo records, and activity. It is held in memory only. */
+import type { ApiClient } from '@siltline/api-client';
+import type { ListQuery } from '@siltline/domain/api';
+import { toStoredRecord } from '@siltline/domain/resources';
+import { isCompletedInspection } from '@siltline/domain/schemas';
+import type { AnyRecord, Inspection, ResourceName } from '@siltline/domain/schemas';
+import type { AccountContext } from '../account-context';
+import { refreshRecords } from '../local-records';
+
+/** Keeps a URL under the 8 kB that reverse proxies accept by default. */
+const IDS_PER_REQUEST = 100;
+
+/** The server's records whose `field` is one of `ids`. */
+export async function fetchRecordsByIds(
+  api: ApiClient,
+  resource: ResourceName,
+  { field, ids, filters }: { field: string; ids: string[]; filters?: ListQuery },
+): Promise<AnyRecord[]> {
+  const records: AnyRecord[] = [];
+  for (let index = 0; index < ids.length; index += IDS_PER_REQUEST) {
+    const query = { ...filters, [field]: ids.slice(index, index + IDS_PER_REQUEST).join(',') };
+    for (const view of await api.listAllRecords(resource, query))
+      records.push(toStoredRecord(resource, view));
+  }
+  return records;
+}
+
+function addHistory(context: AccountContext, resource: ResourceName, records: AnyRecord[]): void {
+  for (const record of records) context.cache.putTransientRecord(resource, record);
+  refreshRecords(
+    context,
+    records.map(({ id }) => ({ resource, id })),
+  );
+}
+
+async function loadInspections(context: AccountContext, filters: ListQuery): Promise<void> {
+  const inspections = await context.api.listAllRecords('inspections', filters);
+  const ids = inspections.map(({ id }) => id);
+  addHistory(
+    context,
+    'photo-records',
+    await fetchRecordsByIds(context.api, 'photo-records', { field: 'parentId', ids }),
+  );
+  addHistory(context, 'inspections', inspections);
+}
+
+async function loadActivity(context: AccountContext, projectId: string): Promise<void> {
+  addHistory(
+    context,
+    'activity-entries',
+    await context.api.listAllRecords('activity-entries', { projectId }),
+  );
+}
+
+export async function loadProjectHistory(
+  context: AccountContext,
+  projectId: string,
+): Promise<void> {
+  await Promise.all([loadInspections(context, { projectId }), loadActivity(context, projectId)]);
+}
+
+function listSubjects({ projectId, templateId, bmpIds }: Inspection): string[] {
+  return [`${projectId}/${templateId}`, ...bmpIds];
+}
+
+/** The completed inspections with the latest date for a project and template, or for a BMP. */
+function findLatestInspections(inspections: Inspection[]): Set<Inspection> {
+  const completedInspections = inspections.filter(isCompletedInspection);
+  const latestDates = new Map<string, string>();
+  for (const inspection of completedInspections) {
+    for (const subject of listSubjects(inspection)) {
+      if (inspection.date > (latestDates.get(subject) ?? ''))
+        latestDates.set(subject, inspection.date);
+    }
+  }
+  return new Set(
+    completedInspections.filter((inspection) =>
+      listSubjects(inspection).some((subject) => latestDates.get(subject) === inspection.date),
+    ),
+  );
+}
+
+/** Removes from disk the inspections that have become history, and their photo records. */
+export function evictHistory({ cache, repository, store }: AccountContext): void {
+  const { user, syncStatesById } = store.getState();
+  const inspections = cache.listStoredRecords('inspections');
+  const latestInspections = findLatestInspections(inspections);
+  for (const inspection of inspections) {
+    const isOwnDraft = inspection.status === 'draft' && inspection.inspectorId === user.id;
+    if (isOwnDraft || latestInspections.has(inspection) || syncStatesById.has(inspection.id))
+      continue;
+    cache.evictRecord('inspections', inspection);
+    for (const { id } of repository.findRecords('photo-records', 'parentId', inspection.id)) {
+      const photo = cache.getRecord('photo-records', id);
+      if (photo) cache.evictRecord('photo-records', photo);
+    }
+  }
+}

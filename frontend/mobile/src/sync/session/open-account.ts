@@ -1,0 +1,133 @@
+import { createApiClient } from '@siltline/api-client';
+import type { ApiClient, SignOutReason, TokenStorage, Tokens } from '@siltline/api-client';
+import { createMemoryReader, createMemoryRepository } from '@siltline/domain/repository';
+import { RESOURCE_NAMES } from '@siltline/domain/resources';
+import { createStore } from 'zustand/vanilla';
+import type { Account } from '../account';
+import { createAccountActions } from '../account-actions';
+import type { AccountContext, AccountState } from '../account-context';
+import type { SyncDependencies } from '../dependencies';
+import { refreshRecords } from '../local-records';
+import { createMutex } from '../mutex';
+import { downloadPhotoFile, findLocalPhotoFile } from '../photos/photo-files';
+import { loadUploadQueue } from '../photos/upload-queue';
+import { loadMutationQueue } from '../queue/mutation-queue';
+import { listAffectedRecords } from '../queue/queued-mutation';
+import { loadProjectHistory } from '../replication/history';
+import { createScheduler } from '../replication/scheduler';
+import { createAccountStorage } from '../storage/account-storage';
+import type { AccountStorage } from '../storage/account-storage';
+import type { DeviceStorage } from '../storage/device-storage';
+import { createJournal } from '../storage/journal';
+import { getAccountPrefix } from '../storage/keys';
+import { loadRecordCache } from '../storage/record-cache';
+import { loadStoredValues } from '../storage/stored-values';
+import type { StoredSession } from './stored-session';
+
+interface AccountOptions {
+  dependencies: SyncDependencies;
+  deviceStorage: DeviceStorage;
+  session: StoredSession;
+  tokens: Tokens;
+  onSignOut: (reason: SignOutReason) => Promise<void>;
+}
+
+export interface AccountHandle {
+  account: Account;
+  startSync(): void;
+  /** Finishes the saves in progress. Afterwards the account can neither write nor send. */
+  close(): Promise<void>;
+}
+
+async function loadContext(
+  { dependencies, session: { user, settings } }: AccountOptions,
+  storage: AccountStorage,
+  api: ApiClient,
+): Promise<AccountContext> {
+  const [cache, queue, uploads] = await Promise.all([
+    loadRecordCache(storage),
+    loadMutationQueue(storage),
+    loadUploadQueue(storage, dependencies.files),
+  ]);
+  const repository = createMemoryRepository();
+  for (const resource of RESOURCE_NAMES) {
+    for (const record of cache.listStoredRecords(resource)) repository.putRecord(resource, record);
+  }
+  // `refreshRecords` publishes the remaining fields.
+  const store = createStore(
+    () =>
+      ({
+        user,
+        settings,
+        activityRevision: 0,
+        isSyncing: false,
+        errorMessage: null,
+      }) as AccountState,
+  );
+  const journal = createJournal(storage);
+  const context = {
+    dependencies,
+    api,
+    cache,
+    queue,
+    uploads,
+    journal,
+    repository,
+    store,
+    runExclusive: createMutex(),
+  };
+  refreshRecords(context, listAffectedRecords(queue.listMutations()));
+  return context;
+}
+
+export async function openAccount(options: AccountOptions): Promise<AccountHandle> {
+  const { dependencies, deviceStorage, session, onSignOut } = options;
+  const { serverUrl } = session;
+
+  // The account never reads the device's token storage, so it cannot use a later user's tokens.
+  let tokens: Tokens | null = options.tokens;
+  const tokenStorage: TokenStorage = {
+    getTokens: async () => tokens,
+    async setTokens(newTokens) {
+      if (tokens) await dependencies.tokenStorage.setTokens(newTokens);
+      tokens &&= newTokens;
+    },
+  };
+  const api = createApiClient({
+    baseUrl: serverUrl,
+    adapter: dependencies.httpAdapter,
+    tokenStorage,
+    onSignOut,
+  });
+  const storage = createAccountStorage(
+    dependencies.storage,
+    deviceStorage,
+    getAccountPrefix(serverUrl, session.user.id),
+  );
+  const context = await loadContext(options, storage, api);
+  const scheduler = createScheduler(context);
+
+  return {
+    account: {
+      ...createAccountActions(context, scheduler.scheduleSync),
+      ...(await loadStoredValues(storage)),
+      serverUrl,
+      api,
+      store: context.store,
+      repository: context.repository,
+      reader: createMemoryReader(context.repository),
+      generateId: dependencies.generateId,
+      syncNow: scheduler.syncNow,
+      findLocalPhotoFile: (photoId) => findLocalPhotoFile(context, photoId),
+      getPhotoFile: async (photoId) =>
+        findLocalPhotoFile(context, photoId) ?? downloadPhotoFile(context, photoId),
+      loadProjectHistory: (projectId) => loadProjectHistory(context, projectId),
+    },
+    startSync: scheduler.start,
+    async close() {
+      tokens = null;
+      scheduler.stop();
+      await context.runExclusive(storage.close);
+    },
+  };
+}

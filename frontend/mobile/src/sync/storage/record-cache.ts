@@ -1,0 +1,130 @@
+import type { Timestamp } from '@siltline/domain/dates';
+import { RESOURCE_NAMES } from '@siltline/domain/resources';
+import type { AnyRecord, RecordOf, ResourceName } from '@siltline/domain/schemas';
+import type { AccountStorage } from './account-storage';
+import { CHECKPOINT_KEY, SHARD_PREFIX } from './keys';
+import { createShardedTable } from './sharded-table';
+import type { ShardedTable, StoredShard } from './sharded-table';
+
+export interface Checkpoint {
+  cursor: string | null;
+  /** `null` until one pull has reached the last page. */
+  lastSyncedAt: Timestamp | null;
+}
+
+/** The server's records, as last seen. */
+export interface RecordCache {
+  /** Also returns a record that was deleted since the app started. */
+  getRecord<Name extends ResourceName>(resource: Name, id: string): RecordOf<Name> | null;
+  listStoredRecords<Name extends ResourceName>(resource: Name): RecordOf<Name>[];
+  /** Ignores a record that is older than the cached one. */
+  putRecord(resource: ResourceName, record: AnyRecord): void;
+  /** Keeps a record in memory only, unless it is stored already. */
+  putTransientRecord(resource: ResourceName, record: AnyRecord): void;
+  /** Removes a record from disk. It stays readable until the app ends. */
+  evictRecord(resource: ResourceName, record: AnyRecord): void;
+  getCheckpoint(): Checkpoint;
+  updateCheckpoint(values: Partial<Checkpoint>): void;
+  /** Writes the changed shards, and then the checkpoint. */
+  flush(): Promise<void>;
+  /** Empties the cache in memory at once, and on disk with the next `flush`. */
+  clear(): void;
+}
+
+type Tables = Record<ResourceName, { stored: ShardedTable; transient: Map<string, AnyRecord> }>;
+
+interface CacheContent {
+  tables: Tables;
+  checkpoint: Checkpoint;
+}
+
+function createEmptyContent(): CacheContent {
+  const entries = RESOURCE_NAMES.map((resource) => [
+    resource,
+    { stored: createShardedTable(), transient: new Map() },
+  ]);
+  return { tables: Object.fromEntries(entries), checkpoint: { cursor: null, lastSyncedAt: null } };
+}
+
+async function readContent(storage: AccountStorage): Promise<CacheContent> {
+  const checkpoint = await storage.readValue<Checkpoint>(CHECKPOINT_KEY);
+  if (!checkpoint) return createEmptyContent();
+  const { tables } = createEmptyContent();
+  for (const [key, shard] of await storage.readValues<StoredShard>(SHARD_PREFIX)) {
+    const [resource, shardIndex] = key.slice(SHARD_PREFIX.length).split('/');
+    tables[resource as ResourceName].stored.loadShard(Number(shardIndex), shard);
+  }
+  return { tables, checkpoint };
+}
+
+export async function loadRecordCache(storage: AccountStorage): Promise<RecordCache> {
+  // An unreadable cache is pulled again.
+  let { tables, checkpoint } = await readContent(storage).catch(createEmptyContent);
+  /** `null` when the shards on disk do not belong to `tables`. */
+  let savedGeneration = checkpoint.cursor === null ? null : storage.getCacheGeneration();
+
+  function getRecord<Name extends ResourceName>(resource: Name, id: string): RecordOf<Name> | null {
+    const { stored, transient } = tables[resource];
+    return (stored.getRecord(id) ?? transient.get(id) ?? null) as RecordOf<Name> | null;
+  }
+
+  function selectNewerRecord(resource: ResourceName, record: AnyRecord): AnyRecord {
+    const cachedRecord = getRecord(resource, record.id);
+    return cachedRecord && cachedRecord.updatedAt >= record.updatedAt ? cachedRecord : record;
+  }
+
+  function evictRecord(resource: ResourceName, record: AnyRecord): void {
+    tables[resource].stored.removeRecord(record.id);
+    tables[resource].transient.set(record.id, record);
+  }
+
+  return {
+    getRecord,
+    evictRecord,
+    listStoredRecords: <Name extends ResourceName>(resource: Name) =>
+      tables[resource].stored.listRecords() as RecordOf<Name>[],
+
+    putRecord(resource, incomingRecord) {
+      const { stored, transient } = tables[resource];
+      const record = selectNewerRecord(resource, incomingRecord);
+      if (record.deletedAt) return evictRecord(resource, record);
+      if (stored.getRecord(record.id) !== record) stored.putRecord(record);
+      transient.delete(record.id);
+    },
+
+    putTransientRecord(resource, record) {
+      const { stored, transient } = tables[resource];
+      if (!stored.getRecord(record.id))
+        transient.set(record.id, selectNewerRecord(resource, record));
+    },
+
+    getCheckpoint: () => checkpoint,
+    updateCheckpoint(values) {
+      checkpoint = { ...checkpoint, ...values };
+    },
+
+    async flush() {
+      if (!storage.canWriteCache()) return;
+      const generation = storage.getCacheGeneration();
+      if (generation !== savedGeneration) {
+        await storage.removeValue(CHECKPOINT_KEY);
+        await storage.removeValues(SHARD_PREFIX);
+        for (const resource of RESOURCE_NAMES) tables[resource].stored.markAllDirty();
+        savedGeneration = generation;
+      }
+      for (const resource of RESOURCE_NAMES) {
+        await tables[resource].stored.saveDirtyShards((shardIndex, shard) =>
+          storage.writeCacheValue(`${SHARD_PREFIX}${resource}/${shardIndex}`, shard),
+        );
+      }
+      if (generation === storage.getCacheGeneration()) {
+        await storage.writeCacheValue(CHECKPOINT_KEY, checkpoint);
+      }
+    },
+
+    clear() {
+      ({ tables, checkpoint } = createEmptyContent());
+      savedGeneration = null;
+    },
+  };
+}
