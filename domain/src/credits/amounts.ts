@@ -14,6 +14,7 @@ export interface PollutantTotals {
 }
 
 export const ZERO = new Big(0);
+export const NO_CREDIT: ByPollutant<Big> = { sediment: ZERO, nitrogen: ZERO, phosphorus: ZERO };
 
 export function mapPollutants<Value>(
   getValue: (pollutant: Pollutant) => Value,

@@ -74,3 +74,28 @@ export function createDrainageNetwork<Inputs extends CreditInputs>(
   for (const node of nodes) node.downstream = nodesById.get(node.bmp.downstreamBmpId) ?? null;
   return sortUpstreamFirst(nodes);
 }
+
+/**
+ * Returns, for each key, the BMPs that have it and all that share an outfall with them. Credits in
+ * such a part equal those in the whole network.
+ */
+export function splitNetwork<Inputs extends CreditInputs, Key>(
+  network: DrainageNetwork<Inputs>,
+  getKey: (bmp: Inputs) => Key,
+): Map<Key, DrainageNetwork<Inputs>> {
+  // All nodes with one outfall share one set.
+  const keysByNode = new Map<DrainageNode | null, Set<Key>>();
+  for (const node of [...network].reverse()) {
+    const keys = keysByNode.get(node.downstream) ?? new Set();
+    keysByNode.set(node, keys.add(getKey(node.bmp)));
+  }
+  const partsByKey = new Map<Key, DrainageNode<Inputs>[]>();
+  for (const node of network) {
+    for (const key of keysByNode.get(node) ?? []) {
+      const part = partsByKey.get(key) ?? [];
+      part.push(node);
+      partsByKey.set(key, part);
+    }
+  }
+  return partsByKey;
+}

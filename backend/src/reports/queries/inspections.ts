@@ -1,0 +1,91 @@
+import { join, sql } from '../../database/sql';
+import type { Sql } from '../../database/sql';
+import { buildPhase, buildPhaseJoin } from './phases';
+import {
+  buildIdCondition,
+  buildLocalDate,
+  buildOwnerCondition,
+  buildTimestampCondition,
+} from './scope';
+import type { ReportScope } from './scope';
+import type { SqlTable } from './sql-table';
+
+/** Matches the submitted rows of `inspection` that are in the report's range and filters. */
+export function buildInspectionCondition({ store, parameters, settings }: ReportScope): Sql {
+  const { bmpId, watershedId, itemKey } = parameters;
+  const conditions = [
+    buildOwnerCondition('inspection', store),
+    sql`inspection.status = 'submitted'`,
+    buildTimestampCondition(sql`inspection.date`, parameters, settings.timeZone),
+    buildIdCondition(sql`inspection.project_id`, parameters.projectId),
+    buildIdCondition(sql`inspection.inspector_id`, parameters.inspectorId),
+    buildIdCondition(sql`inspection.template_id`, parameters.templateId),
+  ];
+  if (bmpId) conditions.push(sql`inspection.bmp_ids @> ARRAY[${bmpId}::uuid]`);
+  if (watershedId) {
+    conditions.push(sql`EXISTS (
+      SELECT FROM bmps WHERE bmps.id = ANY(inspection.bmp_ids)
+        AND ${buildIdCondition(sql`bmps.watershed_id`, watershedId)})`);
+  }
+  if (itemKey) {
+    conditions.push(sql`inspection.template_version_id IN (
+      SELECT id FROM template_versions WHERE ${buildOwnerCondition('template_versions', store)}
+        AND items @> jsonb_build_array(jsonb_build_object('key', ${itemKey}::text)))`);
+  }
+  return join(conditions, ' AND ');
+}
+
+function buildVisitTable(scope: ReportScope): SqlTable {
+  const date = buildLocalDate(sql`inspection.date`, scope.settings.timeZone);
+  const { itemKey } = scope.parameters;
+  const hasFailedItem = itemKey ? sql`${itemKey}::text = ANY(failed_item_keys)` : sql`FALSE`;
+  return {
+    // PostgreSQL skips a left join on a unique key when it only counts.
+    query: sql`
+      SELECT inspection.id AS "inspectionId", ${date} AS date,
+             inspection.project_id AS "projectId", project.name AS "projectName",
+             project.permit_no AS "permitNo", inspector.display_name AS "inspectorName",
+             version.name AS "templateName", version.version AS "templateVersion",
+             inspection.visit_type AS "visitType", ${buildPhase(date)} AS phase,
+             coalesce(inspection.result, 'no_access') AS result,
+             NOT inspection.site_inaccessible AS "isCompleted",
+             CASE WHEN NOT inspection.site_inaccessible
+               THEN cardinality(inspection.failed_item_keys) END AS "failedItemCount",
+             ${hasFailedItem} AS "hasFailedItem"
+      FROM inspections inspection
+      LEFT JOIN projects project ON project.id = inspection.project_id
+      LEFT JOIN users inspector ON inspector.id = inspection.inspector_id
+      LEFT JOIN template_versions version ON version.id = inspection.template_version_id
+      ${buildPhaseJoin(sql`inspection.project_id`, scope.store)}
+      WHERE ${buildInspectionCondition(scope)}`,
+    order: sql`date DESC, "inspectionId"`,
+  };
+}
+
+function buildInspectedBmpTable(scope: ReportScope): SqlTable {
+  const { parameters, settings } = scope;
+  return {
+    query: sql`
+      SELECT bmp_id AS "bmpId", bmp.name AS "bmpName",
+             project.id AS "projectId", project.name AS "projectName",
+             ${buildLocalDate(sql`last_time`, settings.timeZone)} AS "lastDate",
+             inspection_count AS "inspectionCount"
+      FROM (
+        SELECT bmp_id, max(inspection.date) AS last_time, count(*) AS inspection_count
+        FROM inspections inspection, unnest(inspection.bmp_ids) AS bmp_id
+        WHERE ${buildInspectionCondition(scope)} AND NOT inspection.site_inaccessible
+        GROUP BY bmp_id
+      ) inspected
+      LEFT JOIN bmps bmp ON bmp.id = bmp_id
+      LEFT JOIN projects project ON project.id = bmp.project_id
+      WHERE ${buildIdCondition(sql`bmp_id`, parameters.bmpId)}
+        AND ${buildIdCondition(sql`bmp.watershed_id`, parameters.watershedId)}`,
+    order: sql`"lastDate" DESC, "bmpId"`,
+  };
+}
+
+export function buildInspectionLog(scope: ReportScope): SqlTable {
+  return scope.parameters.groupBy === 'bmp'
+    ? buildInspectedBmpTable(scope)
+    : buildVisitTable(scope);
+}

@@ -1,0 +1,39 @@
+import { addCalendarDays, getTimestamp } from '@siltline/domain/dates';
+import { UNASSIGNED } from '@siltline/domain/reports';
+import type { DateRange, ReportContext } from '@siltline/domain/reports';
+import type { RecordStore } from '../../database/record-store';
+import { raw, sql } from '../../database/sql';
+import type { Sql } from '../../database/sql';
+
+export interface ReportScope extends ReportContext {
+  store: RecordStore;
+}
+
+/** Limits the table `alias` to the organization's records that are not deleted. */
+export function buildOwnerCondition(alias: string, store: RecordStore): Sql {
+  return sql`${raw(alias)}.organization_id = ${store.organizationId}::uuid
+    AND ${raw(alias)}.deleted_at IS NULL`;
+}
+
+export function buildIdCondition(column: Sql, filterValue: string | undefined): Sql {
+  if (!filterValue) return sql`TRUE`;
+  return filterValue === UNASSIGNED
+    ? sql`${column} IS NULL`
+    : sql`${column} = ${filterValue}::uuid`;
+}
+
+/** False, not null, for a date that is null. */
+export function buildDateCondition(date: Sql, { startDate, endDate }: DateRange): Sql {
+  return sql`(${date} IS NOT NULL AND ${date} BETWEEN ${startDate}::date AND ${endDate}::date)`;
+}
+
+/** Compares with the instants at which the local days start, so that an index can serve it. */
+export function buildTimestampCondition(timestamp: Sql, range: DateRange, timeZone: string): Sql {
+  const startTime = getTimestamp(range.startDate, '00:00', timeZone);
+  const endTime = getTimestamp(addCalendarDays(range.endDate, 1), '00:00', timeZone);
+  return sql`${timestamp} >= ${startTime}::timestamptz AND ${timestamp} < ${endTime}::timestamptz`;
+}
+
+export function buildLocalDate(timestamp: Sql, timeZone: string): Sql {
+  return sql`(${timestamp} AT TIME ZONE ${timeZone}::text)::date`;
+}

@@ -1,0 +1,59 @@
+import { getTimestamp } from '@siltline/domain/dates';
+import type { InspectedSite, Site, WorkloadInputs } from '@siltline/domain/reports';
+import { sql } from '../../database/sql';
+import type { Sql } from '../../database/sql';
+import { readBmpInventory } from './inventory';
+import {
+  buildIdCondition,
+  buildLocalDate,
+  buildOwnerCondition,
+  buildTimestampCondition,
+} from './scope';
+import type { ReportScope } from './scope';
+
+/** The projects that are under construction, or may have been at some time since `sinceDate`. */
+function buildSiteQuery({ store, parameters }: ReportScope, sinceDate: string): Sql {
+  return sql`
+    SELECT project.id, project.name, project.status, project.permit_no AS "permitNo",
+           project.status_history AS "statusHistory", project.disturbed_acres AS "disturbedAcres",
+           project.inspection_interval_days AS "inspectionIntervalDays",
+           project.last_inspected_date AS "lastInspectedDate",
+           inspector.id AS "inspectorId", inspector.display_name AS "inspectorName"
+    FROM projects project
+    LEFT JOIN users inspector ON inspector.id = project.assigned_inspector_id
+    WHERE ${buildOwnerCondition('project', store)}
+      AND project.status_history @> '[{"status": "active_construction"}]'
+      AND (project.status = 'active_construction'
+        OR project.status_history -> -1 ->> 'date' >= ${sinceDate})
+      AND ${buildIdCondition(sql`project.id`, parameters.projectId)}
+      AND ${buildIdCondition(sql`project.assigned_inspector_id`, parameters.inspectorId)}`;
+}
+
+export function readInspectedSites(scope: ReportScope): Promise<InspectedSite[]> {
+  const { store, parameters } = scope;
+  const { timeZone } = scope.settings;
+  const startTime = getTimestamp(parameters.startDate, '00:00', timeZone);
+  const completedInspections = sql`
+    SELECT date FROM inspections WHERE ${buildOwnerCondition('inspections', store)}
+      AND project_id = site.id AND status = 'submitted' AND NOT site_inaccessible`;
+  return store.queryRows(sql`
+    SELECT site.*, ARRAY(
+      SELECT ${buildLocalDate(sql`date`, timeZone)} FROM (
+        (${completedInspections} AND date < ${startTime}::timestamptz ORDER BY date DESC LIMIT 1)
+        UNION ALL
+        ${completedInspections} AND ${buildTimestampCondition(sql`date`, parameters, timeZone)}
+      ) inspection ORDER BY 1
+    ) AS "inspectionDates"
+    FROM (${buildSiteQuery(scope, parameters.startDate)}) site
+    ORDER BY site.name, site.id`);
+}
+
+export async function readWorkloadInputs(scope: ReportScope): Promise<WorkloadInputs> {
+  const { store, today } = scope;
+  const users = await store.listFields('users', ['id', 'displayName']);
+  return {
+    inventory: await readBmpInventory(store),
+    sites: await store.queryRows<Site>(sql`${buildSiteQuery(scope, today)} ORDER BY name, id`),
+    userNamesById: new Map(users.map(({ id, displayName }) => [id, displayName])),
+  };
+}

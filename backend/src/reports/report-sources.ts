@@ -1,0 +1,73 @@
+import {
+  calculateAnnualSummary,
+  calculateBmpLoads,
+  calculateBonds,
+  calculateInspectionFrequency,
+  calculateInspectionWorkload,
+  calculateLoadCredits,
+  calculateMaintenanceDue,
+  calculateMissingData,
+  calculateTargetProgress,
+  getReportView,
+  selectPage,
+} from '@siltline/domain/reports';
+import type { ReportData, ReportType, RowSelection } from '@siltline/domain/reports';
+import { splitIntoBatches } from '../database/batches';
+import { buildComplaints, buildPlanReviews, buildWorkItems } from './queries/cases';
+import { buildFees, readBonds } from './queries/finance';
+import { buildChecklistFindings } from './queries/findings';
+import { readIncompleteRecords } from './queries/incomplete-records';
+import { buildInspectionLog } from './queries/inspections';
+import { readBmpInventory } from './queries/inventory';
+import { readLoadChanges } from './queries/load-changes';
+import type { ReportScope } from './queries/scope';
+import { readInspectedSites, readWorkloadInputs } from './queries/sites';
+import { ROW_BATCH_SIZE, selectSqlPage } from './queries/sql-table';
+import type { BatchedPage, SqlTable } from './queries/sql-table';
+
+type ReportSource = (scope: ReportScope) => SqlTable | Promise<ReportData>;
+
+function createInventorySource(calculateReport: typeof calculateBmpLoads): ReportSource {
+  return async (scope) => calculateReport(await readBmpInventory(scope.store), scope);
+}
+
+const REPORT_SOURCES: Record<ReportType, ReportSource> = {
+  'bmp-loads': createInventorySource(calculateBmpLoads),
+  'load-credits': createInventorySource(calculateLoadCredits),
+  'target-progress': createInventorySource(calculateTargetProgress),
+  'maintenance-due': createInventorySource(calculateMaintenanceDue),
+  'inspection-log': buildInspectionLog,
+  'inspection-frequency': async (scope) =>
+    calculateInspectionFrequency(await readInspectedSites(scope), scope),
+  'inspection-workload': async (scope) =>
+    calculateInspectionWorkload(await readWorkloadInputs(scope), scope),
+  'checklist-findings': buildChecklistFindings,
+  'work-items': buildWorkItems,
+  'plan-reviews': buildPlanReviews,
+  complaints: buildComplaints,
+  fees: buildFees,
+  bonds: async (scope) => calculateBonds(await readBonds(scope), scope),
+  'annual-summary': (scope) =>
+    calculateAnnualSummary((reportType, groupBy) =>
+      readReportPage(reportType, { ...scope, parameters: { ...scope.parameters, groupBy } }, {}),
+    ),
+  'missing-data': async (scope) =>
+    calculateMissingData(
+      await readBmpInventory(scope.store),
+      await readIncompleteRecords(scope),
+      scope,
+    ),
+  'load-changes': readLoadChanges,
+};
+
+export async function readReportPage(
+  reportType: ReportType,
+  scope: ReportScope,
+  selection: RowSelection,
+  view = getReportView(reportType, scope.parameters.groupBy),
+): Promise<BatchedPage> {
+  const source = await REPORT_SOURCES[reportType](scope);
+  if ('query' in source) return selectSqlPage(scope.store, view, source, selection);
+  const { rows, ...page } = selectPage(view, source, selection);
+  return { ...page, rowBatches: splitIntoBatches(rows, ROW_BATCH_SIZE) };
+}

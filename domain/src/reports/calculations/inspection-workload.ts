@@ -1,0 +1,142 @@
+import { addCalendarDays, countDaysBetween, formatDate } from '../../dates';
+import type { CalendarDate } from '../../dates';
+import {
+  countDaysUntilDue,
+  countDaysUntilSiteDue,
+  getIntervalDays,
+  getSiteIntervalDays,
+} from '../../maintenance';
+import type { ReportContext, ReportData, ReportRow } from '../types';
+import { groupItems, sumColumns } from './aggregate';
+import type { Site } from './inspection-frequency';
+import { getInventoryFactors, matchesFilters } from './inventory';
+import type { BmpInventory } from './inventory';
+
+export interface WorkloadInputs {
+  inventory: BmpInventory;
+  /** The projects that match the report's filters. */
+  sites: readonly Site[];
+  userNamesById: ReadonlyMap<string | null, string>;
+}
+
+interface Schedule {
+  record: { name: string; projectId: string; projectName: string; bmpId: string | null };
+  inspectorId: string | null;
+  intervalDays: number | null;
+  dueDates: CalendarDate[];
+}
+
+const MAX_FORECAST_DAYS = 3 * 365;
+
+/** Every day from today to the end of the forecast, so that an index is a number of days ahead. */
+function listForecastDates({ parameters, today }: ReportContext): CalendarDate[] {
+  const length = Math.min(countDaysBetween(today, parameters.endDate), MAX_FORECAST_DAYS) + 1;
+  return Array.from({ length }, (_, dayCount) => addCalendarDays(today, dayCount));
+}
+
+function listSchedules({ inventory, sites }: WorkloadInputs, context: ReportContext): Schedule[] {
+  const { parameters, settings, today } = context;
+  const forecastDates = listForecastDates(context);
+  const factors = getInventoryFactors(inventory);
+
+  function listDueDates(daysUntilDue: number | null, intervalDays: number | null): CalendarDate[] {
+    if (daysUntilDue === null || intervalDays === null) return [];
+    const dueDates: CalendarDate[] = [];
+    for (
+      let index = Math.max(0, daysUntilDue);
+      index < forecastDates.length;
+      index += intervalDays
+    ) {
+      const date = forecastDates[index];
+      if (date && date >= parameters.startDate) dueDates.push(date);
+    }
+    return dueDates;
+  }
+
+  const siteSchedules = sites.map((site): Schedule => {
+    const intervalDays = getSiteIntervalDays(site, settings);
+    const dueDates = listDueDates(countDaysUntilSiteDue(site, settings, today), intervalDays);
+    const record = { name: site.name, projectId: site.id, projectName: site.name, bmpId: null };
+    return { record, inspectorId: site.inspectorId, intervalDays, dueDates };
+  });
+  const bmpSchedules = inventory.bmps
+    .filter((bmp) => bmp.status === 'installed' && matchesFilters(bmp, parameters))
+    .map((bmp): Schedule => {
+      const { id, name, projectId, projectName, inspectorId, removedDate } = bmp;
+      const intervalDays = getIntervalDays(bmp, factors);
+      const dueDates = listDueDates(countDaysUntilDue(bmp, factors, today), intervalDays).filter(
+        (date) => removedDate === null || date < removedDate,
+      );
+      return {
+        record: { name, projectId, projectName, bmpId: id },
+        inspectorId,
+        intervalDays,
+        dueDates,
+      };
+    });
+  return [...siteSchedules, ...bmpSchedules].filter(({ dueDates }) => dueDates.length > 0);
+}
+
+/** One row for each month in which one of `schedules` comes due. */
+function countVisitsByMonth(schedules: Schedule[]): ReportRow[] {
+  const visits = schedules.flatMap(({ dueDates, record }) =>
+    dueDates.map((date) => ({ date, isSite: record.bmpId === null })),
+  );
+  return [...groupItems(visits, ({ date }) => date.slice(0, 7))].map(([month, monthVisits]) => {
+    const dates = [...new Set(monthVisits.map(({ date }) => date))].sort();
+    const siteVisitCount = monthVisits.filter(({ isSite }) => isSite).length;
+    return {
+      month,
+      startDate: dates.at(0) ?? null,
+      endDate: dates.at(-1) ?? null,
+      visitCount: monthVisits.length,
+      siteVisitCount,
+      bmpVisitCount: monthVisits.length - siteVisitCount,
+    };
+  });
+}
+
+function createScheduleRow({ record, intervalDays, dueDates }: Schedule): ReportRow {
+  const isSite = record.bmpId === null;
+  return {
+    isSite,
+    intervalDays,
+    dueDate: dueDates[0] ?? null,
+    visitCount: dueDates.length,
+    siteVisitCount: isSite ? dueDates.length : 0,
+    bmpVisitCount: isSite ? 0 : dueDates.length,
+    ...record,
+  };
+}
+
+export function calculateInspectionWorkload(
+  inputs: WorkloadInputs,
+  context: ReportContext,
+): ReportData {
+  const isByMonth = context.parameters.groupBy === 'month';
+  const schedulesByInspectorId = groupItems(
+    listSchedules(inputs, context),
+    (item) => item.inspectorId,
+  );
+  const rows = [...schedulesByInspectorId].flatMap(([inspectorId, schedules]) => {
+    const inspectorName = inputs.userNamesById.get(inspectorId) ?? 'Unassigned';
+    const inspectorRows = isByMonth
+      ? countVisitsByMonth(schedules)
+      : schedules.map(createScheduleRow);
+    return inspectorRows.map((row): ReportRow => ({ inspectorId, inspectorName, ...row }));
+  });
+  const getSortKey = (row: ReportRow): string => `${row.month ?? row.dueDate} ${row.inspectorName}`;
+  rows.sort((first, second) => getSortKey(first).localeCompare(getSortKey(second)));
+
+  const notes = [
+    'Assumes that overdue inspections are done today, and each later one on its due date.',
+  ];
+  const lastDate = addCalendarDays(context.today, MAX_FORECAST_DAYS);
+  if (context.parameters.endDate > lastDate)
+    notes.push(`The forecast ends on ${formatDate(lastDate)}.`);
+  return {
+    rows,
+    totals: sumColumns(rows, ['visitCount', 'siteVisitCount', 'bmpVisitCount']),
+    notes,
+  };
+}

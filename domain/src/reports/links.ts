@@ -1,0 +1,69 @@
+/** What a screen shows of a report, and where its figures, cells and rows lead. */
+import { REPORTS, getReportView } from './catalog';
+import type { RecordTarget, ReportTarget, ReportView } from './catalog';
+import { formatCell } from './format';
+import type { Report, ReportColumn, ReportQuery, ReportRow } from './types';
+
+export interface FigureDisplay {
+  key: string;
+  label: string;
+  text: string;
+  unit?: string;
+  /** The report that lists the records behind the figure. */
+  target: ReportTarget | null;
+}
+
+export function getView(report: Report): ReportView {
+  return getReportView(report.reportType, report.parameters.groupBy);
+}
+
+export function listVisibleColumns(report: Report): ReportColumn[] {
+  return report.columns.filter((column) => !column.isHidden);
+}
+
+function inheritParameters({ parameters }: Report, target: ReportTarget): ReportTarget {
+  const query: ReportQuery = { startDate: parameters.startDate, endDate: parameters.endDate };
+  for (const filter of REPORTS[target.reportType].filters) query[filter] = parameters[filter];
+  const entries = Object.entries({ ...query, ...target.query }).filter(([, value]) => value);
+  return { reportType: target.reportType, query: Object.fromEntries(entries) };
+}
+
+export function listFigures(report: Report): FigureDisplay[] {
+  const { figures, groupBy } = getView(report);
+  return figures
+    .filter((figure) => !figure.isHidden)
+    .map((figure) => {
+      const { key, label, unit, where } = figure;
+      const query = { groupBy, subset: key };
+      const target = where ? { reportType: report.reportType, query } : figure.target;
+      const text = formatCell(figure, report.totals);
+      return { key, label, unit, text, target: target ? inheritParameters(report, target) : null };
+    });
+}
+
+export function getSubsetLabel(report: Report, subset: string | undefined): string | undefined {
+  return getView(report).figures.find((figure) => figure.key === subset)?.label;
+}
+
+/** The report behind one cell. A cell that is empty or zero has none. */
+export function getCellTarget(report: Report, row: ReportRow, key: string): ReportTarget | null {
+  const target = row[key] ? getView(report).getDrillDown?.(row, key) : null;
+  return target ? inheritParameters(report, target) : null;
+}
+
+/** A row opens its record, or else the report behind its first linked cell. */
+export function getRowTarget(report: Report, row: ReportRow): RecordTarget | ReportTarget | null {
+  return (
+    getView(report).getRecord?.(row) ??
+    report.columns.map(({ key }) => getCellTarget(report, row, key)).find(Boolean) ??
+    null
+  );
+}
+
+/** The heading to show above `rows[index]`, when that row starts a section. */
+export function getSectionHeading(report: Report, rows: ReportRow[], index: number): string | null {
+  const { sectionKey } = getView(report);
+  if (!sectionKey) return null;
+  const heading = rows[index]?.[sectionKey];
+  return heading === rows[index - 1]?.[sectionKey] ? null : String(heading);
+}
