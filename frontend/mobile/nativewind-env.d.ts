@@ -1,3 +1,1 @@
 /// <reference types="nativewind/types" />
-
-declare module '*.css';

@@ -1,12 +1,13 @@
 import { createContext, useCallback, useContext, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 
 interface ConfirmOptions {
   title: string;
   message?: string;
+  /** Shown below `message`. */
+  content?: ReactNode;
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
@@ -22,10 +23,10 @@ const ConfirmContext = createContext<Confirm | null>(null);
 
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactElement {
   const [request, setRequest] = useState<ConfirmRequest | null>(null);
-  const confirm = useCallback<Confirm>((options) => {
-    Keyboard.dismiss();
-    return new Promise((resolve) => setRequest({ ...options, resolve }));
-  }, []);
+  const confirm = useCallback<Confirm>(
+    (options) => new Promise((resolve) => setRequest({ ...options, resolve })),
+    [],
+  );
 
   function resolveRequest(isConfirmed: boolean): void {
     request?.resolve(isConfirmed);
@@ -54,7 +55,9 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
               />
             </>
           }
-        />
+        >
+          {request.content}
+        </Dialog>
       )}
     </ConfirmContext>
   );

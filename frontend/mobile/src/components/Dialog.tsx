@@ -1,5 +1,6 @@
+import { useEffect } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { Dialog as PaperDialog, Portal } from 'react-native-paper';
 import { AppText } from './AppText';
 
@@ -21,6 +22,7 @@ export function Dialog({
   onDismiss,
   children,
 }: DialogProps): ReactElement {
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
       <PaperDialog visible onDismiss={onDismiss} style={{ borderRadius: 16, maxHeight: '85%' }}>

@@ -5,14 +5,17 @@ import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
+import { Initials } from './Initials';
 
 interface ListRowProps {
   title: string;
   subtitle?: string | null;
   icon?: IconName;
+  /** Shows the initials of `title`, for a person. */
+  hasInitials?: boolean;
   /** Wraps on its own line below the text. */
   badges?: ReactNode;
-  /** Replaces the chevron. */
+  /** Replaces the chevron. `false` only removes it. */
   trailing?: ReactNode;
   onPress?: () => void;
 }
@@ -21,6 +24,7 @@ function RowContent({
   title,
   subtitle,
   icon,
+  hasInitials,
   badges,
   trailing,
   onPress,
@@ -28,6 +32,7 @@ function RowContent({
   const palette = usePalette();
   return (
     <View className="flex-row items-center gap-3">
+      {hasInitials && <Initials name={title} />}
       {icon && (
         <View className="h-10 w-10 items-center justify-center rounded-xl bg-primary-tint">
           <Icon name={icon} color={palette.primary} />

@@ -1,8 +1,12 @@
 import { ConnectionError } from '@siltline/api-client';
 import { DomainError } from '@siltline/domain/errors';
+import { StorageFullError } from '../sync';
+
+const USER_FACING_ERROR_CLASSES = [DomainError, ConnectionError, StorageFullError];
 
 /** The text that a user sees for anything thrown. */
 export function getErrorMessage(error: unknown): string {
-  if (error instanceof DomainError || error instanceof ConnectionError) return error.message;
-  return `That did not work. Try again. (${error instanceof Error ? error.message : String(error)})`;
+  const message = error instanceof Error ? error.message : String(error);
+  const isUserFacing = USER_FACING_ERROR_CLASSES.some((errorClass) => error instanceof errorClass);
+  return isUserFacing ? message : `That did not work. Try again. (${message})`;
 }

@@ -8,3 +8,10 @@ export interface Option<Value = string> {
 export function createEnumOptions<Value extends string>(values: readonly Value[]): Option<Value>[] {
   return values.map((value) => ({ value, label: formatEnumValue(value) }));
 }
+
+/** The options of a list filter, in which `null` stands for all values. */
+export function createFilterOptions<Value extends string>(
+  values: readonly Value[],
+): Option<Value | null>[] {
+  return [{ value: null, label: 'All' }, ...createEnumOptions(values)];
+}

@@ -12,12 +12,18 @@ import { InputFrame } from './InputFrame';
 import type { InputFrameProps } from './InputFrame';
 
 export interface DateInputProps extends InputFrameProps {
+  placeholder?: string;
   value: CalendarDate | null;
   onChange: (date: CalendarDate | null) => void;
 }
 
 /** Opens a dialog on Android, and a calendar below the input on iOS. */
-export function DateInput({ value, onChange, ...frameProps }: DateInputProps): ReactElement {
+export function DateInput({
+  placeholder = 'Choose a date',
+  value,
+  onChange,
+  ...frameProps
+}: DateInputProps): ReactElement {
   const palette = usePalette();
   const today = useToday();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
@@ -45,7 +51,7 @@ export function DateInput({ value, onChange, ...frameProps }: DateInputProps): R
       <InputButton
         {...frameProps}
         text={value && formatDate(value)}
-        placeholder="Choose a date"
+        placeholder={placeholder}
         icon="calendar-outline"
         onPress={togglePicker}
         onClear={frameProps.isOptional ? clearDate : undefined}

@@ -1,5 +1,7 @@
 import type { FeatureRoutes } from '../../navigation/feature-routes';
 import type { FormParams } from '../../navigation/form-params';
+import { ContactDetailScreen } from './ContactDetailScreen';
+import { ContactFormScreen } from './ContactFormScreen';
 
 export type ContactParams = {
   ContactDetail: { id: string };
@@ -7,6 +9,9 @@ export type ContactParams = {
 };
 
 export const CONTACT_ROUTES: FeatureRoutes<ContactParams> = {
-  screens: {},
+  screens: {
+    ContactDetail: { component: ContactDetailScreen, title: 'Contact' },
+    ContactForm: { component: ContactFormScreen, title: 'Contact' },
+  },
   menuEntries: [],
 };

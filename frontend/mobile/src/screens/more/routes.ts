@@ -1,4 +1,6 @@
 import type { FeatureRoutes } from '../../navigation/feature-routes';
+import { ChangePasswordScreen } from './ChangePasswordScreen';
+import { SyncStatusScreen } from './SyncStatusScreen';
 
 export type MoreParams = {
   SyncStatus: undefined;
@@ -6,6 +8,11 @@ export type MoreParams = {
 };
 
 export const MORE_ROUTES: FeatureRoutes<MoreParams> = {
-  screens: {},
-  menuEntries: [],
+  screens: {
+    SyncStatus: { component: SyncStatusScreen, title: 'Sync' },
+    ChangePassword: { component: ChangePasswordScreen, title: 'Change password' },
+  },
+  menuEntries: [
+    { section: 'account', label: 'Change password', icon: 'key-outline', route: 'ChangePassword' },
+  ],
 };
