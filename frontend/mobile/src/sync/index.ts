@@ -1,6 +1,7 @@
 export type { Account } from './account';
 export type { AccountState, SyncStatus } from './account-context';
 export type * from './dependencies';
+export { getErrorMessage } from './error-message';
 export * from './hooks/download-hooks';
 export * from './hooks/record-hooks';
 export * from './hooks/session-hooks';

@@ -2,10 +2,10 @@
 import type { ApiClient } from '@siltline/api-client';
 import type { ListQuery } from '@siltline/domain/api';
 import { toStoredRecord } from '@siltline/domain/resources';
-import { isCompletedInspection } from '@siltline/domain/schemas';
-import type { AnyRecord, Inspection, ResourceName } from '@siltline/domain/schemas';
+import type { AnyRecord, ResourceName } from '@siltline/domain/schemas';
 import type { AccountContext } from '../account-context';
 import { refreshRecords } from '../local-records';
+import { findLatestInspections } from './latest-inspections';
 
 /** Keeps a URL under the 8 kB that reverse proxies accept by default. */
 const IDS_PER_REQUEST = 100;
@@ -57,27 +57,6 @@ export async function loadProjectHistory(
   projectId: string,
 ): Promise<void> {
   await Promise.all([loadInspections(context, { projectId }), loadActivity(context, projectId)]);
-}
-
-function listSubjects({ projectId, templateId, bmpIds }: Inspection): string[] {
-  return [`${projectId}/${templateId}`, ...bmpIds];
-}
-
-/** The completed inspections with the latest date for a project and template, or for a BMP. */
-function findLatestInspections(inspections: Inspection[]): Set<Inspection> {
-  const completedInspections = inspections.filter(isCompletedInspection);
-  const latestDates = new Map<string, string>();
-  for (const inspection of completedInspections) {
-    for (const subject of listSubjects(inspection)) {
-      if (inspection.date > (latestDates.get(subject) ?? ''))
-        latestDates.set(subject, inspection.date);
-    }
-  }
-  return new Set(
-    completedInspections.filter((inspection) =>
-      listSubjects(inspection).some((subject) => latestDates.get(subject) === inspection.date),
-    ),
-  );
 }
 
 /** Removes from disk the inspections that have become history, and their photo records. */

@@ -1,3 +1,4 @@
+import { createRuleError } from '@siltline/domain/errors';
 import type { Settings, User } from '@siltline/domain/schemas';
 import type { KeyValueStorage } from '../dependencies';
 import type { DeviceStorage } from '../storage/device-storage';
@@ -15,7 +16,8 @@ export interface StoredSession {
 
 export async function readStoredSession(storage: KeyValueStorage): Promise<StoredSession | null> {
   if (Number(await storage.getItem(FORMAT_VERSION_KEY)) > FORMAT_VERSION) {
-    throw new Error(
+    throw createRuleError(
+      'app_outdated',
       'The data on this phone was saved by a newer Siltline. Update the app to open it.',
     );
   }

@@ -1,0 +1,13 @@
+import type { FakeRoute } from '../types';
+import { AUTH_ROUTES } from './auth';
+import { CHANGE_ROUTES } from './changes';
+import { PHOTO_ROUTES } from './photos';
+import { RECORD_ROUTES } from './records';
+
+/** The first match wins, so the routes of `/:resource` come last. */
+export const ROUTES: FakeRoute[] = [
+  ...AUTH_ROUTES,
+  ...CHANGE_ROUTES,
+  ...PHOTO_ROUTES,
+  ...RECORD_ROUTES,
+];
