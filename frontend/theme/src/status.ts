@@ -11,8 +11,9 @@ const STATUSES_BY_TONE: Record<Exclude<Tone, 'neutral'>, string[]> = {
     'investigating',
     'revisions_required',
     'draft',
+    'missed_interval',
   ],
-  info: ['submitted', 'planned', 'held', 'done', 'approved'],
+  info: ['submitted', 'planned', 'held', 'done', 'approved', 'on_track'],
   active: ['active_construction', 'in_progress', 'partially_released'],
   success: [
     'stabilized',
@@ -24,8 +25,19 @@ const STATUSES_BY_TONE: Record<Exclude<Tone, 'neutral'>, string[]> = {
     'verified',
     'resolved',
     'pass',
+    'met',
+    'on_schedule',
   ],
-  error: ['denied', 'called', 'needs_maintenance', 'non_compliant', 'new', 'fail'],
+  error: [
+    'denied',
+    'called',
+    'needs_maintenance',
+    'non_compliant',
+    'new',
+    'fail',
+    'shortfall',
+    'overdue',
+  ],
 };
 
 const TONES_BY_STATUS = new Map(

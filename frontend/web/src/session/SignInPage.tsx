@@ -1,8 +1,6 @@
-import type { Credentials } from '@siltline/api-client';
-import { createOptionalTextSchema, createRequiredTextSchema } from '@siltline/domain/schemas';
+import { MIN_PASSWORD_LENGTH, signInSchema } from '@siltline/domain/auth';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { z } from 'zod';
 import { useStore } from 'zustand';
 import { Form, SubmitButton } from '../components/forms/Form';
 import { TextField } from '../components/forms/TextFields';
@@ -17,23 +15,14 @@ const SIGN_OUT_MESSAGES = {
   account_deactivated: 'Your account was deactivated. Ask an administrator to restore it.',
 };
 
-const signInSchema = z.object({
-  email: createRequiredTextSchema('Enter your email address.'),
-  password: z.string().min(1, 'Enter your password.'),
-});
-
-const invitationSchema = signInSchema.extend({
-  invitationCode: createRequiredTextSchema('Enter the code from your administrator.'),
-  displayName: createOptionalTextSchema().transform((name) => name || undefined),
-});
-
 export function SignInPage(): ReactElement {
   const { store, signIn } = useAuthentication();
   const { signOutReason } = useStore(store);
   const [hasInvitation, setHasInvitation] = useState(false);
-  const form = useSchemaForm<Credentials>(hasInvitation ? invitationSchema : signInSchema, {
+  const form = useSchemaForm(signInSchema, {
     defaultValues: { email: '', password: '', invitationCode: '', displayName: '' },
-    onSubmit: signIn,
+    onSubmit: ({ email, password, ...invitation }) =>
+      signIn({ email, password, ...(hasInvitation && invitation) }),
   });
 
   return (
@@ -54,7 +43,9 @@ export function SignInPage(): ReactElement {
           label="Password"
           type="password"
           autoComplete={hasInvitation ? 'new-password' : 'current-password'}
-          hint={hasInvitation && 'Choose a new password of at least 8 characters.'}
+          hint={
+            hasInvitation && `Choose a new password of at least ${MIN_PASSWORD_LENGTH} characters.`
+          }
         />
         {hasInvitation && (
           <>

@@ -4,7 +4,9 @@ import { createContext } from 'react';
 import { createStore } from 'zustand';
 import type { StoreApi } from 'zustand';
 import { useRequiredContext } from '../components/ui/use-required-context';
-import { TOKENS_STORAGE_KEY, USER_ID_STORAGE_KEY } from './storage-keys';
+
+const TOKENS_STORAGE_KEY = 'siltline.tokens';
+const USER_ID_STORAGE_KEY = 'siltline.userId';
 
 interface AuthenticationState {
   userId: string | null;

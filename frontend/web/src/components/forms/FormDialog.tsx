@@ -59,6 +59,7 @@ export function RecordFormDialog<Name extends ResourceName>({
   initialValues,
   fields,
   title,
+  confirmSave,
   onSaved,
   ...dialogProps
 }: RecordFormDialogProps<Name>): ReactElement {
@@ -66,6 +67,7 @@ export function RecordFormDialog<Name extends ResourceName>({
     record,
     initialValues,
     fields,
+    confirmSave,
     onSaved(savedRecord) {
       dialogProps.onClose();
       return onSaved?.(savedRecord);

@@ -29,6 +29,8 @@ export interface RecordFormOptions<Name extends ResourceName> {
   initialValues?: Partial<Record<FieldOf<Name>, unknown>>;
   /** Limits the form to part of an existing record. */
   fields?: readonly FieldOf<Name>[];
+  /** Runs after validation. Resolving to `false` cancels the save and keeps the input. */
+  confirmSave?: (values: FieldValues) => Promise<boolean>;
   onSaved?: (record: ViewOf<Name>) => unknown;
 }
 
@@ -52,7 +54,7 @@ function getFormValues(schema: RecordSchema, storedRecord?: object): FieldValues
 /** Creates or edits one record. Unsaved input is kept as a draft and guarded against navigation. */
 export function useRecordForm<Name extends ResourceName>(
   resource: Name,
-  { record, initialValues, fields, onSaved }: RecordFormOptions<Name> = {},
+  { record, initialValues, fields, confirmSave, onSaved }: RecordFormOptions<Name> = {},
 ): FormState {
   const schema = pickSchema(resource, fields);
   const showToast = useToast();
@@ -102,6 +104,7 @@ export function useRecordForm<Name extends ResourceName>(
   );
 
   async function saveValues(values: FieldValues): Promise<void> {
+    if (confirmSave && !(await confirmSave(values))) return;
     const savedRecord = record
       ? await updateRecord(record, values, base.values)
       : await createRecord(values, base.recordId);

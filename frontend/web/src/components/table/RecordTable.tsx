@@ -27,7 +27,7 @@ export interface TableFilter {
   defaultValue?: string;
 }
 
-interface RecordTableProps<Name extends ResourceName> {
+export interface RecordTableProps<Name extends ResourceName> {
   resource: Name;
   /** The plural noun as it is written inside a sentence: "work items". */
   label: string;

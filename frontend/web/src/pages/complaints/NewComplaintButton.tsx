@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { RecordFormButton, useSession } from '../../components';
+import { ComplaintFields } from './ComplaintFields';
+
+export function NewComplaintButton({ projectId }: { projectId: string | null }): ReactElement {
+  const { today } = useSession();
+  return (
+    <RecordFormButton
+      resource="complaints"
+      variant={projectId ? 'secondary' : 'primary'}
+      initialValues={{ projectId, receivedDate: today }}
+      opensSavedRecord
+    >
+      <ComplaintFields />
+    </RecordFormButton>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { IoPeopleOutline } from 'react-icons/io5';
+import { ContactFields, PageHeader, RecordFormButton, RecordTable } from '../../components';
+import { CONTACT_COLUMNS } from './columns';
+
+export function ContactsPage(): ReactElement {
+  return (
+    <>
+      <PageHeader
+        title="Contacts"
+        description="One list, shared by every project."
+        actions={
+          <RecordFormButton resource="contacts" variant="primary" opensSavedRecord>
+            <ContactFields />
+          </RecordFormButton>
+        }
+      />
+      <RecordTable
+        resource="contacts"
+        label="contacts"
+        columns={CONTACT_COLUMNS}
+        defaultSort="name"
+        emptyState={{
+          icon: IoPeopleOutline,
+          title: 'No contacts yet',
+          description: 'Add an owner, engineer or contractor once, then link them to any project.',
+        }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import { getPhoneUrl } from '@siltline/domain/contacts';
+import type { Contact } from '@siltline/domain/schemas';
+import type { ReactNode } from 'react';
+import type { Column } from '../../components';
+
+export function renderEmailLink({ email }: Contact): ReactNode {
+  return (
+    email && (
+      <a href={`mailto:${email}`} className="link">
+        {email}
+      </a>
+    )
+  );
+}
+
+export function renderPhoneLink({ phone }: Contact): ReactNode {
+  return (
+    phone && (
+      <a href={getPhoneUrl(phone)} className="link">
+        {phone}
+      </a>
+    )
+  );
+}
+
+export const CONTACT_COLUMNS: Column<Contact>[] = [
+  { key: 'name', header: 'Name' },
+  { key: 'organization', header: 'Organization' },
+  { key: 'role', header: 'Role' },
+  { key: 'email', header: 'Email', render: renderEmailLink },
+  { key: 'phone', header: 'Phone', className: 'min-w-36', render: renderPhoneLink },
+];

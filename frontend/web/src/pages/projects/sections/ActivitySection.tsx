@@ -1,0 +1,64 @@
+import { buildActivityFeed } from '@siltline/domain/projects';
+import type { ActivityFeedItem } from '@siltline/domain/projects';
+import type { Project } from '@siltline/domain/schemas';
+import type { ReactElement } from 'react';
+import { IoChatbubblesOutline } from 'react-icons/io5';
+import {
+  Card,
+  EmptyState,
+  Form,
+  QueryState,
+  SubmitButton,
+  TextAreaField,
+  useAllRecords,
+  useRecordForm,
+} from '../../../components';
+import { ActivityItem } from './ActivityItem';
+
+function ActivityFeed({ items }: { items: ActivityFeedItem[] }): ReactElement {
+  if (items.length === 0) {
+    return (
+      <EmptyState
+        icon={IoChatbubblesOutline}
+        title="No activity yet"
+        description="Comments and status changes appear here."
+      />
+    );
+  }
+  return (
+    <ol aria-label="Activity, newest first" className="space-y-5">
+      {items.toReversed().map((item) => (
+        <ActivityItem key={item.id} item={item} />
+      ))}
+    </ol>
+  );
+}
+
+export function ActivitySection({ project }: { project: Project }): ReactElement {
+  const query = { projectId: project.id };
+  const commentsQuery = useAllRecords('comments', query);
+  const entriesQuery = useAllRecords('activity-entries', query);
+  const form = useRecordForm('comments', { initialValues: query });
+  return (
+    <Card className="max-w-3xl">
+      <Form form={form} className="mb-5 border-b pb-5">
+        <TextAreaField
+          name="text"
+          label="Comment"
+          rows={2}
+          placeholder="Write a note for everyone on this project"
+        />
+        <SubmitButton form={form} className="self-end">
+          Post comment
+        </SubmitButton>
+      </Form>
+      <QueryState query={commentsQuery}>
+        {(comments) => (
+          <QueryState query={entriesQuery}>
+            {(entries) => <ActivityFeed items={buildActivityFeed(comments, entries)} />}
+          </QueryState>
+        )}
+      </QueryState>
+    </Card>
+  );
+}

@@ -1,0 +1,47 @@
+import { getNextRevision } from '@siltline/domain/projects';
+import type { Project } from '@siltline/domain/schemas';
+import type { ReactElement } from 'react';
+import { IoDocumentTextOutline } from 'react-icons/io5';
+import { RecordFormButton, RecordTable, useAllRecords, useSession } from '../../../components';
+import { SUBMITTAL_COLUMNS } from '../../submittals/columns';
+import { SubmittalFields } from '../../submittals/SubmittalFields';
+
+export function PlansSection({ project }: { project: Project }): ReactElement {
+  const { today } = useSession();
+  const query = { projectId: project.id };
+  const submittals = useAllRecords('submittals', query);
+  return (
+    <RecordTable
+      resource="submittals"
+      label="plans"
+      columns={SUBMITTAL_COLUMNS}
+      defaultSort="-revision"
+      query={query}
+      emptyState={{
+        icon: IoDocumentTextOutline,
+        title: 'No plans yet',
+        description: 'Log each plan when it arrives, attach its files, then record the decision.',
+      }}
+      actions={
+        // A cached list may lack the latest revision.
+        submittals.isFetchedAfterMount &&
+        submittals.data && (
+          <RecordFormButton
+            resource="submittals"
+            initialValues={{
+              ...query,
+              revision: getNextRevision(submittals.data),
+              receivedDate: today,
+            }}
+            opensSavedRecord
+          >
+            <SubmittalFields />
+            <p className="text-caption text-secondary">
+              You can attach the plan files after saving.
+            </p>
+          </RecordFormButton>
+        )
+      }
+    />
+  );
+}
