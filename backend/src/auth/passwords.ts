@@ -1,0 +1,25 @@
+import { compare, hash } from 'bcryptjs';
+import type { SqlClient } from '../database/sql';
+
+const BCRYPT_COST = 10;
+
+export function hashPassword(password: string): Promise<string> {
+  return hash(password, BCRYPT_COST);
+}
+
+/** Takes as long without a `passwordHash`, so timing does not reveal which accounts exist. */
+export async function verifyPassword(password: string, passwordHash?: string): Promise<boolean> {
+  if (passwordHash) return compare(password, passwordHash);
+  await hashPassword(password);
+  return false;
+}
+
+/** Also ends the user's sessions, except `keptSessionId`. */
+export async function replacePassword(
+  client: SqlClient,
+  change: { userId: string; passwordHash: string; keptSessionId?: string },
+): Promise<void> {
+  const { userId, passwordHash, keptSessionId } = change;
+  await client.credential.update({ where: { userId }, data: { passwordHash } });
+  await client.refreshToken.deleteMany({ where: { userId, sessionId: { not: keptSessionId } } });
+}

@@ -1,0 +1,87 @@
+import { Injectable } from '@nestjs/common';
+import type { Timestamp } from '@siltline/domain/dates';
+import { DomainError } from '@siltline/domain/errors';
+import type { Actor } from '../auth/actor';
+import { Database } from '../database/database';
+import type { RecordStore } from '../database/record-store';
+import { getTableName } from '../database/record-tables';
+import { join, sql } from '../database/sql';
+import { ChangesPage } from './changes-page';
+import type { Cursor } from './cursor';
+import { readFeedBatch } from './feed-batch';
+import { listFeeds } from './feeds';
+import type { Feed, Pass } from './feeds';
+
+interface Clock {
+  epoch: string;
+  time: Timestamp;
+}
+
+/** Throws a 410 when `cursor` was issued before the database was restored. */
+async function readClock({ client, organizationId }: RecordStore, cursor?: Cursor): Promise<Clock> {
+  const { epoch, lastWriteAt } = await client.organizationClock.findUniqueOrThrow({
+    where: { organizationId },
+  });
+  const time = lastWriteAt.toISOString();
+  const cursorTime = cursor?.pass?.until ?? cursor?.since ?? time;
+  if (cursor && (cursor.epoch !== epoch || cursorTime > time)) {
+    const message = 'The server was restored from a backup. Download all records again.';
+    throw new DomainError(410, { code: 'cursor_expired', message });
+  }
+  return { epoch, time };
+}
+
+/** Finds in one query the feeds whose table has changed, which is usually one or two. */
+async function listChangedFeeds(store: RecordStore, pass: Pass): Promise<Feed[]> {
+  const feeds = listFeeds(pass);
+  if (!pass.since) return feeds;
+  const queries = feeds.map(
+    ({ name, resource }) =>
+      sql`SELECT ${name}::text AS name FROM ${getTableName(resource)}
+          WHERE organization_id = ${pass.organizationId}::uuid
+          HAVING max(updated_at) > ${pass.since}::timestamptz`,
+  );
+  const rows = await store.queryRows<{ name: string }>(join(queries, ' UNION ALL '));
+  return feeds.filter((feed) => rows.some((row) => row.name === feed.name));
+}
+
+async function readPage(store: RecordStore, userId: string, cursor?: Cursor): Promise<string> {
+  const { epoch, time } = await readClock(store, cursor);
+  const since = cursor?.since ?? null;
+  const until = cursor?.pass?.until ?? time;
+  const { organizationId } = store;
+  const feeds = await listChangedFeeds(store, { organizationId, userId, since, until });
+  const resumedIndex = feeds.findIndex((feed) => feed.name === cursor?.pass?.feedName);
+
+  const page = new ChangesPage();
+  for (const feed of feeds.slice(Math.max(resumedIndex, 0))) {
+    let lastKey = feed === feeds[resumedIndex] ? cursor?.pass?.lastKey : undefined;
+    let batch = await readFeedBatch(store, feed, lastKey);
+    while (batch) {
+      page.addRecords(feed.resource, batch.recordsJson);
+      if (batch.photosJson) page.addRecords('photo-records', batch.photosJson);
+      lastKey = { updatedAt: batch.updatedAt, id: batch.id };
+      if (page.isFull) {
+        return page.toJson({ epoch, since, pass: { until, feedName: feed.name, lastKey } }, true);
+      }
+      batch = batch.hasMore ? await readFeedBatch(store, feed, lastKey) : null;
+    }
+  }
+  return page.toJson({ epoch, since: until }, until < time);
+}
+
+@Injectable()
+export class ChangesService {
+  constructor(private readonly database: Database) {}
+
+  /** Returns a `ChangesResponse` as JSON text. */
+  async readChanges({ organizationId, user }: Actor, cursor?: Cursor): Promise<string> {
+    if (cursor && !cursor.pass) {
+      const clock = await readClock(this.database.getRecordStore(organizationId), cursor);
+      if (clock.time === cursor.since) return new ChangesPage().toJson(cursor, false);
+    }
+    return this.database.runReadTransaction(organizationId, (store) =>
+      readPage(store, user.id, cursor),
+    );
+  }
+}

@@ -1,0 +1,51 @@
+import { Controller, Get, Param, Query } from '@nestjs/common';
+import { ApiOperation, ApiTags } from '@nestjs/swagger';
+import type { ListResponse } from '@siltline/domain/api';
+import { findDuplicateContacts } from '@siltline/domain/contacts';
+import { parseInput } from '@siltline/domain/errors';
+import { findLinkedProjects } from '@siltline/domain/resources';
+import { createOptionalTextSchema } from '@siltline/domain/schemas';
+import { z } from 'zod';
+import type { Actor } from '../auth/actor';
+import { CurrentActor } from '../auth/decorators';
+import { Database } from '../database/database';
+import { ApiZodQuery } from '../http/openapi-decorators';
+import { requireRecord } from '../records/require-record';
+
+const candidateSchema = z.object({
+  id: createOptionalTextSchema(),
+  email: createOptionalTextSchema(),
+  phone: createOptionalTextSchema(),
+});
+
+@ApiTags('contacts')
+@Controller('contacts')
+export class ContactsController {
+  constructor(private readonly database: Database) {}
+
+  @Get('duplicates')
+  @ApiOperation({ summary: 'List contacts other than `id` with this email or phone number' })
+  @ApiZodQuery(candidateSchema)
+  async listDuplicates(
+    @CurrentActor() actor: Actor,
+    @Query() query: unknown,
+  ): Promise<ListResponse<'contacts'>> {
+    const candidate = parseInput(candidateSchema, query);
+    const store = this.database.getRecordStore(actor.organizationId);
+    const contacts = await store.listFields('contacts', ['id', 'email', 'phone']);
+    const ids = findDuplicateContacts(candidate, contacts).map((contact) => contact.id);
+    return { items: await store.getRecordsByIds('contacts', ids), hasMore: false };
+  }
+
+  @Get(':id/projects')
+  @ApiOperation({ summary: 'List the projects that link to a contact in any way' })
+  async listLinkedProjects(
+    @CurrentActor() actor: Actor,
+    @Param('id') id: string,
+  ): Promise<ListResponse<'projects'>> {
+    const store = this.database.getRecordStore(actor.organizationId);
+    const projects = await findLinkedProjects(await requireRecord(store, 'contacts', id), store);
+    projects.sort((first, second) => first.name.localeCompare(second.name));
+    return { items: projects, hasMore: false };
+  }
+}

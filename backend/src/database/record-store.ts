@@ -1,0 +1,130 @@
+import type { RecordReader } from '@siltline/domain/repository';
+import type { FieldOf, RecordOf, ResourceName } from '@siltline/domain/schemas';
+import { buildSelectList, getColumnName, getTableName } from './record-tables';
+import type { ColumnCatalog, RecordColumn } from './record-tables';
+import { queryRows, sql } from './sql';
+import type { Sql, SqlClient } from './sql';
+
+/**
+ * Reads one organization's records, without deleted ones unless a method says otherwise.
+ * A `condition` refers to the resource's table as `record`.
+ */
+export class RecordStore implements RecordReader {
+  constructor(
+    readonly client: SqlClient,
+    readonly catalog: ColumnCatalog,
+    readonly organizationId: string,
+  ) {}
+
+  /** `query` must filter by `organization_id` and `deleted_at` itself. */
+  queryRows<Row>(query: Sql): Promise<Row[]> {
+    return queryRows(this.client, query);
+  }
+
+  findColumn(resource: ResourceName, field: string): RecordColumn | undefined {
+    return this.catalog[resource].find((column) => column.field === field);
+  }
+
+  findRecords<Name extends ResourceName>(
+    resource: Name,
+    condition: Sql,
+  ): Promise<RecordOf<Name>[]> {
+    return this.selectRows(resource, sql`record.deleted_at IS NULL AND (${condition})`);
+  }
+
+  listRecords<Name extends ResourceName>(resource: Name): Promise<RecordOf<Name>[]> {
+    return this.findRecords(resource, sql`TRUE`);
+  }
+
+  listFields<Name extends ResourceName, Field extends FieldOf<Name>>(
+    resource: Name,
+    fields: readonly Field[],
+    condition: Sql = sql`TRUE`,
+  ): Promise<Pick<RecordOf<Name>, Field>[]> {
+    const columns = this.catalog[resource].filter(({ field }) => fields.includes(field as Field));
+    return this.selectRows(resource, sql`record.deleted_at IS NULL AND (${condition})`, columns);
+  }
+
+  async getRecordIncludingDeleted<Name extends ResourceName>(
+    resource: Name,
+    id: string,
+  ): Promise<RecordOf<Name> | null> {
+    const [record] = await this.selectRows<RecordOf<Name>>(resource, sql`record.id = ${id}::uuid`);
+    return record ?? null;
+  }
+
+  async getRecord<Name extends ResourceName>(
+    resource: Name,
+    id: string,
+  ): Promise<RecordOf<Name> | null> {
+    const record = await this.getRecordIncludingDeleted(resource, id);
+    return record?.deletedAt ? null : record;
+  }
+
+  /** The result is in no particular order. */
+  getRecordsByIds<Name extends ResourceName>(
+    resource: Name,
+    ids: readonly string[],
+  ): Promise<RecordOf<Name>[]> {
+    return this.findRecords(resource, sql`record.id = ANY(${ids}::uuid[])`);
+  }
+
+  findByReference<Name extends ResourceName>(
+    resource: Name,
+    field: FieldOf<Name>,
+    id: string,
+  ): Promise<RecordOf<Name>[]> {
+    const column = getColumnName(field);
+    const isList = this.findColumn(resource, field)?.type === 'uuid[]';
+    return this.findRecords(
+      resource,
+      isList ? sql`${column} @> ARRAY[${id}::uuid]` : sql`${column} = ${id}::uuid`,
+    );
+  }
+
+  findByText<Name extends ResourceName>(
+    resource: Name,
+    field: FieldOf<Name>,
+    text: string,
+  ): Promise<RecordOf<Name>[]> {
+    return this.findRecords(resource, sql`lower(${getColumnName(field)}) = lower(${text.trim()})`);
+  }
+
+  /** Those of `ids` that any record of `resource` has, including deleted and foreign ones. */
+  async findTakenIds(resource: ResourceName, ids: readonly string[]): Promise<string[]> {
+    const rows = await this.queryRows<{ id: string }>(
+      sql`SELECT id FROM ${getTableName(resource)} WHERE id = ANY(${ids}::uuid[])`,
+    );
+    return rows.map((row) => row.id);
+  }
+
+  async isIdTaken(resource: ResourceName, id: string): Promise<boolean> {
+    return (await this.findTakenIds(resource, [id])).length > 0;
+  }
+
+  async findLastEditorId(
+    resource: ResourceName,
+    id: string,
+    field: string,
+  ): Promise<string | null> {
+    const [change] = await this.queryRows<{ changedBy: string | null }>(
+      sql`SELECT changed_by AS "changedBy" FROM record_history
+          WHERE organization_id = ${this.organizationId}::uuid
+            AND record_id = ${id}::uuid AND resource = ${resource}
+            AND (previous_values IS NULL OR previous_values -> ${field}::text IS NOT NULL)
+          ORDER BY changed_at DESC LIMIT 1`,
+    );
+    return change?.changedBy ?? null;
+  }
+
+  private selectRows<Row>(
+    resource: ResourceName,
+    condition: Sql,
+    columns = this.catalog[resource],
+  ): Promise<Row[]> {
+    return this.queryRows(
+      sql`SELECT ${buildSelectList(columns)} FROM ${getTableName(resource)} record
+          WHERE record.organization_id = ${this.organizationId}::uuid AND ${condition}`,
+    );
+  }
+}

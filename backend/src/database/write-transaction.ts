@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto';
+import type { Timestamp } from '@siltline/domain/dates';
+import type { RecordWrite, WriteEnvironment } from '@siltline/domain/resources';
+import type { AnyRecord, ResourceName, Settings } from '@siltline/domain/schemas';
+import { splitIntoBatches } from './batches';
+import type { RecordStore } from './record-store';
+import { buildUpsertStatement } from './upsert-statement';
+
+const UPSERT_BATCH_SIZE = 1000;
+
+/** Keeps the last write of each record, because one statement cannot update a row twice. */
+function groupByResource(writes: Iterable<RecordWrite>): Map<ResourceName, Map<string, AnyRecord>> {
+  const groups = new Map<ResourceName, Map<string, AnyRecord>>();
+  for (const { resource, record } of writes) {
+    groups.set(resource, (groups.get(resource) ?? new Map()).set(record.id, record));
+  }
+  return groups;
+}
+
+/** A transaction that holds its organization's clock row. */
+export class WriteTransaction {
+  constructor(
+    /** Reads inside the transaction. */
+    readonly store: RecordStore,
+    /** Later than `updatedAt` of every record that the organization has committed. */
+    readonly now: Timestamp,
+  ) {}
+
+  /** Inserts or replaces whole records with `updatedAt` set to `now`, and stores their history. */
+  async saveRecords(writes: Iterable<RecordWrite>, userId: string | null): Promise<void> {
+    const { store, now } = this;
+    for (const [resource, recordsById] of groupByResource(writes)) {
+      for (const batch of splitIntoBatches([...recordsById.values()], UPSERT_BATCH_SIZE)) {
+        const records = batch.map((record) => ({ ...record, updatedAt: now }));
+        const savedCount = await store.client.$executeRaw(
+          buildUpsertStatement(store, { resource, records, userId, now }),
+        );
+        if (savedCount !== records.length) {
+          throw new Error(`An id in ${resource} is not in organization ${store.organizationId}`);
+        }
+      }
+    }
+  }
+}
+
+/** The environment of `evaluateMutation` for a write by `user` inside a transaction. */
+export function createWriteEnvironment(
+  { store, now }: WriteTransaction,
+  { user, settings }: { user: WriteEnvironment['user']; settings: Pick<Settings, 'timeZone'> },
+): WriteEnvironment {
+  return { user, reader: store, now, timeZone: settings.timeZone, generateId: randomUUID };
+}

@@ -1,0 +1,48 @@
+import { link, mkdir, open, readdir, rm, stat } from 'node:fs/promises';
+import path from 'node:path';
+
+const MAX_TEMPORARY_FILE_AGE_MS = 24 * 60 * 60 * 1000;
+
+async function flushToDisk(fileOrDirectoryPath: string): Promise<void> {
+  const handle = await open(fileOrDirectoryPath);
+  await handle.sync().finally(() => handle.close());
+}
+
+/** Photo and plan files on disk, named by id. `organizationId` and `photoId` must be UUIDs. */
+export class PhotoStorage {
+  /** Receives uploads. It is on the same file system as the stored files, so they can be linked. */
+  readonly temporaryDirectory: string;
+
+  constructor(private readonly storageDirectory: string) {
+    this.temporaryDirectory = path.join(storageDirectory, 'partial-uploads');
+  }
+
+  getFilePath(organizationId: string, photoId: string): string {
+    // The end of an id is random in every UUID version, so the subdirectories fill evenly.
+    return path.join(this.storageDirectory, organizationId, photoId.slice(-2), photoId);
+  }
+
+  /** Hard-links `sourcePath` durably into the storage. A file that is already stored is kept. */
+  async storeFile(organizationId: string, photoId: string, sourcePath: string): Promise<void> {
+    const filePath = this.getFilePath(organizationId, photoId);
+    const directory = path.dirname(filePath);
+    await flushToDisk(sourcePath);
+    await mkdir(directory, { recursive: true });
+    await link(sourcePath, filePath).catch((error: NodeJS.ErrnoException) => {
+      if (error.code !== 'EEXIST') throw error;
+    });
+    await Promise.all([directory, path.dirname(directory), this.storageDirectory].map(flushToDisk));
+  }
+
+  /** Removes what a killed process left behind. A newer file may be another process's upload. */
+  async removeStaleUploads(): Promise<void> {
+    await mkdir(this.temporaryDirectory, { recursive: true });
+    for (const name of await readdir(this.temporaryDirectory)) {
+      const filePath = path.join(this.temporaryDirectory, name);
+      const stats = await stat(filePath).catch(() => null);
+      if (stats && Date.now() - stats.mtimeMs > MAX_TEMPORARY_FILE_AGE_MS) {
+        await rm(filePath, { force: true });
+      }
+    }
+  }
+}

@@ -1,0 +1,87 @@
+import { createReadStream } from 'node:fs';
+import { stat } from 'node:fs/promises';
+import { Injectable, StreamableFile } from '@nestjs/common';
+import { createNotFoundError, createRuleError } from '@siltline/domain/errors';
+import { checkPhotoAccess } from '@siltline/domain/resources';
+import { getPhotoUrl } from '@siltline/domain/schemas';
+import { fileTypeFromFile } from 'file-type';
+import sharp from 'sharp';
+import type { Actor } from '../auth/actor';
+import { Database } from '../database/database';
+import { requireRecord } from '../records/require-record';
+import { PhotoStorage } from './photo-storage';
+
+const THUMBNAIL_SIZE_PIXELS = 480;
+// Raster images and PDF. The type comes from the file's bytes, and SVG is never detected.
+const DISPLAYABLE_TYPE_PATTERN = /^(image\/|application\/pdf$)/;
+
+async function detectContentType(filePath: string): Promise<string> {
+  const contentType = (await fileTypeFromFile(filePath))?.mime ?? '';
+  return DISPLAYABLE_TYPE_PATTERN.test(contentType) ? contentType : 'application/octet-stream';
+}
+
+function refuseThumbnail(): never {
+  throw createRuleError('no_thumbnail', 'This file cannot be shown as a picture.');
+}
+
+@Injectable()
+export class PhotosService {
+  constructor(
+    private readonly database: Database,
+    private readonly storage: PhotoStorage,
+  ) {}
+
+  /** The file is on disk before the record gets its `url`. A repeated upload changes nothing. */
+  async saveUpload(
+    { organizationId, user }: Actor,
+    id: string,
+    uploadPath: string,
+  ): Promise<string> {
+    const reader = this.database.getRecordStore(organizationId);
+    await checkPhotoAccess(await requireRecord(reader, 'photo-records', id), { user, reader });
+    await this.storage.storeFile(organizationId, id, uploadPath);
+
+    const url = getPhotoUrl(id);
+    const contentType = await detectContentType(this.storage.getFilePath(organizationId, id));
+    await this.database.runWriteTransaction(organizationId, async (transaction) => {
+      const photo = await requireRecord(transaction.store, 'photo-records', id);
+      if (photo.url) return;
+      const record = { ...photo, url, contentType };
+      await transaction.saveRecords([{ resource: 'photo-records', record }], user.id);
+    });
+    return url;
+  }
+
+  async openFile(actor: Actor, id: string): Promise<StreamableFile> {
+    const { filePath, type, length } = await this.requireFile(actor, id);
+    const disposition = type.startsWith('image/') ? 'inline' : 'attachment';
+    return new StreamableFile(createReadStream(filePath), { type, length, disposition });
+  }
+
+  async createThumbnail(actor: Actor, id: string): Promise<StreamableFile> {
+    const { filePath, type } = await this.requireFile(actor, id);
+    if (!type.startsWith('image/')) refuseThumbnail();
+    const thumbnail = await sharp(filePath, { autoOrient: true })
+      .resize(THUMBNAIL_SIZE_PIXELS, THUMBNAIL_SIZE_PIXELS, {
+        fit: 'inside',
+        withoutEnlargement: true,
+      })
+      .flatten({ background: 'white' })
+      .jpeg()
+      .toBuffer()
+      .catch(refuseThumbnail);
+    return new StreamableFile(thumbnail, { type: 'image/jpeg' });
+  }
+
+  private async requireFile(
+    { organizationId }: Actor,
+    id: string,
+  ): Promise<{ filePath: string; type: string; length: number }> {
+    const store = this.database.getRecordStore(organizationId);
+    const photo = await requireRecord(store, 'photo-records', id);
+    const filePath = this.storage.getFilePath(organizationId, photo.id);
+    const stats = await stat(filePath).catch(() => null);
+    if (!photo.contentType || !stats) throw createNotFoundError('file');
+    return { filePath, type: photo.contentType, length: stats.size };
+  }
+}

@@ -1,0 +1,90 @@
+import { Injectable } from '@nestjs/common';
+import type { ListResponse } from '@siltline/domain/api';
+import { parseInput } from '@siltline/domain/errors';
+import type { RecordOf, ResourceName, ViewOf } from '@siltline/domain/schemas';
+import type { Actor } from '../auth/actor';
+import { splitIntoBatches } from '../database/batches';
+import { Database } from '../database/database';
+import { buildSelectList, getTableName } from '../database/record-tables';
+import { sql } from '../database/sql';
+import type { Sql } from '../database/sql';
+import { loadDisplayNames } from './display-names';
+import { buildCountQuery, buildIdQuery, listQuerySchema } from './list-query';
+import type { ParsedListQuery } from './list-query';
+import { createViews } from './views';
+import type { ReadContext } from './views';
+
+const STREAM_BATCH_SIZE = 2000;
+
+export interface RecordBatch<Name extends ResourceName> {
+  items: ViewOf<Name>[];
+  names: Record<string, string>;
+}
+
+/** Reads the records in the order of `idArray`, a `uuid[]` expression. */
+function selectRecords<Name extends ResourceName>(
+  { store, resource }: ReadContext<Name>,
+  idArray: Sql,
+): Promise<RecordOf<Name>[]> {
+  return store.queryRows(
+    sql`SELECT ${buildSelectList(store.catalog[resource])}
+        FROM unnest(${idArray}) WITH ORDINALITY AS page(id, index)
+        JOIN ${getTableName(resource)} record USING (id) ORDER BY page.index`,
+  );
+}
+
+async function readPage<Name extends ResourceName>(
+  context: ReadContext<Name>,
+  query: ParsedListQuery,
+): Promise<ListResponse<Name>> {
+  const { limit, offset } = query;
+  // Sorting ids alone lets PostgreSQL skip the wide columns of rows outside the page.
+  const idArray = sql`ARRAY(${buildIdQuery(context, query)} LIMIT ${limit + 1} OFFSET ${offset})`;
+  const records = await selectRecords(context, idArray);
+  const items = await createViews(context, records.slice(0, limit));
+  return { items, hasMore: records.length > limit };
+}
+
+async function countRecords(context: ReadContext, query: ParsedListQuery): Promise<number> {
+  const [row] = await context.store.queryRows<{ count: number }>(buildCountQuery(context, query));
+  return row?.count ?? 0;
+}
+
+/** `rawQuery` is the unvalidated query string of `GET /:resource`. */
+@Injectable()
+export class RecordListService {
+  constructor(private readonly database: Database) {}
+
+  async listRecords<Name extends ResourceName>(
+    { organizationId, today }: Actor,
+    resource: Name,
+    rawQuery: unknown,
+  ): Promise<ListResponse<Name>> {
+    const query = parseInput(listQuerySchema, rawQuery);
+    const context = { store: this.database.getRecordStore(organizationId), resource, today };
+    if (!query.sort) return readPage(context, query);
+
+    const [page, totalCount] = await Promise.all([
+      readPage(context, query),
+      countRecords(context, query),
+    ]);
+    return { ...page, totalCount, names: await loadDisplayNames(context.store, page.items) };
+  }
+
+  /** Yields every match, ignoring `limit` and `offset`. It holds no connection between batches. */
+  async *streamRecords<Name extends ResourceName>(
+    { organizationId, today }: Actor,
+    resource: Name,
+    rawQuery: unknown,
+  ): AsyncGenerator<RecordBatch<Name>> {
+    const query = parseInput(listQuerySchema, rawQuery);
+    const store = this.database.getRecordStore(organizationId);
+    const context = { store, resource, today };
+    const rows = await store.queryRows<{ id: string }>(buildIdQuery(context, query));
+    for (const batch of splitIntoBatches(rows, STREAM_BATCH_SIZE)) {
+      const records = await selectRecords(context, sql`${batch.map((row) => row.id)}::uuid[]`);
+      const items = await createViews(context, records);
+      yield { items, names: await loadDisplayNames(store, items) };
+    }
+  }
+}
