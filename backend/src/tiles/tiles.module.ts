@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { TilesController } from './tiles.controller';
 
-@Module({})
+@Module({ controllers: [TilesController] })
 export class TilesModule {}

@@ -1,0 +1,78 @@
+import { hasBoundsOverlap } from '@siltline/domain/geometry';
+import type { Bounds } from '@siltline/domain/geometry';
+import { TILE_SIZE, projectToWorld } from '@siltline/domain/map';
+import type { TileAddress } from '@siltline/domain/map';
+import { geoMercator, geoPath } from 'd3-geo';
+import sharp from 'sharp';
+import { OUTLINES } from './outlines';
+import type { Label, Outline } from './outlines';
+
+const COLORS = {
+  water: '#CFE0F5',
+  land: '#F1F5F9',
+  majorBorder: '#94A3B8',
+  minorBorder: '#CBD5E1',
+  label: '#586779',
+};
+
+const MIN_ZOOMS = { stateBorders: 3, stateLabels: 5, countyBorders: 6, countyLabels: 8 };
+
+/** A label that is centered this far outside a tile may still reach into it. */
+const LABEL_MARGIN_PIXELS = 80;
+
+function getLabels(zoom: number): Label[] {
+  if (zoom >= MIN_ZOOMS.countyLabels) return OUTLINES.countyLabels;
+  return zoom >= MIN_ZOOMS.stateLabels ? OUTLINES.stateLabels : [];
+}
+
+function drawLabels({ z, x, y }: TileAddress): string[] {
+  return getLabels(z).flatMap(({ name, position }) => {
+    const point = projectToWorld(position, z);
+    const offsets = [point.x - x * TILE_SIZE, point.y - y * TILE_SIZE].map(Math.round);
+    const isVisible = offsets.every(
+      (offset) => offset > -LABEL_MARGIN_PIXELS && offset < TILE_SIZE + LABEL_MARGIN_PIXELS,
+    );
+    return isVisible ? [`<text x="${offsets[0]}" y="${offsets[1]}">${name}</text>`] : [];
+  });
+}
+
+function createPathData(outlines: Outline[], { z, x, y }: TileAddress): string {
+  const worldSize = TILE_SIZE * 2 ** z;
+  // Clipping just outside the tile keeps the stroke of the cut edge out of view.
+  const [minPixel, maxPixel] = [-2, TILE_SIZE + 2];
+  const projection = geoMercator()
+    .scale(worldSize / (2 * Math.PI))
+    .translate([worldSize / 2 - x * TILE_SIZE, worldSize / 2 - y * TILE_SIZE])
+    .precision(0)
+    .clipExtent([
+      [minPixel, minPixel],
+      [maxPixel, maxPixel],
+    ]);
+  const tileBounds: Bounds = [
+    ...projection.invert!([0, TILE_SIZE])!,
+    ...projection.invert!([TILE_SIZE, 0])!,
+  ];
+  return outlines
+    .filter((outline) => hasBoundsOverlap(outline.bounds, tileBounds))
+    .map((outline) => geoPath(projection)(outline.geometry) ?? '')
+    .join('');
+}
+
+export function drawTile(address: TileAddress): Promise<Buffer> {
+  const land = createPathData(OUTLINES.landmasses, address);
+  const counties =
+    address.z >= MIN_ZOOMS.countyBorders ? createPathData(OUTLINES.countyBorders, address) : '';
+  const states =
+    address.z >= MIN_ZOOMS.stateBorders ? createPathData(OUTLINES.stateBorders, address) : '';
+
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${TILE_SIZE}" height="${TILE_SIZE}">
+    <rect width="100%" height="100%" fill="${COLORS.water}"/>
+    <path d="${land}" fill="${COLORS.land}" stroke="${COLORS.majorBorder}" stroke-width="0.7"/>
+    <path d="${counties}" fill="none" stroke="${COLORS.minorBorder}"/>
+    <path d="${states}" fill="none" stroke="${COLORS.majorBorder}"/>
+    <g font-family="sans-serif" font-size="10" text-anchor="middle" fill="${COLORS.label}">
+      ${drawLabels(address).join('')}
+    </g>
+  </svg>`;
+  return sharp(Buffer.from(svg)).removeAlpha().png({ colors: 16, dither: 0 }).toBuffer();
+}
