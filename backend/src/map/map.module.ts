@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { MapController } from './map.controller';
+import { MapService } from './map.service';
 
-@Module({})
+@Module({ controllers: [MapController], providers: [MapService] })
 export class MapModule {}

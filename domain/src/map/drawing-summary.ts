@@ -8,7 +8,10 @@ import { describeGeometry } from './features';
 /** More handles than this overlap too much to be dragged. */
 const MAX_HANDLE_COUNT = 80;
 
-export const DRAWING_MODE_LABELS: Record<DrawingMode, string> = { point: 'Pin', area: 'Area' };
+export const DRAWING_MODE_OPTIONS: { value: DrawingMode; label: string }[] = [
+  { value: 'point', label: 'Point' },
+  { value: 'area', label: 'Area' },
+];
 
 export interface ShapeSummary {
   geometry: Geometry | null;

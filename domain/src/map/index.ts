@@ -1,8 +1,11 @@
+export * from './api';
+export * from './bmp-status';
 export * from './drawing';
 export { getVertexKey, listVertices } from './drawing-shape';
 export type { DrawingMode, Shape, Vertex, VertexAddress } from './drawing-shape';
 export * from './drawing-summary';
 export * from './feature-index';
+export * from './feature-set';
 export * from './features';
 export * from './hit-test';
 export * from './initial-bounds';
