@@ -1,10 +1,11 @@
 import type { FeatureRoutes } from '../../navigation/feature-routes';
+import { MapEditorScreen } from './MapEditorScreen';
 
 export type MapParams = {
-  MapEditor: { resource: 'projects' | 'bmps' | 'complaints'; id: string };
+  MapEditor: { projectId: string };
 };
 
 export const MAP_ROUTES: FeatureRoutes<MapParams> = {
-  screens: {},
+  screens: { MapEditor: { component: MapEditorScreen, title: 'Project boundary' } },
   menuEntries: [],
 };
