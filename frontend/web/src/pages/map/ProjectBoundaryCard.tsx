@@ -1,6 +1,52 @@
+import type { Geometry } from '@siltline/domain/geometry';
 import type { Project } from '@siltline/domain/schemas';
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
+import { IoMapOutline } from 'react-icons/io5';
+import { Card, DialogButton, useRecordMutations, useToast } from '../../components';
+import { LazyGeometryDialog } from './lazy-maps';
+import { RecordMap } from './RecordMap';
 
-export function ProjectBoundaryCard(_props: { project: Project }): ReactNode {
-  return null;
+export function ProjectBoundaryCard({ project }: { project: Project }): ReactElement {
+  const { updateRecord } = useRecordMutations('projects');
+  const showToast = useToast();
+
+  async function saveBoundary(
+    boundary: Geometry | null,
+    initialBoundary: Geometry | null,
+  ): Promise<void> {
+    await updateRecord(project, { boundary }, { boundary: initialBoundary });
+    showToast(boundary ? 'Boundary saved' : 'Boundary removed');
+  }
+
+  const editButton = (
+    <DialogButton
+      label={project.boundary ? 'Edit boundary' : 'Draw boundary'}
+      icon={IoMapOutline}
+      size="small"
+    >
+      {(closeDialog) => (
+        <LazyGeometryDialog
+          title="Project boundary"
+          modes={['area']}
+          value={project.boundary}
+          projectId={project.id}
+          saveLabel="Save"
+          onSave={saveBoundary}
+          onClose={closeDialog}
+        />
+      )}
+    </DialogButton>
+  );
+
+  return (
+    <Card title="Boundary" actions={editButton}>
+      {(project.boundary ?? project.location) ? (
+        <RecordMap resource="projects" record={project} />
+      ) : (
+        <p className="text-secondary">
+          Draw the site's boundary to measure it and show it on the map.
+        </p>
+      )}
+    </Card>
+  );
 }

@@ -1,9 +1,35 @@
+import { describeGeometry, formatBbox, getDisplayBounds } from '@siltline/domain/map';
+import type { MapLayer } from '@siltline/domain/map';
 import type { ViewOf } from '@siltline/domain/schemas';
 import type { ReactNode } from 'react';
+import { Link } from 'react-router';
+import { LazyGeometryMap } from './lazy-maps';
 
-export function RecordMap<Name extends 'projects' | 'bmps' | 'complaints'>(_props: {
-  resource: Name;
-  record: ViewOf<Name>;
-}): ReactNode {
-  return null;
+interface RecordMapProps {
+  resource: MapLayer;
+  record: ViewOf<MapLayer>;
+}
+
+export function RecordMap({ resource, record }: RecordMapProps): ReactNode {
+  const geometry = ('boundary' in record && record.boundary) || record.location;
+  if (!geometry) return null;
+  return (
+    <>
+      <LazyGeometryMap
+        layer={resource}
+        status={record.status}
+        geometry={geometry}
+        projectId={'projectId' in record ? record.projectId : null}
+      />
+      <div className="mt-2 flex flex-wrap justify-between gap-x-4">
+        <span className="tabular-nums">{describeGeometry(geometry)}</span>
+        <Link
+          className="link print:hidden"
+          to={`/map?bbox=${formatBbox(getDisplayBounds(geometry))}`}
+        >
+          Show on the map
+        </Link>
+      </div>
+    </>
+  );
 }
