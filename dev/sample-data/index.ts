@@ -20,6 +20,7 @@ import { scheduleVisits } from './visits';
 export { TIME_ZONE as SAMPLE_TIME_ZONE };
 
 export const SAMPLE_ORGANIZATION_ID = 'a1de0000-0000-4000-8000-000000000000';
+export const SAMPLE_ORGANIZATION_NAME = 'Town of Alder Falls';
 
 export interface SampleTown {
   organizationId: string;
@@ -32,7 +33,7 @@ function addOrganization({ repository, getDate }: Town): void {
   const createdAt = getTimestamp(getDate(FIRST_DAY), '08:00', TIME_ZONE);
   const baseFields = { createdAt, createdBy: null, updatedAt: createdAt, deletedAt: null };
   const settings = settingsSchema.parse({
-    organizationName: 'Town of Alder Falls',
+    organizationName: SAMPLE_ORGANIZATION_NAME,
     timeZone: TIME_ZONE,
     reportingYearStartMonth: 7,
   });

@@ -8,27 +8,27 @@ export interface TestLogin {
   role: Role;
 }
 
-const PASSWORD = 'alder-falls-demo';
+export const TEST_PASSWORD = 'alder-falls-demo';
 
 export const TEST_LOGINS: Record<Role, TestLogin> = {
   admin: {
     id: 'a1de0000-0000-4000-8000-000000000001',
     email: 'admin@alderfalls.example',
-    password: PASSWORD,
+    password: TEST_PASSWORD,
     displayName: 'Dana Whitlock',
     role: 'admin',
   },
   reviewer: {
     id: 'a1de0000-0000-4000-8000-000000000002',
     email: 'reviewer@alderfalls.example',
-    password: PASSWORD,
+    password: TEST_PASSWORD,
     displayName: 'Priya Raman',
     role: 'reviewer',
   },
   inspector: {
     id: 'a1de0000-0000-4000-8000-000000000003',
     email: 'inspector@alderfalls.example',
-    password: PASSWORD,
+    password: TEST_PASSWORD,
     displayName: 'Luis Ortega',
     role: 'inspector',
   },
