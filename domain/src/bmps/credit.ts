@@ -9,7 +9,7 @@ import type { ByPollutant, CreditInputs, DrainageNode } from '../credits';
 import type Big from 'big.js';
 import { formatDate } from '../dates';
 import type { CalendarDate } from '../dates';
-import { POLLUTANTS, formatLoad, formatQuantity, roundLoadLb } from '../loads';
+import { POLLUTANTS, formatDrainageAcres, formatLoad, formatQuantity, roundLoadLb } from '../loads';
 import type { LoadFactors, Pollutant } from '../loads';
 import { isRemovedBy } from '../maintenance';
 import type { Bmp } from '../schemas';
@@ -77,8 +77,8 @@ function findAreaWarning(
   const upstreamAcres = upstreamBmps.reduce((sum, bmp) => sum.plus(bmp.drainageAcres ?? 0), ZERO);
   if (drainageAcres === null || upstreamAcres.lte(drainageAcres)) return null;
   return (
-    `The BMPs upstream drain ${formatQuantity(upstreamAcres)} ac, more than this BMP's ` +
-    `${formatQuantity(drainageAcres)} ac. Its drainage area should include theirs.`
+    `The BMPs upstream drain ${formatDrainageAcres(upstreamAcres)}, more than this BMP's ` +
+    `${formatDrainageAcres(drainageAcres)}. Its drainage area should include theirs.`
   );
 }
 

@@ -1,4 +1,5 @@
 export * from './distance';
 export * from './due-list';
-export { DUE_KINDS, DUE_STATES } from './entries';
-export type { DueEntry, DueInputs, DueState } from './entries';
+export { DUE_KINDS } from './entries';
+export type { DueEntry, DueInputs } from './entries';
+export * from './schedules';

@@ -5,7 +5,7 @@ export const EXAMPLE_SOURCE =
   'Example from the Model My Watershed BMP Spreadsheet Tool (WikiWatershed, BSD-3-Clause)';
 
 export const EXAMPLE_NOTICE =
-  'These examples come from the Model My Watershed BMP Spreadsheet Tool. ' +
+  'Add your own, or start with examples from the Model My Watershed BMP Spreadsheet Tool. ' +
   'Before you file a report, check them against the figures your regulator accepts.';
 
 /** The source gives no inspection interval, so the examples start with a yearly one. */
@@ -50,3 +50,10 @@ export const EXAMPLE_LOADING_RATES: z.output<typeof loadingRateSchema>[] = LOADI
     source: EXAMPLE_SOURCE,
   }),
 );
+
+export const EXAMPLES_BY_RESOURCE = {
+  'bmp-types': EXAMPLE_BMP_TYPES,
+  'loading-rates': EXAMPLE_LOADING_RATES,
+};
+
+export type FactorResource = keyof typeof EXAMPLES_BY_RESOURCE;

@@ -1,3 +1,4 @@
+import Big from 'big.js';
 import { formatList, normalizeText } from '../text';
 import { calculateLoadLb, formatQuantity, roundLoadLb, splitDrainageArea } from './estimate';
 import type { LoadFactors, LoadInputs } from './estimate';
@@ -5,7 +6,7 @@ import { POLLUTANTS } from './pollutants';
 import type { Pollutant } from './pollutants';
 
 /** An area converted from square feet has more digits than a reader can use. */
-const MAX_ACRE_DECIMAL_PLACES = 6;
+const MAX_ACRE_SIGNIFICANT_DIGITS = 7;
 
 export interface LoadLine {
   label: Pollutant['label'];
@@ -19,10 +20,16 @@ export interface LoadExplanation {
   missingInputs: string[];
 }
 
+export function formatDrainageAcres(acres: Big | number | null): string | null {
+  return acres === null
+    ? null
+    : `${formatQuantity(new Big(acres).prec(MAX_ACRE_SIGNIFICANT_DIGITS))} ac`;
+}
+
 function describeFormula(bmp: LoadInputs, pollutant: Pollutant, factors: LoadFactors): string {
   const terms = splitDrainageArea(bmp).map(({ landUse, acres }) => {
     const rate = factors.ratesByLandUse.get(normalizeText(landUse ?? ''))?.[pollutant.rateField];
-    return `${formatQuantity(acres.round(MAX_ACRE_DECIMAL_PLACES))} ac × ${formatQuantity(rate ?? null)} lb/ac/yr`;
+    return `${formatDrainageAcres(acres)} × ${formatQuantity(rate ?? null)} lb/ac/yr`;
   });
   const sum = terms.join(' + ');
   const removalPercent = factors.bmpTypesById.get(bmp.bmpTypeId)?.[pollutant.removalField];
