@@ -1,5 +1,7 @@
 import type { FeatureRoutes } from '../../navigation/feature-routes';
 import type { FormParams } from '../../navigation/form-params';
+import { BmpDetailScreen } from './detail/BmpDetailScreen';
+import { BmpFormScreen } from './form/BmpFormScreen';
 
 export type BmpParams = {
   BmpDetail: { id: string };
@@ -7,6 +9,9 @@ export type BmpParams = {
 };
 
 export const BMP_ROUTES: FeatureRoutes<BmpParams> = {
-  screens: {},
+  screens: {
+    BmpDetail: { component: BmpDetailScreen, title: 'BMP' },
+    BmpForm: { component: BmpFormScreen, title: 'BMP' },
+  },
   menuEntries: [],
 };

@@ -1,0 +1,114 @@
+import { DUE_ORDER_OPTIONS, DUE_STATES } from '@siltline/domain/due';
+import type { DueEntry, DueOrder, DueState } from '@siltline/domain/due';
+import { formatCount, formatEnumValue, groupDigits } from '@siltline/domain/text';
+import { useMemo, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { Chip, ChipGroup, ListScreen } from '../../components';
+import { useAccount, useCurrentUser, useRecordsBy, useSettings, useSyncStatus } from '../../sync';
+import { DueCard } from './DueCard';
+import { OriginNotice } from './OriginNotice';
+import { useDueList } from './use-due-list';
+import { useOrigin } from './use-origin';
+
+function groupBmpIdsByProject(entries: DueEntry[]): Map<string, string[]> {
+  const idsByProjectId = new Map(entries.map(({ projectId }) => [projectId, [] as string[]]));
+  for (const { kind, id, projectId } of entries) {
+    if (kind === 'bmp') idsByProjectId.get(projectId)?.push(id);
+  }
+  return idsByProjectId;
+}
+
+/** Fills its parent. `header` scrolls with the list. */
+export function DueList({ header }: { header?: ReactNode }): ReactElement {
+  const account = useAccount();
+  const user = useCurrentUser();
+  const { dueSoonDays } = useSettings();
+  const { hasCompletedFirstSync } = useSyncStatus();
+  const hasAssignedProjects = useRecordsBy('projects', 'assignedInspectorId', user.id).length > 0;
+  const [isMineChosen, setIsMineChosen] = useState<boolean>();
+  const [isSitesOnly, setIsSitesOnly] = useState(false);
+  const [state, setState] = useState<DueState>();
+  const [order, setOrder] = useState<DueOrder>('urgency');
+  const { origin, locateOrigin } = useOrigin();
+
+  const isMine = isMineChosen ?? hasAssignedProjects;
+  const { items, countsByState } = useDueList({
+    order,
+    state,
+    inspectorId: isMine ? user.id : undefined,
+    kind: isSitesOnly ? 'site' : undefined,
+    origin: order === 'distance' ? origin.position : undefined,
+  });
+  const bmpIdsByProjectId = useMemo(() => groupBmpIdsByProject(items), [items]);
+  const stateOptions = DUE_STATES.map((value) => ({
+    value,
+    label: `${formatEnumValue(value)} ${groupDigits(String(countsByState[value]))}`,
+  }));
+
+  function changeOrder(newOrder: DueOrder): void {
+    setOrder(newOrder);
+    if (newOrder === 'distance') void locateOrigin();
+  }
+
+  function clearFilters(): void {
+    setIsMineChosen(false);
+    setIsSitesOnly(false);
+    setState(undefined);
+  }
+
+  return (
+    <ListScreen
+      items={items}
+      getKey={(entry) => entry.id}
+      renderItem={(entry) => (
+        <DueCard
+          entry={entry}
+          projectBmpIds={bmpIdsByProjectId.get(entry.projectId) ?? []}
+          showsInspector={!isMine}
+          showsCredit={order === 'credit_at_risk'}
+        />
+      )}
+      isLoading={!hasCompletedFirstSync}
+      empty={{
+        icon: 'checkmark-done-outline',
+        ...(isMine || isSitesOnly || state
+          ? {
+              title: 'Nothing is due with these filters',
+              action: { label: 'Show everything', onPress: clearFilters },
+            }
+          : {
+              title: 'Nothing is due',
+              message: `No site or BMP needs a visit in the next ${formatCount(dueSoonDays, 'day')}.`,
+            }),
+      }}
+      header={
+        <>
+          {header}
+          <ChipGroup options={DUE_ORDER_OPTIONS} value={order} onChange={changeOrder} />
+          {order === 'distance' && <OriginNotice status={origin.status} onRetry={locateOrigin} />}
+        </>
+      }
+      filters={
+        <ChipGroup<DueState | undefined>
+          options={stateOptions}
+          value={state}
+          onChange={(value) => setState(value === state ? undefined : value)}
+        >
+          <Chip
+            label="Mine"
+            icon="person-outline"
+            isSelected={isMine}
+            onPress={() => setIsMineChosen(!isMine)}
+          />
+          <Chip
+            label="Sites"
+            icon="construct-outline"
+            isSelected={isSitesOnly}
+            onPress={() => setIsSitesOnly(!isSitesOnly)}
+          />
+        </ChipGroup>
+      }
+      onRefresh={() => Promise.all([account.syncNow(), order === 'distance' && locateOrigin()])}
+    />
+  );
+}

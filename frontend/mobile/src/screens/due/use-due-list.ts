@@ -1,0 +1,30 @@
+import { buildDueList } from '@siltline/domain/due';
+import type { DuePage, DueQuery } from '@siltline/domain/due';
+import { countOpenWorkItemsByBmpId } from '@siltline/domain/maintenance';
+import { useMemo } from 'react';
+import { useRecords, useSettings, useToday } from '../../sync';
+import { useLoadFactors } from '../load-factors/use-load-factors';
+
+export function useDueList({ order, inspectorId, kind, state, origin }: DueQuery): DuePage {
+  const bmps = useRecords('bmps');
+  const projects = useRecords('projects');
+  const workItems = useRecords('work-items');
+  const factors = useLoadFactors();
+  const settings = useSettings();
+  const today = useToday();
+  const inputs = useMemo(
+    () => ({
+      bmps,
+      projects,
+      openWorkItemCounts: countOpenWorkItemsByBmpId(workItems),
+      factors,
+      settings,
+      today,
+    }),
+    [bmps, projects, workItems, factors, settings, today],
+  );
+  return useMemo(
+    () => buildDueList(inputs, { order, inspectorId, kind, state, origin }),
+    [inputs, order, inspectorId, kind, state, origin],
+  );
+}
