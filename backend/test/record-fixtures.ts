@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 
 export const FUTURE_DATE = '2099-03-01';
+const UNSAVED_COMPLAINT_ID = randomUUID();
 
 export function createProject(client, changes = {}) {
   return client.createRecord('projects', {
@@ -61,7 +62,7 @@ export function getValidChanges(resource, { projectId, templateId, bmpTypeId }) 
     'work-items': { projectId, description: name, dueDate: FUTURE_DATE },
     complaints: { description: name, receivedDate: '2026-03-01' },
     comments: { projectId, text: name },
-    'photo-records': { parentType: 'complaint', parentId: randomUUID() },
+    'photo-records': { parentType: 'complaint', parentId: UNSAVED_COMPLAINT_ID, fileName: name },
   }[resource];
 }
 
