@@ -1,0 +1,94 @@
+import { randomUUID } from 'node:crypto';
+import { MARCH, YEAR, createAgency, pickCells } from './fixtures';
+
+describe('report snapshots', () => {
+  let agency;
+  let snapshot;
+
+  beforeAll(async () => {
+    agency = await createAgency();
+    await agency.createBmp('Garden');
+    snapshot = await agency.fileReport('bmp-loads');
+    await agency.admin.updateRecord('loading-rates', agency.rate.id, { sedimentLbAcYr: 1 });
+    await agency.createBmp('Added after filing');
+  });
+
+  it('keeps its rows and totals when the records change', async () => {
+    const { body } = await agency.inspector.get(`/report-snapshots/${snapshot.id}`);
+
+    expect(pickCells(body, 'bmpName', 'loadSedimentLb')).toEqual([['Garden', 1360]]);
+    expect(body).toMatchObject({ snapshot, totals: { loadSedimentLb: 1360 } });
+  });
+
+  it('files once when a request is repeated', async () => {
+    expect(await agency.fileReport('bmp-loads', {}, snapshot.id)).toEqual(snapshot);
+  });
+
+  it('keeps the rows behind a figure that the report does not list by default', async () => {
+    await agency.createWorkItem('2025-01-01', { description: 'Backlog' });
+    const path = `/report-snapshots/${(await agency.fileReport('work-items', MARCH)).id}`;
+
+    expect((await agency.admin.get(path)).body.rows).toEqual([]);
+    expect((await agency.admin.get(path, { subset: 'openCount' })).body.rows).toHaveLength(1);
+  });
+
+  it('refuses filing by an inspector', async () => {
+    const body = { id: randomUUID(), name: 'Mine', reportType: 'fees', parameters: YEAR };
+
+    expect((await agency.inspector.post('/report-snapshots', body)).status).toBe(403);
+  });
+
+  it('is invisible to another organization', async () => {
+    const { admin } = await createAgency();
+
+    expect((await admin.get('/report-snapshots')).body.items).toEqual([]);
+    expect((await admin.get(`/report-snapshots/${snapshot.id}`)).status).toBe(404);
+    expect((await admin.get('/reports/load-changes', { snapshotId: snapshot.id })).status).toBe(
+      404,
+    );
+  });
+});
+
+describe('load-changes', () => {
+  it('attributes the change since filing to each cause in order', async () => {
+    const { admin, pond, rate, createBmp, fileReport, getReport, getCsvLines } =
+      await createAgency();
+    const basin = await createBmp('Basin', { bmpTypeId: pond.id, drainageAcres: 5 });
+    const garden = await createBmp('Garden');
+    const swale = await createBmp('Swale', { drainageAcres: 1 });
+    const { id: snapshotId } = await fileReport('load-credits');
+    await admin.updateRecord('bmps', swale.id, { removedDate: '2025-06-01' });
+    await createBmp('New garden', { drainageAcres: 0.5 });
+    await admin.updateRecord('bmps', basin.id, { drainageAcres: 10 });
+    await admin.updateRecord('bmps', garden.id, { downstreamBmpId: basin.id });
+    await admin.updateRecord('loading-rates', rate.id, { landUse: 'Homes', sedimentLbAcYr: 1000 });
+    await admin.updateRecord('bmp-types', pond.id, { removalSedimentPct: 50 });
+
+    const report = await getReport('load-changes', { snapshotId });
+
+    expect(pickCells(report, 'cause', 'bmpCount', 'changeSedimentLb')).toEqual([
+      ['removed', 1, -680],
+      ['added', 1, 340],
+      ['resized', 1, 2400],
+      ['rerouted', 1, -816],
+      ['rates_changed', 3, 1421],
+      ['efficiencies_changed', 1, -830],
+    ]);
+    expect(report.totals).toMatchObject({
+      filedSedimentLb: 4440,
+      currentSedimentLb: 6275,
+      changeSedimentLb: 1835,
+    });
+    expect((await getCsvLines('load-changes'))[1]).toBe('BMPs removed,1,-680,-4.8,-1');
+  });
+
+  it('compares within the filter that the snapshot was filed with', async () => {
+    const { pond, createSeries, fileReport, getReport } = await createAgency();
+    await createSeries();
+    await fileReport('load-credits', { bmpTypeId: pond.id });
+
+    const { totals } = await getReport('load-changes');
+
+    expect(totals).toMatchObject({ filedSedimentLb: 3984, changeSedimentLb: 0 });
+  });
+});
