@@ -6,7 +6,12 @@ import { AppModule } from './app.module';
 import { Configuration } from './configuration';
 import { applyMigrations } from './database/migrations';
 import { ErrorFilter, MAX_JSON_MEGABYTES } from './http/error.filter';
-import { createFastCompression, createSecurityHeaders, disableCaching } from './http/middleware';
+import {
+  createConnectionDrain,
+  createFastCompression,
+  createSecurityHeaders,
+  disableCaching,
+} from './http/middleware';
 import { serveOpenApiPage } from './http/openapi-page';
 import { createWebAppRouter } from './http/web-app';
 import { runProgram } from './run-program';
@@ -42,7 +47,7 @@ async function startServer(): Promise<void> {
   app.set('etag', false);
   app.getHttpServer().requestTimeout = REQUEST_TIMEOUT_MS;
 
-  app.use(createSecurityHeaders());
+  app.use(createConnectionDrain(app.getHttpServer()), createSecurityHeaders());
   app.use(createWebAppRouter(configuration.webDirectory));
   app.use(createFastCompression(), disableCaching);
   app.useBodyParser('json', { limit: `${MAX_JSON_MEGABYTES}mb` });

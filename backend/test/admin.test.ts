@@ -63,6 +63,7 @@ it('expires every sync cursor after a restore', async () => {
   await runAdminCommand('mark-restored');
 
   expect((await inspector.get('/changes', { cursor })).body.code).toBe('cursor_expired');
+  expect((await inspector.create('contacts', { name: 'Dana' }).query({ cursor })).status).toBe(410);
 });
 
 it('prints the usage when an option is missing', async () => {

@@ -8,10 +8,8 @@ import { AuthController } from './auth.controller';
 import { AuthGuard } from './auth.guard';
 import { CredentialsService } from './credentials.service';
 import { PasswordAttemptsService } from './password-attempts.service';
-import { SessionsService } from './sessions.service';
+import { ACCESS_TOKEN_AUDIENCE, SessionsService } from './sessions.service';
 
-// Keeps any other token that is signed with the same secret from passing as an access token.
-const ACCESS_TOKEN_AUDIENCE = 'siltline-api';
 // Bounds the password hashing that one address can cause, far above what an office needs.
 const MAX_SIGN_INS_PER_MINUTE = 600;
 
@@ -22,7 +20,7 @@ const MAX_SIGN_INS_PER_MINUTE = 600;
       useFactory: ({ jwtSecret }: Configuration) => ({
         secret: createSecretKey(jwtSecret, 'utf8'),
         signOptions: { expiresIn: '15m', audience: ACCESS_TOKEN_AUDIENCE },
-        verifyOptions: { algorithms: ['HS256'], audience: ACCESS_TOKEN_AUDIENCE },
+        verifyOptions: { algorithms: ['HS256'] },
       }),
     }),
     ThrottlerModule.forRoot({
@@ -37,5 +35,6 @@ const MAX_SIGN_INS_PER_MINUTE = 600;
     SessionsService,
     { provide: APP_GUARD, useClass: AuthGuard },
   ],
+  exports: [JwtModule, SessionsService],
 })
 export class AuthModule {}

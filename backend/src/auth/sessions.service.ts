@@ -12,6 +12,8 @@ import type { Actor } from './actor';
 import { createDeactivatedError, createUnauthorizedError } from './auth-errors';
 import { hashSecret } from './secrets';
 
+// Keeps any other token that is signed with the same secret from passing as an access token.
+export const ACCESS_TOKEN_AUDIENCE = 'siltline-api';
 // Long enough for a phone that stays offline for a season. Each refresh starts it again.
 const REFRESH_TOKEN_LIFETIME_DAYS = 90;
 
@@ -63,9 +65,9 @@ export class SessionsService {
   }
 
   /** Reads the user on every request, so a role change or deactivation takes effect at once. */
-  async getActor(authorizationHeader = ''): Promise<Actor> {
+  async getActor(authorizationHeader = '', audience = ACCESS_TOKEN_AUDIENCE): Promise<Actor> {
     const { organizationId, userId, sessionId } = await this.jwtService
-      .verifyAsync<SessionClaims>(authorizationHeader.replace(/^Bearer /i, ''))
+      .verifyAsync<SessionClaims>(authorizationHeader.replace(/^Bearer /i, ''), { audience })
       .catch(() => Promise.reject(createUnauthorizedError()));
 
     const store = this.database.getRecordStore(organizationId);

@@ -1,35 +1,15 @@
 import { Injectable } from '@nestjs/common';
-import type { Timestamp } from '@siltline/domain/dates';
-import { DomainError } from '@siltline/domain/errors';
 import type { Actor } from '../auth/actor';
 import { Database } from '../database/database';
 import type { RecordStore } from '../database/record-store';
 import { getTableName } from '../database/record-tables';
 import { join, sql } from '../database/sql';
 import { ChangesPage } from './changes-page';
+import { readClock } from './clock';
 import type { Cursor } from './cursor';
 import { readFeedBatch } from './feed-batch';
 import { listFeeds } from './feeds';
 import type { Feed, Pass } from './feeds';
-
-interface Clock {
-  epoch: string;
-  time: Timestamp;
-}
-
-/** Throws a 410 when `cursor` was issued before the database was restored. */
-async function readClock({ client, organizationId }: RecordStore, cursor?: Cursor): Promise<Clock> {
-  const { epoch, lastWriteAt } = await client.organizationClock.findUniqueOrThrow({
-    where: { organizationId },
-  });
-  const time = lastWriteAt.toISOString();
-  const cursorTime = cursor?.pass?.until ?? cursor?.since ?? time;
-  if (cursor && (cursor.epoch !== epoch || cursorTime > time)) {
-    const message = 'The server was restored from a backup. Download all records again.';
-    throw new DomainError(410, { code: 'cursor_expired', message });
-  }
-  return { epoch, time };
-}
 
 /** Finds in one query the feeds whose table has changed, which is usually one or two. */
 async function listChangedFeeds(store: RecordStore, pass: Pass): Promise<Feed[]> {

@@ -1,5 +1,5 @@
-import { createValidationError } from '@siltline/domain/errors';
-import { idSchema, timestampSchema } from '@siltline/domain/schemas';
+import { createValidationError, parseInput } from '@siltline/domain/errors';
+import { createOptionalTextSchema, idSchema, timestampSchema } from '@siltline/domain/schemas';
 import { z } from 'zod';
 
 const recordKeySchema = z.object({ updatedAt: timestampSchema, id: idSchema });
@@ -18,6 +18,8 @@ const cursorSchema = z.object({
     .optional(),
 });
 
+export const cursorQuerySchema = z.object({ cursor: createOptionalTextSchema(1000) });
+
 export type Cursor = z.output<typeof cursorSchema>;
 export type RecordKey = z.output<typeof recordKeySchema>;
 
@@ -25,7 +27,9 @@ export function encodeCursor(cursor: Cursor): string {
   return Buffer.from(JSON.stringify(cursor)).toString('base64url');
 }
 
-export function decodeCursor(text: string): Cursor {
+export function parseCursorQuery(query: unknown): Cursor | undefined {
+  const text = parseInput(cursorQuerySchema, query).cursor;
+  if (!text) return undefined;
   try {
     return cursorSchema.parse(JSON.parse(Buffer.from(text, 'base64url').toString()));
   } catch {

@@ -1,3 +1,4 @@
+import type { Server } from 'node:http';
 import { constants } from 'node:zlib';
 import compression from 'compression';
 import type { RequestHandler } from 'express';
@@ -28,6 +29,14 @@ export function createFastCompression(): RequestHandler {
     level: constants.Z_BEST_SPEED,
     brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
   });
+}
+
+/** Without this, a client that keeps its connection busy would delay a shutdown forever. */
+export function createConnectionDrain(server: Server): RequestHandler {
+  return (_request, response, next) => {
+    if (!server.listening) response.setHeader('Connection', 'close');
+    next();
+  };
 }
 
 /** Keeps records out of browser and proxy caches. A route may set its own `Cache-Control`. */

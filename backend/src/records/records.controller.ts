@@ -1,10 +1,21 @@
-import { Body, Controller, Delete, Get, Param, Patch, Post, Query } from '@nestjs/common';
+import {
+  Body,
+  Controller,
+  Delete,
+  Get,
+  Param,
+  Patch,
+  Post,
+  Query,
+  UseGuards,
+} from '@nestjs/common';
 import { ApiExcludeController } from '@nestjs/swagger';
 import type { ListResponse, MutationResponse } from '@siltline/domain/api';
 import { parseInput } from '@siltline/domain/errors';
 import type { ResourceName, ViewOf } from '@siltline/domain/schemas';
 import type { Actor } from '../auth/actor';
 import { CurrentActor } from '../auth/decorators';
+import { CursorGuard } from '../changes/cursor.guard';
 import { Database } from '../database/database';
 import { MutationsService } from './mutations.service';
 import { RecordListService } from './record-list.service';
@@ -48,6 +59,7 @@ export class RecordsController {
   }
 
   @Post()
+  @UseGuards(CursorGuard)
   createRecord(
     @CurrentActor() actor: Actor,
     @Param('resource') name: string,
@@ -61,6 +73,7 @@ export class RecordsController {
   }
 
   @Patch(':id')
+  @UseGuards(CursorGuard)
   updateRecord(
     @CurrentActor() actor: Actor,
     @Param('resource') name: string,
@@ -75,6 +88,7 @@ export class RecordsController {
   }
 
   @Delete(':id')
+  @UseGuards(CursorGuard)
   deleteRecord(
     @CurrentActor() actor: Actor,
     @Param('resource') name: string,
