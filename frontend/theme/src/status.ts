@@ -12,9 +12,10 @@ const STATUSES_BY_TONE: Record<Exclude<Tone, 'neutral'>, string[]> = {
     'revisions_required',
     'draft',
     'missed_interval',
+    'due_soon',
   ],
   info: ['submitted', 'planned', 'held', 'done', 'approved', 'on_track'],
-  active: ['active_construction', 'in_progress', 'partially_released'],
+  active: ['active_construction', 'in_progress', 'partially_released', 'needs_repair'],
   success: [
     'stabilized',
     'post_construction',

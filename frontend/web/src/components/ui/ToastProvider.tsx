@@ -12,7 +12,7 @@ interface Toast {
   tone: NoticeTone;
 }
 
-/** A warning or error stays until it is dismissed. `tone` defaults to `success`. */
+/** `tone` defaults to `success`. An error stays until the next toast, a warning until dismissed. */
 type ShowToast = (message: string, tone?: NoticeTone) => void;
 
 const ToastContext = createContext<ShowToast | null>(null);
@@ -32,7 +32,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     (message, tone = 'success') => {
       const toast = { message, tone };
       setToasts((current) => [
-        ...current.filter((other) => other.message !== message && other.tone !== 'success'),
+        ...current.filter((other) => other.message !== message && other.tone === 'warning'),
         toast,
       ]);
       if (tone === 'success' || tone === 'info')
