@@ -1,0 +1,66 @@
+import type { CreditExplanation } from '@siltline/domain/bmps';
+import { explainLoads } from '@siltline/domain/loads';
+import type { LoadFactors } from '@siltline/domain/loads';
+import { toStoredRecord } from '@siltline/domain/resources';
+import type { BmpView } from '@siltline/domain/schemas';
+import type { ReactElement } from 'react';
+import { Card, Notice, QueryState, RecordHeader, RecordPage, useApiQuery } from '../../components';
+import { useLoadFactors } from '../load-factors/use-load-factors';
+import { RecordMap } from '../map/RecordMap';
+import { BmpFormButton } from './BmpFormButton';
+import { BmpHistory } from './BmpHistory';
+import { CreditCard } from './CreditCard';
+import { DetailsCard } from './DetailsCard';
+import { LoadsTable } from './LoadsTable';
+import { SeriesCard } from './SeriesCard';
+
+function BmpDetail({ bmp, factors }: { bmp: BmpView; factors: LoadFactors }): ReactElement {
+  const creditQuery = useApiQuery<CreditExplanation>(`/bmps/${bmp.id}/credit`);
+  return (
+    <>
+      <RecordHeader
+        resource="bmps"
+        record={bmp}
+        title={bmp.name}
+        status={bmp.status}
+        projectSection="bmps"
+      >
+        <BmpFormButton bmp={bmp} />
+      </RecordHeader>
+      <div className="grid gap-4 lg:grid-cols-2">
+        {bmp.maintenanceReasons.length > 0 && (
+          <Notice tone="warning" className="col-span-full font-medium">
+            {bmp.maintenanceReasons.join(' · ')}
+          </Notice>
+        )}
+        <Card title="Estimated loads">
+          <LoadsTable explanation={explainLoads(bmp, factors)} />
+        </Card>
+        <CreditCard query={creditQuery} />
+        {creditQuery.data && <SeriesCard bmp={bmp} credit={creditQuery.data} />}
+        <DetailsCard bmp={toStoredRecord('bmps', bmp)} factors={factors} />
+        <Card title="Location">
+          {bmp.location ? (
+            <RecordMap resource="bmps" record={bmp} />
+          ) : (
+            <p className="text-secondary">Not on the map yet. Choose Edit to draw it.</p>
+          )}
+        </Card>
+        <BmpHistory bmp={bmp} />
+      </div>
+    </>
+  );
+}
+
+export function BmpPage(): ReactElement {
+  const factorsQuery = useLoadFactors();
+  return (
+    <RecordPage resource="bmps">
+      {(bmp) => (
+        <QueryState query={factorsQuery}>
+          {(factors) => <BmpDetail bmp={bmp} factors={factors} />}
+        </QueryState>
+      )}
+    </RecordPage>
+  );
+}

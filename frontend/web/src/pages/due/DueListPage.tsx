@@ -1,0 +1,102 @@
+import { DUE_STATES } from '@siltline/domain/due';
+import type { DuePage } from '@siltline/domain/due';
+import { formatCount, formatEnumValue, groupDigits } from '@siltline/domain/text';
+import type { ReactElement } from 'react';
+import { IoCheckmarkDoneOutline } from 'react-icons/io5';
+import {
+  Button,
+  Card,
+  EmptyState,
+  PageHeader,
+  Pagination,
+  QueryState,
+  Tabs,
+  useAllRecords,
+  useApiQuery,
+  useSession,
+  useTableParameters,
+} from '../../components';
+import { DueFilters } from './DueFilters';
+import { DueTable } from './DueTable';
+
+const PAGE_SIZE = 25;
+const NO_FILTERS = { state: '', kind: '', inspectorId: '' };
+
+export function DueListPage(): ReactElement {
+  const { dueSoonDays } = useSession().settings;
+  const users = useAllRecords('users').data ?? [];
+  const { values, pageNumber, setValues } = useTableParameters({
+    ...NO_FILTERS,
+    order: 'urgency',
+    originProjectId: '',
+  });
+  const isAwaitingOrigin = values.order === 'distance' && !values.originProjectId;
+  const query = useApiQuery<DuePage>(
+    '/due-list',
+    {
+      ...values,
+      order: isAwaitingOrigin ? 'urgency' : values.order,
+      limit: PAGE_SIZE,
+      offset: (pageNumber - 1) * PAGE_SIZE,
+    },
+    { keepsPreviousData: true },
+  );
+  const isNarrowed = pageNumber > 1 || Object.keys(NO_FILTERS).some((name) => values[name]);
+  const stateTabs = DUE_STATES.map((value) => {
+    const count = query.data?.countsByState[value];
+    return {
+      value,
+      label:
+        formatEnumValue(value) + (count === undefined ? '' : ` (${groupDigits(String(count))})`),
+    };
+  });
+
+  return (
+    <>
+      <PageHeader
+        title="Due list"
+        description={`What is overdue, due within ${formatCount(dueSoonDays, 'day')} or waiting for repair. The figures are each BMP's credit at risk, in lb/yr.`}
+      />
+      <Tabs
+        label="State"
+        tabs={[{ value: '', label: 'All' }, ...stateTabs]}
+        value={values.state ?? ''}
+        onChange={(state) => setValues({ state })}
+      />
+      <Card isFlush className="min-h-96">
+        <DueFilters values={values} users={users} onChange={setValues} />
+        <div aria-busy={query.isPlaceholderData} className="border-t">
+          <QueryState query={query}>
+            {({ items, totalCount }) =>
+              items.length === 0 ? (
+                <EmptyState
+                  icon={IoCheckmarkDoneOutline}
+                  title={isNarrowed ? 'Nothing is due with these filters' : 'Nothing is due'}
+                  action={
+                    isNarrowed && (
+                      <Button onClick={() => setValues(NO_FILTERS)}>Show everything</Button>
+                    )
+                  }
+                />
+              ) : (
+                <>
+                  <DueTable
+                    entries={items}
+                    users={users}
+                    showsDistance={Boolean(values.originProjectId)}
+                  />
+                  <Pagination
+                    pageNumber={pageNumber}
+                    pageSize={PAGE_SIZE}
+                    totalCount={totalCount}
+                    onChange={(page) => setValues({ page: String(page) })}
+                  />
+                </>
+              )
+            }
+          </QueryState>
+        </div>
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,10 @@
+import type { ReactElement } from 'react';
+
+export function NameCell({ name, detail }: { name: string; detail?: string | null }): ReactElement {
+  return (
+    <>
+      <span className="font-semibold">{name}</span>
+      {detail && <span className="block text-caption font-normal text-secondary">{detail}</span>}
+    </>
+  );
+}
