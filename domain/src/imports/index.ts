@@ -6,6 +6,7 @@ export type { Cell } from './cells/text';
 export type { ImportEnvironment, ImportWrite } from './change-set';
 export * from './definitions';
 export * from './evaluate-import';
+export * from './file-formats';
 export * from './options';
 export * from './plan';
 export * from './result';

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-export const MAX_IMPORT_BYTES = 50 * 1024 * 1024;
 export const MAX_IMPORT_ROW_COUNT = 100_000;
 
 export const IMPORT_RESOURCES = [

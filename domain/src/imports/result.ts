@@ -1,4 +1,3 @@
-import type { ErrorBody } from '../errors';
 import type { Conventions } from './options';
 
 export interface RowProblem {
@@ -35,8 +34,5 @@ export interface ImportProgress {
   totalCount: number;
 }
 
-/** Accepting this type makes `POST /imports` answer with one `ImportEvent` a line. */
-export const IMPORT_EVENTS_CONTENT_TYPE = 'application/x-ndjson';
-
-export type ImportEvent =
-  { progress: ImportProgress } | { result: ImportResult } | { error: ErrorBody };
+/** One line of the response of `POST /imports?progress=true`. */
+export type ImportEvent = { progress: ImportProgress } | { result: ImportResult };

@@ -1,4 +1,5 @@
-import { DomainError, createValidationError } from '../errors';
+import { createValidationError } from '../errors';
+import type { DomainError } from '../errors';
 import { formatCount, formatList } from '../text';
 import { cleanText, quoteCell, toKeyword, toMatchKey } from './cells/text';
 import type { Cell } from './cells/text';
@@ -32,9 +33,8 @@ export interface Table {
 export const HEADER_SEARCH_ROW_COUNT = 50;
 export const MAX_COLUMN_COUNT = 1000;
 
-export function createFileError(message: string, status = 422): DomainError {
-  const code = status === 413 ? 'payload_too_large' : 'invalid_file';
-  return new DomainError(status, { code, message, fieldErrors: { file: message } });
+export function createFileError(message: string): DomainError {
+  return createValidationError({ file: message });
 }
 
 export function createRowLimitError(): DomainError {

@@ -29,6 +29,7 @@ export const bmps: ImportDefinition = {
   deriveValues: (values, context) => ({
     name: values.name ?? context.existing?.name ?? values.externalId,
     status: deriveStatus(values, context),
+    ...(values.additionalLandUses === null && { additionalLandUses: [] }),
   }),
   fields: [
     {
@@ -88,6 +89,7 @@ export const bmps: ImportDefinition = {
       kind: 'choice',
       synonyms: ['recorded status', 'bmp status'],
       choices: RECORDED_BMP_STATUSES,
+      emptyLabel: 'From the dates, or else Installed',
       choiceSynonyms: new Map([
         ['needsmaintenance', 'installed'],
         ['proposed', 'planned'],

@@ -24,3 +24,12 @@ export function getImportDefinition(resource: ImportResource): ImportDefinition 
 export function canImport(role: Role, resource: ImportResource): boolean {
   return OFFICE_STAFF.includes(role) && canWrite(role, resource, 'create');
 }
+
+/** The label of the `field` of a row's problem, which may be a path within a list. */
+export function getFieldLabel(resource: ImportResource, path: string): string {
+  const [name] = path.split('.');
+  return (
+    DEFINITIONS[resource].fields.find((field) => field.name === name || field.recordField === name)
+      ?.label ?? 'Row'
+  );
+}

@@ -52,6 +52,7 @@ export const projects: ImportDefinition = {
       kind: 'choice',
       synonyms: ['status', 'project status', 'overall status'],
       choices: PROJECT_STATUSES,
+      emptyLabel: 'None (starts as Submitted)',
       choiceSynonyms: new Map([
         ['underreview', 'in_review'],
         ['construction', 'active_construction'],

@@ -39,6 +39,8 @@ export interface ImportField {
   choices?: readonly string[];
   /** Maps other words for a choice, in `toKeyword` form, to the choice. */
   choiceSynonyms?: ReadonlyMap<string, string>;
+  /** What a new record gets without a choice, for users. */
+  emptyLabel?: string;
   lookup?: Lookup;
 }
 

@@ -1,0 +1,114 @@
+import { createReadStream } from 'node:fs';
+import { access } from 'node:fs/promises';
+import path from 'node:path';
+import { Readable } from 'node:stream';
+import { finished } from 'node:stream/promises';
+import { Injectable } from '@nestjs/common';
+import { RESOURCE_NAMES } from '@siltline/domain/resources';
+import type { PhotoRecord } from '@siltline/domain/schemas';
+import { ZipFile } from 'yazl';
+import type { Actor } from '../auth/actor';
+import { Database } from '../database/database';
+import type { RecordStore } from '../database/record-store';
+import { formatTimestampSql, sql } from '../database/sql';
+import { PhotoStorage } from '../photos/photo-storage';
+import { ExportsService } from './exports.service';
+import { readPages, readRecordPages } from './record-pages';
+
+type StoredFile = Pick<PhotoRecord, 'id' | 'fileName' | 'contentType'>;
+type AddEntry = (
+  name: string,
+  chunks: AsyncIterable<string | Buffer> | string[],
+  options?: { compress: boolean },
+) => Promise<void>;
+
+const HISTORY_QUERY = sql`
+  SELECT id, resource, record_id AS "recordId", changed_by AS "changedBy",
+    ${formatTimestampSql(sql`changed_at`)} AS "changedAt", previous_values AS "previousValues"
+  FROM record_history record WHERE TRUE`;
+const SNAPSHOTS_QUERY = sql`
+  SELECT id, name, report_type AS "reportType", query, result, created_by AS "createdBy",
+    ${formatTimestampSql(sql`created_at`)} AS "createdAt"
+  FROM report_snapshots record WHERE TRUE`;
+
+async function* formatJsonLines(pages: AsyncIterable<object[]>): AsyncGenerator<string> {
+  for await (const rows of pages) yield rows.map((row) => `${JSON.stringify(row)}\n`).join('');
+}
+
+function getEntryName({ id, fileName, contentType }: StoredFile): string {
+  const [, subtype] = /^(?:image|application)\/(\w+)$/.exec(contentType ?? '') ?? [];
+  return `photos/${id}${subtype ? `.${subtype}` : path.extname(fileName).replace(/[^.\w]/g, '')}`;
+}
+
+@Injectable()
+export class ArchiveService {
+  constructor(
+    private readonly database: Database,
+    private readonly exportsService: ExportsService,
+    private readonly photoStorage: PhotoStorage,
+  ) {}
+
+  /** Returns a ZIP file that is written as it is read. Destroying the stream ends the work. */
+  createArchive(actor: Actor): Readable {
+    const zipFile = new ZipFile();
+    const output = zipFile.outputStream as Readable;
+    const abortController = new AbortController();
+    output.on('close', () => abortController.abort());
+    zipFile.on('error', (error) => output.destroy(error));
+    this.addEntries(zipFile, actor, abortController.signal).catch((error) => output.destroy(error));
+    return output;
+  }
+
+  private async addEntries(zipFile: ZipFile, actor: Actor, signal: AbortSignal): Promise<void> {
+    const addEntry: AddEntry = (name, chunks, options) => {
+      const stream = Readable.from(chunks, { objectMode: false, signal });
+      zipFile.addReadStream(stream, name, options);
+      return finished(stream);
+    };
+    const files = await this.database.runReadTransaction(actor.organizationId, (store) =>
+      this.addRecords(store, addEntry),
+    );
+    for (const resource of RESOURCE_NAMES) {
+      await addEntry(`tables/${resource}.csv`, this.exportsService.streamCsv(actor, resource, {}));
+    }
+    await this.addFiles(actor.organizationId, files, addEntry);
+    zipFile.end();
+  }
+
+  /** Returns the uploaded files of the same snapshot. */
+  private async addRecords(store: RecordStore, addEntry: AddEntry): Promise<StoredFile[]> {
+    for (const resource of RESOURCE_NAMES) {
+      await addEntry(
+        `records/${resource}.jsonl`,
+        formatJsonLines(readRecordPages(store, { resource })),
+      );
+    }
+    await addEntry('records/history.jsonl', formatJsonLines(readPages(store, HISTORY_QUERY)));
+    await addEntry(
+      'records/report-snapshots.jsonl',
+      formatJsonLines(readPages(store, SNAPSHOTS_QUERY, 1)),
+    );
+    return store.listFields(
+      'photo-records',
+      ['id', 'fileName', 'contentType'],
+      sql`record.url IS NOT NULL`,
+    );
+  }
+
+  /** A file that is missing from the storage is listed, so that it does not cost the whole archive. */
+  private async addFiles(
+    organizationId: string,
+    files: StoredFile[],
+    addEntry: AddEntry,
+  ): Promise<void> {
+    const missingNames: string[] = [];
+    for (const file of files) {
+      const filePath = this.photoStorage.getFilePath(organizationId, file.id);
+      await access(filePath).then(
+        () => addEntry(getEntryName(file), createReadStream(filePath), { compress: false }),
+        () => missingNames.push(`${getEntryName(file)}\n`),
+      );
+    }
+    if (missingNames.length > 0) await addEntry('missing-files.txt', missingNames);
+  }
+}

@@ -1,0 +1,57 @@
+import {
+  HEADER_SEARCH_ROW_COUNT,
+  MAX_IMPORT_ROW_COUNT,
+  createFileError,
+  createRowLimitError,
+} from '@siltline/domain/imports';
+import type { Sheet, SourceOptions, SourceRow } from '@siltline/domain/imports';
+import { isBlank } from '@siltline/domain/schemas';
+import { formatCount } from '@siltline/domain/text';
+import Papa from 'papaparse';
+import { decodeText } from './decode-text';
+
+/** Bounds the empty rows, which a spreadsheet may write down to its last one. */
+const MAX_SPREADSHEET_ROW_COUNT = 1_048_576;
+const DELIMITER_SAMPLE_LENGTH = 1_000_000;
+/** Finds the signature of a renamed workbook or image. */
+const CONTROL_CHARACTER_PATTERN = /(?!\s)\p{Cc}/u;
+
+function describeQuoteError(cells: string[]): string {
+  const lineCount = cells.join().trim().split('\n').length - 1;
+  const effect = lineCount > 0 ? `, so it takes in the next ${formatCount(lineCount, 'line')}` : '';
+  return `This row has a quotation mark without its pair${effect}. Correct it in the original file.`;
+}
+
+export function readCsv(bytes: Buffer, options: SourceOptions): Sheet[] {
+  const text = decodeText(bytes).replace(/\r\n?/g, '\n');
+  if (CONTROL_CHARACTER_PATTERN.test(text.slice(0, 16))) {
+    throw createFileError(
+      'This file is named as CSV but does not hold text. Save it again as CSV.',
+    );
+  }
+  // Empty rows mislead Papa's delimiter detection, but the row numbers must count them.
+  const { delimiter } = Papa.parse(text.slice(0, DELIMITER_SAMPLE_LENGTH), {
+    delimiter: options.delimiter,
+    preview: 1,
+    skipEmptyLines: true,
+  }).meta;
+
+  const rows: SourceRow[] = [];
+  let rowNumber = 0;
+  Papa.parse<string[]>(text, {
+    delimiter,
+    fastMode: false,
+    step({ data: cells, errors }) {
+      rowNumber += 1;
+      if (
+        rows.length > MAX_IMPORT_ROW_COUNT + HEADER_SEARCH_ROW_COUNT ||
+        rowNumber > MAX_SPREADSHEET_ROW_COUNT + 1
+      ) {
+        throw createRowLimitError();
+      }
+      if (errors.length > 0) rows.push({ rowNumber, cells, error: describeQuoteError(cells) });
+      else if (!cells.every(isBlank)) rows.push({ rowNumber, cells });
+    },
+  });
+  return [{ name: 'CSV', rows }];
+}

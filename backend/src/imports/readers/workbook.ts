@@ -1,0 +1,37 @@
+import { once } from 'node:events';
+import path from 'node:path';
+import { Worker } from 'node:worker_threads';
+import type { DomainError } from '@siltline/domain/errors';
+import { createFileError } from '@siltline/domain/imports';
+import type { Sheet } from '@siltline/domain/imports';
+import { BACKEND_DIRECTORY } from '../../paths';
+
+const MAX_UNCOMPRESSED_MEGABYTES = 150;
+const MAX_WORKER_HEAP_MEGABYTES = 400;
+
+function createTooLargeError(): DomainError {
+  return createFileError(
+    `This workbook holds more than ${MAX_UNCOMPRESSED_MEGABYTES} MB of cells. Save the sheet as CSV, or split it.`,
+  );
+}
+
+/** A worker thread keeps the event loop free, and contains a workbook that exhausts the heap. */
+export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
+  const worker = new Worker(path.join(BACKEND_DIRECTORY, 'workers', 'read-workbook.mjs'), {
+    workerData: { bytes, maxUncompressedBytes: MAX_UNCOMPRESSED_MEGABYTES * 1024 * 1024 },
+    resourceLimits: { maxOldGenerationSizeMb: MAX_WORKER_HEAP_MEGABYTES },
+    execArgv: [],
+  });
+  const [{ sheets, exceededLimit }] = await once(worker, 'message').catch(
+    (error: NodeJS.ErrnoException) => {
+      if (String(error.code).endsWith('MODULE_NOT_FOUND')) throw error;
+      if (error.code === 'ERR_WORKER_OUT_OF_MEMORY') throw createTooLargeError();
+      throw createFileError(
+        'This file is not an XLSX workbook, or it is damaged or has a password. Save it again as XLSX or CSV.',
+      );
+    },
+  );
+  await worker.terminate();
+  if (exceededLimit) throw createTooLargeError();
+  return sheets;
+}
