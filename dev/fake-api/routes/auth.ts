@@ -1,9 +1,5 @@
-import {
-  invitationSchema,
-  passwordChangeSchema,
-  refreshSchema,
-  signInSchema,
-} from '@siltline/domain/auth';
+import type { Tokens } from '@siltline/api-client';
+import { invitationSchema, passwordChangeSchema, signInSchema } from '@siltline/domain/auth';
 import { createForbiddenError, createValidationError, parseInput } from '@siltline/domain/errors';
 import type { FakeRoute } from '../types';
 
@@ -19,15 +15,13 @@ export const AUTH_ROUTES: FakeRoute[] = [
     method: 'POST',
     path: '/auth/refresh',
     isPublic: true,
-    handleRequest: ({ accounts, body }) =>
-      accounts.refreshSession(parseInput(refreshSchema, body).refreshToken),
+    handleRequest: ({ accounts, body }) => accounts.refreshSession((body as Tokens).refreshToken),
   },
   {
     method: 'DELETE',
     path: '/auth/session',
     isPublic: true,
-    handleRequest: ({ accounts, body }) =>
-      accounts.signOut(parseInput(refreshSchema, body).refreshToken),
+    handleRequest: ({ accounts, body }) => accounts.signOut((body as Tokens).refreshToken),
   },
   {
     method: 'POST',

@@ -49,17 +49,28 @@ function listPulledRecords(actor: FakeActor, entry: LogEntry, isUpdate: boolean)
   ]);
 }
 
-/** A cursor is the restore count, the log's length at the first pull, and the next index in the log. */
+/**
+ * A cursor is the restore count, the log's length at the first pull, and the next index in the log.
+ *
+ * @throws DomainError when the cursor is from before a restore.
+ */
+export function parseCursor(
+  { organization }: FakeActor,
+  cursor: string | undefined,
+): { initialLength: number; startIndex: number } {
+  const [
+    restoreCount = organization.restoreCount,
+    initialLength = organization.log.length,
+    startIndex = 0,
+  ] = cursor?.split('.').map(Number) ?? [];
+  if (restoreCount === organization.restoreCount) return { initialLength, startIndex };
+  const message = 'The server was restored from a backup.';
+  throw new DomainError(410, { code: 'cursor_expired', message });
+}
+
 function getChanges(actor: FakeActor, cursor: string | undefined): ChangesResponse {
   const { log, restoreCount } = actor.organization;
-  const [cursorRestoreCount = restoreCount, initialLength = log.length, startIndex = 0] =
-    cursor?.split('.').map(Number) ?? [];
-  if (cursorRestoreCount !== restoreCount) {
-    throw new DomainError(410, {
-      code: 'cursor_expired',
-      message: 'The server was restored from a backup.',
-    });
-  }
+  const { initialLength, startIndex } = parseCursor(actor, cursor);
   const endIndex = Math.min(startIndex + PAGE_SIZE, log.length);
   const changes: Partial<Record<ResourceName, AnyRecord[]>> = {};
   for (const [offset, entry] of log.slice(startIndex, endIndex).entries()) {

@@ -5,6 +5,7 @@ import { getDefinition, isResourceName } from '@siltline/domain/resources';
 import type { Operation } from '@siltline/domain/resources';
 import type { ResourceName } from '@siltline/domain/schemas';
 import type { FakeActor, FakeRequest, FakeRoute } from '../types';
+import { parseCursor } from './changes';
 import { createView, listRecords } from './record-lists';
 
 function getResource({ params: { resource = '' } }: FakeRequest): ResourceName {
@@ -16,7 +17,8 @@ async function saveMutation(
   request: FakeRequest & FakeActor,
   operation: Operation,
 ): Promise<MutationResponse> {
-  const { organization, user, params, body } = request;
+  const { organization, user, params, query, body } = request;
+  parseCursor(request, query.cursor);
   const resource = getResource(request);
   const mutation = {
     id: params.id,

@@ -29,6 +29,13 @@ export interface Credentials {
 /** A `File` in browsers and Node. React Native streams the file at `uri`. */
 export type FilePart = Blob | { uri: string; name: string; type: string };
 
+export interface MutationRequest<Name extends ResourceName = ResourceName> extends Mutation<Name> {
+  /** Repeating a `mutationId` changes nothing, so a retry must reuse it. */
+  mutationId: string;
+  /** The sender's last cursor of `getChanges`. If it has expired, the mutation is refused with 410. */
+  cursor?: string | null;
+}
+
 export type UploadOptions = Pick<ApiRequest, 'onUploadProgress' | 'signal'>;
 
 export interface BinaryResponse {
@@ -62,15 +69,14 @@ export interface ApiClient {
     resource: Name,
     query?: ListQuery,
   ): Promise<ListResponse<Name>>;
-  /** Reads every page of the records that match `filters` and are not deleted. */
+  /** Reads every page. Deleted records are included only when `filters` has `updatedSince`. */
   listAllRecords<Name extends ResourceName>(
     resource: Name,
     filters?: ListQuery,
   ): Promise<ViewOf<Name>[]>;
   getRecord<Name extends ResourceName>(resource: Name, id: string): Promise<ViewOf<Name>>;
-  /** Repeating a `mutationId` changes nothing, so a retry must reuse it. */
   sendMutation<Name extends ResourceName>(
-    mutation: Mutation<Name> & { mutationId: string },
+    mutation: MutationRequest<Name>,
   ): Promise<MutationResponse<Name>>;
   getChanges(cursor: string | null): Promise<ChangesResponse>;
 
@@ -84,7 +90,7 @@ const FILE_TRANSFER_TIMEOUT_MS = 10 * 60_000;
 const SIGN_OUT_TIMEOUT_MS = 5000;
 const MAX_PAGE_SIZE = 1000;
 
-function createMutationRequest(mutation: Mutation & { mutationId: string }): ApiRequest {
+function createMutationRequest(mutation: MutationRequest): ApiRequest {
   const { resource, id, mutationId, changes, baseValues, clientTimestamp } = mutation;
   const body = { mutationId, changes, clientTimestamp };
   switch (mutation.operation) {
@@ -177,13 +183,20 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
       for (;;) {
         const { items, hasMore } = await client.listRecords(resource, query);
         for (const item of items) recordsById.set(item.id, item);
-        if (!hasMore) return [...recordsById.values()].filter((record) => !record.deletedAt);
+        if (!hasMore) break;
         query = { ...query, updatedSince: items.at(-1)?.updatedAt, afterId: items.at(-1)?.id };
       }
+      return [...recordsById.values()].filter(
+        (record) => filters?.updatedSince || !record.deletedAt,
+      );
     },
     getRecord: (resource, id) =>
       requestJson({ path: `/${resource}/${encodeURIComponent(id)}` }, 'id'),
-    sendMutation: (mutation) => requestJson(createMutationRequest(mutation), 'record'),
+    sendMutation: (mutation) =>
+      requestJson(
+        { ...createMutationRequest(mutation), query: { cursor: mutation.cursor } },
+        'record',
+      ),
     getChanges: (cursor) =>
       requestJson(
         { path: '/changes', query: { cursor }, timeoutMs: DOWNLOAD_TIMEOUT_MS },

@@ -3,6 +3,7 @@ import type { ErrorBody } from '@siltline/domain/errors';
 import type { FileStorage } from '../dependencies';
 import type { RecordKey } from '../queue/queued-mutation';
 import type { AccountStorage } from '../storage/account-storage';
+import { ignoreFullStorage } from '../storage/device-storage';
 import { UPLOAD_PREFIX } from '../storage/keys';
 
 /** A photo or plan file that was added on this phone. */
@@ -30,6 +31,8 @@ export interface UploadQueue {
   updateUpload(photoId: string, values: Partial<Upload>): Promise<void>;
   /** Also deletes the file. */
   removeUpload(photoId: string): Promise<void>;
+  /** Frees the space of the files that the server already has. */
+  removeFinishedUploads(): Promise<void>;
 }
 
 export async function loadUploadQueue(
@@ -40,25 +43,33 @@ export async function loadUploadQueue(
   storedUploads.sort((first, second) => Date.parse(first.savedAt) - Date.parse(second.savedAt));
   const uploadsById = new Map(storedUploads.map((upload) => [upload.photoId, upload]));
 
-  async function saveUpload(upload: Upload): Promise<void> {
-    await storage.writeValue(UPLOAD_PREFIX + upload.photoId, upload);
-    uploadsById.set(upload.photoId, upload);
+  async function removeUpload(photoId: string): Promise<void> {
+    const upload = uploadsById.get(photoId);
+    if (!upload) return;
+    await storage.removeValue(UPLOAD_PREFIX + photoId);
+    uploadsById.delete(photoId);
+    await files.deleteDocument(upload.localPath);
   }
 
   return {
     getUpload: (photoId) => uploadsById.get(photoId),
     listUploads: () => [...uploadsById.values()],
-    addUpload: saveUpload,
-    async updateUpload(photoId, values) {
-      const upload = uploadsById.get(photoId);
-      if (upload) await saveUpload({ ...upload, ...values });
+    async addUpload(upload) {
+      await storage.writeValue(UPLOAD_PREFIX + upload.photoId, upload);
+      uploadsById.set(upload.photoId, upload);
     },
-    async removeUpload(photoId) {
-      const upload = uploadsById.get(photoId);
-      if (!upload) return;
-      await storage.removeValue(UPLOAD_PREFIX + photoId);
-      uploadsById.delete(photoId);
-      await files.deleteDocument(upload.localPath);
+    async updateUpload(photoId, values) {
+      const previousUpload = uploadsById.get(photoId);
+      if (!previousUpload) return;
+      const upload = { ...previousUpload, ...values };
+      await storage.writeValue(UPLOAD_PREFIX + photoId, upload).catch(ignoreFullStorage);
+      uploadsById.set(photoId, upload);
+    },
+    removeUpload,
+    async removeFinishedUploads() {
+      for (const { photoId, uploadedAt } of uploadsById.values()) {
+        if (uploadedAt) await removeUpload(photoId);
+      }
     },
   };
 }

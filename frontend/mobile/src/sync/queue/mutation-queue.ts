@@ -1,5 +1,7 @@
+import type { ErrorBody } from '@siltline/domain/errors';
 import type { AnyRecord } from '@siltline/domain/schemas';
 import type { AccountStorage } from '../storage/account-storage';
+import { ignoreFullStorage } from '../storage/device-storage';
 import { MUTATION_PREFIX } from '../storage/keys';
 import type { QueuedMutation } from './queued-mutation';
 
@@ -18,6 +20,8 @@ export interface MutationQueue {
   /** Adds `mutation`, or replaces the one with its `sequence`, once it is on disk. */
   saveMutation(mutation: QueuedMutation): Promise<void>;
   removeMutation(mutation: QueuedMutation): Promise<void>;
+  /** Also works on a full disk. Does nothing when `mutation` has been removed. */
+  rejectMutation(mutation: QueuedMutation, rejection: ErrorBody): Promise<void>;
   /** A sealed mutation may have reached the server, so its content can no longer change. */
   sealMutation(mutation: QueuedMutation): void;
   isSealed(mutation: QueuedMutation): boolean;
@@ -57,7 +61,8 @@ function indexByAffectedId(mutations: QueuedMutation[]): Map<string, QueuedMutat
 export async function loadMutationQueue(storage: AccountStorage): Promise<MutationQueue> {
   let mutations = await readMutations(storage);
   let mutationsByAffectedId = indexByAffectedId(mutations);
-  // Sending writes nothing, so that a full disk cannot stop it. Any stored mutation may be sent.
+  // Sending writes nothing, so that a full disk cannot stop it. Any stored mutation may
+  // therefore have been sent.
   const sealedIds = new Set(mutations.map((mutation) => mutation.mutationId));
   const acknowledgedRecords = new Map<string, AnyRecord>();
 
@@ -95,6 +100,12 @@ export async function loadMutationQueue(storage: AccountStorage): Promise<Mutati
       replaceSequence(mutation.sequence, []);
       sealedIds.delete(mutation.mutationId);
       acknowledgedRecords.delete(mutation.mutationId);
+    },
+    async rejectMutation(mutation, rejection) {
+      if (!mutations.includes(mutation)) return;
+      const rejectedMutation = { ...mutation, rejection };
+      await storage.writeValue(getKey(mutation), rejectedMutation).catch(ignoreFullStorage);
+      replaceSequence(mutation.sequence, [rejectedMutation]);
     },
 
     sealMutation: ({ mutationId }) => void sealedIds.add(mutationId),

@@ -8,7 +8,7 @@ import { coalesceMutations } from './coalesce';
 import type { LocalEvaluation } from './evaluate-locally';
 import type { MutationQueue } from './mutation-queue';
 import { findPendingCreation } from './ordering';
-import { listAffectedRecords } from './queued-mutation';
+import { listAffectedRecords, listMentionedIds } from './queued-mutation';
 import type { QueuedMutation } from './queued-mutation';
 import { listRejectedMutations } from './rejections';
 
@@ -30,11 +30,12 @@ function splitCircularReferences(
   context: AccountContext,
   creation: QueuedMutation,
 ): QueuedMutation[] {
+  const isCircular = (id: string): boolean => waitsForCreation(context.queue, id, creation.id);
   const changes: FieldValues = {};
   const emptyValues: FieldValues = {};
   for (const [field] of listReferences(creation.resource)) {
     const ids = getReferencedIds(creation.changes, field);
-    if (!ids.some((id) => waitsForCreation(context.queue, id, creation.id))) continue;
+    if (!ids.some(isCircular)) continue;
     changes[field] = creation.changes[field];
     emptyValues[field] = Array.isArray(changes[field]) ? [] : null;
   }
@@ -49,7 +50,8 @@ function splitCircularReferences(
     ruleValues: {},
     replacedMutationIds: [],
   };
-  return [{ ...creation, changes: { ...creation.changes, ...emptyValues } }, update];
+  const dependencyIds = creation.dependencyIds.filter((id) => !isCircular(id));
+  return [{ ...creation, changes: { ...creation.changes, ...emptyValues }, dependencyIds }, update];
 }
 
 /** One mutation at the end of the queue that saves the record as its form showed it. */
@@ -69,6 +71,7 @@ function buildReplacement(
     sequence: edit.sequence,
     changes: { ...combined.changes, ...getShownValues(statusFields) },
     ruleValues: getShownValues(Object.keys(combined.ruleValues)),
+    dependencyIds: listMentionedIds(combined).filter((id) => combined.dependencyIds.includes(id)),
     sideEffects: edit.sideEffects,
     replacedMutationIds: rejectedMutations.map(({ mutationId }) => mutationId),
   };

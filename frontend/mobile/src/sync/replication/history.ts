@@ -60,18 +60,19 @@ export async function loadProjectHistory(
 }
 
 /** Removes from disk the inspections that have become history, and their photo records. */
-export function evictHistory({ cache, repository, store }: AccountContext): void {
+export function evictHistory({ cache, store }: AccountContext): void {
   const { user, syncStatesById } = store.getState();
   const inspections = cache.listStoredRecords('inspections');
   const latestInspections = findLatestInspections(inspections);
+  const keptIds = new Set(syncStatesById.keys());
   for (const inspection of inspections) {
     const isOwnDraft = inspection.status === 'draft' && inspection.inspectorId === user.id;
-    if (isOwnDraft || latestInspections.has(inspection) || syncStatesById.has(inspection.id))
-      continue;
-    cache.evictRecord('inspections', inspection);
-    for (const { id } of repository.findRecords('photo-records', 'parentId', inspection.id)) {
-      const photo = cache.getRecord('photo-records', id);
-      if (photo) cache.evictRecord('photo-records', photo);
+    if (isOwnDraft || latestInspections.has(inspection)) keptIds.add(inspection.id);
+    if (!keptIds.has(inspection.id)) cache.evictRecord('inspections', inspection);
+  }
+  for (const photo of cache.listStoredRecords('photo-records')) {
+    if (photo.parentType === 'inspection' && !keptIds.has(photo.parentId)) {
+      cache.evictRecord('photo-records', photo);
     }
   }
 }

@@ -6,7 +6,7 @@ import { applyChangePage, readChangePages } from './change-pages';
 import { evictHistory } from './history';
 
 /** A first sync that is interrupted resumes from its last flush. */
-const PAGES_PER_FLUSH = 10;
+const PAGES_PER_FLUSH = 3;
 
 /** A pull leaves out history, so the records in the responses to mutations are cached too. */
 function cacheAcknowledgedRecords({ queue, cache }: AccountContext): JournalEntry[] {

@@ -18,19 +18,18 @@ export interface Pusher {
 }
 
 async function sendMutation(context: AccountContext, mutation: QueuedMutation): Promise<void> {
-  const { api, queue, store, runExclusive } = context;
+  const { api, queue, cache, store, runExclusive } = context;
+  // With the cursor, a restored server refuses a mutation that may build on work it has lost.
+  const { cursor } = cache.getCheckpoint();
   try {
-    const { record, conflictNotes } = await api.sendMutation(mutation);
+    const { record, conflictNotes } = await api.sendMutation({ ...mutation, cursor });
     queue.acknowledgeMutation(mutation, toStoredRecord(mutation.resource, record));
     if (mutation.changesStatus || conflictNotes.length > 0) {
       store.setState(({ activityRevision }) => ({ activityRevision: activityRevision + 1 }));
     }
   } catch (error) {
     if (!isRefusal(error)) throw error;
-    await runExclusive(async () => {
-      const wasDiscarded = !queue.listMutations().includes(mutation);
-      if (!wasDiscarded) await queue.saveMutation({ ...mutation, rejection: error.body });
-    });
+    await runExclusive(() => queue.rejectMutation(mutation, error.body));
   }
   refreshRecords(context, listAffectedRecords(queue.listAffectingMutations(mutation.id)));
 }

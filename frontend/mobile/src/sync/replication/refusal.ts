@@ -1,6 +1,6 @@
 import { DomainError } from '@siltline/domain/errors';
 
-const TEMPORARY_STATUSES = [401, 408, 429];
+const TEMPORARY_STATUSES = [401, 408, 410, 429];
 
 /** Whether the API refused the request's content, and not its sender or its timing. */
 export function isRefusal(error: unknown): error is DomainError {

@@ -105,12 +105,14 @@ export async function openAccount(options: AccountOptions): Promise<AccountHandl
     getAccountPrefix(serverUrl, session.user.id),
   );
   const context = await loadContext(options, storage, api);
+  const storedValues = await loadStoredValues(storage);
   const scheduler = createScheduler(context);
+  const unsubscribe = deviceStorage.subscribeToFullDisk(context.uploads.removeFinishedUploads);
 
   return {
     account: {
       ...createAccountActions(context, scheduler.scheduleSync),
-      ...(await loadStoredValues(storage)),
+      ...storedValues,
       serverUrl,
       api,
       store: context.store,
@@ -127,6 +129,7 @@ export async function openAccount(options: AccountOptions): Promise<AccountHandl
     async close() {
       tokens = null;
       scheduler.stop();
+      unsubscribe();
       await context.runExclusive(storage.close);
     },
   };

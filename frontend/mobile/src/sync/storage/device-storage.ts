@@ -1,4 +1,4 @@
-import type { SyncDependencies } from '../dependencies';
+import type { SyncDependencies, Unsubscribe } from '../dependencies';
 import { CACHE_PREFIX, CHECKPOINT_KEY, removeAccountPrefix } from './keys';
 
 export class StorageFullError extends Error {
@@ -9,6 +9,11 @@ export class StorageFullError extends Error {
     );
     this.name = 'StorageFullError';
   }
+}
+
+/** For the outcome of a request: if it is not stored, the request is repeated after a restart. */
+export function ignoreFullStorage(error: unknown): void {
+  if (!(error instanceof StorageFullError)) throw error;
 }
 
 /** Decides what is written when the disk is full: cached data is dropped, unsent work never. */
@@ -22,12 +27,15 @@ export interface DeviceStorage {
   dropCache(keyPrefix?: string): Promise<void>;
   /** Increases with each `dropCache`. */
   getCacheGeneration(): number;
+  /** `freeSpace` is awaited before a failed write is repeated. */
+  subscribeToFullDisk(freeSpace: () => Promise<void>): Unsubscribe;
 }
 
 /** Keeps a cache that does not fit from being rewritten and dropped on every sync. */
 const CACHE_SUSPENSION_MS = 15 * 60_000;
 
 export function createDeviceStorage({ storage, files, clock }: SyncDependencies): DeviceStorage {
+  const fullDiskListeners = new Set<() => Promise<void>>();
   let cacheGeneration = 0;
   let diskFullTimeMs = -Infinity;
 
@@ -44,9 +52,10 @@ export function createDeviceStorage({ storage, files, clock }: SyncDependencies)
     await files.clearCacheFiles();
   }
 
-  function handleFullDisk(): Promise<void> {
+  async function handleFullDisk(): Promise<void> {
     diskFullTimeMs = clock.getNow().getTime();
-    return dropCache();
+    await dropCache();
+    for (const freeSpace of fullDiskListeners) await freeSpace();
   }
 
   function canWriteCache(): boolean {
@@ -70,5 +79,9 @@ export function createDeviceStorage({ storage, files, clock }: SyncDependencies)
     canWriteCache,
     dropCache,
     getCacheGeneration: () => cacheGeneration,
+    subscribeToFullDisk(freeSpace) {
+      fullDiskListeners.add(freeSpace);
+      return () => fullDiskListeners.delete(freeSpace);
+    },
   };
 }
