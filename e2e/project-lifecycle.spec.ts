@@ -48,7 +48,7 @@ test('takes a project from submittal to closed', async ({ page, api, today }) =>
 
   await test.step('ask for revisions from the review list', async () => {
     await page.getByRole('link', { name: 'Plan review', exact: true }).click();
-    await openLink('Revision 1');
+    await page.getByRole('cell', { name: 'Revision 1' }).click();
     await saveForm(page, 'Record decision', {
       Decision: 'Revisions required',
       Comments: 'Size the basin.',

@@ -185,3 +185,12 @@ test('deletes a record after a confirmation', async ({ page, api }) => {
 
   await expect(page.getByText('No projects yet')).toBeVisible();
 });
+
+test('opens the form that the address asks for', async ({ page, api }) => {
+  const { id } = await api.createProject();
+
+  await page.goto(`/app/projects/${id}?edit=${id}`);
+
+  await expect(page.getByLabel('Project name')).toHaveValue('Mill Creek');
+  await expect(page).toHaveURL(`/app/projects/${id}`);
+});

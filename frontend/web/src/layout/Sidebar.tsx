@@ -8,8 +8,8 @@ import { useSession } from '../session/SessionProvider';
 
 function getLinkClasses({ isActive }: { isActive: boolean }): string {
   return clsx(
-    'flex h-[1.875rem] items-center gap-2.5 rounded-lg px-2.5 focus-visible:-outline-offset-2',
-    isActive ? 'bg-primary-tint font-semibold text-primary-pressed' : 'hover:bg-input',
+    'flex h-7 items-center gap-2.5 whitespace-nowrap rounded-lg px-2.5 focus-visible:-outline-offset-2',
+    isActive ? 'bg-primary-tint font-medium text-primary-pressed' : 'hover:bg-input',
   );
 }
 

@@ -29,7 +29,7 @@ function PhotoTile({ photo, onView, onRemove }: PhotoTileProps): ReactElement {
   const fileLabel = photo.url ? 'Download' : 'Not uploaded yet';
 
   return (
-    <li className="w-36">
+    <li className="relative w-36">
       <button
         type="button"
         aria-label={`${isImage ? 'View' : fileLabel} ${name}`}
@@ -51,18 +51,18 @@ function PhotoTile({ photo, onView, onRemove }: PhotoTileProps): ReactElement {
           </>
         )}
       </button>
-      <div className="flex h-8 items-center justify-between">
-        <span title={name} className="truncate text-caption text-secondary">
-          {name}
-        </span>
-        {onRemove && (
-          <IconButton
-            icon={IoTrashOutline}
-            label={`Remove ${name}`}
-            onClick={() => onRemove(photo)}
-          />
-        )}
-      </div>
+
+      <span title={name} className="mt-1 line-clamp-2 text-caption text-secondary">
+        {name}
+      </span>
+      {onRemove && (
+        <IconButton
+          icon={IoTrashOutline}
+          label={`Remove ${name}`}
+          className="absolute right-1 top-1 border bg-card"
+          onClick={() => onRemove(photo)}
+        />
+      )}
     </li>
   );
 }
@@ -78,7 +78,7 @@ export function PhotoGallery({ photos, onRemove }: PhotoGalleryProps): ReactNode
   if (photos.length === 0) return null;
   return (
     <>
-      <ul className="flex flex-wrap gap-x-3 gap-y-1">
+      <ul className="flex flex-wrap gap-3">
         {photos.map((photo) => (
           <PhotoTile
             key={photo.id}

@@ -1,8 +1,9 @@
 import { getDefinition } from '@siltline/domain/resources';
 import type { ResourceName } from '@siltline/domain/schemas';
+import { useEffect } from 'react';
 import type { ReactNode } from 'react';
 import { IoAddOutline, IoCreateOutline } from 'react-icons/io5';
-import { useNavigate } from 'react-router';
+import { useNavigate, useSearchParams } from 'react-router';
 import { useCanWrite } from '../../session/SessionProvider';
 import { RecordFormDialog } from '../forms/FormDialog';
 import type { RecordFormDialogProps } from '../forms/FormDialog';
@@ -16,6 +17,17 @@ interface RecordFormButtonProps<Name extends ResourceName>
   dialogSize?: RecordFormDialogProps<Name>['size'];
   /** Goes to the record's page after the save, in place of `onSaved`. */
   opensSavedRecord?: boolean;
+}
+
+/** Whether the URL has `?edit=<recordId>`. The parameter is removed once it has been read. */
+function useEditRequest(recordId: string | undefined): boolean {
+  const [searchParams, setSearchParams] = useSearchParams();
+  const isEditRequested = searchParams.get('edit') === recordId;
+  useEffect(() => {
+    if (!isEditRequested) return;
+    setSearchParams((params) => [...params].filter(([name]) => name !== 'edit'), { replace: true });
+  }, [isEditRequested, setSearchParams]);
+  return isEditRequested;
 }
 
 /** "New …" or, with `record`, "Edit". Opens `children` as a form. Hidden from roles that may not. */
@@ -32,12 +44,14 @@ export function RecordFormButton<Name extends ResourceName>({
 }: RecordFormButtonProps<Name>): ReactNode {
   const { resource, record } = dialogProps;
   const navigate = useNavigate();
+  const isEditRequested = useEditRequest(dialogProps.fields ? undefined : record?.id);
   if (!useCanWrite(resource, record ? 'update' : 'create')) return null;
 
   return (
     <DialogButton
       label={label ?? (record ? 'Edit' : `New ${getDefinition(resource).label}`)}
       icon={icon ?? (record ? IoCreateOutline : IoAddOutline)}
+      isInitiallyOpen={isEditRequested}
       {...{ variant, size, className }}
     >
       {(closeDialog) => (

@@ -5,12 +5,18 @@ import type { ButtonStyleProps } from './Button';
 
 interface DialogButtonProps extends ButtonStyleProps {
   label: string;
+  isInitiallyOpen?: boolean;
   children: (closeDialog: () => void) => ReactNode;
 }
 
 /** A button that mounts a dialog. */
-export function DialogButton({ label, children, ...styleProps }: DialogButtonProps): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
+export function DialogButton({
+  label,
+  isInitiallyOpen = false,
+  children,
+  ...styleProps
+}: DialogButtonProps): ReactElement {
+  const [isOpen, setIsOpen] = useState(isInitiallyOpen);
   return (
     <>
       <Button {...styleProps} onClick={() => setIsOpen(true)}>

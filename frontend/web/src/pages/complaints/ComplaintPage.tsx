@@ -11,6 +11,7 @@ import {
   RecordFormButton,
   RecordHeader,
   RecordLink,
+  RecordHistoryCard,
   RecordPage,
   useSession,
 } from '../../components';
@@ -80,6 +81,7 @@ function ComplaintDetail({ complaint }: { complaint: Complaint }): ReactElement 
           </Card>
         )}
       </div>
+      <RecordHistoryCard recordId={complaint.id} />
     </>
   );
 }

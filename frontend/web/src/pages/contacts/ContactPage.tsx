@@ -8,6 +8,7 @@ import {
   DetailList,
   PageHeader,
   RecordFormButton,
+  RecordHistoryCard,
   RecordPage,
 } from '../../components';
 import { renderEmailLink, renderPhoneLink } from './columns';
@@ -39,6 +40,7 @@ function ContactDetail({ contact }: { contact: Contact }): ReactElement {
         </DetailList>
       </Card>
       <LinkedProjectsCard contact={contact} />
+      <RecordHistoryCard recordId={contact.id} />
     </>
   );
 }

@@ -12,6 +12,7 @@ import {
   RecordFormButton,
   RecordHeader,
   RecordLink,
+  RecordHistoryCard,
   RecordPage,
   useSession,
 } from '../../components';
@@ -63,6 +64,7 @@ function BondDetail({ bond }: { bond: Bond }): ReactElement {
           </DetailItem>
         </DetailList>
       </Card>
+      <RecordHistoryCard recordId={bond.id} />
     </>
   );
 }

@@ -10,6 +10,7 @@ import {
   RecordFormButton,
   RecordHeader,
   RecordLink,
+  RecordHistoryCard,
   RecordPage,
   useSession,
 } from '../../components';
@@ -59,6 +60,7 @@ function FeeDetail({ fee }: { fee: Fee }): ReactElement {
           </DetailItem>
         </DetailList>
       </Card>
+      <RecordHistoryCard recordId={fee.id} />
     </>
   );
 }

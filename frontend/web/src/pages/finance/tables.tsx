@@ -32,7 +32,7 @@ export const FEE_TABLE: RecordTableProps<'fees'> = {
   emptyState: {
     icon: IoCashOutline,
     title: 'No fees yet',
-    description: "Office staff record fees on a project's Fees and bonds tab.",
+    description: 'Review, permit and inspection fees appear here once they are added to a project.',
   },
 };
 
@@ -58,6 +58,6 @@ export const BOND_TABLE: RecordTableProps<'bonds'> = {
   emptyState: {
     icon: IoShieldCheckmarkOutline,
     title: 'No bonds yet',
-    description: "Office staff record bonds on a project's Fees and bonds tab.",
+    description: 'Bonds appear here once they are added to a project.',
   },
 };

@@ -10,6 +10,7 @@ import {
   RecordFormButton,
   RecordHeader,
   RecordName,
+  RecordHistoryCard,
   RecordPage,
   useCanWrite,
   useRecordMutations,
@@ -89,6 +90,7 @@ function SubmittalDetail({ submittal }: { submittal: Submittal }): ReactElement 
         </Card>
         <PlanFilesCard submittal={submittal} />
       </div>
+      <RecordHistoryCard recordId={submittal.id} />
     </>
   );
 }

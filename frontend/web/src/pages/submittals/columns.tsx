@@ -4,13 +4,13 @@ import type { Column } from '../../components';
 import { ReviewDuration } from './ReviewDuration';
 
 export const SUBMITTAL_COLUMNS: Column<Submittal>[] = [
+  createReferenceColumn('projectId', 'Project'),
   {
     key: 'revision',
     header: 'Plan',
     className: 'whitespace-nowrap',
     render: ({ revision }) => `Revision ${revision}`,
   },
-  createReferenceColumn('projectId', 'Project'),
   createDateColumn('receivedDate', 'Received'),
   createReferenceColumn('reviewerId', 'Reviewer'),
   createStatusColumn('decision', 'Decision'),

@@ -12,6 +12,7 @@ import {
   RecordHeader,
   RecordLink,
   RecordName,
+  RecordHistoryCard,
   RecordPage,
   useSession,
 } from '../../components';
@@ -66,6 +67,7 @@ function WorkItemDetail({ workItem }: { workItem: WorkItem }): ReactElement {
           <Attachments parentType="work_item" parentId={workItem.id} />
         </Card>
       </div>
+      <RecordHistoryCard recordId={workItem.id} />
     </>
   );
 }

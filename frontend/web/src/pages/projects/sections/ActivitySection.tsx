@@ -1,11 +1,9 @@
 import { buildActivityFeed } from '@siltline/domain/projects';
-import type { ActivityFeedItem } from '@siltline/domain/projects';
 import type { Project } from '@siltline/domain/schemas';
 import type { ReactElement } from 'react';
-import { IoChatbubblesOutline } from 'react-icons/io5';
 import {
+  ActivityList,
   Card,
-  EmptyState,
   Form,
   QueryState,
   SubmitButton,
@@ -13,26 +11,6 @@ import {
   useAllRecords,
   useRecordForm,
 } from '../../../components';
-import { ActivityItem } from './ActivityItem';
-
-function ActivityFeed({ items }: { items: ActivityFeedItem[] }): ReactElement {
-  if (items.length === 0) {
-    return (
-      <EmptyState
-        icon={IoChatbubblesOutline}
-        title="No activity yet"
-        description="Comments and status changes appear here."
-      />
-    );
-  }
-  return (
-    <ol aria-label="Activity, newest first" className="space-y-5">
-      {items.toReversed().map((item) => (
-        <ActivityItem key={item.id} item={item} />
-      ))}
-    </ol>
-  );
-}
 
 export function ActivitySection({ project }: { project: Project }): ReactElement {
   const query = { projectId: project.id };
@@ -55,7 +33,7 @@ export function ActivitySection({ project }: { project: Project }): ReactElement
       <QueryState query={commentsQuery}>
         {(comments) => (
           <QueryState query={entriesQuery}>
-            {(entries) => <ActivityFeed items={buildActivityFeed(comments, entries)} />}
+            {(entries) => <ActivityList items={buildActivityFeed(comments, entries)} />}
           </QueryState>
         )}
       </QueryState>

@@ -3,16 +3,20 @@ import type { ActivityFeedItem } from '@siltline/domain/projects';
 import clsx from 'clsx';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { IoGitCompareOutline, IoSwapHorizontalOutline, IoTrashOutline } from 'react-icons/io5';
 import {
-  Avatar,
-  ConfirmActionDialog,
-  IconButton,
-  TONE_CLASSES,
-  useRecord,
-  useRecordMutations,
-  useSession,
-} from '../../../components';
+  IoChatbubblesOutline,
+  IoGitCompareOutline,
+  IoSwapHorizontalOutline,
+  IoTrashOutline,
+} from 'react-icons/io5';
+import { useSession } from '../../session/SessionProvider';
+import { useRecord } from '../data/queries';
+import { useRecordMutations } from '../data/use-record-mutations';
+import { Avatar } from '../ui/Avatar';
+import { TONE_CLASSES } from '../ui/Badge';
+import { IconButton } from '../ui/Button';
+import { EmptyState } from '../ui/States';
+import { ConfirmActionDialog } from './ConfirmActionDialog';
 
 interface ActivityItemProps {
   item: ActivityFeedItem;
@@ -63,7 +67,7 @@ function CommentItem({ item }: ActivityItemProps): ReactElement {
   );
 }
 
-export function ActivityItem({ item }: ActivityItemProps): ReactElement {
+function ActivityItem({ item }: ActivityItemProps): ReactElement {
   if (item.kind === 'comment') return <CommentItem item={item} />;
   const isConflict = item.kind === 'conflict';
   const Icon = isConflict ? IoGitCompareOutline : IoSwapHorizontalOutline;
@@ -85,5 +89,24 @@ export function ActivityItem({ item }: ActivityItemProps): ReactElement {
         <ItemTime item={item} />
       </div>
     </li>
+  );
+}
+
+export function ActivityList({ items }: { items: ActivityFeedItem[] }): ReactElement {
+  if (items.length === 0) {
+    return (
+      <EmptyState
+        icon={IoChatbubblesOutline}
+        title="No activity yet"
+        description="Comments and status changes appear here."
+      />
+    );
+  }
+  return (
+    <ol aria-label="Activity, newest first" className="space-y-5">
+      {items.toReversed().map((item) => (
+        <ActivityItem key={item.id} item={item} />
+      ))}
+    </ol>
   );
 }
