@@ -1,0 +1,114 @@
+import { readFile } from 'node:fs/promises';
+import type { Page } from '@playwright/test';
+import { expect, expectAccessible, test } from './support/fixtures';
+import { clickButton, fillFields, getDialog } from './support/forms';
+
+const INVENTORY_CSV = [
+  'BMP inventory,,,,,',
+  'ID_Number,BMP_Name,BMP_Group,BMP_installation_date,Total_contributing_drainage_area,Remarks',
+  '#1,North pond,Ponds,3/4/2011,"87,120",',
+  '#2,,10,5/6/2012,43560,',
+  '#3,Street tree,10,,0,',
+  '#4,Swale,Ponds,someday,100,',
+].join('\r\n');
+
+async function chooseFile(page: Page, name: string, content: string | Buffer) {
+  await page
+    .getByLabel('File to import')
+    .setInputFiles({ name, mimeType: '', buffer: Buffer.from(content) });
+}
+
+async function downloadFile(page: Page, buttonName: string) {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    clickButton(page, buttonName),
+  ]);
+  return readFile(await download.path());
+}
+
+function getFigure(page: Page, label: string) {
+  return page.locator(`dt:text-is("${label}") + dd`);
+}
+
+test('imports an old inventory through every step', async ({ page, api }) => {
+  const wetPond = await api.createRecord('bmp-types', { name: 'Wet pond' });
+  await page.goto('/app/imports');
+  await chooseFile(page, 'inventory.csv', INVENTORY_CSV);
+
+  await test.step('the area unit must be stated', async () => {
+    await expect(page.getByLabel('Row with the column names')).toHaveValue('2');
+    await clickButton(page, 'Continue');
+    await expect(page.getByRole('alert')).toHaveText('Choose the unit of this column.');
+    await page.getByLabel('Area unit').selectOption('Square feet');
+    await expectAccessible(page);
+    await clickButton(page, 'Continue');
+  });
+
+  await test.step('a project is created and the types are matched', async () => {
+    await page.getByRole('combobox', { name: 'Project', exact: true }).fill('Old inventory');
+    await page.getByRole('option', { name: 'New project' }).click();
+    await clickButton(getDialog(page), 'Save');
+    await page.getByLabel('Add a BMP type for each value').check();
+    await fillFields(page.getByRole('main'), {
+      'BMP type for Ponds': 'Wet pond',
+      'New name for 10': 'Media filter',
+    });
+    await expectAccessible(page);
+    await clickButton(page, 'Preview');
+  });
+
+  await test.step('the preview saves nothing, and the date order can be changed', async () => {
+    await expect(page.getByLabel('Date order')).toHaveValue('month_first');
+    await page.getByLabel('Date order').selectOption('day_first');
+    await expect(getFigure(page, 'Total acres')).toHaveText('3.000');
+    await expectAccessible(page);
+    expect(await api.listAllRecords('bmps')).toEqual([]);
+  });
+
+  await clickButton(page, 'Import 3 rows');
+  await expect(page.getByText('Imported 3 rows from inventory.csv.')).toBeVisible();
+
+  expect(String(await downloadFile(page, 'Download rejected rows'))).toMatch(
+    /^6,.*is not a date.*,#4,Swale/m,
+  );
+  const { items, names } = await api.listRecords('bmps', { sort: 'externalId' });
+  expect(items).toMatchObject([
+    { bmpTypeId: wetPond.id, drainageAcres: 2, installDate: '2011-04-03' },
+    { name: '#2' },
+    { drainageAcres: null },
+  ]);
+  expect(names[items[1].bmpTypeId]).toBe('Media filter');
+});
+
+test('refuses a file of the wrong kind by name', async ({ page }) => {
+  await page.goto('/app/imports');
+
+  await chooseFile(page, 'facilities.shp', 'binary');
+
+  await expect(page.getByRole('alert')).toContainText('"facilities.shp" cannot be imported');
+});
+
+test('imports an exported layer again without changes', async ({ page, api }) => {
+  await api.createProject({ name: '=Mill Creek', disturbedAcres: 3.2 });
+  await page.goto('/app/exports');
+  const layer = await downloadFile(page, 'Projects as GeoJSON');
+
+  await page.getByRole('link', { name: 'Import', exact: true }).click();
+  await page.getByRole('radio', { name: /^Projects/ }).check();
+  await chooseFile(page, 'projects.geojson', layer);
+  await page.getByLabel('Area unit').selectOption('Acres');
+  await clickButton(page, 'Continue');
+  await clickButton(page, 'Preview');
+
+  await expect(getFigure(page, 'Unchanged')).toHaveText('1');
+  await expect(page.getByText('This import would change nothing.')).toBeVisible();
+});
+
+test('downloads the archive', async ({ page }) => {
+  await page.goto('/app/exports');
+
+  const archive = await downloadFile(page, 'Download archive');
+
+  expect(archive.includes('records/projects.jsonl')).toBe(true);
+  await expectAccessible(page);
+});

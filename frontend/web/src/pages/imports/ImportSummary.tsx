@@ -1,0 +1,73 @@
+import { getImportDefinition } from '@siltline/domain/imports';
+import type { ImportResource, ImportResult } from '@siltline/domain/imports';
+import { getDefinition } from '@siltline/domain/resources';
+import type { ResourceName } from '@siltline/domain/schemas';
+import { formatCount, formatList, groupDigits } from '@siltline/domain/text';
+import type { ReactElement } from 'react';
+import { Card, Notice } from '../../components';
+
+const FOLLOW_UPS: Partial<Record<ResourceName, string>> = {
+  'bmp-types': 'Loads stay unknown until removal efficiencies are entered.',
+  'loading-rates': 'Loads stay unknown until pounds per acre are entered.',
+};
+
+function Figure({
+  label,
+  value,
+  note,
+}: {
+  label: string;
+  value: number | string;
+  note?: string;
+}): ReactElement {
+  return (
+    <div className="min-w-28 flex-1">
+      <dt className="text-caption font-medium text-secondary">{label}</dt>
+      <dd className="text-title tabular-nums">{groupDigits(String(value))}</dd>
+      {note && <dd className="text-caption text-secondary">{note}</dd>}
+    </div>
+  );
+}
+
+interface ImportSummaryProps {
+  title: string;
+  resource: ImportResource;
+  result: ImportResult;
+}
+
+export function ImportSummary({ title, resource, result }: ImportSummaryProps): ReactElement {
+  const { area, outlierRowNumbers, createdValues } = result;
+  return (
+    <Card title={title}>
+      <dl className="flex flex-wrap gap-4">
+        <Figure label="New" value={result.createdCount} />
+        <Figure label="Updated" value={result.updatedCount} />
+        <Figure label="Unchanged" value={result.unchangedCount} />
+        <Figure label="Rejected" value={result.rejectedCount} />
+        {area && (
+          <Figure
+            label="Total acres"
+            value={area.totalAcres.toFixed(3)}
+            note={`in ${formatCount(area.rowCount, 'row')} with an area`}
+          />
+        )}
+      </dl>
+      {getImportDefinition(resource).fields.map(({ name, lookup }) => {
+        const names = createdValues[name];
+        if (!names || !lookup) return null;
+        return (
+          <Notice key={name} className="mt-3">
+            {formatCount(names.length, `new ${getDefinition(lookup.resource).label}`)}:{' '}
+            {formatList(names, 5)}. {FOLLOW_UPS[lookup.resource]}
+          </Notice>
+        );
+      })}
+      {outlierRowNumbers.length > 0 && (
+        <Notice tone="warning" className="mt-3">
+          Check {formatCount(outlierRowNumbers.length, 'row')} with a position over 100 miles from
+          the rest: {formatList(outlierRowNumbers.map(String))}.
+        </Notice>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,116 @@
+import { getFieldLabel } from '@siltline/domain/imports';
+import type { ImportResource, ImportResult, RowProblem } from '@siltline/domain/imports';
+import { formatCount, formatList } from '@siltline/domain/text';
+import { useMemo, useState } from 'react';
+import type { ReactElement } from 'react';
+import { IoDownloadOutline } from 'react-icons/io5';
+import { Button, Card, Pagination, saveFile, useAction, useApiClient } from '../../components';
+import type { ImportDraft } from './draft';
+import { fetchRejectedRows } from './requests';
+
+const PAGE_SIZE = 10;
+
+interface ProblemGroup extends Omit<RowProblem, 'rowNumber'> {
+  rowNumbers: string[];
+}
+
+/** The most frequent problem comes first. */
+function groupProblems(problems: RowProblem[]): ProblemGroup[] {
+  const groups = new Map<string, ProblemGroup>();
+  for (const { rowNumber, field, message } of problems) {
+    const group = groups.get(field + message) ?? { field, message, rowNumbers: [] };
+    group.rowNumbers.push(String(rowNumber));
+    groups.set(field + message, group);
+  }
+  return [...groups.values()].sort(
+    (first, second) => second.rowNumbers.length - first.rowNumbers.length,
+  );
+}
+
+function ProblemTable({
+  resource,
+  problems,
+}: {
+  resource: ImportResource;
+  problems: RowProblem[];
+}): ReactElement {
+  const groups = useMemo(() => groupProblems(problems), [problems]);
+  const [pageNumber, setPageNumber] = useState(1);
+  return (
+    <>
+      <table className="data-table table-fixed text-left">
+        <thead>
+          <tr>
+            <th className="w-1/5">Field</th>
+            <th>Reason</th>
+            <th className="w-1/4">Rows</th>
+          </tr>
+        </thead>
+        <tbody>
+          {groups
+            .slice((pageNumber - 1) * PAGE_SIZE, pageNumber * PAGE_SIZE)
+            .map(({ field, message, rowNumbers }) => (
+              <tr key={field + message} className="align-top">
+                <td className="font-medium">{getFieldLabel(resource, field)}</td>
+                <td>{message}</td>
+                <td className="tabular-nums text-secondary">{formatList(rowNumbers, 3)}</td>
+              </tr>
+            ))}
+        </tbody>
+      </table>
+      {groups.length > PAGE_SIZE && (
+        <Pagination
+          pageNumber={pageNumber}
+          pageSize={PAGE_SIZE}
+          totalCount={groups.length}
+          onChange={setPageNumber}
+        />
+      )}
+    </>
+  );
+}
+
+export function ProblemCards({
+  draft,
+  result,
+}: {
+  draft: ImportDraft;
+  result: ImportResult;
+}): ReactElement {
+  const apiClient = useApiClient();
+  const { resource } = draft.options;
+  const download = useAction(async () =>
+    saveFile((await fetchRejectedRows(apiClient, draft)).bytes, 'rejected-rows.csv'),
+  );
+  return (
+    <>
+      {result.rejectedCount > 0 && (
+        <Card
+          isFlush
+          title={formatCount(result.rejectedCount, 'rejected row')}
+          description="A rejected row is left out. Correct it and import it again."
+          actions={
+            <Button
+              icon={IoDownloadOutline}
+              isLoading={download.isPending}
+              onClick={() => download.mutate()}
+            >
+              Download rejected rows
+            </Button>
+          }
+        >
+          <ProblemTable resource={resource} problems={result.rowErrors} />
+        </Card>
+      )}
+      {result.rowWarnings.length > 0 && (
+        <Card
+          isFlush
+          title={formatCount(result.rowWarnings.length, 'warning')}
+          description="A warning does not keep its row out."
+        >
+          <ProblemTable resource={resource} problems={result.rowWarnings} />
+        </Card>
+      )}
+    </>
+  );
+}
