@@ -4,8 +4,8 @@ import {
   describeFiling,
   describeReportRange,
   formatCell,
-  getSectionHeading,
   listAppliedFilters,
+  listSections,
   listVisibleColumns,
 } from '@siltline/domain/reports';
 import type { Report } from '@siltline/domain/reports';
@@ -55,13 +55,12 @@ function drawMeasure(pdf: Pdf, label: string, value: string): void {
 
 function drawMeasures(pdf: Pdf, report: Report): void {
   const columns = listVisibleColumns(report);
-  for (const [index, row] of report.rows.entries()) {
-    const heading = getSectionHeading(report, report.rows, index);
-    if (heading) {
-      drawHeading(pdf, heading, report.rows.filter(({ section }) => section === heading).length);
+  for (const { heading, rows } of listSections(report) ?? []) {
+    drawHeading(pdf, heading, rows.length);
+    for (const row of rows) {
+      const [label = '', value = ''] = columns.map((column) => formatCell(column, row));
+      drawMeasure(pdf, label, value);
     }
-    const [label = '', value = ''] = columns.map((column) => formatCell(column, row));
-    drawMeasure(pdf, label, value);
   }
 }
 

@@ -6,10 +6,12 @@ import {
   getReportView,
   parseReportContext,
   parseRowSelection,
+  readRecordFilterNames,
   selectPage,
 } from '@siltline/domain/reports';
 import type {
   Dashboard,
+  ReportFilters,
   ReportSnapshot,
   ReportType,
   RowSelection,
@@ -19,7 +21,6 @@ import type { Actor } from '../auth/actor';
 import { splitIntoBatches } from '../database/batches';
 import { Database } from '../database/database';
 import { readDashboardInputs } from './queries/dashboard';
-import { readFilterNames } from './queries/filter-names';
 import { readBmpInventory } from './queries/inventory';
 import { addBaselineDefaults } from './queries/load-changes';
 import type { ReportScope } from './queries/scope';
@@ -33,6 +34,12 @@ import { ROW_BATCH_SIZE } from './queries/sql-table';
 import { collectRows, encodeReport, parseFormat } from './report-encoding';
 import type { BatchedReport } from './report-encoding';
 import { readReportPage } from './report-sources';
+
+async function readFilterNames({ store, parameters }: ReportScope): Promise<ReportFilters> {
+  const names = await readRecordFilterNames(store, parameters);
+  if (!parameters.snapshotId) return names;
+  return { ...names, snapshotId: (await getSnapshot(store, parameters.snapshotId)).name };
+}
 
 async function runReport(
   reportType: ReportType,

@@ -10,7 +10,7 @@ export const DELAY_BANDS = [
   { label: 'Up to 7 days', maxDays: 7 },
   { label: '8 to 30 days', maxDays: 30 },
   { label: 'Over 30 days', maxDays: Infinity },
-];
+] as const;
 
 export interface OverdueWork {
   label: string;

@@ -81,10 +81,13 @@ export function formatCell({ key, kind }: ReportColumn, row: ReportRow): string 
   }
 }
 
-export function formatCsvHeader({ label, kind, unit }: ReportColumn): string {
-  if (kind === 'amount') return `${label} ($)`;
-  if (kind === 'percent') return `${label} (%)`;
+export function formatColumnHeader({ label, unit }: ReportColumn): string {
   return unit ? `${label} (${unit})` : label;
+}
+
+export function formatCsvHeader(column: ReportColumn): string {
+  if (column.kind === 'amount') return `${column.label} ($)`;
+  return column.kind === 'percent' ? `${column.label} (%)` : formatColumnHeader(column);
 }
 
 /** Dates stay `YYYY-MM-DD` and numbers have no separators, so that a spreadsheet reads them. */

@@ -1,4 +1,5 @@
 /** What a screen shows of a report, and where its figures, cells and rows lead. */
+import { groupItems } from './calculations/aggregate';
 import { REPORTS, getReportView } from './catalog';
 import type { RecordTarget, ReportTarget, ReportView } from './catalog';
 import { formatCell } from './format';
@@ -11,6 +12,12 @@ export interface FigureDisplay {
   unit?: string;
   /** The report that lists the records behind the figure. */
   target: ReportTarget | null;
+}
+
+/** Each row is one line of a form, with a label column and a value column. */
+export interface ReportSection {
+  heading: string;
+  rows: ReportRow[];
 }
 
 export function getView(report: Report): ReportView {
@@ -31,7 +38,7 @@ function inheritParameters({ parameters }: Report, target: ReportTarget): Report
 export function listFigures(report: Report): FigureDisplay[] {
   const { figures, groupBy } = getView(report);
   return figures
-    .filter((figure) => !figure.isHidden)
+    .filter((figure) => !figure.isHidden && figure.key in report.totals)
     .map((figure) => {
       const { key, label, unit, where } = figure;
       const query = { groupBy, subset: key };
@@ -39,6 +46,10 @@ export function listFigures(report: Report): FigureDisplay[] {
       const text = formatCell(figure, report.totals);
       return { key, label, unit, text, target: target ? inheritParameters(report, target) : null };
     });
+}
+
+export function getTotalsLabel(report: Report): string {
+  return getView(report).totalsLabel ?? 'Total';
 }
 
 export function getSubsetLabel(report: Report, subset: string | undefined): string | undefined {
@@ -60,10 +71,10 @@ export function getRowTarget(report: Report, row: ReportRow): RecordTarget | Rep
   );
 }
 
-/** The heading to show above `rows[index]`, when that row starts a section. */
-export function getSectionHeading(report: Report, rows: ReportRow[], index: number): string | null {
+/** Returns `null` for a report that is one table. */
+export function listSections(report: Report): ReportSection[] | null {
   const { sectionKey } = getView(report);
   if (!sectionKey) return null;
-  const heading = rows[index]?.[sectionKey];
-  return heading === rows[index - 1]?.[sectionKey] ? null : String(heading);
+  const rowsByHeading = groupItems(report.rows, (row) => String(row[sectionKey]));
+  return [...rowsByHeading].map(([heading, rows]) => ({ heading, rows }));
 }

@@ -6,9 +6,9 @@ import type { Settings } from '../schemas';
 import { formatList } from '../text';
 import { REPORTS, getReportView, isReportType } from './catalog';
 import { FILTER_LABELS } from './format';
-import { getReportingYear, listRangePresets } from './ranges';
+import { completeRange, findRangeError } from './ranges';
 import { REPORT_FILTERS, REPORT_TYPES, UNASSIGNED } from './types';
-import type { DateRange, ReportContext, ReportType, RowSelection } from './types';
+import type { ReportContext, ReportType, RowSelection } from './types';
 
 const assignmentSchema = z.union(
   [z.literal(UNASSIGNED), idSchema],
@@ -52,24 +52,6 @@ export function parseReportType(value: unknown): ReportType {
   throw new DomainError(404, { code: 'unknown_report_type', message });
 }
 
-/** A missing end of the range comes from the reporting year of the other end. */
-function completeRange(
-  reportType: ReportType,
-  { startDate, endDate }: Partial<DateRange>,
-  { reportingYearStartMonth }: Settings,
-  today: CalendarDate,
-): DateRange {
-  const knownDate = startDate ?? endDate;
-  const defaults = knownDate
-    ? getReportingYear(knownDate, reportingYearStartMonth)
-    : listRangePresets(REPORTS[reportType].period, today, reportingYearStartMonth)[0];
-  return { startDate: startDate ?? defaults.startDate, endDate: endDate ?? defaults.endDate };
-}
-
-export function findRangeError({ startDate, endDate }: DateRange): string | undefined {
-  return startDate > endDate ? 'The start date cannot be after the end date.' : undefined;
-}
-
 /** Reads the parameters in `query` and fills in their defaults, or throws a 422 `DomainError`. */
 export function parseReportContext(
   reportType: ReportType,
@@ -77,7 +59,7 @@ export function parseReportContext(
   settings: Settings,
   today: CalendarDate,
 ): ReportContext {
-  const { filters, views } = REPORTS[reportType];
+  const { filters, period, views } = REPORTS[reportType];
   const values = parseInput(reportParametersSchema, query);
   checkChoice(
     'groupBy',
@@ -89,7 +71,7 @@ export function parseReportContext(
     const message = `This report has no ${FILTER_LABELS[unusedFilter]} filter.`;
     throw createValidationError({ [unusedFilter]: message });
   }
-  const range = completeRange(reportType, values, settings, today);
+  const range = completeRange(values, period, today, settings.reportingYearStartMonth);
   const rangeError = findRangeError(range);
   if (rangeError) throw createValidationError({ startDate: rangeError });
 

@@ -53,13 +53,55 @@ export function listRangePresets(
       reportingYear,
     ];
   }
-  return [
-    reportingYear,
+  const otherYears = [
     { label: 'Last reporting year', ...getReportingYear(today, startMonth, -1) },
     { label: 'This year', ...getReportingYear(today, 1) },
+  ];
+  if (period === 'endDate') {
+    return [
+      { label: 'Today', startDate: reportingYear.startDate, endDate: today },
+      ...[reportingYear, ...otherYears].map((year) => ({
+        ...year,
+        label: `End of ${year.label.toLowerCase()}`,
+      })),
+    ];
+  }
+  return [
+    reportingYear,
+    ...otherYears,
     thisMonth,
     { label: 'Last month', ...getMonthRange(today, -1) },
   ];
+}
+
+/** Two presets can cover the same days, so the one that was chosen last is preferred. */
+export function findRangePreset(
+  presets: RangePreset[],
+  { startDate, endDate }: DateRange,
+  chosenLabel: string | null,
+): RangePreset | undefined {
+  const matches = presets.filter(
+    (preset) => preset.startDate === startDate && preset.endDate === endDate,
+  );
+  return matches.find(({ label }) => label === chosenLabel) ?? matches[0];
+}
+
+/** A missing end of `range` comes from the reporting year of the other end, or from the default preset. */
+export function completeRange(
+  { startDate, endDate }: Partial<DateRange>,
+  period: Period,
+  today: CalendarDate,
+  startMonth: number,
+): DateRange {
+  const knownDate = startDate ?? endDate;
+  const defaults = knownDate
+    ? getReportingYear(knownDate, startMonth)
+    : listRangePresets(period, today, startMonth)[0];
+  return { startDate: startDate ?? defaults.startDate, endDate: endDate ?? defaults.endDate };
+}
+
+export function findRangeError({ startDate, endDate }: DateRange): string | undefined {
+  return startDate > endDate ? 'The start date cannot be after the end date.' : undefined;
 }
 
 export function isInRange(date: CalendarDate | null, range: DateRange): boolean {

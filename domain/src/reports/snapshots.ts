@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { createRequiredTextSchema, idSchema } from '../schemas';
 import type { Role } from '../schemas';
+import { REPORTS } from './catalog';
 import { reportParametersSchema } from './query';
 import { REPORT_TYPES } from './types';
+import type { ReportSnapshot } from './types';
 
 export const snapshotNameSchema = z.object({
   name: createRequiredTextSchema('Enter a name for the filed report.'),
@@ -18,3 +20,17 @@ export const snapshotRequestSchema = snapshotNameSchema.extend({
 export type SnapshotRequest = z.output<typeof snapshotRequestSchema>;
 
 export const FILING_ROLES: readonly Role[] = ['admin', 'reviewer'];
+
+export const FILING_NOTICE =
+  'A filed report keeps all its rows and inputs as they are now. It cannot be changed or deleted.';
+
+export const FILED_NOTICE = "These figures never change. Their links open today's records.";
+
+/** The snapshots that `load-changes` can compare with, as the options of a select. */
+export function listBaselineOptions(
+  snapshots: readonly ReportSnapshot[],
+): { value: string; label: string }[] {
+  return snapshots
+    .filter(({ reportType }) => REPORTS[reportType].usesLoads)
+    .map(({ id, name }) => ({ value: id, label: name }));
+}

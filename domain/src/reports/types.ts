@@ -34,6 +34,19 @@ export const REPORT_FILTERS = [
 export type ReportFilter = (typeof REPORT_FILTERS)[number];
 export type ReportFilters = Partial<Record<ReportFilter, string>>;
 
+export const FILTER_RESOURCES = {
+  projectId: 'projects',
+  watershedId: 'watersheds',
+  inspectorId: 'users',
+  bmpId: 'bmps',
+  bmpTypeId: 'bmp-types',
+  templateId: 'templates',
+} as const;
+
+/** The filters that have a record picker. The others are set by opening a count. */
+export const PICKER_FILTERS = ['projectId', 'watershedId', 'inspectorId'] as const;
+export type PickerFilter = (typeof PICKER_FILTERS)[number];
+
 /** As `watershedId` or `inspectorId`, selects the records that have none. */
 export const UNASSIGNED = 'none';
 
@@ -116,8 +129,11 @@ export interface ReportHeader {
   snapshot?: ReportSnapshot;
 }
 
-/** The response of `GET /reports/:reportType` and `GET /report-snapshots/:id`. */
+/** The response of `GET /reports/:reportType`. */
 export type Report = ReportHeader & ReportPage;
+
+/** The response of `GET /report-snapshots/:id`. */
+export type FiledReport = Report & { snapshot: ReportSnapshot };
 
 export interface ReportSnapshot {
   id: string;

@@ -31,7 +31,7 @@ export interface ReportView {
   figures: ReportFigure[];
   /** Limits the rows that are listed when no figure is selected. */
   where?: ReportRow;
-  /** The row field whose value is a heading over the consecutive rows that share it. */
+  /** The row field whose value is the heading of the row's section. */
   sectionKey?: string;
   totalsLabel?: string;
   getRecord?: (row: ReportRow) => RecordTarget | null;

@@ -1,5 +1,5 @@
-import { REPORT_TYPES } from '../types';
-import type { ReportType } from '../types';
+import { PICKER_FILTERS, REPORT_TYPES } from '../types';
+import type { PickerFilter, ReportFileFormat, ReportType } from '../types';
 import { annualSummary, loadChanges, missingData } from './annual';
 import { complaints, planReviews, workItems } from './cases';
 import { REPORT_CATEGORIES } from './definition';
@@ -39,6 +39,14 @@ export const REPORT_GROUPS = REPORT_CATEGORIES.map((category) => ({
 
 export function isReportType(value: unknown): value is ReportType {
   return REPORT_TYPES.some((reportType) => reportType === value);
+}
+
+export function listPickerFilters(reportType: ReportType): PickerFilter[] {
+  return PICKER_FILTERS.filter((filter) => REPORTS[reportType].filters.includes(filter));
+}
+
+export function listFileFormats(reportType: ReportType): ReportFileFormat[] {
+  return REPORTS[reportType].hasPdf ? ['csv', 'pdf'] : ['csv'];
 }
 
 /** Returns the default view when no view has `groupBy`. */

@@ -1,3 +1,10 @@
+import { IoGridOutline } from 'react-icons/io5';
 import type { PageDefinition } from '../../routing/page-definition';
 
-export const DASHBOARD_PAGES: PageDefinition[] = [];
+export const DASHBOARD_PAGES: PageDefinition[] = [
+  {
+    path: '/',
+    loadComponent: async () => (await import('./DashboardPage')).DashboardPage,
+    link: { group: 'Overview', label: 'Dashboard', icon: IoGridOutline },
+  },
+];

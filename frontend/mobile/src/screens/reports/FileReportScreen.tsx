@@ -1,0 +1,37 @@
+import { FILING_NOTICE, snapshotNameSchema } from '@siltline/domain/reports';
+import type { SnapshotRequest } from '@siltline/domain/reports';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import {
+  Card,
+  FormScreen,
+  Notice,
+  TextField,
+  useDiscardGuard,
+  useSchemaForm,
+} from '../../components';
+import type { ScreenProps } from '../../navigation/param-list';
+import { useAccount, useApiClient } from '../../sync';
+
+export function FileReportScreen({ route, navigation }: ScreenProps<'FileReport'>): ReactElement {
+  const apiClient = useApiClient();
+  const [id] = useState(useAccount().generateId);
+  const form = useSchemaForm(snapshotNameSchema, { name: route.params.name });
+  const disableDiscardGuard = useDiscardGuard(form.formState.isDirty);
+
+  async function fileReport({ name }: { name: string }): Promise<void> {
+    const body: SnapshotRequest = { ...route.params, id, name };
+    await apiClient.requestJson({ method: 'POST', path: '/report-snapshots', body });
+    disableDiscardGuard();
+    navigation.replace('Report', { reportType: body.reportType, snapshotId: id });
+  }
+
+  return (
+    <FormScreen form={form} submitLabel="File report" onSubmit={fileReport}>
+      <Card>
+        <TextField name="name" label="Name" />
+      </Card>
+      <Notice message={FILING_NOTICE} />
+    </FormScreen>
+  );
+}
