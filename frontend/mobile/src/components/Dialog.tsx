@@ -25,7 +25,12 @@ export function Dialog({
   useEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
-      <PaperDialog visible onDismiss={onDismiss} style={{ borderRadius: 16, maxHeight: '85%' }}>
+      <PaperDialog
+        testID="dialog"
+        visible
+        onDismiss={onDismiss}
+        style={{ borderRadius: 16, maxHeight: '85%' }}
+      >
         <ScrollView className="grow-0" contentContainerClassName="gap-3 px-6">
           <AppText variant="title" role="heading">
             {title}

@@ -4,7 +4,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import type { ToastConfig, ToastConfigParams } from 'react-native-toast-message';
-import { getErrorMessage } from './error-message';
+import { getErrorMessage } from '../sync';
 import { Notice } from './Notice';
 
 type ToastTone = Extract<Tone, 'success' | 'info' | 'error'>;

@@ -10,7 +10,7 @@ export * from './ConfirmProvider';
 export * from './DeleteButton';
 export * from './DetailRow';
 export * from './Dialog';
-export * from './error-message';
+export { getErrorMessage } from '../sync';
 export * from './forms/fields';
 export * from './forms/FormScreen';
 export * from './forms/PhotoField';

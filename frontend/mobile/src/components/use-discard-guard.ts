@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import { useConfirm } from './ConfirmProvider';
 
-const DISCARD_CONFIRMATION = {
+export const DISCARD_CONFIRMATION = {
   title: 'Discard changes?',
   message: 'What you entered has not been saved.',
   confirmLabel: 'Discard',

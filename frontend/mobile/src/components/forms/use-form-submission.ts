@@ -2,7 +2,7 @@ import { DomainError } from '@siltline/domain/errors';
 import { useRef, useState } from 'react';
 import type { FieldErrors, FieldValues, UseFormReturn } from 'react-hook-form';
 import type { MountedField } from './use-form-field';
-import { getErrorMessage } from '../error-message';
+import { getErrorMessage } from '../../sync';
 
 export interface SubmissionFailure {
   /** The mounted fields that show an error, in mount order. */

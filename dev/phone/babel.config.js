@@ -1,0 +1,1 @@
+module.exports = require('@siltline/mobile/babel.config');

@@ -1,0 +1,3 @@
+const { createDevMetroConfig } = require('../create-metro-config');
+
+module.exports = createDevMetroConfig(__dirname);
