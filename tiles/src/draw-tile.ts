@@ -1,11 +1,12 @@
 import { hasBoundsOverlap } from '@siltline/domain/geometry';
 import type { Bounds } from '@siltline/domain/geometry';
-import { TILE_SIZE, projectToWorld } from '@siltline/domain/map';
+import { TILE_SIZE } from '@siltline/domain/map';
 import type { TileAddress } from '@siltline/domain/map';
 import { geoMercator, geoPath } from 'd3-geo';
 import sharp from 'sharp';
+import { drawLabels } from './draw-labels';
 import { OUTLINES } from './outlines';
-import type { Label, Outline } from './outlines';
+import type { Outline } from './outlines';
 
 const COLORS = {
   water: '#CFE0F5',
@@ -15,26 +16,7 @@ const COLORS = {
   label: '#586779',
 };
 
-const MIN_ZOOMS = { stateBorders: 3, stateLabels: 5, countyBorders: 6, countyLabels: 8 };
-
-/** A label that is centered this far outside a tile may still reach into it. */
-const LABEL_MARGIN_PIXELS = 80;
-
-function getLabels(zoom: number): Label[] {
-  if (zoom >= MIN_ZOOMS.countyLabels) return OUTLINES.countyLabels;
-  return zoom >= MIN_ZOOMS.stateLabels ? OUTLINES.stateLabels : [];
-}
-
-function drawLabels({ z, x, y }: TileAddress): string[] {
-  return getLabels(z).flatMap(({ name, position }) => {
-    const point = projectToWorld(position, z);
-    const offsets = [point.x - x * TILE_SIZE, point.y - y * TILE_SIZE].map(Math.round);
-    const isVisible = offsets.every(
-      (offset) => offset > -LABEL_MARGIN_PIXELS && offset < TILE_SIZE + LABEL_MARGIN_PIXELS,
-    );
-    return isVisible ? [`<text x="${offsets[0]}" y="${offsets[1]}">${name}</text>`] : [];
-  });
-}
+const MIN_ZOOMS = { stateBorders: 3, countyBorders: 6 };
 
 function createPathData(outlines: Outline[], { z, x, y }: TileAddress): string {
   const worldSize = TILE_SIZE * 2 ** z;
@@ -71,7 +53,7 @@ export function drawTile(address: TileAddress): Promise<Buffer> {
     <path d="${counties}" fill="none" stroke="${COLORS.minorBorder}"/>
     <path d="${states}" fill="none" stroke="${COLORS.majorBorder}"/>
     <g font-family="sans-serif" font-size="10" text-anchor="middle" fill="${COLORS.label}">
-      ${drawLabels(address).join('')}
+      ${drawLabels(address)}
     </g>
   </svg>`;
   return sharp(Buffer.from(svg)).removeAlpha().png({ colors: 16, dither: 0 }).toBuffer();

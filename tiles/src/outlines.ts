@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { calculateBounds, getPolygons } from '@siltline/domain/geometry';
 import type { AreaGeometry, Bounds, Position } from '@siltline/domain/geometry';
-import { geoCentroid } from 'd3-geo';
+import { geoArea, geoCentroid } from 'd3-geo';
 import type { GeoGeometryObjects } from 'd3-geo';
 import { feature, mesh } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
@@ -23,11 +23,14 @@ export interface Label {
   position: Position;
 }
 
+/** Largest area first. */
 function listLabels(objectName: 'states' | 'counties'): Label[] {
-  return feature(census, census.objects[objectName]).features.map((area) => ({
-    name: area.properties.name,
-    position: geoCentroid(area),
-  }));
+  return feature(census, census.objects[objectName])
+    .features.sort((first, second) => geoArea(second) - geoArea(first))
+    .map((area) => ({
+      name: area.properties.name,
+      position: geoCentroid(area),
+    }));
 }
 
 /** One landmass or border line. `bounds` lets a tile skip those that lie elsewhere. */

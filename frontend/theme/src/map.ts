@@ -1,4 +1,5 @@
 import { PALETTES } from './colors';
+import type { Tone } from './colors';
 import { getStatusAppearance } from './status';
 
 /** Map symbols lie on tiles of any brightness, so their colors ignore the color scheme. */
@@ -15,11 +16,12 @@ export interface LegendEntry {
   label: string;
 }
 
+/** The neutral border is too faint on a map, and the active border too close to the info border. */
+const MAP_TONE_COLORS: Partial<Record<Tone, string>> = { neutral: '#64748B', active: '#A855F7' };
+
 export function getMapStatusColor(status: string): string {
   const { tone } = getStatusAppearance(status);
-  const { border, text } = PALETTES.light.tones[tone];
-  // The neutral border is too faint on a map, and the active border too close to the info border.
-  return tone === 'neutral' || tone === 'active' ? text : border;
+  return MAP_TONE_COLORS[tone] ?? PALETTES.light.tones[tone].border;
 }
 
 /** One entry for each color, naming all of `statuses` that have it. */

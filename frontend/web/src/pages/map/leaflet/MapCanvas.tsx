@@ -1,14 +1,17 @@
 import type { Bounds } from '@siltline/domain/geometry';
-import { MAX_MAP_ZOOM } from '@siltline/domain/map';
+import { MAX_MAP_ZOOM, fitCamera } from '@siltline/domain/map';
 import clsx from 'clsx';
 import { Map as LeafletMap, control } from 'leaflet';
 import { useEffect, useRef, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { BaseMap } from './BaseMap';
-import { convertToLatLngBounds } from './coordinates';
+import { convertToLatLng, convertToLatLngBounds } from './coordinates';
 import { MapContext } from './map-context';
 import 'leaflet/dist/leaflet.css';
 import './map.css';
+
+/** Tiles are sharp only at whole zooms. Rounding up by this much crops only the bounds' margin. */
+const FIT_ZOOM_TOLERANCE = 0.25;
 
 interface MapCanvasProps {
   label: string;
@@ -35,7 +38,10 @@ export function MapCanvas({
 
   useEffect(() => {
     const container = containerRef.current!;
+    const { center, zoom } = fitCamera(bounds, container.getBoundingClientRect());
     const newMap = new LeafletMap(container, {
+      center: convertToLatLng(center),
+      zoom: Math.floor(zoom + FIT_ZOOM_TOLERANCE),
       minZoom: 2,
       maxZoom: MAX_MAP_ZOOM,
       maxBounds: convertToLatLngBounds([-180, -90, 180, 90]),
@@ -44,7 +50,7 @@ export function MapCanvas({
       doubleClickZoom: variant !== 'editor',
       // Leaflet 1.9 throws when a map is removed during a zoom animation.
       zoomAnimation: false,
-    }).fitBounds(convertToLatLngBounds(bounds));
+    });
     control.scale({ metric: false }).addTo(newMap);
     const resizeObserver = new ResizeObserver(() => newMap.invalidateSize());
     resizeObserver.observe(container);

@@ -24,6 +24,8 @@ export function Popup({ position, onClose, children }: PopupProps): ReactElement
       maxWidth: POPUP_WIDTH,
       offset: [0, -8],
       closeOnClick: false,
+      // Clears the zoom buttons.
+      autoPanPaddingTopLeft: [56, 12],
     }).setContent(content),
   );
 

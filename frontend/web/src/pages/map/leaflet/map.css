@@ -27,7 +27,7 @@
 }
 
 .map-canvas :is(.leaflet-popup-content-wrapper, .leaflet-popup-tip) {
-  @apply bg-card text-foreground;
+  @apply border bg-card text-foreground;
 }
 
 .map-canvas .leaflet-popup-content {
