@@ -47,10 +47,7 @@ it.each(RESOURCE_NAMES.filter((resource) => getDefinition(resource).uniqueField)
 
     const indexes = await queryDatabase(
       'SELECT FROM pg_indexes WHERE tablename = $1 AND indexdef LIKE $2',
-      [
-        resource.replaceAll('-', '_'),
-        `CREATE UNIQUE%lower(${column.name.text.replaceAll('"', '')})%`,
-      ],
+      [resource.replaceAll('-', '_'), `CREATE UNIQUE%lower(${column.name.replaceAll('"', '')})%`],
     );
 
     expect(indexes).toHaveLength(1);

@@ -33,7 +33,7 @@ export class CredentialsService {
   }
 
   async changePassword(
-    { user, sessionId }: Actor,
+    { organizationId, user, sessionId }: Actor,
     { currentPassword, newPassword }: z.output<typeof passwordChangeSchema>,
     clientAddress: string,
   ): Promise<void> {
@@ -42,9 +42,8 @@ export class CredentialsService {
     }
     await this.attempts.clearAttempts(clientAddress, user.email);
     const passwordHash = await hashPassword(newPassword);
-    await this.database.prisma.$transaction((client) =>
-      replacePassword(client, { userId: user.id, passwordHash, keptSessionId: sessionId }),
-    );
+    const { client } = this.database.getRecordStore(organizationId);
+    await replacePassword(client, { userId: user.id, passwordHash, keptSessionId: sessionId });
   }
 
   private async findAccount(

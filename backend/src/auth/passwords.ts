@@ -1,5 +1,6 @@
 import { compare, hash } from 'bcryptjs';
-import type { SqlClient } from '../database/sql';
+import { sql } from '../database/sql';
+import type { SqlClient } from '../database/sql-client';
 
 const BCRYPT_COST = 10;
 
@@ -19,7 +20,12 @@ export async function replacePassword(
   client: SqlClient,
   change: { userId: string; passwordHash: string; keptSessionId?: string },
 ): Promise<void> {
-  const { userId, passwordHash, keptSessionId } = change;
-  await client.credential.update({ where: { userId }, data: { passwordHash } });
-  await client.refreshToken.deleteMany({ where: { userId, sessionId: { not: keptSessionId } } });
+  const { userId, passwordHash, keptSessionId = null } = change;
+  await client.executeStatement(
+    sql`WITH ended_sessions AS (
+          DELETE FROM refresh_tokens
+          WHERE user_id = ${userId} AND session_id IS DISTINCT FROM ${keptSessionId}
+        )
+        UPDATE credentials SET password_hash = ${passwordHash} WHERE user_id = ${userId}`,
+  );
 }

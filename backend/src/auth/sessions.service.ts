@@ -8,6 +8,7 @@ import { addDays } from 'date-fns';
 import { Database } from '../database/database';
 import { buildSelectList } from '../database/record-tables';
 import { sql } from '../database/sql';
+import { PREPARED } from '../database/sql-client';
 import type { Actor } from './actor';
 import { createDeactivatedError, createUnauthorizedError } from './auth-errors';
 import { hashSecret } from './secrets';
@@ -78,6 +79,7 @@ export class SessionsService {
                 FROM users record WHERE id = ${userId}::uuid) "user",
                (SELECT ${buildSelectList(store.catalog.settings)}
                 FROM settings record WHERE id = ${organizationId}::uuid) settings`,
+      PREPARED,
     );
     if (row && !row.user.active) throw createDeactivatedError();
     if (!row?.hasSession) throw createUnauthorizedError();

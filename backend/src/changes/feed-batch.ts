@@ -35,7 +35,7 @@ export async function readFeedBatch(
            WHERE ${isInOrganization} AND record.parent_id = batch.id AND record.deleted_at IS NULL)`
     : sql`NULL::text`;
 
-  const [batch] = await store.client.$queryRaw<FeedBatch[]>(sql`
+  const [batch] = await store.client.queryRawRows<FeedBatch>(sql`
     WITH candidates AS MATERIALIZED (
       SELECT id, updated_at, ${buildRecordJson(store, resource)} AS json
       FROM (SELECT * FROM ${getTableName(resource)} record

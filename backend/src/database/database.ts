@@ -1,41 +1,23 @@
 import { PrismaPg } from '@prisma/adapter-pg';
 import type { Timestamp } from '@siltline/domain/dates';
+import type { Pool } from 'pg';
 import { PrismaClient } from '../generated/prisma/client';
+import { createPool, runTransaction } from './connection-pool';
 import { RecordStore } from './record-store';
 import { loadColumnCatalog } from './record-tables';
 import type { ColumnCatalog } from './record-tables';
-import { formatTimestampSql, queryRows, sql } from './sql';
-import type { SqlClient } from './sql';
+import { formatTimestampSql, sql } from './sql';
+import { PREPARED, SqlClient } from './sql-client';
 import { WriteTransaction } from './write-transaction';
-
-// A write may wait for the largest import, which holds the clock row from start to end.
-const CONNECTION_TIMEOUT_MS = 120_000;
-const TRANSACTION_TIMEOUT_MS = 1_800_000;
-
-function createClient(connectionString: string, poolSize: number): PrismaClient {
-  const adapter = new PrismaPg({
-    connectionString,
-    max: poolSize,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    keepAlive: true,
-    application_name: 'siltline',
-    // JIT compilation takes longer than these queries run. Prisma sends a `Date` as zoneless UTC.
-    options: '-c jit=off -c timezone=UTC',
-  });
-  return new PrismaClient({
-    adapter,
-    transactionOptions: { maxWait: CONNECTION_TIMEOUT_MS, timeout: TRANSACTION_TIMEOUT_MS },
-  });
-}
 
 /** Locks the clock row until the transaction ends, and returns a time later than its last value. */
 async function advanceClock(client: SqlClient, organizationId: string): Promise<Timestamp> {
-  const [clock] = await queryRows<{ now: Timestamp }>(
-    client,
+  const [clock] = await client.queryRawRows<{ now: Timestamp }>(
     sql`UPDATE organization_clocks
         SET last_write_at = GREATEST(last_write_at + interval '1 millisecond', clock_timestamp())
         WHERE organization_id = ${organizationId}::uuid
         RETURNING ${formatTimestampSql(sql`last_write_at`)} AS now`,
+    PREPARED,
   );
   if (!clock) throw new Error(`Organization ${organizationId} has no clock row`);
   return clock.now;
@@ -43,22 +25,30 @@ async function advanceClock(client: SqlClient, organizationId: string): Promise<
 
 /** The only access to PostgreSQL. It has no Nest decorators, so scripts can use it too. */
 export class Database {
+  /**
+   * For tables that hold no records. Records go through a `RecordStore`, which uses the driver
+   * directly because Prisma's cost for each query would be spent holding the clock row.
+   */
+  readonly prisma: PrismaClient;
+
   constructor(
-    /** For tables that hold no records. Records go through a `RecordStore`. */
-    readonly prisma: PrismaClient,
-    /** A separate pool, so that writes waiting for a clock row never block reads. */
-    private readonly writeClient: PrismaClient,
+    private readonly readPool: Pool,
+    /** Separate, so that writes waiting for a clock row never block reads. */
+    private readonly writePool: Pool,
     readonly catalog: ColumnCatalog,
-  ) {}
+  ) {
+    this.prisma = new PrismaClient({ adapter: new PrismaPg(readPool) });
+  }
 
   /** The database at `url` must be migrated. */
   static async connect(url: string, poolSize = 2): Promise<Database> {
-    const prisma = createClient(url, poolSize);
-    return new Database(prisma, createClient(url, poolSize), await loadColumnCatalog(prisma));
+    const readPool = createPool(url, poolSize);
+    const catalog = await loadColumnCatalog(new SqlClient(readPool));
+    return new Database(readPool, createPool(url, poolSize), catalog);
   }
 
   getRecordStore(organizationId: string): RecordStore {
-    return new RecordStore(this.prisma, this.catalog, organizationId);
+    return new RecordStore(new SqlClient(this.readPool), this.catalog, organizationId);
   }
 
   /** Every query of `callback` sees the same snapshot. */
@@ -66,9 +56,8 @@ export class Database {
     organizationId: string,
     callback: (store: RecordStore) => Promise<Result>,
   ): Promise<Result> {
-    return this.prisma.$transaction(
-      (client) => callback(new RecordStore(client, this.catalog, organizationId)),
-      { isolationLevel: 'RepeatableRead' },
+    return runTransaction(this.readPool, 'REPEATABLE READ', (client) =>
+      callback(new RecordStore(client, this.catalog, organizationId)),
     );
   }
 
@@ -77,17 +66,15 @@ export class Database {
     organizationId: string,
     callback: (transaction: WriteTransaction) => Promise<Result>,
   ): Promise<Result> {
-    return this.writeClient.$transaction(
-      async (client) => {
-        const now = await advanceClock(client, organizationId);
-        const store = new RecordStore(client, this.catalog, organizationId);
-        return callback(new WriteTransaction(store, now));
-      },
-      { isolationLevel: 'ReadCommitted' },
-    );
+    return runTransaction(this.writePool, 'READ COMMITTED', async (client) => {
+      const now = await advanceClock(client, organizationId);
+      const store = new RecordStore(client, this.catalog, organizationId);
+      return callback(new WriteTransaction(store, now));
+    });
   }
 
   async close(): Promise<void> {
-    await Promise.all([this.prisma.$disconnect(), this.writeClient.$disconnect()]);
+    await this.prisma.$disconnect();
+    await Promise.all([this.readPool.end(), this.writePool.end()]);
   }
 }

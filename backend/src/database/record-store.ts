@@ -2,8 +2,14 @@ import type { RecordReader } from '@siltline/domain/repository';
 import type { FieldOf, RecordOf, ResourceName } from '@siltline/domain/schemas';
 import { buildSelectList, getColumnName, getTableName } from './record-tables';
 import type { ColumnCatalog, RecordColumn } from './record-tables';
-import { queryRows, sql } from './sql';
-import type { Sql, SqlClient } from './sql';
+import { sql } from './sql';
+import type { Sql } from './sql';
+import { PREPARED } from './sql-client';
+import type { SqlClient, StatementOptions } from './sql-client';
+
+interface SelectOptions extends StatementOptions {
+  columns?: RecordColumn[];
+}
 
 /**
  * Reads one organization's records, without deleted ones unless a method says otherwise.
@@ -17,8 +23,8 @@ export class RecordStore implements RecordReader {
   ) {}
 
   /** `query` must filter by `organization_id` and `deleted_at` itself. */
-  queryRows<Row>(query: Sql): Promise<Row[]> {
-    return queryRows(this.client, query);
+  queryRows<Row>(query: Sql, options?: StatementOptions): Promise<Row[]> {
+    return this.client.queryRows(query, options);
   }
 
   findColumn(resource: ResourceName, field: string): RecordColumn | undefined {
@@ -28,12 +34,13 @@ export class RecordStore implements RecordReader {
   findRecords<Name extends ResourceName>(
     resource: Name,
     condition: Sql,
+    options?: StatementOptions,
   ): Promise<RecordOf<Name>[]> {
-    return this.selectRows(resource, sql`record.deleted_at IS NULL AND (${condition})`);
+    return this.selectRows(resource, sql`record.deleted_at IS NULL AND (${condition})`, options);
   }
 
   listRecords<Name extends ResourceName>(resource: Name): Promise<RecordOf<Name>[]> {
-    return this.findRecords(resource, sql`TRUE`);
+    return this.findRecords(resource, sql`TRUE`, PREPARED);
   }
 
   listFields<Name extends ResourceName, Field extends FieldOf<Name>>(
@@ -42,14 +49,20 @@ export class RecordStore implements RecordReader {
     condition: Sql = sql`TRUE`,
   ): Promise<Pick<RecordOf<Name>, Field>[]> {
     const columns = this.catalog[resource].filter(({ field }) => fields.includes(field as Field));
-    return this.selectRows(resource, sql`record.deleted_at IS NULL AND (${condition})`, columns);
+    return this.selectRows(resource, sql`record.deleted_at IS NULL AND (${condition})`, {
+      columns,
+    });
   }
 
   async getRecordIncludingDeleted<Name extends ResourceName>(
     resource: Name,
     id: string,
   ): Promise<RecordOf<Name> | null> {
-    const [record] = await this.selectRows<RecordOf<Name>>(resource, sql`record.id = ${id}::uuid`);
+    const [record] = await this.selectRows<RecordOf<Name>>(
+      resource,
+      sql`record.id = ${id}::uuid`,
+      PREPARED,
+    );
     return record ?? null;
   }
 
@@ -79,6 +92,7 @@ export class RecordStore implements RecordReader {
     return this.findRecords(
       resource,
       isList ? sql`${column} @> ARRAY[${id}::uuid]` : sql`${column} = ${id}::uuid`,
+      PREPARED,
     );
   }
 
@@ -87,7 +101,11 @@ export class RecordStore implements RecordReader {
     field: FieldOf<Name>,
     text: string,
   ): Promise<RecordOf<Name>[]> {
-    return this.findRecords(resource, sql`lower(${getColumnName(field)}) = lower(${text.trim()})`);
+    return this.findRecords(
+      resource,
+      sql`lower(${getColumnName(field)}) = lower(${text.trim()})`,
+      PREPARED,
+    );
   }
 
   /** Those of `ids` that any record of `resource` has, including deleted and foreign ones. */
@@ -99,7 +117,8 @@ export class RecordStore implements RecordReader {
   }
 
   async isIdTaken(resource: ResourceName, id: string): Promise<boolean> {
-    return (await this.findTakenIds(resource, [id])).length > 0;
+    const query = sql`SELECT FROM ${getTableName(resource)} WHERE id = ${id}::uuid`;
+    return (await this.client.queryRawRows(query, PREPARED)).length > 0;
   }
 
   async findLastEditorId(
@@ -120,11 +139,12 @@ export class RecordStore implements RecordReader {
   private selectRows<Row>(
     resource: ResourceName,
     condition: Sql,
-    columns = this.catalog[resource],
+    { columns = this.catalog[resource], isPrepared }: SelectOptions = {},
   ): Promise<Row[]> {
     return this.queryRows(
       sql`SELECT ${buildSelectList(columns)} FROM ${getTableName(resource)} record
           WHERE record.organization_id = ${this.organizationId}::uuid AND ${condition}`,
+      { isPrepared },
     );
   }
 }

@@ -1,12 +1,15 @@
 import { RESOURCE_NAMES } from '@siltline/domain/resources';
 import type { ResourceName } from '@siltline/domain/schemas';
-import { formatTimestampSql, join, queryRows, raw, sql } from './sql';
-import type { Sql, SqlClient } from './sql';
+import { formatTimestampSql, raw, sql } from './sql';
+import type { Sql } from './sql';
+import type { SqlClient } from './sql-client';
 
 export interface RecordColumn {
   field: string;
   /** The quoted column name. */
-  name: Sql;
+  name: string;
+  /** SQL for the value in the form that the API uses, over the table aliased as `record`. */
+  valueSql: string;
   /** PostgreSQL's name for the type, such as `uuid[]`. */
   type: string;
   isNullable: boolean;
@@ -24,15 +27,19 @@ export function getColumnName(field: string, alias = 'record'): Sql {
   return raw(`${alias}."${field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`)}"`);
 }
 
+function buildValueSql(column: string, type: string): string {
+  if (type === 'timestamp with time zone') return formatTimestampSql(raw(column)).text;
+  return type === 'numeric' ? `${column}::text` : column;
+}
+
 /** Reads the columns from PostgreSQL, so that schema.prisma is their only declaration. */
 export async function loadColumnCatalog(client: SqlClient): Promise<ColumnCatalog> {
-  const rows = await queryRows<{
+  const rows = await client.queryRows<{
     resource: string;
     name: string;
     type: string;
     isNullable: boolean;
   }>(
-    client,
     sql`SELECT resource, attname AS name, atttypid::regtype AS type, NOT attnotnull AS "isNullable"
         FROM unnest(${RESOURCE_NAMES}::text[]) resource
         JOIN pg_attribute ON attrelid = replace(resource, '-', '_')::regclass
@@ -42,18 +49,12 @@ export async function loadColumnCatalog(client: SqlClient): Promise<ColumnCatalo
   const catalog: Record<string, RecordColumn[]> = {};
   for (const { resource, name, type, isNullable } of rows) {
     const field = name.replace(/_(.)/g, (_match, letter: string) => letter.toUpperCase());
-    (catalog[resource] ??= []).push({ field, name: raw(`"${name}"`), type, isNullable });
+    const valueSql = buildValueSql(`record."${name}"`, type);
+    (catalog[resource] ??= []).push({ field, name: `"${name}"`, valueSql, type, isNullable });
   }
   return catalog as ColumnCatalog;
 }
 
-/** The value of `column` in the table aliased as `record`, in the form that the API uses. */
-export function buildFieldValue({ name, type }: RecordColumn): Sql {
-  const value = sql`record.${name}`;
-  if (type === 'timestamp with time zone') return formatTimestampSql(value);
-  return type === 'numeric' ? sql`${value}::text` : value;
-}
-
 export function buildSelectList(columns: RecordColumn[]): Sql {
-  return join(columns.map((column) => sql`${buildFieldValue(column)} AS "${raw(column.field)}"`));
+  return raw(columns.map(({ field, valueSql }) => `${valueSql} AS "${field}"`).join());
 }

@@ -1,9 +1,9 @@
 import type { Timestamp } from '@siltline/domain/dates';
 import type { AnyRecord, ResourceName } from '@siltline/domain/schemas';
 import type { RecordStore } from './record-store';
-import { buildFieldValue, getTableName } from './record-tables';
+import { getTableName } from './record-tables';
 import type { RecordColumn } from './record-tables';
-import { join, raw, sql } from './sql';
+import { raw, sql } from './sql';
 import type { Sql } from './sql';
 
 interface Upsert {
@@ -16,11 +16,11 @@ interface Upsert {
 /** A JSON object with the value in `record` of each field that differs in `incoming`. */
 function buildPreviousValues(columns: RecordColumn[]): Sql {
   const entries = columns.map(
-    (column) =>
-      sql`CASE WHEN record.${column.name} IS DISTINCT FROM incoming."${raw(column.field)}"
-          THEN jsonb_build_object('${raw(column.field)}', ${buildFieldValue(column)}) ELSE '{}' END`,
+    ({ field, name, valueSql }) =>
+      `CASE WHEN record.${name} IS DISTINCT FROM incoming."${field}"
+       THEN jsonb_build_object('${field}', ${valueSql}) ELSE '{}' END`,
   );
-  return join(entries, ' || ');
+  return raw(entries.join(' || '));
 }
 
 /**
@@ -36,7 +36,7 @@ export function buildUpsertStatement(
   return sql`
     WITH incoming AS (
       SELECT * FROM json_to_recordset(${JSON.stringify(records)}::json)
-      AS fields(${join(columns.map(({ field, type }) => raw(`"${field}" ${type}`)))})
+      AS fields(${raw(columns.map(({ field, type }) => `"${field}" ${type}`).join())})
     ), history AS (
       INSERT INTO record_history
         (organization_id, resource, record_id, changed_at, changed_by, previous_values)
@@ -44,8 +44,8 @@ export function buildUpsertStatement(
         (SELECT ${buildPreviousValues(columns)} FROM ${table} record WHERE record.id = incoming.id)
       FROM incoming
     )
-    INSERT INTO ${table} AS record (organization_id, ${join(columns.map(({ name }) => name))})
+    INSERT INTO ${table} AS record (organization_id, ${raw(columns.map(({ name }) => name).join())})
     SELECT ${organizationId}::uuid, incoming.* FROM incoming
-    ON CONFLICT (id) DO UPDATE SET ${join(columns.map(({ name }) => sql`${name} = excluded.${name}`))}
+    ON CONFLICT (id) DO UPDATE SET ${raw(columns.map(({ name }) => `${name} = excluded.${name}`).join())}
     WHERE record.organization_id = excluded.organization_id`;
 }

@@ -7,6 +7,7 @@ import type { RecordStore } from './record-store';
 import { buildUpsertStatement } from './upsert-statement';
 
 const UPSERT_BATCH_SIZE = 1000;
+const MAX_PREPARED_RECORD_COUNT = 10;
 
 /** Keeps the last write of each record, because one statement cannot update a row twice. */
 function groupByResource(writes: Iterable<RecordWrite>): Map<ResourceName, Map<string, AnyRecord>> {
@@ -32,8 +33,10 @@ export class WriteTransaction {
     for (const [resource, recordsById] of groupByResource(writes)) {
       for (const batch of splitIntoBatches([...recordsById.values()], UPSERT_BATCH_SIZE)) {
         const records = batch.map((record) => ({ ...record, updatedAt: now }));
-        const savedCount = await store.client.$executeRaw(
+        const savedCount = await store.client.executeStatement(
           buildUpsertStatement(store, { resource, records, userId, now }),
+          // A cached plan would outlive the table size that it was made for during a bulk save.
+          { isPrepared: recordsById.size <= MAX_PREPARED_RECORD_COUNT },
         );
         if (savedCount !== records.length) {
           throw new Error(`An id in ${resource} is not in organization ${store.organizationId}`);

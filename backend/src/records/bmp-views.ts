@@ -6,6 +6,7 @@ import type { Bmp, BmpView } from '@siltline/domain/schemas';
 import type { RecordStore } from '../database/record-store';
 import { sql } from '../database/sql';
 import type { Sql } from '../database/sql';
+import { PREPARED } from '../database/sql-client';
 
 function selectOpenWorkItems(organizationId: string): Sql {
   return sql`SELECT bmp_id FROM work_items
@@ -24,6 +25,7 @@ export async function createBmpViews(
     store.queryRows<{ bmpId: string; count: number }>(
       sql`SELECT bmp_id AS "bmpId", count(*) FROM (${selectOpenWorkItems(store.organizationId)}) item
           WHERE bmp_id = ANY(${bmps.map((bmp) => bmp.id)}::uuid[]) GROUP BY bmp_id`,
+      PREPARED,
     ),
   ]);
   const factors = createLoadFactors(bmpTypes, loadingRates);

@@ -7,8 +7,11 @@ import type { RecordWrite } from '@siltline/domain/resources';
 import type { Actor } from '../auth/actor';
 import { Database } from '../database/database';
 import type { RecordStore } from '../database/record-store';
+import { sql } from '../database/sql';
+import { PREPARED } from '../database/sql-client';
 import { createWriteEnvironment } from '../database/write-transaction';
 import type { WriteTransaction } from '../database/write-transaction';
+import { createCachingReader } from './caching-reader';
 import { createView } from './views';
 
 /** A deletion needs no `mutationId`, because repeating it is harmless. */
@@ -20,10 +23,17 @@ async function claimMutationId(
   { mutationId, resource, id }: MutationRequest,
 ): Promise<boolean> {
   if (!mutationId) return true;
-  const row = { organizationId, mutationId, resource, recordId: id };
-  const insertion = await client.appliedMutation.createMany({ data: row, skipDuplicates: true });
-  if (insertion.count > 0) return true;
-  if (await client.appliedMutation.findFirst({ where: row })) return false;
+  const insertedCount = await client.executeStatement(
+    sql`INSERT INTO applied_mutations (organization_id, mutation_id, resource, record_id)
+        VALUES (${organizationId}, ${mutationId}, ${resource}, ${id}) ON CONFLICT DO NOTHING`,
+    PREPARED,
+  );
+  if (insertedCount > 0) return true;
+  const [firstUse] = await client.queryRows<{ resource: string; id: string }>(
+    sql`SELECT resource, record_id AS id FROM applied_mutations
+        WHERE organization_id = ${organizationId} AND mutation_id = ${mutationId}`,
+  );
+  if (firstUse?.resource === resource && firstUse.id === id) return false;
   const message = 'This mutationId was already used for another record.';
   throw new DomainError(409, { code: 'duplicate_mutation_id', message });
 }
@@ -38,8 +48,10 @@ async function saveMutation(
   const currentRecord = await transaction.store.getRecordIncludingDeleted(resource, id);
   if (isReplay && currentRecord) return { record: currentRecord, conflictNotes: [] };
 
-  const environment = createWriteEnvironment(transaction, actor);
-  const result = await evaluateMutation(currentRecord, mutation, environment);
+  const result = await evaluateMutation(currentRecord, mutation, {
+    ...createWriteEnvironment(transaction, actor),
+    reader: createCachingReader(transaction.store),
+  });
   if (result.isChanged) {
     const write = { resource, record: result.record } as RecordWrite;
     await transaction.saveRecords([write, ...result.sideEffects], actor.user.id);

@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@siltline/domain/dates';
 import type { RecordOf, ResourceName, ViewOf } from '@siltline/domain/schemas';
 import type { RecordStore } from '../database/record-store';
-import { sql } from '../database/sql';
+import { raw, sql } from '../database/sql';
 import type { Sql } from '../database/sql';
 import { buildBmpStatusSql, createBmpViews } from './bmp-views';
 
@@ -65,5 +65,5 @@ export function findViewField(
   const expression = derivedFields?.get(field);
   if (expression) return { expression, type: 'text', isNullable: false };
   const column = store.findColumn(resource, field);
-  return column && { ...column, expression: sql`record.${column.name}` };
+  return column && { ...column, expression: raw(`record.${column.name}`) };
 }

@@ -6,6 +6,7 @@ import { createInvalidInvitationError } from '../auth/auth-errors';
 import { hashPassword, replacePassword } from '../auth/passwords';
 import { hashSecret } from '../auth/secrets';
 import type { Database } from '../database/database';
+import { sql } from '../database/sql';
 import { createUser } from './create-user';
 
 const INVITATION_LIFETIME_DAYS = 7;
@@ -61,13 +62,15 @@ export async function acceptInvitation(
 
   return database.runWriteTransaction(organizationId, async (transaction) => {
     const { client } = transaction.store;
-    const deletion = await client.invitation.deleteMany({ where: { codeHash } });
-    if (deletion.count === 0) throw createInvalidInvitationError();
+    const deletion = sql`DELETE FROM invitations WHERE code_hash = ${codeHash}`;
+    if ((await client.executeStatement(deletion)) === 0) throw createInvalidInvitationError();
 
-    const existingUser = await client.user.findUnique({ where: { email } });
+    const [existingUser] = await client.queryRows<{ id: string; organizationId: string }>(
+      sql`SELECT id, organization_id AS "organizationId" FROM users WHERE email = ${email}`,
+    );
     if (!existingUser) {
-      const userCount = await client.user.count({ where: { organizationId } });
-      const role = userCount === 0 ? 'admin' : 'inspector';
+      const colleagues = await transaction.store.listFields('users', ['id']);
+      const role = colleagues.length === 0 ? 'admin' : 'inspector';
       const user = await createUser(transaction, { email, displayName, role, passwordHash });
       return { organizationId, userId: user.id };
     }
