@@ -3,7 +3,7 @@ import { calculateCredits, createDrainageNetwork, sumAmounts } from '../credits'
 import type { CreditInputs, PollutantTotals } from '../credits';
 import { selectConnectedBmps } from '../bmps';
 import type { CalendarDate } from '../dates';
-import { POLLUTANTS, createLoadFactors } from '../loads';
+import { POLLUTANTS, createLoadFactors, roundExactLoad } from '../loads';
 import type { LoadFactors, Pollutant } from '../loads';
 import { countDaysUntilDue } from '../maintenance';
 import type { MaintenanceInputs } from '../maintenance';
@@ -39,7 +39,7 @@ export interface PreviewInputs {
 export interface FactorChangePreview {
   /** The BMPs of this type or with this land use, in any status. */
   affectedBmpCount: number;
-  /** The organization's credited lb/yr today, unrounded. */
+  /** The organization's credited lb/yr today. `changeLb` is the difference of the rounded totals. */
   totals: { label: Pollutant['label']; beforeLb: number; afterLb: number; changeLb: number }[];
   /** How many more BMPs in service would have an unknown credit. Negative for fewer. */
   unknownCountChange: number;
@@ -105,12 +105,16 @@ export function previewFactorChange(
   const after = sumCredits([...connectedBmps], changedFactors);
   return {
     affectedBmpCount: affectedBmps.length,
-    totals: POLLUTANTS.map(({ key, label }) => ({
-      label,
-      beforeLb: before.totalLb[key].plus(others.totalLb[key]).toNumber(),
-      afterLb: after.totalLb[key].plus(others.totalLb[key]).toNumber(),
-      changeLb: after.totalLb[key].minus(before.totalLb[key]).toNumber(),
-    })),
+    totals: POLLUTANTS.map(({ key, label }) => {
+      const beforeLb = roundExactLoad(before.totalLb[key].plus(others.totalLb[key]));
+      const afterLb = roundExactLoad(after.totalLb[key].plus(others.totalLb[key]));
+      return {
+        label,
+        beforeLb: beforeLb.toNumber(),
+        afterLb: afterLb.toNumber(),
+        changeLb: afterLb.minus(beforeLb).toNumber(),
+      };
+    }),
     unknownCountChange: after.unknownCount - before.unknownCount,
     overdueCountChange: countOverdue(changedFactors) - countOverdue(currentFactors),
   };

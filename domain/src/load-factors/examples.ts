@@ -8,7 +8,7 @@ export const EXAMPLE_NOTICE =
   'Add your own, or start with examples from the Model My Watershed BMP Spreadsheet Tool. ' +
   'Before you file a report, check them against the figures your regulator accepts.';
 
-/** The source gives no inspection interval, so the examples start with a yearly one. */
+/** A common default, not a figure from `EXAMPLE_SOURCE`. */
 const EXAMPLE_INTERVAL_DAYS = 365;
 
 type ExampleRow = [name: string, sediment: number, nitrogen: number, phosphorus: number];

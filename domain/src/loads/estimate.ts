@@ -91,8 +91,12 @@ export function calculateLoadLb(
 }
 
 /** Rounds half up to 0.1 lb/yr. */
+export function roundExactLoad(loadLb: Big): Big {
+  return loadLb.round(1, Big.roundHalfUp);
+}
+
 export function roundLoadLb(loadLb: Big | null): number | null {
-  return loadLb?.round(1, Big.roundHalfUp).toNumber() ?? null;
+  return loadLb && roundExactLoad(loadLb).toNumber();
 }
 
 export function estimateLoads(bmp: LoadInputs, factors: LoadFactors): BmpLoads {

@@ -3,8 +3,8 @@ import type { DueEntry, DueOrder, DueState } from '@siltline/domain/due';
 import { formatCount, formatEnumValue, groupDigits } from '@siltline/domain/text';
 import { useMemo, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { Chip, ChipGroup, ListScreen } from '../../components';
-import { useAccount, useCurrentUser, useRecordsBy, useSettings, useSyncStatus } from '../../sync';
+import { Chip, ChipGroup, ListScreen, useSyncedList } from '../../components';
+import { useCurrentUser, useRecordsBy, useSettings } from '../../sync';
 import { DueCard } from './DueCard';
 import { OriginNotice } from './OriginNotice';
 import { useDueList } from './use-due-list';
@@ -20,10 +20,8 @@ function groupBmpIdsByProject(entries: DueEntry[]): Map<string, string[]> {
 
 /** Fills its parent. `header` scrolls with the list. */
 export function DueList({ header }: { header?: ReactNode }): ReactElement {
-  const account = useAccount();
   const user = useCurrentUser();
   const { dueSoonDays } = useSettings();
-  const { hasCompletedFirstSync } = useSyncStatus();
   const hasAssignedProjects = useRecordsBy('projects', 'assignedInspectorId', user.id).length > 0;
   const [isMineChosen, setIsMineChosen] = useState<boolean>();
   const [isSitesOnly, setIsSitesOnly] = useState(false);
@@ -45,6 +43,19 @@ export function DueList({ header }: { header?: ReactNode }): ReactElement {
     label: `${formatEnumValue(value)} ${groupDigits(String(countsByState[value]))}`,
   }));
 
+  const syncedList = useSyncedList({
+    icon: 'checkmark-done-outline',
+    ...(isMine || isSitesOnly || state
+      ? {
+          title: 'Nothing is due with these filters',
+          action: { label: 'Show everything', onPress: clearFilters },
+        }
+      : {
+          title: 'Nothing is due',
+          message: `No site or BMP needs a visit in the next ${formatCount(dueSoonDays, 'day')}.`,
+        }),
+  });
+
   function changeOrder(newOrder: DueOrder): void {
     setOrder(newOrder);
     if (newOrder === 'distance') void locateOrigin();
@@ -58,6 +69,8 @@ export function DueList({ header }: { header?: ReactNode }): ReactElement {
 
   return (
     <ListScreen
+      // FlashList moves recycled rows without reordering them, which a screen reader would not follow.
+      key={`${order}:${origin.position}`}
       items={items}
       getKey={(entry) => entry.id}
       renderItem={(entry) => (
@@ -68,19 +81,7 @@ export function DueList({ header }: { header?: ReactNode }): ReactElement {
           showsCredit={order === 'credit_at_risk'}
         />
       )}
-      isLoading={!hasCompletedFirstSync}
-      empty={{
-        icon: 'checkmark-done-outline',
-        ...(isMine || isSitesOnly || state
-          ? {
-              title: 'Nothing is due with these filters',
-              action: { label: 'Show everything', onPress: clearFilters },
-            }
-          : {
-              title: 'Nothing is due',
-              message: `No site or BMP needs a visit in the next ${formatCount(dueSoonDays, 'day')}.`,
-            }),
-      }}
+      {...syncedList}
       header={
         <>
           {header}
@@ -108,7 +109,9 @@ export function DueList({ header }: { header?: ReactNode }): ReactElement {
           />
         </ChipGroup>
       }
-      onRefresh={() => Promise.all([account.syncNow(), order === 'distance' && locateOrigin()])}
+      onRefresh={() =>
+        Promise.all([syncedList.onRefresh(), order === 'distance' && locateOrigin()])
+      }
     />
   );
 }

@@ -3,10 +3,10 @@ import { getDefinition } from '@siltline/domain/resources';
 import type { RecordOf, ResourceName } from '@siltline/domain/schemas';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { ListCard, ListScreen, SyncBadge, useRecordSearch } from '../../components';
+import { ListCard, ListScreen, SyncBadge, useRecordSearch, useSyncedList } from '../../components';
 import type { EmptyStateProps } from '../../components';
 import { useOpenRecord } from '../../navigation/use-open-record';
-import { useRecords, useSyncStatus } from '../../sync';
+import { useRecords } from '../../sync';
 import { PollutantFigures } from './PollutantFigures';
 
 interface PollutantRecordListProps<Name extends ResourceName> {
@@ -31,7 +31,7 @@ export function PollutantRecordList<Name extends ResourceName>({
   const openRecord = useOpenRecord();
   const [query, setQuery] = useState('');
   const records = useRecordSearch(resource, useRecords(resource), query);
-  const { hasCompletedFirstSync } = useSyncStatus();
+  const syncedList = useSyncedList(empty);
   return (
     <ListScreen
       items={records}
@@ -49,8 +49,7 @@ export function PollutantRecordList<Name extends ResourceName>({
           <SyncBadge id={record.id} />
         </ListCard>
       )}
-      isLoading={!hasCompletedFirstSync}
-      empty={empty}
+      {...syncedList}
       search={{ placeholder: `Search ${definition.label}s`, value: query, onChange: setQuery }}
       action={{ label: `Add ${definition.label}`, onPress: onCreate }}
     />

@@ -55,7 +55,7 @@ export function DueListPage(): ReactElement {
     <>
       <PageHeader
         title="Due list"
-        description={`What is overdue, due within ${formatCount(dueSoonDays, 'day')} or waiting for repair. The figures are each BMP's credit at risk, in lb/yr.`}
+        description={`What is overdue, due within ${formatCount(dueSoonDays, 'day')} or waiting for repair. Credit at risk is in lb/yr.`}
       />
       <Tabs
         label="State"

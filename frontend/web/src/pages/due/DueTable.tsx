@@ -39,7 +39,7 @@ const COLUMNS: Column<DueEntry>[] = [
   },
   ...POLLUTANTS.map(({ key, label }): Column<DueEntry> => ({
     key,
-    header: label,
+    header: `${label} at risk`,
     isNumeric: true,
     render: ({ creditAtRiskLb }) => creditAtRiskLb && formatLoad(creditAtRiskLb[key]),
   })),

@@ -4,7 +4,11 @@ export function NameCell({ name, detail }: { name: string; detail?: string | nul
   return (
     <>
       <span className="font-semibold">{name}</span>
-      {detail && <span className="block text-caption font-normal text-secondary">{detail}</span>}
+      {detail && (
+        <span title={detail} className="line-clamp-1 text-caption font-normal text-secondary">
+          {detail}
+        </span>
+      )}
     </>
   );
 }

@@ -26,6 +26,7 @@ export function createPollutantColumns<Field extends string>(
   return POLLUTANTS.map((pollutant) => ({
     key: getField(pollutant),
     header: `${pollutant.label}, ${unit}`,
+    className: 'whitespace-nowrap',
     isNumeric: true,
     render: (record) => formatQuantity(record[getField(pollutant)]),
   }));

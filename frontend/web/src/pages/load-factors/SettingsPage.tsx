@@ -67,9 +67,9 @@ function SettingsForm({ settings }: { settings: Settings }): ReactElement {
           isOptional
         />
       </Card>
-      <SubmitButton form={form} className="self-start">
-        Save settings
-      </SubmitButton>
+      <div className="sticky bottom-0 -my-3 bg-page py-3">
+        <SubmitButton form={form}>Save settings</SubmitButton>
+      </div>
     </Form>
   );
 }
