@@ -16,7 +16,8 @@ export function formatCount(count: number, singular: string, plural = `${singula
 /** Joins names as "A, B and C", and counts those past `maxNameCount`. */
 export function formatList(names: readonly string[], maxNameCount = 10): string {
   const parts = names.slice(0, maxNameCount);
-  if (names.length > maxNameCount) parts.push(`${names.length - maxNameCount} more`);
+  if (names.length > maxNameCount)
+    parts.push(formatCount(names.length - maxNameCount, 'more', 'more'));
   const lastPart = parts.pop() ?? '';
   return parts.length > 0 ? `${parts.join(', ')} and ${lastPart}` : lastPart;
 }
