@@ -23,6 +23,15 @@
     @apply aria-[invalid=true]:border-danger aria-[invalid=true]:outline-danger;
   }
 
+  /* A fixed position lets a menu extend past a scrolling dialog, above a map's controls. */
+  .anchored-menu {
+    @apply fixed z-[1100] my-1 rounded-xl border bg-card p-1 shadow-xl;
+    top: anchor(bottom);
+    left: anchor(left);
+    width: anchor-size(width);
+    position-try-fallbacks: flip-block;
+  }
+
   .data-table {
     @apply w-full;
   }

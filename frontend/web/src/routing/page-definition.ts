@@ -25,5 +25,9 @@ export function canOpenPage(role: Role, page: PageDefinition): boolean {
 }
 
 export function createRoute(page: PageDefinition): RouteObject {
-  return { path: page.path, lazy: { Component: page.loadComponent }, handle: page };
+  // With the object form of `lazy`, a failed import renders a blank page and no error boundary.
+  const loadRoute = async (): Promise<{ Component: ComponentType }> => ({
+    Component: await page.loadComponent(),
+  });
+  return { path: page.path, lazy: loadRoute, handle: page };
 }

@@ -1,6 +1,6 @@
 import { ConnectionError } from '@siltline/api-client';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { useState } from 'react';
+import { Suspense, lazy, useState } from 'react';
 import type { ReactElement } from 'react';
 import { Outlet } from 'react-router';
 import { useStore } from 'zustand';
@@ -9,7 +9,8 @@ import { ConfirmProvider } from '../components/ui/ConfirmProvider';
 import { ToastProvider } from '../components/ui/ToastProvider';
 import { useAuthentication } from './authentication';
 import { SessionProvider } from './SessionProvider';
-import { SignInPage } from './SignInPage';
+
+const SignInPage = lazy(async () => ({ default: (await import('./SignInPage')).SignInPage }));
 
 function createQueryClient(): QueryClient {
   // Offline, the default network mode would pause requests without telling the user.
@@ -45,5 +46,11 @@ function SignedInApp({ userId }: { userId: string }): ReactElement {
 /** Sign-in appears at the requested address. Each user starts with an empty query cache. */
 export function SessionGate(): ReactElement {
   const { userId } = useStore(useAuthentication().store);
-  return userId ? <SignedInApp key={userId} userId={userId} /> : <SignInPage />;
+  return userId ? (
+    <SignedInApp key={userId} userId={userId} />
+  ) : (
+    <Suspense>
+      <SignInPage />
+    </Suspense>
+  );
 }

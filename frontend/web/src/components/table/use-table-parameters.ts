@@ -17,7 +17,8 @@ export function useTableParameters(
 
   function setValues(changes: Record<string, string>): void {
     const defaults: Record<string, string> = { ...defaultValues, page: '1' };
-    const nextParams = new URLSearchParams(searchParams);
+    // `searchParams` lacks a change that is in the URL but not rendered yet.
+    const nextParams = new URLSearchParams(location.search);
     for (const [name, value] of Object.entries({ page: '1', ...changes })) {
       if (value === defaults[name]) nextParams.delete(prefix + name);
       else nextParams.set(prefix + name, value);

@@ -1,6 +1,6 @@
-import { autoUpdate, flip, offset, size, useFloating } from '@floating-ui/react-dom';
 import clsx from 'clsx';
 import { useCombobox } from 'downshift';
+import { useId } from 'react';
 import type { ComponentProps, ReactElement } from 'react';
 import { IoCloseOutline, IoSearchOutline } from 'react-icons/io5';
 import { IconButton } from './Button';
@@ -23,16 +23,6 @@ interface ComboboxProps<Option> {
   onSelect: (option: Option) => void;
   onClear?: () => void;
 }
-
-const MENU_MIDDLEWARE = [
-  offset(4),
-  flip(),
-  size({
-    apply({ rects, elements }) {
-      elements.floating.style.width = `${rects.reference.width}px`;
-    },
-  }),
-];
 
 /** A search box with a list of options. The caller holds the text and the selection. */
 export function Combobox<Option extends ComboboxOption>({
@@ -62,16 +52,10 @@ export function Combobox<Option extends ComboboxOption>({
           ? { ...changes, selectedItem: null }
           : changes,
     });
-  // A fixed position lets the list extend past a scrolling dialog.
-  const { refs, floatingStyles } = useFloating({
-    strategy: 'fixed',
-    placement: 'bottom-start',
-    middleware: MENU_MIDDLEWARE,
-    whileElementsMounted: autoUpdate,
-  });
+  const anchorName = `--${useId()}`;
 
   return (
-    <div ref={refs.setReference} className="relative">
+    <div style={{ anchorName }} className="relative">
       <IoSearchOutline
         aria-hidden
         size={16}
@@ -101,12 +85,7 @@ export function Combobox<Option extends ComboboxOption>({
           onClick={onClear}
         />
       )}
-      <div
-        ref={refs.setFloating}
-        style={floatingStyles}
-        hidden={!isOpen}
-        className="z-[1100] rounded-xl border bg-card p-1 shadow-xl"
-      >
+      <div style={{ positionAnchor: anchorName }} hidden={!isOpen} className="anchored-menu">
         <ul
           {...getMenuProps({ 'aria-label': 'Matches' })}
           hidden={options.length === 0}
