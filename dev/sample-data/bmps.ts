@@ -12,7 +12,7 @@ type BmpDesign = [typeName: string, noun: string];
 
 const POND_DESIGNS: BmpDesign[] = [
   ['Extended dry pond', 'detention pond'],
-  ['Extended dry pond', 'basin'],
+  ['Wet pond', 'pond'],
   ['Dry pond', 'dry pond'],
 ];
 

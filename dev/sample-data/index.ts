@@ -6,6 +6,9 @@ import { settingsSchema } from '@siltline/domain/schemas';
 import { scheduleBmps } from './bmps';
 import { scheduleChecklists } from './checklists';
 import { scheduleComplaints } from './complaints';
+import { scheduleCorrections } from './corrections';
+import { scheduleFiling } from './filing';
+import type { Filing } from './filing';
 import { scheduleFinance } from './finance';
 import { schedulePlanReviews } from './plan-reviews';
 import { PROJECT_ROWS } from './project-catalog';
@@ -26,6 +29,7 @@ export interface SampleTown {
   organizationId: string;
   repository: MemoryRepository;
   photoSvgsById: Map<string, string>;
+  filing: Filing;
 }
 
 /** Settings and users come from sign-up, not from a mutation. */
@@ -61,6 +65,13 @@ export async function createSampleTown(today: CalendarDate): Promise<SampleTown>
     schedulePlanReviews(town, site);
     scheduleFinance(town, site);
   }
+  scheduleCorrections(town);
+  const filing = scheduleFiling(town);
   await town.runEvents();
-  return { organizationId: SAMPLE_ORGANIZATION_ID, repository, photoSvgsById: town.photoSvgsById };
+  return {
+    organizationId: SAMPLE_ORGANIZATION_ID,
+    repository,
+    photoSvgsById: town.photoSvgsById,
+    filing,
+  };
 }

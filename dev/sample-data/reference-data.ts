@@ -6,6 +6,18 @@ import type { Town } from './town';
 
 const INVENTED_SOURCE = 'Invented for the sample town';
 
+const BMP_TYPES = [
+  ...EXAMPLE_BMP_TYPES,
+  {
+    name: 'Wet pond',
+    removalSedimentPct: 60,
+    removalNPct: 20,
+    removalPPct: 45,
+    defaultMaintenanceIntervalDays: 365,
+    source: INVENTED_SOURCE,
+  },
+];
+
 const LOADING_RATES = [
   ...EXAMPLE_LOADING_RATES,
   { landUse: 'Roadway', sedimentLbAcYr: 2400, nLbAcYr: 5.2, pLbAcYr: 0.9, source: INVENTED_SOURCE },
@@ -47,7 +59,7 @@ const BOND_TYPES = [{ name: 'Erosion and sediment control' }, { name: 'BMP perfo
 export function scheduleReferenceData(town: Town): void {
   const currentYear = Number(town.getDate(0).slice(0, 4));
   town.scheduleEvent(FIRST_DAY, TEST_LOGINS.admin, async (writer) => {
-    for (const bmpType of EXAMPLE_BMP_TYPES) await writer.createRecord('bmp-types', bmpType);
+    for (const bmpType of BMP_TYPES) await writer.createRecord('bmp-types', bmpType);
     for (const rate of LOADING_RATES) await writer.createRecord('loading-rates', rate);
     for (const feeType of FEE_TYPES) await writer.createRecord('fee-types', feeType);
     for (const bondType of BOND_TYPES) await writer.createRecord('bond-types', bondType);

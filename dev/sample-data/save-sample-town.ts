@@ -6,8 +6,8 @@ import { createOrganization } from '@siltline/backend/organizations/create-organ
 import { PhotoStorage } from '@siltline/backend/photos/photo-storage';
 import { createUser } from '@siltline/backend/users/create-user';
 import { getLocalDate } from '@siltline/domain/dates';
-import { RESOURCE_NAMES } from '@siltline/domain/resources';
-import type { RecordWrite } from '@siltline/domain/resources';
+import { fileAnnualReport } from './file-annual-report';
+import { listRecordWrites } from './filing';
 import {
   SAMPLE_ORGANIZATION_ID,
   SAMPLE_ORGANIZATION_NAME,
@@ -27,15 +27,9 @@ async function savePhotoFiles(town: SampleTown, storage: PhotoStorage): Promise<
   }
 }
 
-async function saveRecords(
-  { organizationId: id, repository }: SampleTown,
-  database: Database,
-): Promise<void> {
-  const passwordHash = await hashPassword(TEST_PASSWORD);
-  const writes = RESOURCE_NAMES.filter((resource) => resource !== 'users').flatMap((resource) =>
-    repository.listRecords(resource).map((record) => ({ resource, record }) as RecordWrite),
-  );
-  // An interrupted run may have created the organization and nothing else.
+async function saveRecords(town: SampleTown, database: Database): Promise<void> {
+  const id = town.organizationId;
+  // An interrupted run may have created the organization already.
   if (!(await database.prisma.organization.findUnique({ where: { id } }))) {
     await createOrganization(database, {
       id,
@@ -43,9 +37,12 @@ async function saveRecords(
       timeZone: SAMPLE_TIME_ZONE,
     });
   }
+  await fileAnnualReport(town, database);
+
+  const passwordHash = await hashPassword(TEST_PASSWORD);
   await database.runWriteTransaction(id, async (transaction) => {
     for (const member of STAFF) await createUser(transaction, { ...member, passwordHash });
-    await transaction.saveRecords(writes, null);
+    await transaction.saveRecords(listRecordWrites(town.repository), null);
   });
 }
 
@@ -56,8 +53,9 @@ export async function saveSampleTown(target: {
 }): Promise<boolean> {
   const database = await Database.connect(target.databaseUrl);
   try {
-    const users = await database.getRecordStore(SAMPLE_ORGANIZATION_ID).listRecords('users');
-    if (users.length > 0) return false;
+    // The logins are saved last, so they mark a complete town.
+    const where = { organizationId: SAMPLE_ORGANIZATION_ID };
+    if ((await database.prisma.credential.count({ where })) > 0) return false;
     const town = await createSampleTown(getLocalDate(new Date().toISOString(), SAMPLE_TIME_ZONE));
     await savePhotoFiles(town, new PhotoStorage(target.storageDirectory));
     await saveRecords(town, database);

@@ -1,5 +1,5 @@
 import type { MemoryRepository } from '@siltline/domain/repository';
-import type { ProjectStatus, RecordOf } from '@siltline/domain/schemas';
+import type { FieldOf, ProjectStatus, RecordOf, ResourceName } from '@siltline/domain/schemas';
 import type { Parcel } from './geography';
 import type { ProjectKind } from './project-catalog';
 import type { Random } from './random';
@@ -35,12 +35,21 @@ export interface Site {
   random: Random;
 }
 
+export function getRecordByField<Name extends ResourceName>(
+  { repository }: Pick<Town, 'repository'>,
+  resource: Name,
+  field: FieldOf<Name>,
+  value: string,
+): RecordOf<Name> {
+  const [record] = repository.findRecords(resource, field, value);
+  if (!record) throw new Error(`No ${resource} record has ${field} "${value}".`);
+  return record;
+}
+
 export function getRecordByName<Name extends 'bmp-types' | 'contacts' | 'templates' | 'watersheds'>(
-  { repository }: Town,
+  town: Town,
   resource: Name,
   name: string,
 ): RecordOf<Name> {
-  const record = repository.listRecords(resource).find((candidate) => candidate.name === name);
-  if (!record) throw new Error(`No ${resource} record has name "${name}".`);
-  return record;
+  return getRecordByField(town, resource, 'name', name);
 }
