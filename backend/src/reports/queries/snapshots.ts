@@ -53,12 +53,12 @@ export async function insertSnapshot(
   { id, name, userId }: { id: string; name: string; userId: string },
   { result, inputs }: SnapshotContent,
 ): Promise<void> {
-  await store.client.$executeRaw`
+  await store.client.executeStatement(sql`
     INSERT INTO report_snapshots
       (id, organization_id, name, report_type, query, result, inputs, created_by, created_at)
     VALUES (${id}::uuid, ${store.organizationId}::uuid, ${name}, ${result.reportType},
             ${JSON.stringify(result.parameters)}::jsonb, ${JSON.stringify(result)}::jsonb,
             ${inputs && JSON.stringify(inputs)}::jsonb, ${userId}::uuid,
             ${result.generatedAt}::timestamptz)
-    ON CONFLICT (id) DO NOTHING`;
+    ON CONFLICT (id) DO NOTHING`);
 }

@@ -41,12 +41,12 @@ function buildSortTerm(view: ReportView, sort: string | undefined): Sql {
 
 async function* readRowBatches({ client }: RecordStore, query: Sql): AsyncGenerator<ReportRow[]> {
   // Without this setting, a cursor is planned for its first tenth of the rows.
-  await client.$executeRaw`SET LOCAL cursor_tuple_fraction = 1`;
-  await client.$executeRaw(sql`DECLARE report_cursor NO SCROLL CURSOR FOR
+  await client.executeStatement(sql`SET LOCAL cursor_tuple_fraction = 1`);
+  await client.executeStatement(sql`DECLARE report_cursor NO SCROLL CURSOR FOR
     SELECT row_to_json(page_row)::text AS json FROM (${query}) page_row`);
   let rows: { json: string }[];
   do {
-    rows = await client.$queryRaw(raw(`FETCH ${ROW_BATCH_SIZE} FROM report_cursor`));
+    rows = await client.queryRawRows(raw(`FETCH ${ROW_BATCH_SIZE} FROM report_cursor`));
     if (rows.length > 0) yield rows.map(({ json }) => JSON.parse(json) as ReportRow);
   } while (rows.length === ROW_BATCH_SIZE);
 }
