@@ -20,7 +20,7 @@ const SETUP_STEPS = [
   {
     resource: 'projects',
     title: 'Add your projects',
-    description: 'Create the first one, or import your inventory in the web app.',
+    description: 'Create the first one, or import a spreadsheet from a computer.',
     minimumCount: 1,
   },
   {

@@ -37,6 +37,7 @@ export * from './records/RecordLinkList';
 export * from './records/RecordPage';
 export * from './records/record-names';
 export * from './table/DataTable';
+export * from './table/ExportButton';
 export * from './table/Pagination';
 export * from './table/RecordTable';
 export * from './table/SearchInput';

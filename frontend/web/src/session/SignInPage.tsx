@@ -66,7 +66,7 @@ export function SignInPage(): ReactElement {
         </Button>
       </Form>
       <p className="text-center text-caption text-secondary">
-        Forgot your password? Ask your administrator for a new code.
+        Forgot your password? Ask an administrator for a code.
       </p>
     </main>
   );

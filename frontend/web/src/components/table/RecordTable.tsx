@@ -3,7 +3,6 @@ import type { ResourceName, ViewOf } from '@siltline/domain/schemas';
 import type { ReactElement, ReactNode } from 'react';
 import { IoSearchOutline } from 'react-icons/io5';
 import { useRecordList } from '../data/queries';
-import { DownloadButton } from '../files/DownloadButton';
 import { getRecordPath } from '../records/record-names';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -13,6 +12,7 @@ import { EmptyState, QueryState } from '../ui/States';
 import type { EmptyStateProps } from '../ui/States';
 import type { Column } from './columns';
 import { DataTable } from './DataTable';
+import { ExportButton } from './ExportButton';
 import { Pagination } from './Pagination';
 import { SearchInput } from './SearchInput';
 import { useTableParameters } from './use-table-parameters';
@@ -103,13 +103,7 @@ export function RecordTable<Name extends ResourceName>({
           />
         ))}
         <div className="ml-auto flex gap-2">
-          <DownloadButton
-            path={`/exports/${resource}`}
-            params={{ ...listQuery, format: 'csv' }}
-            fileName={`${resource}.csv`}
-          >
-            Export CSV
-          </DownloadButton>
+          <ExportButton resource={resource} query={listQuery} />
           {actions}
         </div>
       </div>

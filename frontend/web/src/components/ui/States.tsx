@@ -35,7 +35,7 @@ export function EmptyState({
         <Icon aria-hidden size={24} />
       </span>
       <p className="text-base font-semibold">{title}</p>
-      {description && <p className="mt-1 max-w-md text-secondary">{description}</p>}
+      {description && <p className="mt-1 max-w-md text-balance text-secondary">{description}</p>}
       {action && <div className="mt-4 flex flex-wrap justify-center gap-2">{action}</div>}
     </div>
   );

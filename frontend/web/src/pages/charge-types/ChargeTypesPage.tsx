@@ -8,6 +8,7 @@ import {
   DataTable,
   DeleteRecordButton,
   EmptyState,
+  ExportButton,
   MoneyField,
   PageHeader,
   QueryState,
@@ -60,7 +61,12 @@ function ChargeTypesCard({ resource }: ChargeTypeProps): ReactElement {
     <Card
       isFlush
       title={capitalizeText(label)}
-      actions={<ChargeTypeFormButton resource={resource} />}
+      actions={
+        <>
+          <ExportButton resource={resource} size="small" />
+          <ChargeTypeFormButton resource={resource} />
+        </>
+      }
     >
       <QueryState query={query}>
         {(chargeTypes) =>

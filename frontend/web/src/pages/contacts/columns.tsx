@@ -27,6 +27,11 @@ export const CONTACT_COLUMNS: Column<Contact>[] = [
   { key: 'name', header: 'Name' },
   { key: 'organization', header: 'Organization' },
   { key: 'role', header: 'Role' },
-  { key: 'email', header: 'Email', render: renderEmailLink },
+  {
+    key: 'email',
+    header: 'Email',
+    className: 'min-w-48 [overflow-wrap:anywhere]',
+    render: renderEmailLink,
+  },
   { key: 'phone', header: 'Phone', className: 'min-w-36', render: renderPhoneLink },
 ];

@@ -32,12 +32,12 @@ export function OpenItemTiles({ projectId }: { projectId: string }): ReactElemen
     { label: 'Open complaints', section: 'complaints', value: complaints?.length },
   ];
   return (
-    <div className="grid grid-cols-2 gap-4 md:grid-cols-5">
+    <div className="flex flex-wrap gap-4">
       {tiles.map(({ label, section, value }) => (
         <Link
           key={label}
           to={`${getRecordPath('projects', projectId)}/${section}`}
-          className="rounded-2xl border bg-card px-card py-3 shadow-soft hover:border-primary"
+          className="flex-1 whitespace-nowrap rounded-2xl border bg-card px-card py-3 shadow-soft hover:border-primary"
         >
           <span className="block text-caption text-secondary">{label}</span>
           <span className="text-lg font-semibold tabular-nums">
