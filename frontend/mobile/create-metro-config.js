@@ -6,7 +6,6 @@ const { withNativeWind } = require('nativewind/metro');
 function createMetroConfig(projectRoot) {
   return withNativeWind(getDefaultConfig(projectRoot), {
     input: path.join(__dirname, 'global.css'),
-    configPath: path.join(__dirname, 'tailwind.config.ts'),
     // Tailwind's spacing scale is 4, 8, 12, 16 and 24 dp only when one rem is 16 dp.
     inlineRem: 16,
     disableTypeScriptGeneration: true,

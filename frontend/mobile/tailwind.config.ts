@@ -1,3 +1,4 @@
+import path from 'node:path';
 import { PALETTES, listColorTokens } from '@siltline/theme';
 import type { Palette } from '@siltline/theme';
 import nativewindPreset from 'nativewind/preset';
@@ -15,7 +16,8 @@ const colors = Object.fromEntries(
 );
 
 export default {
-  content: { relative: true, files: ['./src/**/*.{ts,tsx}'] },
+  // Absolute, because other Expo projects that render this app re-export this file.
+  content: [path.join(__dirname, 'src/**/*.{ts,tsx}')],
   presets: [nativewindPreset],
   theme: { extend: { colors } },
   plugins: [

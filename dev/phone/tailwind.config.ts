@@ -1,0 +1,2 @@
+// NativeWind reads the Tailwind configuration from the working directory.
+export { default } from '@siltline/mobile/tailwind.config';

@@ -1,0 +1,232 @@
+import {
+  chooseOption,
+  createOffice,
+  createPhone,
+  enterText,
+  enterTexts,
+  press,
+  pressBack,
+  pressInOrder,
+  screen,
+  setSwitch,
+  signIn,
+  startPhone,
+} from '../support';
+import type { Office } from '../support';
+
+let office: Office;
+
+beforeEach(async () => {
+  office = await createOffice();
+});
+
+async function createProjectOffline() {
+  const phone = await startPhone(office, 'reviewer');
+  await phone.setOnline(false);
+  await press('Add project');
+  await enterTexts({ 'Project name': 'Elm Court', 'Permit number': 'SW-24-001' });
+  await press('Save');
+  await pressBack();
+  return phone;
+}
+
+describe('sign-in', () => {
+  it('explains a wrong password, and keeps the email address', async () => {
+    const { email } = office.logins.inspector;
+    await createPhone(office).launchApp();
+
+    await signIn({ email, password: 'not the password' });
+
+    expect(screen.getByText(/password is not correct/)).toBeVisible();
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue(email);
+  });
+
+  it('presets the server address, and uses the one that was typed', async () => {
+    await createPhone(office).launchApp();
+    expect(screen.getByLabelText('Server address')).toHaveDisplayValue(office.serverUrl);
+
+    await enterText('Server address', 'county.example/app/');
+    await signIn(office.logins.inspector);
+    await press('More');
+
+    expect(screen.getByText(/https:\/\/county\.example$/)).toBeVisible();
+  });
+
+  it('does not report an empty organization when the first download failed', async () => {
+    const phone = createPhone(office);
+    phone.setFault((requestLine) => (requestLine === 'GET /changes' ? 'timeout' : null));
+    await phone.launchApp();
+
+    await signIn(office.logins.admin);
+
+    expect(screen.getByText('Your records are not on this phone yet')).toBeVisible();
+    expect(screen.queryByText(/No projects yet|Set up Siltline/)).toBeNull();
+  });
+
+  it('signs out a deactivated user on the next sync, and says why', async () => {
+    const phone = await startPhone(office, 'inspector');
+
+    await office.updateRecord('users', office.logins.inspector.user.id, { active: false });
+    await phone.syncNow();
+
+    expect(screen.getByText(/^Your account was deactivated/)).toBeVisible();
+  });
+
+  it('warns of unsent work at sign-out, and sends it after the next sign-in', async () => {
+    const phone = await createProjectOffline();
+
+    await pressInOrder('More', 'Sign out');
+    expect(screen.getByText('Sign out with 1 unsent change?')).toBeOnTheScreen();
+    await press('Sign out');
+    await phone.setOnline(true);
+    await signIn(office.logins.reviewer);
+
+    expect(await office.listRecords('projects')).toMatchObject([{ name: 'Elm Court' }]);
+  });
+
+  it('changes the password', async () => {
+    const { email, password } = office.logins.inspector;
+    await startPhone(office, 'inspector');
+
+    await pressInOrder('More', 'Change password');
+    await enterTexts({ 'Current password': password, 'New password': 'a new password' });
+    await press('Save');
+
+    expect(await office.api.signIn({ email, password: 'a new password' })).toMatchObject({ email });
+  });
+});
+
+describe('needs attention', () => {
+  async function openRejectedProject() {
+    const phone = await createProjectOffline();
+    await office.createProject({ name: 'Oak Ridge', permitNo: 'SW-24-001' });
+    await phone.setOnline(true);
+    await press('1 change needs attention');
+  }
+
+  it('gives the reason, and sends the record after an edit', async () => {
+    await openRejectedProject();
+    expect(screen.getByText(/already used by the project "Oak Ridge"/)).toBeOnTheScreen();
+
+    await press('Edit');
+    await enterText('Permit number', 'SW-24-002');
+    await press('Save');
+
+    expect(screen.getByText('Everything is synced')).toBeVisible();
+    expect((await office.listRecords('projects')).at(-1)).toMatchObject({
+      name: 'Elm Court',
+      permitNo: 'SW-24-002',
+    });
+  });
+
+  it('discards a refused record after a confirmation', async () => {
+    await openRejectedProject();
+
+    await pressInOrder('Discard', 'Discard');
+    await pressBack();
+
+    expect(screen.getByText('Oak Ridge')).toBeOnTheScreen();
+    expect(screen.queryByText(/Elm Court|needs attention/)).toBeNull();
+  });
+
+  it('retries a photo whose upload kept failing', async () => {
+    const phone = await startPhone(office, 'inspector');
+    phone.setFault((requestLine) => (requestLine === 'POST /photos' ? 'server_error' : null));
+    await pressInOrder('More', 'Complaints', 'Add complaint');
+    await enterText('Description', 'Mud on Mill Road');
+    await pressInOrder('Take photo', 'Save');
+    for (let retryCount = 0; retryCount < 3; retryCount++) await phone.advanceTime(10 * 60_000);
+
+    phone.setFault(() => null);
+    await pressInOrder('1 change needs attention', 'Retry');
+
+    expect(await office.listRecords('photo-records')).toMatchObject([{ url: expect.any(String) }]);
+  });
+});
+
+describe('administration', () => {
+  it('is hidden from other roles', async () => {
+    await startPhone(office, 'reviewer');
+    expect(screen.queryByText('Set up Siltline')).toBeNull();
+
+    await press('More');
+
+    expect(screen.getByText('Complaints')).toBeVisible();
+    expect(screen.queryByText(/^(Admin|Users|Fee types)$/)).toBeNull();
+  });
+
+  it('shows an administrator what is left to set up', async () => {
+    await startPhone(office);
+    expect(screen.getByText('1 of 5 steps done')).toBeVisible();
+
+    await pressInOrder('Set up Siltline', /Add your projects/);
+
+    expect(screen.getByLabelText('Project name')).toBeVisible();
+  });
+
+  it('shares an invitation with which a new inspector signs in', async () => {
+    const phone = await startPhone(office);
+
+    await pressInOrder('More', 'Users', 'Invite a user');
+    await enterText('Email', 'New.Hire@example.com');
+    await pressInOrder('Create invitation code', 'Share');
+
+    const invitationCode = phone.sharing.sharedTexts[0].split('Invitation code: ')[1];
+    const credentials = {
+      email: 'new.hire@example.com',
+      password: 'a long password',
+      displayName: 'New Hire',
+    };
+    expect(await office.api.signIn({ ...credentials, invitationCode })).toMatchObject({
+      role: 'inspector',
+    });
+  });
+
+  it('shares a code with which a user resets their password', async () => {
+    const { email, user } = office.logins.reviewer;
+    const phone = await startPhone(office);
+
+    await pressInOrder('More', 'Users', 'Rey Reviewer', 'Reset password', 'Create code', 'Share');
+
+    const invitationCode = phone.sharing.sharedTexts[0].split('Invitation code: ')[1];
+    expect(
+      await office.api.signIn({ email, password: 'a new password', invitationCode }),
+    ).toMatchObject({ id: user.id });
+  });
+
+  it('changes the role of a user, and deactivates them', async () => {
+    await startPhone(office);
+
+    await pressInOrder('More', 'Users', 'Ines Inspector');
+    await chooseOption('Role', 'Plan reviewer');
+    await setSwitch('Active', false);
+    await press('Save');
+
+    expect(await office.getRecord('users', office.logins.inspector.user.id)).toMatchObject({
+      role: 'reviewer',
+      active: false,
+    });
+  });
+
+  it('refuses to deactivate the only administrator', async () => {
+    await startPhone(office);
+
+    await pressInOrder('More', 'Users', 'Ada Admin');
+    await setSwitch('Active', false);
+    await press('Save');
+
+    expect(screen.getByText(/^This is the only active administrator/)).toBeVisible();
+  });
+
+  it('adds a bond type', async () => {
+    await startPhone(office);
+
+    await pressInOrder('More', 'Bond types', 'Add bond type');
+    await enterTexts({ Name: 'Maintenance', 'Usual amount': '2,500' });
+    await press('Save');
+
+    expect(await office.listRecords('bond-types')).toMatchObject([
+      { name: 'Maintenance', defaultAmount: '2500.00' },
+    ]);
+  });
+});
