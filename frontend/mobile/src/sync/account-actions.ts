@@ -24,8 +24,8 @@ export function createAccountActions(
     return repository.getRecord(resource, id)!;
   }
 
-  function isDraftInspection(id: string): boolean {
-    return repository.getRecord('inspections', id)?.status === 'draft';
+  function isDraftInspection(resource: ResourceName, id: string): boolean {
+    return resource === 'inspections' && repository.getRecord(resource, id)?.status === 'draft';
   }
 
   return {
@@ -37,10 +37,10 @@ export function createAccountActions(
 
     updateRecord: (resource, id, changes, { baseValues } = {}) =>
       runExclusive(async () => {
-        const wasDraft = isDraftInspection(id);
+        const wasDraft = isDraftInspection(resource, id);
         await saveUpdate(context, { resource, id }, { changes, baseValues });
         // A draft is saved on every tap, so its answers wait for the next sync and go together.
-        if (!wasDraft || !isDraftInspection(id)) scheduleSync();
+        if (!wasDraft || !isDraftInspection(resource, id)) scheduleSync();
         return getSavedRecord(resource, id);
       }),
 

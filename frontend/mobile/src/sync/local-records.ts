@@ -2,10 +2,10 @@
 import { getLocalDate } from '@siltline/domain/dates';
 import { mergeChanges } from '@siltline/domain/mutations';
 import { getFieldValue } from '@siltline/domain/schemas';
-import type { AnyRecord, Inspection } from '@siltline/domain/schemas';
+import type { AnyRecord, Inspection, ResourceName } from '@siltline/domain/schemas';
 import { dequal } from 'dequal';
 import type { AccountContext } from './account-context';
-import { findRejection } from './queue/queued-mutation';
+import { findRejection, listAffectedRecords } from './queue/queued-mutation';
 import type { QueuedMutation, RecordKey } from './queue/queued-mutation';
 import { summarizeUnsyncedWork } from './unsynced-work';
 
@@ -96,8 +96,7 @@ export function publishState(context: AccountContext): void {
   });
 }
 
-/** Recomputes the records after a change to the cache or the queue, and notifies screens. */
-export function refreshRecords(context: AccountContext, keys: Iterable<RecordKey>): void {
+function rebuildRecords(context: AccountContext, keys: RecordKey[]): void {
   const { repository } = context;
   for (const key of keys) {
     const previous = repository.getRecord(key.resource, key.id);
@@ -107,5 +106,21 @@ export function refreshRecords(context: AccountContext, keys: Iterable<RecordKey
     else if (!dequal(previous, record))
       repository.putRecord(key.resource, reuseEqualFields(previous, record));
   }
+}
+
+/** Fills the repository on the first access to `resource`. That may be a render, so it notifies no one. */
+export function loadLocalRecords(context: AccountContext, resource: ResourceName): void {
+  const { cache, queue, repository } = context;
+  for (const record of cache.listStoredRecords(resource)) repository.putRecord(resource, record);
+  const keys = listAffectedRecords(queue.listMutations());
+  rebuildRecords(
+    context,
+    keys.filter((key) => key.resource === resource),
+  );
+}
+
+/** Recomputes the records after a change to the cache or the queue, and notifies screens. */
+export function refreshRecords(context: AccountContext, keys: RecordKey[]): void {
+  rebuildRecords(context, keys);
   publishState(context);
 }

@@ -61,9 +61,10 @@ describe('the cache', () => {
     const { phone, project } = await createAgencyWithPhone();
     const shardKey = [...phone.storage.values.keys()].find((key) => key.endsWith('projects/0'));
     phone.storage.values.set(shardKey, '{"rec');
-
     await phone.restartApp();
-    await phone.waitUntilIdle();
+    expect(phone.getRecord('projects', project.id)).toBeNull();
+
+    await phone.account.syncNow();
 
     expect(phone.getRecord('projects', project.id)).toEqual(project);
   });

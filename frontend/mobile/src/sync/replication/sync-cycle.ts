@@ -30,6 +30,8 @@ async function exchangeChanges(
 
 /** Pushes, pulls and uploads. With nothing to send it makes one request. */
 export async function runSyncCycle(context: AccountContext, options: CycleOptions): Promise<void> {
+  // A corrupt cache needs the same full pull as a restored server.
+  if (context.cache.isCorrupt()) await recoverFromRestore(context);
   try {
     await exchangeChanges(context, options);
   } catch (error) {

@@ -1,18 +1,17 @@
 import { createApiClient } from '@siltline/api-client';
 import type { ApiClient, SignOutReason, TokenStorage, Tokens } from '@siltline/api-client';
-import { createMemoryReader, createMemoryRepository } from '@siltline/domain/repository';
-import { RESOURCE_NAMES } from '@siltline/domain/resources';
+import { createMemoryReader } from '@siltline/domain/repository';
 import { createStore } from 'zustand/vanilla';
 import type { Account } from '../account';
 import { createAccountActions } from '../account-actions';
 import type { AccountContext, AccountState } from '../account-context';
 import type { SyncDependencies } from '../dependencies';
-import { refreshRecords } from '../local-records';
+import { createLazyRepository } from '../lazy-repository';
+import { loadLocalRecords, publishState } from '../local-records';
 import { createMutex } from '../mutex';
 import { downloadPhotoFile, findLocalPhotoFile } from '../photos/photo-files';
 import { loadUploadQueue } from '../photos/upload-queue';
 import { loadMutationQueue } from '../queue/mutation-queue';
-import { listAffectedRecords } from '../queue/queued-mutation';
 import { loadProjectHistory } from '../replication/history';
 import { createScheduler } from '../replication/scheduler';
 import { createAccountStorage } from '../storage/account-storage';
@@ -49,11 +48,8 @@ async function loadContext(
     loadMutationQueue(storage),
     loadUploadQueue(storage, dependencies.files),
   ]);
-  const repository = createMemoryRepository();
-  for (const resource of RESOURCE_NAMES) {
-    for (const record of cache.listStoredRecords(resource)) repository.putRecord(resource, record);
-  }
-  // `refreshRecords` publishes the remaining fields.
+  const repository = createLazyRepository((resource) => loadLocalRecords(context, resource));
+  // `publishState` sets the remaining fields.
   const store = createStore(
     () =>
       ({
@@ -65,7 +61,7 @@ async function loadContext(
       }) as AccountState,
   );
   const journal = createJournal(storage);
-  const context = {
+  const context: AccountContext = {
     dependencies,
     api,
     cache,
@@ -76,7 +72,7 @@ async function loadContext(
     store,
     runExclusive: createMutex(),
   };
-  refreshRecords(context, listAffectedRecords(queue.listMutations()));
+  publishState(context);
   return context;
 }
 

@@ -9,6 +9,8 @@ export interface AccountStorage extends Pick<
   listKeys(prefix: string): Promise<string[]>;
   readValue<Value>(key: string): Promise<Value | null>;
   readValues<Value>(prefix: string): Promise<Map<string, Value>>;
+  /** Like `readValues`, but leaves the JSON unparsed. */
+  readTexts(prefix: string): Promise<[key: string, text: string][]>;
   writeValue(key: string, value: unknown): Promise<void>;
   writeCacheValue(key: string, value: unknown): Promise<void>;
   removeValue(key: string): Promise<void>;
@@ -36,18 +38,20 @@ export function createAccountStorage(
       .map((key) => key.slice(accountPrefix.length));
   }
 
+  async function readTexts(prefix: string): Promise<[string, string][]> {
+    const keys = await listKeys(prefix);
+    const entries = keys.length > 0 ? await storage.multiGet(keys.map(getFullKey)) : [];
+    return entries.flatMap(([key, text]) =>
+      text === null ? [] : [[key.slice(accountPrefix.length), text]],
+    );
+  }
+
   return {
     listKeys,
     readValue: async (key) => JSON.parse((await storage.getItem(getFullKey(key))) ?? 'null'),
-    async readValues<Value>(prefix: string) {
-      const values = new Map<string, Value>();
-      const keys = await listKeys(prefix);
-      if (keys.length === 0) return values;
-      for (const [key, text] of await storage.multiGet(keys.map(getFullKey))) {
-        if (text !== null) values.set(key.slice(accountPrefix.length), JSON.parse(text));
-      }
-      return values;
-    },
+    readTexts,
+    readValues: async (prefix) =>
+      new Map((await readTexts(prefix)).map(([key, text]) => [key, JSON.parse(text)])),
     writeValue: async (key, value) =>
       deviceStorage.writeText(getFullKey(key), JSON.stringify(value)),
     writeCacheValue: async (key, value) =>

@@ -4,7 +4,7 @@ import type { AnyRecord, RecordOf, ResourceName } from '@siltline/domain/schemas
 import type { AccountStorage } from './account-storage';
 import { CHECKPOINT_KEY, SHARD_PREFIX } from './keys';
 import { createShardedTable } from './sharded-table';
-import type { ShardedTable, StoredShard } from './sharded-table';
+import type { ShardedTable } from './sharded-table';
 
 export interface Checkpoint {
   cursor: string | null;
@@ -23,6 +23,8 @@ export interface RecordCache {
   putTransientRecord(resource: ResourceName, record: AnyRecord): void;
   /** Removes a record from disk. It stays readable until the app ends. */
   evictRecord(resource: ResourceName, record: AnyRecord): void;
+  /** Whether a shard could not be parsed, so that everything must be pulled again. */
+  isCorrupt(): boolean;
   getCheckpoint(): Checkpoint;
   updateCheckpoint(values: Partial<Checkpoint>): void;
   /** Writes the changed shards, and then the checkpoint. */
@@ -31,17 +33,22 @@ export interface RecordCache {
   clear(): void;
 }
 
-type Tables = Record<ResourceName, { stored: ShardedTable; transient: Map<string, AnyRecord> }>;
+interface Table {
+  stored: ShardedTable;
+  transient: Map<string, AnyRecord>;
+  /** Shards are parsed on first use, so the first screen does not wait for thousands of inspections. */
+  unparsedShards: Map<number, string>;
+}
 
 interface CacheContent {
-  tables: Tables;
+  tables: Record<ResourceName, Table>;
   checkpoint: Checkpoint;
 }
 
 function createEmptyContent(): CacheContent {
   const entries = RESOURCE_NAMES.map((resource) => [
     resource,
-    { stored: createShardedTable(), transient: new Map() },
+    { stored: createShardedTable(), transient: new Map(), unparsedShards: new Map() },
   ]);
   return { tables: Object.fromEntries(entries), checkpoint: { cursor: null, lastSyncedAt: null } };
 }
@@ -50,9 +57,9 @@ async function readContent(storage: AccountStorage): Promise<CacheContent> {
   const checkpoint = await storage.readValue<Checkpoint>(CHECKPOINT_KEY);
   if (!checkpoint) return createEmptyContent();
   const { tables } = createEmptyContent();
-  for (const [key, shard] of await storage.readValues<StoredShard>(SHARD_PREFIX)) {
+  for (const [key, text] of await storage.readTexts(SHARD_PREFIX)) {
     const [resource, shardIndex] = key.slice(SHARD_PREFIX.length).split('/');
-    tables[resource as ResourceName].stored.loadShard(Number(shardIndex), shard);
+    tables[resource as ResourceName].unparsedShards.set(Number(shardIndex), text);
   }
   return { tables, checkpoint };
 }
@@ -62,9 +69,23 @@ export async function loadRecordCache(storage: AccountStorage): Promise<RecordCa
   let { tables, checkpoint } = await readContent(storage).catch(createEmptyContent);
   /** `null` when the shards on disk do not belong to `tables`. */
   let savedGeneration = checkpoint.cursor === null ? null : storage.getCacheGeneration();
+  let isCorrupt = false;
+
+  function getTable(resource: ResourceName): Table {
+    const table = tables[resource];
+    for (const [shardIndex, text] of table.unparsedShards) {
+      table.unparsedShards.delete(shardIndex);
+      try {
+        table.stored.loadShard(shardIndex, JSON.parse(text));
+      } catch {
+        isCorrupt = true;
+      }
+    }
+    return table;
+  }
 
   function getRecord<Name extends ResourceName>(resource: Name, id: string): RecordOf<Name> | null {
-    const { stored, transient } = tables[resource];
+    const { stored, transient } = getTable(resource);
     return (stored.getRecord(id) ?? transient.get(id) ?? null) as RecordOf<Name> | null;
   }
 
@@ -74,18 +95,18 @@ export async function loadRecordCache(storage: AccountStorage): Promise<RecordCa
   }
 
   function evictRecord(resource: ResourceName, record: AnyRecord): void {
-    tables[resource].stored.removeRecord(record.id);
-    tables[resource].transient.set(record.id, record);
+    getTable(resource).stored.removeRecord(record.id);
+    getTable(resource).transient.set(record.id, record);
   }
 
   return {
     getRecord,
     evictRecord,
     listStoredRecords: <Name extends ResourceName>(resource: Name) =>
-      tables[resource].stored.listRecords() as RecordOf<Name>[],
+      getTable(resource).stored.listRecords() as RecordOf<Name>[],
 
     putRecord(resource, incomingRecord) {
-      const { stored, transient } = tables[resource];
+      const { stored, transient } = getTable(resource);
       const record = selectNewerRecord(resource, incomingRecord);
       if (record.deletedAt) return evictRecord(resource, record);
       if (stored.getRecord(record.id) !== record) stored.putRecord(record);
@@ -93,23 +114,24 @@ export async function loadRecordCache(storage: AccountStorage): Promise<RecordCa
     },
 
     putTransientRecord(resource, record) {
-      const { stored, transient } = tables[resource];
+      const { stored, transient } = getTable(resource);
       if (!stored.getRecord(record.id))
         transient.set(record.id, selectNewerRecord(resource, record));
     },
 
+    isCorrupt: () => isCorrupt,
     getCheckpoint: () => checkpoint,
     updateCheckpoint(values) {
       checkpoint = { ...checkpoint, ...values };
     },
 
     async flush() {
-      if (!storage.canWriteCache()) return;
+      if (isCorrupt || !storage.canWriteCache()) return;
       const generation = storage.getCacheGeneration();
       if (generation !== savedGeneration) {
         await storage.removeValue(CHECKPOINT_KEY);
         await storage.removeValues(SHARD_PREFIX);
-        for (const resource of RESOURCE_NAMES) tables[resource].stored.markAllDirty();
+        for (const resource of RESOURCE_NAMES) getTable(resource).stored.markAllDirty();
         savedGeneration = generation;
       }
       for (const resource of RESOURCE_NAMES) {
@@ -125,6 +147,7 @@ export async function loadRecordCache(storage: AccountStorage): Promise<RecordCa
     clear() {
       ({ tables, checkpoint } = createEmptyContent());
       savedGeneration = null;
+      isCorrupt = false;
     },
   };
 }
