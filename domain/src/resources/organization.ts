@@ -5,7 +5,7 @@ import type { ResourceDefinition } from './definition';
 import { ADMINISTRATORS } from './shared-rules';
 
 export const settings: ResourceDefinition<'settings'> = {
-  label: 'settings record',
+  label: 'organization profile',
   schema: settingsSchema,
   roles: { create: [], update: ADMINISTRATORS, delete: [] },
   getDisplayName: (record) => record.organizationName,
