@@ -15,20 +15,14 @@ export class MapController {
 
   @Get('overview')
   @ApiOperation({ summary: 'Count the mapped records, and get their bounds without outliers' })
-  async getOverview(@CurrentActor() actor: Actor): Promise<MapOverview> {
-    const { initialBounds, features } = await this.mapService.getFeatureSet(actor);
-    return { bounds: initialBounds, featureCount: features.length };
+  getOverview(@CurrentActor() actor: Actor): Promise<MapOverview> {
+    return this.mapService.getOverview(actor);
   }
 
   @Get('features')
   @ApiOperation({ summary: 'Get the markers, clusters and areas in a viewport' })
   @ApiZodQuery(viewportQuerySchema)
-  async selectFeatures(
-    @CurrentActor() actor: Actor,
-    @Query() query: unknown,
-  ): Promise<ViewportFeatures> {
-    const { bbox, zoom, layers } = parseInput(viewportQuerySchema, query);
-    const featureSet = await this.mapService.getFeatureSet(actor);
-    return featureSet.getIndex(layers).selectFeatures(bbox, zoom);
+  selectFeatures(@CurrentActor() actor: Actor, @Query() query: unknown): Promise<ViewportFeatures> {
+    return this.mapService.selectFeatures(actor, parseInput(viewportQuerySchema, query));
   }
 }

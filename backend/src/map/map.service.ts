@@ -1,34 +1,59 @@
 import { Injectable } from '@nestjs/common';
-import { createFeatureSet } from '@siltline/domain/map';
-import type { FeatureSet } from '@siltline/domain/map';
+import { createViewportFeatures, getSelectedIds } from '@siltline/domain/map';
+import type {
+  MapOverview,
+  PlacementSet,
+  ViewportFeatures,
+  ViewportQuery,
+} from '@siltline/domain/map';
 import type { Actor } from '../auth/actor';
 import { Database } from '../database/database';
-import { readMapFeatures, readMapVersion } from './map-records';
+import { sql } from '../database/sql';
+import { PlacementCache } from './placement-cache';
 
-interface CacheEntry {
-  version: string;
-  featureSet: Promise<FeatureSet>;
-}
-
-/**
- * Keeps each organization's features in memory, so that panning reads no records. Every request
- * checks the version in the database, which keeps several API processes consistent.
- */
+/** Locations are indexed in memory. Names and statuses are read for each request. */
 @Injectable()
 export class MapService {
-  private readonly entriesByOrganizationId = new Map<string, CacheEntry>();
+  private readonly cachesByOrganizationId = new Map<string, PlacementCache>();
 
   constructor(private readonly database: Database) {}
 
-  async getFeatureSet({ organizationId, today }: Actor): Promise<FeatureSet> {
-    const store = this.database.getRecordStore(organizationId);
-    const version = `${today} ${await readMapVersion(store)}`;
-    const entry = this.entriesByOrganizationId.get(organizationId);
-    if (entry?.version === version) return entry.featureSet;
+  async getOverview({ organizationId }: Actor): Promise<MapOverview> {
+    const { initialBounds, placements } = await this.getPlacementSet(organizationId);
+    return { bounds: initialBounds, featureCount: placements.length };
+  }
 
-    const featureSet = readMapFeatures(store, today).then(createFeatureSet);
-    this.entriesByOrganizationId.set(organizationId, { version, featureSet });
-    featureSet.catch(() => this.entriesByOrganizationId.delete(organizationId));
-    return featureSet;
+  async selectFeatures(
+    { organizationId, today }: Actor,
+    { bbox, zoom, layers }: ViewportQuery,
+  ): Promise<ViewportFeatures> {
+    const placementSet = await this.getPlacementSet(organizationId);
+    const selection = placementSet.getIndex(layers).selectViewport(bbox, zoom);
+
+    const ids = [...getSelectedIds(selection)];
+    const store = this.database.getRecordStore(organizationId);
+    const [projects, bmps, complaints, bmpTypes, workItems] = await Promise.all([
+      store.getRecordsByIds('projects', ids),
+      store.getRecordsByIds('bmps', ids),
+      store.getRecordsByIds('complaints', ids),
+      store.listRecords('bmp-types'),
+      store.listFields('work-items', ['bmpId', 'status'], sql`record.bmp_id = ANY(${ids}::uuid[])`),
+    ]);
+    return createViewportFeatures(selection, {
+      projects,
+      bmps,
+      complaints,
+      bmpTypes,
+      workItems,
+      today,
+    });
+  }
+
+  private getPlacementSet(organizationId: string): Promise<PlacementSet> {
+    const cache =
+      this.cachesByOrganizationId.get(organizationId) ??
+      new PlacementCache(this.database.getRecordStore(organizationId));
+    this.cachesByOrganizationId.set(organizationId, cache);
+    return cache.getPlacementSet();
   }
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Bounds } from '../geometry';
-import { MAP_LAYERS } from './features';
+import { MAP_LAYERS } from './layers';
 import { MAX_MAP_ZOOM } from './projection';
 
 const BBOX_MESSAGE = 'Give west, south, east and north in degrees, separated by commas.';
@@ -25,6 +25,8 @@ export const viewportQuerySchema = z.object({
     .transform((text) => text.split(','))
     .pipe(z.array(z.enum(MAP_LAYERS, 'Choose from projects, bmps and complaints.'))),
 });
+
+export type ViewportQuery = z.output<typeof viewportQuerySchema>;
 
 /** The body of `GET /map/overview`. */
 export interface MapOverview {

@@ -1,6 +1,7 @@
 import { findGeometryError, hasBoundsOverlap } from '../geometry';
 import type { Bounds, Geometry } from '../geometry';
 import { formatCount } from '../text';
+import type { Drawing } from './drawing';
 import { convertToGeometry } from './drawing-shape';
 import type { DrawingMode, Shape, Vertex } from './drawing-shape';
 import { describeGeometry } from './features';
@@ -13,29 +14,29 @@ export const DRAWING_MODE_OPTIONS: { value: DrawingMode; label: string }[] = [
   { value: 'area', label: 'Area' },
 ];
 
-export interface ShapeSummary {
+export interface DrawingSummary {
   geometry: Geometry | null;
   /** The acreage or the position of a valid shape, and otherwise how far it has come. */
   headline: string;
-  /** Why the shape cannot be saved. */
+  isValid: boolean;
+  /** Why the shape cannot be saved. For one or two vertices it waits until a save is attempted. */
   error: string | null;
-  /** An outline of one or two vertices is unfinished, so its `error` waits for a save attempt. */
-  isIncomplete: boolean;
 }
 
-export function summarizeShape(shape: Shape): ShapeSummary {
+export function summarizeDrawing(drawing: Drawing): DrawingSummary {
+  const shape = drawing.previewShape ?? drawing.shape;
   const geometry = convertToGeometry(shape);
   if (!geometry) {
     const headline = shape.mode === 'point' ? 'No pin placed' : 'Nothing drawn';
-    return { geometry, headline, error: null, isIncomplete: false };
+    return { geometry, headline, isValid: true, error: null };
   }
   const vertexCount = shape.polygons.flat(2).length;
   const error = findGeometryError(geometry);
   return {
     geometry,
     headline: error ? formatCount(vertexCount, 'vertex', 'vertices') : describeGeometry(geometry),
-    error,
-    isIncomplete: shape.mode === 'area' && vertexCount < 3,
+    isValid: error === null,
+    error: vertexCount >= 3 || drawing.isRejected ? error : null,
   };
 }
 

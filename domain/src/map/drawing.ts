@@ -13,6 +13,8 @@ export interface Drawing {
   selectedVertex: VertexAddress | null;
   /** What `shape` would become if the vertex that is being dragged were released now. */
   previewShape: Shape | null;
+  /** Whether the user tried to save `shape` while it was invalid. */
+  isRejected: boolean;
 }
 
 export type DrawingAction =
@@ -21,14 +23,15 @@ export type DrawingAction =
   | { type: 'select'; vertex: VertexAddress }
   | { type: 'removeSelected' }
   | { type: 'clear'; mode: DrawingMode }
-  | { type: 'undo' };
+  | { type: 'undo' }
+  | { type: 'reject' };
 
 export function createDrawing(geometry: Geometry | null, defaultMode: DrawingMode): Drawing {
   return createState(geometry ? convertToShape(geometry) : createEmptyShape(defaultMode), []);
 }
 
 function createState(shape: Shape, history: Shape[]): Drawing {
-  return { shape, history, selectedVertex: null, previewShape: null };
+  return { shape, history, selectedVertex: null, previewShape: null, isRejected: false };
 }
 
 function roundPosition(position: Position): Position {
@@ -52,6 +55,8 @@ export function reduceDrawing(drawing: Drawing, action: DrawingAction): Drawing 
       return selectedVertex ? commitShape(spliceVertices(shape, selectedVertex, 1)) : drawing;
     case 'clear':
       return commitShape(createEmptyShape(action.mode));
+    case 'reject':
+      return { ...drawing, isRejected: true };
     case 'undo':
       return createState(history.at(-1) ?? shape, history.slice(0, -1));
   }

@@ -1,78 +1,82 @@
-import { calculateAreaAcres, getRepresentativePosition } from '../geometry';
-import type { AreaGeometry, Geometry, Position } from '../geometry';
+import type { CalendarDate } from '../dates';
+import { calculateAreaAcres } from '../geometry';
+import type { AreaGeometry, Geometry } from '../geometry';
+import { createLoadFactors } from '../loads';
+import { countOpenWorkItemsByBmpId, getMaintenanceState } from '../maintenance';
+import type { Bmp, BmpType, Complaint, Project, WorkItem } from '../schemas';
 import { truncateText } from '../resources/shared-rules';
-import { BMP_STATUSES, COMPLAINT_STATUSES, PROJECT_STATUSES } from '../schemas';
-import type { BmpView, Complaint, Project } from '../schemas';
 import { groupDigits } from '../text';
+import { LAYER_DEFINITIONS } from './layers';
+import type { MapLayer } from './layers';
+import { createPlacement } from './placements';
+import type { LocatedRecord, Placement } from './placements';
 
-/** A layer is named after the resource that it shows. */
-export const MAP_LAYERS = ['projects', 'bmps', 'complaints'] as const;
-export type MapLayer = (typeof MAP_LAYERS)[number];
-
-interface LayerDefinition {
-  label: string;
-  recordLabel: string;
-  statuses: readonly string[];
-}
-
-export const LAYER_DEFINITIONS: Record<MapLayer, LayerDefinition> = {
-  projects: { label: 'Projects', recordLabel: 'Project', statuses: PROJECT_STATUSES },
-  bmps: { label: 'BMPs', recordLabel: 'BMP', statuses: BMP_STATUSES },
-  complaints: { label: 'Complaints', recordLabel: 'Complaint', statuses: COMPLAINT_STATUSES },
-};
-
-/** What a marker and its callout show. */
-export interface FeatureSummary {
-  layer: MapLayer;
-  id: string;
+export interface MapFeature extends Placement {
   name: string;
   status: string;
-  position: Position;
   /** `null` for a point. */
   acres: number | null;
-}
-
-export interface MapFeature extends FeatureSummary {
-  geometry: Geometry;
 }
 
 export interface AreaFeature extends MapFeature {
   geometry: AreaGeometry;
 }
 
+/** What a marker and its callout show. */
+export type FeatureSummary = Omit<MapFeature, 'geometry'>;
+
+/** The records of each layer, and what a BMP's status is derived from. */
 export interface MapRecords {
-  projects?: readonly Pick<Project, 'id' | 'name' | 'status' | 'boundary' | 'location'>[];
-  bmps?: readonly Pick<BmpView, 'id' | 'name' | 'status' | 'location'>[];
-  complaints?: readonly Pick<Complaint, 'id' | 'description' | 'status' | 'location'>[];
+  projects: readonly Project[];
+  bmps: readonly Bmp[];
+  complaints: readonly Complaint[];
+  bmpTypes: readonly BmpType[];
+  workItems: readonly Pick<WorkItem, 'bmpId' | 'status'>[];
+  today: CalendarDate;
 }
 
-/** Records without a location are left out. */
-export function createMapFeatures({
-  projects = [],
-  bmps = [],
-  complaints = [],
-}: MapRecords): MapFeature[] {
-  const features: MapFeature[] = [];
-  function addFeature(
-    layer: MapLayer,
-    { id, status }: { id: string; status: string },
-    name: string,
-    geometry: Geometry | null,
-  ): void {
-    if (!geometry) return;
-    const position = getRepresentativePosition(geometry);
-    const acres = geometry.type === 'Point' ? null : calculateAreaAcres(geometry);
-    features.push({ layer, id, name, status, position, acres, geometry });
+function createFeature(
+  layer: MapLayer,
+  record: LocatedRecord,
+  name: string,
+  status: string,
+): MapFeature | null {
+  const placement = createPlacement(layer, record);
+  if (!placement) return null;
+  const acres = placement.geometry.type === 'Point' ? null : calculateAreaAcres(placement.geometry);
+  return { ...placement, name, status, acres };
+}
+
+/** The features of those `records` that are in `ids` and have a location. */
+export function createMapFeatures(records: MapRecords, ids: ReadonlySet<string>): MapFeature[] {
+  const { projects, bmps, complaints, today } = records;
+  const factors = createLoadFactors(records.bmpTypes, []);
+  const openWorkItemCounts = countOpenWorkItemsByBmpId(records.workItems);
+  const isRequested = (record: LocatedRecord): boolean => ids.has(record.id);
+
+  function getBmpStatus(bmp: Bmp): string {
+    const openWorkItemCount = openWorkItemCounts.get(bmp.id) ?? 0;
+    return getMaintenanceState(bmp, { factors, today, openWorkItemCount }).status;
   }
 
-  for (const project of projects) {
-    addFeature('projects', project, project.name, project.boundary ?? project.location);
-  }
-  for (const bmp of bmps) addFeature('bmps', bmp, bmp.name, bmp.location);
-  for (const complaint of complaints) {
-    addFeature('complaints', complaint, truncateText(complaint.description), complaint.location);
-  }
-  return features;
+  return [
+    ...projects
+      .filter(isRequested)
+      .map((project) => createFeature('projects', project, project.name, project.status)),
+    ...bmps
+      .filter(isRequested)
+      .map((bmp) => createFeature('bmps', bmp, bmp.name, getBmpStatus(bmp))),
+    ...complaints
+      .filter(isRequested)
+      .map((complaint) =>
+        createFeature(
+          'complaints',
+          complaint,
+          truncateText(complaint.description),
+          complaint.status,
+        ),
+      ),
+  ].filter((feature) => feature !== null);
 }
 
 export function isAreaFeature(feature: MapFeature): feature is AreaFeature {
@@ -95,8 +99,4 @@ export function describeGeometry(geometry: Geometry): string {
 export function describeFeature({ layer, acres }: FeatureSummary): string {
   const { recordLabel } = LAYER_DEFINITIONS[layer];
   return acres === null ? recordLabel : `${recordLabel} · ${formatAcreage(acres)}`;
-}
-
-export function toggleLayer(layers: readonly MapLayer[], toggledLayer: MapLayer): MapLayer[] {
-  return MAP_LAYERS.filter((layer) => layers.includes(layer) !== (layer === toggledLayer));
 }

@@ -1,6 +1,6 @@
 import { calculateBounds, getGeometryBounds } from '../geometry';
 import type { Bounds, Geometry, Position } from '../geometry';
-import type { MapFeature } from './features';
+import type { Placement } from './placements';
 
 /** The contiguous United States, for an organization that has mapped nothing yet. */
 export const DEFAULT_BOUNDS: Bounds = [-125, 25, -67, 49];
@@ -33,28 +33,28 @@ function getQuantile(values: number[], fraction: number): number {
   return new Float64Array(values).sort()[Math.floor((values.length - 1) * fraction)] ?? 0;
 }
 
-/** The bounds of `features` without outliers, such as a position imported with the wrong sign. */
-export function getInitialBounds(features: readonly MapFeature[]): Bounds {
-  if (features.length === 0) return DEFAULT_BOUNDS;
+/** The bounds of `placements` without outliers, such as a position imported with the wrong sign. */
+export function getInitialBounds(placements: readonly Placement[]): Bounds {
+  if (placements.length === 0) return DEFAULT_BOUNDS;
   const medianLongitude = getQuantile(
-    features.map(({ position }) => position[0]),
+    placements.map(({ position }) => position[0]),
     0.5,
   );
   const medianLatitude = getQuantile(
-    features.map(({ position }) => position[1]),
+    placements.map(({ position }) => position[1]),
     0.5,
   );
-  const getDistance = ({ position }: MapFeature): number =>
+  const getDistance = ({ position }: Placement): number =>
     Math.max(Math.abs(position[0] - medianLongitude), Math.abs(position[1] - medianLatitude));
   const maxDistance = Math.max(
     MIN_OUTLIER_DEGREES,
-    OUTLIER_DISTANCE_FACTOR * getQuantile(features.map(getDistance), 0.75),
+    OUTLIER_DISTANCE_FACTOR * getQuantile(placements.map(getDistance), 0.75),
   );
 
   const corners: Position[] = [];
-  for (const feature of features) {
-    if (getDistance(feature) > maxDistance) continue;
-    const [west, south, east, north] = getGeometryBounds(feature.geometry);
+  for (const placement of placements) {
+    if (getDistance(placement) > maxDistance) continue;
+    const [west, south, east, north] = getGeometryBounds(placement.geometry);
     corners.push([west, south], [east, north]);
   }
   return addMargin(calculateBounds(corners));

@@ -1,7 +1,7 @@
 import type { Position } from '../geometry';
 import { formatCount, formatEnumValue } from '../text';
-import { LAYER_DEFINITIONS } from './features';
-import type { FeatureSummary, MapFeature } from './features';
+import type { FeatureSummary } from './features';
+import { LAYER_DEFINITIONS } from './layers';
 
 /** One record, or a cluster of several. */
 export interface MapMarker {
@@ -12,20 +12,6 @@ export interface MapMarker {
   expansionZoom: number | null;
   /** The records for the callout. Empty unless `expansionZoom` is `null`. */
   features: FeatureSummary[];
-}
-
-export function summarizeFeature({ geometry, ...summary }: MapFeature): FeatureSummary {
-  return summary;
-}
-
-export function createFeatureMarker(feature: MapFeature): MapMarker {
-  return {
-    key: `${feature.layer}:${feature.id}:${feature.status}`,
-    position: feature.position,
-    recordCount: 1,
-    expansionZoom: null,
-    features: [summarizeFeature(feature)],
-  };
 }
 
 /** The marker's only record, or `undefined` for a cluster. */

@@ -1,5 +1,5 @@
 import type { Geometry } from '../../src/geometry';
-import { createDrawing, reduceDrawing, summarizeShape } from '../../src/map';
+import { createDrawing, reduceDrawing, summarizeDrawing } from '../../src/map';
 import type { DrawingAction, DrawingMode } from '../../src/map';
 import { createMultiPolygon, createPolygon, getGridPosition } from '../geometry/shapes';
 
@@ -13,7 +13,7 @@ function applyActions(
   mode: DrawingMode = 'area',
 ) {
   const drawing = actions.reduce(reduceDrawing, createDrawing(geometry, mode));
-  return { ...drawing, ...summarizeShape(drawing.shape) };
+  return { ...drawing, ...summarizeDrawing(drawing) };
 }
 
 function createAddAction(x: number, y: number): DrawingAction {
@@ -98,6 +98,6 @@ it('shows the reason and no acreage for an outline that crosses itself', () => {
   expect(applyActions(null, actions)).toMatchObject({
     headline: '4 vertices',
     error: 'The boundary crosses itself. Move a vertex to fix it.',
-    isIncomplete: false,
+    isValid: false,
   });
 });

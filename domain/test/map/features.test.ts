@@ -1,12 +1,13 @@
 import type { Bounds, Position } from '../../src/geometry';
 import {
   DEFAULT_BOUNDS,
-  createFeatureIndex,
-  createMapFeatures,
+  createClusterIndex,
+  createViewportFeatures,
   findAreasAt,
   fitCamera,
   getInitialBounds,
   getViewportBounds,
+  listPlacements,
   projectToScreen,
   unprojectFromScreen,
 } from '../../src/map';
@@ -14,26 +15,36 @@ import { createPolygon, getGridPosition } from '../geometry/shapes';
 
 const TOWN_BOUNDS: Bounds = [-78.1, 38.4, -77.8, 38.7];
 
-function createBmpFeatures(positions: Position[]) {
-  return createMapFeatures({
-    bmps: positions.map((coordinates, index) => ({
+function createBmpPlacements(positions: Position[]) {
+  return listPlacements(
+    'bmps',
+    positions.map((coordinates, index) => ({
       id: `bmp-${index}`,
-      name: `BMP ${index}`,
-      status: 'installed',
       location: { type: 'Point', coordinates },
     })),
-  });
+  );
 }
 
-function createProjectFeatures(...rings: string[]) {
-  return createMapFeatures({
-    projects: rings.map((ring, index) => ({
-      id: `project-${index}`,
-      name: `Project ${index}`,
-      status: 'approved',
-      boundary: createPolygon(ring),
-      location: null,
-    })),
+function createProjects(...rings: string[]) {
+  return rings.map((ring, index) => ({
+    id: `project-${index}`,
+    boundary: createPolygon(ring),
+    location: null,
+  }));
+}
+
+function selectProjectFeatures(projects: any[], bounds: Bounds, zoom: number) {
+  const selection = createClusterIndex(listPlacements('projects', projects)).selectViewport(
+    bounds,
+    zoom,
+  );
+  return createViewportFeatures(selection, {
+    projects,
+    bmps: [],
+    complaints: [],
+    bmpTypes: [],
+    workItems: [],
+    today: '2026-03-01',
   });
 }
 
@@ -43,62 +54,57 @@ function createGridPositions(sideCount: number) {
   );
 }
 
-describe('createMapFeatures', () => {
-  it('shows a project without a boundary at its pin, and leaves out one with neither', () => {
-    const project = { name: 'Depot', status: 'approved', boundary: null } as const;
+describe('listPlacements', () => {
+  it('places a project without a boundary at its pin, and leaves out one with neither', () => {
+    const placements = listPlacements('projects', [
+      { id: 'pinned', boundary: null, location: { type: 'Point', coordinates: [-78, 38] } },
+      { id: 'unmapped', boundary: null, location: null },
+    ]);
 
-    const features = createMapFeatures({
-      projects: [
-        { ...project, id: 'pinned', location: { type: 'Point', coordinates: [-78, 38] } },
-        { ...project, id: 'unmapped', location: null },
-      ],
-    });
-
-    expect(features).toMatchObject([{ id: 'pinned', position: [-78, 38], acres: null }]);
+    expect(placements).toMatchObject([{ id: 'pinned', position: [-78, 38] }]);
   });
 });
 
-describe('selectFeatures', () => {
-  const gridIndex = createFeatureIndex(createBmpFeatures(createGridPositions(60)));
+describe('selectViewport', () => {
+  const gridIndex = createClusterIndex(createBmpPlacements(createGridPositions(60)));
 
   it.each([5, 12, 16, 20])('counts 3,600 BMPs in at most 200 markers at zoom %d', (zoom) => {
-    const { markers } = gridIndex.selectFeatures(TOWN_BOUNDS, zoom);
+    const { clusters } = gridIndex.selectViewport(TOWN_BOUNDS, zoom);
 
-    expect(markers.length).toBeLessThanOrEqual(200);
-    expect(markers.reduce((sum, marker) => sum + marker.recordCount, 0)).toBe(3600);
+    expect(clusters.length).toBeLessThanOrEqual(200);
+    expect(clusters.reduce((sum, cluster) => sum + cluster.recordCount, 0)).toBe(3600);
   });
 
   it('returns only what is in view', () => {
     const bounds: Bounds = [...getGridPosition(0.5, -0.5), ...getGridPosition(1.5, 0.5)];
 
-    expect(gridIndex.selectFeatures(bounds, 18).markers).toMatchObject([
-      { features: [{ name: 'BMP 1' }] },
-    ]);
+    expect(gridIndex.selectViewport(bounds, 18).clusters).toMatchObject([{ ids: ['bmp-1'] }]);
   });
 
   it('zooms in from a cluster that was merged further to respect the marker limit', () => {
-    const { markers } = gridIndex.selectFeatures(TOWN_BOUNDS, 16);
+    const { clusters } = gridIndex.selectViewport(TOWN_BOUNDS, 16);
 
-    const expansionZooms = markers
-      .filter((marker) => marker.recordCount > 1)
-      .map((marker) => marker.expansionZoom);
+    const expansionZooms = clusters
+      .filter((cluster) => cluster.recordCount > 1)
+      .map((cluster) => cluster.expansionZoom);
 
     expect(new Set(expansionZooms)).toEqual(new Set([17]));
   });
 
   it.each([10, 20])('lists all 300 BMPs at one position in one marker at zoom %d', (zoom) => {
-    const index = createFeatureIndex(createBmpFeatures(Array(300).fill(getGridPosition(0, 0))));
+    const index = createClusterIndex(createBmpPlacements(Array(300).fill(getGridPosition(0, 0))));
 
-    const { markers } = index.selectFeatures(TOWN_BOUNDS, zoom);
+    const { clusters } = index.selectViewport(TOWN_BOUNDS, zoom);
 
-    expect(markers).toMatchObject([{ recordCount: 300, expansionZoom: null }]);
-    expect(new Set(markers[0].features.map((feature) => feature.id)).size).toBe(300);
+    expect(clusters).toMatchObject([{ recordCount: 300, expansionZoom: null }]);
+    expect(new Set(clusters[0].ids).size).toBe(300);
   });
 
   it('draws an area whose marker is out of view', () => {
-    const index = createFeatureIndex(createProjectFeatures('0,0 8,0 8,8 0,8'));
+    const projects = createProjects('0,0 8,0 8,8 0,8');
 
-    const selection = index.selectFeatures(
+    const selection = selectProjectFeatures(
+      projects,
       [...getGridPosition(1, 1), ...getGridPosition(2, 2)],
       19,
     );
@@ -107,17 +113,17 @@ describe('selectFeatures', () => {
   });
 
   it('shows an area that is too small to see as a marker only', () => {
-    const index = createFeatureIndex(createProjectFeatures('0,0 1,0 1,1'));
+    const projects = createProjects('0,0 1,0 1,1');
 
-    expect(index.selectFeatures(TOWN_BOUNDS, 10)).toMatchObject({
+    expect(selectProjectFeatures(projects, TOWN_BOUNDS, 10)).toMatchObject({
       markers: [{ recordCount: 1 }],
       areas: [],
     });
   });
 
   it('finds both of two overlapping areas, the smaller first', () => {
-    const index = createFeatureIndex(createProjectFeatures('1,1 3,1 3,3 1,3', '0,0 8,0 8,8 0,8'));
-    const { areas } = index.selectFeatures(TOWN_BOUNDS, 16);
+    const projects = createProjects('1,1 3,1 3,3 1,3', '0,0 8,0 8,8 0,8');
+    const { areas } = selectProjectFeatures(projects, TOWN_BOUNDS, 16);
 
     expect(findAreasAt(areas, getGridPosition(2, 2)).map((area) => area.id)).toEqual([
       'project-0',
@@ -130,14 +136,14 @@ describe('getInitialBounds', () => {
   it('ignores a few far-off positions', () => {
     const positions = createGridPositions(4);
 
-    const bounds = getInitialBounds(createBmpFeatures([[0, 0], [78, 38.5], ...positions]));
+    const bounds = getInitialBounds(createBmpPlacements([[0, 0], [78, 38.5], ...positions]));
 
-    expect(bounds).toEqual(getInitialBounds(createBmpFeatures(positions)));
+    expect(bounds).toEqual(getInitialBounds(createBmpPlacements(positions)));
   });
 
   it('includes an outlying site in the same county', () => {
     const [, , east] = getInitialBounds(
-      createBmpFeatures([...createGridPositions(4), [-77.85, 38.5]]),
+      createBmpPlacements([...createGridPositions(4), [-77.85, 38.5]]),
     );
 
     expect(east).toBeGreaterThan(-77.85);

@@ -3,12 +3,13 @@ import { calculateDistanceMeters } from '@siltline/domain/geometry';
 import type { Geometry } from '@siltline/domain/geometry';
 import {
   DRAWING_MODE_OPTIONS,
-  createMapFeatures,
   getDisplayBounds,
   getInitialBounds,
-  summarizeShape,
+  getRecordGeometry,
+  listPlacements,
+  summarizeDrawing,
 } from '@siltline/domain/map';
-import type { DrawingMode, Shape } from '@siltline/domain/map';
+import type { DrawingMode } from '@siltline/domain/map';
 import type { Project } from '@siltline/domain/schemas';
 import { MAP_COLORS } from '@siltline/theme';
 import { useMemo, useState } from 'react';
@@ -58,16 +59,19 @@ export function GeometryEditor({
   saveLabel,
   onSave,
 }: GeometryEditorProps): ReactElement {
-  const shape = drawing.previewShape ?? drawing.shape;
-  const { geometry, headline, error, isIncomplete } = useMemo(() => summarizeShape(shape), [shape]);
-  const [rejectedShape, setRejectedShape] = useState<Shape | null>(null);
-  const visibleError = isIncomplete && rejectedShape !== shape ? null : error;
+  const { shape } = drawing;
+  const { geometry, headline, isValid, error } = useMemo(
+    () => summarizeDrawing(drawing),
+    [drawing],
+  );
 
   const projects = useRecords('projects');
   const deviceLocation = useDeviceLocation();
   const [targetBounds, setTargetBounds] = useState(() => {
-    const subject = geometry ?? project?.boundary ?? project?.location;
-    return subject ? getDisplayBounds(subject) : getInitialBounds(createMapFeatures({ projects }));
+    const subject = geometry ?? (project && getRecordGeometry(project));
+    return subject
+      ? getDisplayBounds(subject)
+      : getInitialBounds(listPlacements('projects', projects));
   });
 
   async function moveToMyLocation(): Promise<void> {
@@ -77,7 +81,7 @@ export function GeometryEditor({
     if (shape.mode === 'point') dispatch({ type: 'add', position: fix.position });
   }
 
-  const color = visibleError ? MAP_COLORS.invalidDrawing : MAP_COLORS.drawing;
+  const color = error ? MAP_COLORS.invalidDrawing : MAP_COLORS.drawing;
   const polygons = [
     ...createViewPolygons(project?.boundary ?? null, {
       key: 'project',
@@ -98,9 +102,9 @@ export function GeometryEditor({
           userPosition={deviceLocation.fix?.position}
         />
         {/* The error floats, because a change in the map's height would move it under a drag. */}
-        {visibleError && (
+        {error && (
           <View pointerEvents="none" className="absolute left-3 right-3 top-3">
-            <Notice tone="error" message={visibleError} />
+            <Notice tone="error" message={error} />
           </View>
         )}
         {shape.mode === 'area' && (
@@ -139,7 +143,7 @@ export function GeometryEditor({
             <Button
               label={saveLabel}
               isLoading={isSaving}
-              onPress={() => (error ? setRejectedShape(shape) : onSave(geometry))}
+              onPress={() => (isValid ? onSave(geometry) : dispatch({ type: 'reject' }))}
             />
           </View>
         </View>

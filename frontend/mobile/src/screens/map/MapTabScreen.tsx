@@ -1,9 +1,22 @@
 import type { ReactElement } from 'react';
+import { LoadingState } from '../../components';
+import { useSyncStatus } from '../../sync';
 import { OrganizationMap } from './OrganizationMap';
-import { useFeatureSet } from './use-feature-set';
+import { useMapRecords, usePlacementSet } from './use-map-records';
+
+function IndexedMap(): ReactElement {
+  const records = useMapRecords();
+  const placementSet = usePlacementSet(records);
+  // The key reopens an empty map on the first record that gets a location.
+  const isEmpty = placementSet.placements.length === 0;
+  return <OrganizationMap key={String(isEmpty)} records={records} placementSet={placementSet} />;
+}
 
 export function MapTabScreen(): ReactElement {
-  const featureSet = useFeatureSet();
-  // The key reopens an empty map on the first record that gets a location.
-  return <OrganizationMap key={String(featureSet.features.length > 0)} featureSet={featureSet} />;
+  const { hasCompletedFirstSync, isSyncing } = useSyncStatus();
+  return isSyncing && !hasCompletedFirstSync ? (
+    <LoadingState message="Downloading your agency's records…" />
+  ) : (
+    <IndexedMap />
+  );
 }

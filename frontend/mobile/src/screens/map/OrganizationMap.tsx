@@ -1,12 +1,20 @@
 import type { Bounds, Position } from '@siltline/domain/geometry';
 import {
   MAP_LAYERS,
+  createMapFeatures,
+  createViewportFeatures,
   findAreasAt,
   findMarkerAt,
   getDisplayBounds,
   getViewportBounds,
 } from '@siltline/domain/map';
-import type { FeatureSet, MapLayer, Viewport, ViewportFeatures } from '@siltline/domain/map';
+import type {
+  MapLayer,
+  MapRecords,
+  PlacementSet,
+  Viewport,
+  ViewportFeatures,
+} from '@siltline/domain/map';
 import { getMapStatusColor } from '@siltline/theme';
 import { useEffect, useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
@@ -24,10 +32,15 @@ import { useDeviceLocation } from './use-device-location';
 
 const NO_FEATURES: ViewportFeatures = { markers: [], areas: [] };
 
-export function OrganizationMap({ featureSet }: { featureSet: FeatureSet }): ReactElement {
+interface OrganizationMapProps {
+  records: MapRecords;
+  placementSet: PlacementSet;
+}
+
+export function OrganizationMap({ records, placementSet }: OrganizationMapProps): ReactElement {
   const navigation = useAppNavigation();
   const deviceLocation = useDeviceLocation();
-  const [targetBounds, setTargetBounds] = useState<Bounds>(featureSet.initialBounds);
+  const [targetBounds, setTargetBounds] = useState<Bounds>(placementSet.initialBounds);
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const [layers, setLayers] = useState<readonly MapLayer[]>(MAP_LAYERS);
   const [selectedIds, setSelectedIds] = useState(new Set<string>());
@@ -42,17 +55,15 @@ export function OrganizationMap({ featureSet }: { featureSet: FeatureSet }): Rea
     [navigation, viewport],
   );
 
-  const { markers, areas } = useMemo(
-    () =>
-      viewport
-        ? featureSet.getIndex(layers).selectFeatures(getViewportBounds(viewport), viewport.zoom)
-        : NO_FEATURES,
-    [featureSet, layers, viewport],
-  );
+  const { markers, areas } = useMemo(() => {
+    if (!viewport) return NO_FEATURES;
+    const index = placementSet.getIndex(layers);
+    const selection = index.selectViewport(getViewportBounds(viewport), viewport.zoom);
+    return createViewportFeatures(selection, records);
+  }, [placementSet, records, layers, viewport]);
   const selectedFeatures = useMemo(
-    () =>
-      featureSet.features.filter(({ id, layer }) => selectedIds.has(id) && layers.includes(layer)),
-    [featureSet, selectedIds, layers],
+    () => createMapFeatures(records, selectedIds).filter(({ layer }) => layers.includes(layer)),
+    [records, selectedIds, layers],
   );
 
   function selectAtPosition(position: Position): void {
@@ -104,7 +115,7 @@ export function OrganizationMap({ featureSet }: { featureSet: FeatureSet }): Rea
           onViewportIdle={setViewport}
         />
         <View className="absolute left-3 right-3 top-3 gap-2">
-          {featureSet.features.length === 0 && (
+          {placementSet.placements.length === 0 && (
             <Notice
               title="Nothing on the map yet"
               message="Open a project and draw its boundary, or give a BMP or complaint a location."
@@ -119,7 +130,7 @@ export function OrganizationMap({ featureSet }: { featureSet: FeatureSet }): Rea
             <MapButton
               label="Show all"
               icon="scan-outline"
-              onPress={() => setTargetBounds([...featureSet.initialBounds])}
+              onPress={() => setTargetBounds([...placementSet.initialBounds])}
             />
             <MyLocationButton deviceLocation={deviceLocation} onPress={showMyLocation} />
           </View>

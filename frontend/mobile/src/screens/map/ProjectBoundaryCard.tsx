@@ -1,4 +1,4 @@
-import { describeGeometry } from '@siltline/domain/map';
+import { describeGeometry, getRecordGeometry } from '@siltline/domain/map';
 import type { ReactElement } from 'react';
 import { AppText, Button, Card, DetailRow } from '../../components';
 import { useAppNavigation } from '../../navigation/param-list';
@@ -10,7 +10,7 @@ export function ProjectBoundaryCard({ projectId }: { projectId: string }): React
   const project = useRecord('projects', projectId);
   if (!project) return null;
 
-  const geometry = project.boundary ?? project.location;
+  const geometry = getRecordGeometry(project);
   return (
     <Card title="Boundary">
       {geometry && <RecordMap layer="projects" status={project.status} geometry={geometry} />}

@@ -3,10 +3,11 @@ import {
   DEFAULT_BOUNDS,
   createDrawing,
   getDisplayBounds,
+  getRecordGeometry,
   reduceDrawing,
-  summarizeShape,
+  summarizeDrawing,
 } from '@siltline/domain/map';
-import type { DrawingMode, MapOverview, Shape } from '@siltline/domain/map';
+import type { DrawingMode, MapOverview } from '@siltline/domain/map';
 import { useMutation } from '@tanstack/react-query';
 import { useMemo, useReducer, useState } from 'react';
 import type { ReactElement } from 'react';
@@ -42,7 +43,7 @@ export interface GeometryDialogProps {
 /** The drawing, else its project, else the organization's records. `null` while those load. */
 function useInitialBounds(geometry: Geometry | null, projectId: string | null): Bounds | null {
   const projectQuery = useRecord('projects', geometry ? null : projectId);
-  const subject = geometry ?? projectQuery.data?.boundary ?? projectQuery.data?.location;
+  const subject = geometry ?? (projectQuery.data && getRecordGeometry(projectQuery.data));
   const overviewQuery = useApiQuery<MapOverview>('/map/overview', {}, { enabled: !subject });
   if (subject) return getDisplayBounds(subject);
   if (projectQuery.isLoading || overviewQuery.isLoading) return null;
@@ -63,10 +64,10 @@ export function GeometryDialog({
   const [drawing, dispatch] = useReducer(reduceDrawing, initialValue, (geometry) =>
     createDrawing(geometry, modes[0]),
   );
-  const shape = drawing.previewShape ?? drawing.shape;
-  const { geometry, headline, error, isIncomplete } = useMemo(() => summarizeShape(shape), [shape]);
-  const [rejectedShape, setRejectedShape] = useState<Shape | null>(null);
-  const visibleError = isIncomplete && rejectedShape !== shape ? null : error;
+  const { geometry, headline, isValid, error } = useMemo(
+    () => summarizeDrawing(drawing),
+    [drawing],
+  );
 
   const hasChanges = drawing.history.length > 0;
   useUnsavedChangesGuard(hasChanges);
@@ -77,7 +78,7 @@ export function GeometryDialog({
   });
 
   function saveDrawing(): void {
-    if (error) setRejectedShape(shape);
+    if (!isValid) dispatch({ type: 'reject' });
     else if (hasChanges) saveMutation.mutate();
     else onClose();
   }
@@ -115,12 +116,12 @@ export function GeometryDialog({
               drawing={drawing}
               dispatch={dispatch}
               geometry={geometry}
-              isInvalid={visibleError !== null}
+              isInvalid={error !== null}
             />
             <CoordinateInput onAdd={(position) => dispatch({ type: 'add', position })} />
-            {(visibleError ?? saveMutation.error) && (
+            {(error ?? saveMutation.error) && (
               <Notice tone="error" className="pointer-events-none absolute inset-x-3 bottom-8">
-                {visibleError ?? getErrorMessage(saveMutation.error)}
+                {error ?? getErrorMessage(saveMutation.error)}
               </Notice>
             )}
           </MapCanvas>

@@ -1,4 +1,5 @@
 import type { Geometry } from '@siltline/domain/geometry';
+import { getRecordGeometry } from '@siltline/domain/map';
 import type { Project } from '@siltline/domain/schemas';
 import type { ReactElement } from 'react';
 import { IoMapOutline } from 'react-icons/io5';
@@ -40,7 +41,7 @@ export function ProjectBoundaryCard({ project }: { project: Project }): ReactEle
 
   return (
     <Card title="Boundary" actions={editButton}>
-      {(project.boundary ?? project.location) ? (
+      {getRecordGeometry(project) ? (
         <RecordMap resource="projects" record={project} />
       ) : (
         <p className="text-secondary">

@@ -1,4 +1,9 @@
-import { describeGeometry, formatBbox, getDisplayBounds } from '@siltline/domain/map';
+import {
+  describeGeometry,
+  formatBbox,
+  getDisplayBounds,
+  getRecordGeometry,
+} from '@siltline/domain/map';
 import type { MapLayer } from '@siltline/domain/map';
 import type { ViewOf } from '@siltline/domain/schemas';
 import type { ReactNode } from 'react';
@@ -11,7 +16,7 @@ interface RecordMapProps {
 }
 
 export function RecordMap({ resource, record }: RecordMapProps): ReactNode {
-  const geometry = ('boundary' in record && record.boundary) || record.location;
+  const geometry = getRecordGeometry(record);
   if (!geometry) return null;
   return (
     <>

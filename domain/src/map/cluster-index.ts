@@ -1,0 +1,115 @@
+import Supercluster from 'supercluster';
+import type { ClusterProperties, PointFeature } from 'supercluster';
+import { getGeometryBounds, hasBoundsOverlap } from '../geometry';
+import type { Bounds, Position } from '../geometry';
+import type { MapMarker } from './markers';
+import type { Placement } from './placements';
+import { TILE_SIZE } from './projection';
+
+/** react-native-maps becomes slow past about this many markers. */
+const MAX_MARKER_COUNT = 200;
+const MAX_AREA_COUNT = 150;
+
+/** Records that still overlap at this zoom, within about 10 m, are listed in one callout. */
+const MAX_CLUSTER_ZOOM = 19;
+const CLUSTER_RADIUS_PIXELS = 44;
+/** A smaller area would be hidden by its own marker. */
+const MIN_AREA_PIXELS = 14;
+
+/** A marker with the ids of its `features`. */
+export interface Cluster extends Omit<MapMarker, 'key' | 'features'> {
+  ids: string[];
+}
+
+export interface ViewportSelection {
+  clusters: Cluster[];
+  /** Largest first, so that drawing them in order leaves small areas on top. */
+  areaIds: string[];
+}
+
+export interface ClusterIndex {
+  selectViewport(bounds: Bounds, zoom: number): ViewportSelection;
+}
+
+interface AreaEntry {
+  id: string;
+  bounds: Bounds;
+  spanDegrees: number;
+}
+
+type PointIndex = Supercluster<Placement, Record<never, never>>;
+
+function createAreaEntry({ id, geometry }: Placement): AreaEntry {
+  const bounds = getGeometryBounds(geometry);
+  return { id, bounds, spanDegrees: Math.max(bounds[2] - bounds[0], bounds[3] - bounds[1]) };
+}
+
+function selectAreaIds(entries: AreaEntry[], bounds: Bounds, zoom: number): string[] {
+  const minSpanDegrees = (MIN_AREA_PIXELS * 360) / (TILE_SIZE * 2 ** zoom);
+  return entries
+    .filter(
+      (entry) => entry.spanDegrees >= minSpanDegrees && hasBoundsOverlap(entry.bounds, bounds),
+    )
+    .slice(0, MAX_AREA_COUNT)
+    .map((entry) => entry.id);
+}
+
+function createCluster(
+  pointIndex: PointIndex,
+  { properties, geometry }: PointFeature<Placement | ClusterProperties>,
+  zoomLevel: number,
+): Cluster {
+  if (!('cluster' in properties)) {
+    return {
+      position: properties.position,
+      recordCount: 1,
+      expansionZoom: null,
+      ids: [properties.id],
+    };
+  }
+  const { cluster_id: clusterId, point_count: recordCount } = properties;
+  const position = geometry.coordinates as Position;
+  const expansionZoom = Math.max(pointIndex.getClusterExpansionZoom(clusterId), zoomLevel + 1);
+  if (expansionZoom <= MAX_CLUSTER_ZOOM) return { position, recordCount, expansionZoom, ids: [] };
+
+  const ids = pointIndex.getLeaves(clusterId, Infinity).map((leaf) => leaf.properties.id);
+  return { position, recordCount, expansionZoom: null, ids };
+}
+
+function selectClusters(pointIndex: PointIndex, bounds: Bounds, zoom: number): Cluster[] {
+  const zoomLevel = Math.min(Math.round(zoom), MAX_CLUSTER_ZOOM);
+  let clusterZoom = zoomLevel;
+  let points = pointIndex.getClusters(bounds, clusterZoom);
+  while (points.length > MAX_MARKER_COUNT && clusterZoom > 0) {
+    clusterZoom -= 1;
+    points = pointIndex.getClusters(bounds, clusterZoom);
+  }
+  return points.map((point) => createCluster(pointIndex, point, zoomLevel));
+}
+
+/** All layers are clustered together, so that no marker hides one of another layer. */
+export function createClusterIndex(placements: readonly Placement[]): ClusterIndex {
+  const pointIndex: PointIndex = new Supercluster({
+    maxZoom: MAX_CLUSTER_ZOOM,
+    radius: CLUSTER_RADIUS_PIXELS,
+    extent: TILE_SIZE,
+  });
+  pointIndex.load(
+    placements.map((placement) => ({
+      type: 'Feature',
+      properties: placement,
+      geometry: { type: 'Point', coordinates: placement.position },
+    })),
+  );
+  const areaEntries = placements
+    .filter(({ geometry }) => geometry.type !== 'Point')
+    .map(createAreaEntry)
+    .sort((first, second) => second.spanDegrees - first.spanDegrees);
+
+  return {
+    selectViewport: (bounds, zoom) => ({
+      clusters: selectClusters(pointIndex, bounds, zoom),
+      areaIds: selectAreaIds(areaEntries, bounds, zoom),
+    }),
+  };
+}

@@ -1,0 +1,35 @@
+import { getRepresentativePosition } from '../geometry';
+import type { AreaGeometry, Geometry, Position } from '../geometry';
+import type { MapLayer } from './layers';
+
+/** Where a record is, and nothing else. An index of these outlasts edits to names and statuses. */
+export interface Placement {
+  layer: MapLayer;
+  id: string;
+  geometry: Geometry;
+  position: Position;
+}
+
+export interface LocatedRecord {
+  id: string;
+  boundary?: AreaGeometry | null;
+  location: Geometry | null;
+}
+
+export function getRecordGeometry(record: LocatedRecord): Geometry | null {
+  return record.boundary ?? record.location;
+}
+
+/** `null` for a record that has no location. */
+export function createPlacement(layer: MapLayer, record: LocatedRecord): Placement | null {
+  const geometry = getRecordGeometry(record);
+  return (
+    geometry && { layer, id: record.id, geometry, position: getRepresentativePosition(geometry) }
+  );
+}
+
+export function listPlacements(layer: MapLayer, records: readonly LocatedRecord[]): Placement[] {
+  return records
+    .map((record) => createPlacement(layer, record))
+    .filter((placement) => placement !== null);
+}

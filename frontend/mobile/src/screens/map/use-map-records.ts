@@ -1,0 +1,44 @@
+import {
+  MAP_LAYERS,
+  createPlacementSet,
+  hasSamePlacements,
+  listPlacements,
+} from '@siltline/domain/map';
+import type { MapRecords, PlacementSet } from '@siltline/domain/map';
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { useRecords, useToday } from '../../sync';
+
+/** Follows the store only while the screen is focused, so that saves elsewhere cost nothing. */
+export function useMapRecords(): MapRecords {
+  const projects = useRecords('projects');
+  const bmps = useRecords('bmps');
+  const complaints = useRecords('complaints');
+  const bmpTypes = useRecords('bmp-types');
+  const workItems = useRecords('work-items');
+  const today = useToday();
+  const latestRecords = useMemo(
+    () => ({ projects, bmps, complaints, bmpTypes, workItems, today }),
+    [projects, bmps, complaints, bmpTypes, workItems, today],
+  );
+
+  const isFocused = useIsFocused();
+  const [records, setRecords] = useState(latestRecords);
+  if (isFocused && records !== latestRecords) setRecords(latestRecords);
+  return records;
+}
+
+/** Keeps its indexes until a record is added, moved or removed. */
+export function usePlacementSet(records: MapRecords): PlacementSet {
+  const placements = useMemo(
+    () => MAP_LAYERS.flatMap((layer) => listPlacements(layer, records[layer])),
+    [records],
+  );
+  const [placementSet, setPlacementSet] = useState(() => createPlacementSet(placements));
+  const isCurrent = useMemo(
+    () => hasSamePlacements(placementSet, placements),
+    [placementSet, placements],
+  );
+  if (!isCurrent) setPlacementSet(createPlacementSet(placements));
+  return placementSet;
+}
