@@ -1,7 +1,8 @@
-import { mkdtemp, readdir, rm, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, readdir, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
+import { brotliCompressSync } from 'node:zlib';
 import { getDatabaseUrl } from '@siltline/dev/testing/database';
 import { withConnection } from '@siltline/dev/testing/postgres';
 import { startServer, startTestServer } from '@siltline/dev/testing/server';
@@ -16,6 +17,8 @@ let server, webDirectory, admin;
 beforeAll(async () => {
   webDirectory = await mkdtemp(path.join(tmpdir(), 'siltline-web-'));
   await writeFile(path.join(webDirectory, 'index.html'), '<title>Siltline</title>');
+  await mkdir(path.join(webDirectory, 'assets'));
+  await writeFile(path.join(webDirectory, 'assets/app.css.br'), brotliCompressSync('body{}'));
   server = await startTestServer({ environment: { WEB_DIRECTORY: webDirectory } });
   ({ admin } = await createOrganization({}, server));
 });
@@ -63,6 +66,15 @@ it('serves the web app at each of its routes, also over plain HTTP', async () =>
   expect(response.text).toBe('<title>Siltline</title>');
   expect(response.headers['content-security-policy']).not.toContain('upgrade-insecure-requests');
   expect((await createAnonymousClient(server).get('/')).headers.location).toBe('/app/');
+});
+
+it('serves a precompressed asset, and 404 for a missing one', async () => {
+  const client = createAnonymousClient(server);
+
+  const response = await client.get('/app/assets/app.css').set('Accept-Encoding', 'gzip, br');
+
+  expect(response.text).toBe('body{}');
+  expect((await client.get('/app/assets/old.js')).status).toBe(404);
 });
 
 it('logs a request with its id and without secrets', async () => {

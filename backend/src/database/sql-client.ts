@@ -40,14 +40,6 @@ export class SqlClient {
     return (await this.sendStatement(query, options)).rows as Row[];
   }
 
-  $executeRaw(query: Sql | TemplateStringsArray, ...values: unknown[]): Promise<number> {
-    return this.executeStatement('raw' in query ? sql(query, ...values) : query);
-  }
-
-  $queryRaw<Rows>(query: Sql): Promise<Rows> {
-    return this.queryRawRows(query) as Promise<Rows>;
-  }
-
   private sendStatement({ text, values }: Sql, options?: StatementOptions): Promise<QueryResult> {
     const name = options?.isPrepared ? getStatementName(text) : undefined;
     return this.connection.query({ name, text, values });

@@ -2,11 +2,24 @@ import type { CalendarDate } from '@siltline/domain/dates';
 import { createLoadFactors } from '@siltline/domain/loads';
 import { createBmpView } from '@siltline/domain/maintenance';
 import { OPEN_WORK_ITEM_STATUSES } from '@siltline/domain/schemas';
-import type { Bmp, BmpView } from '@siltline/domain/schemas';
+import type { Bmp, BmpType, BmpView, LoadingRate, ResourceName } from '@siltline/domain/schemas';
 import type { RecordStore } from '../database/record-store';
+import { buildSelectList, getTableName } from '../database/record-tables';
 import { sql } from '../database/sql';
 import type { Sql } from '../database/sql';
 import { PREPARED } from '../database/sql-client';
+
+interface ViewInputs {
+  bmpTypes: BmpType[];
+  loadingRates: LoadingRate[];
+  openCountsByBmpId: Record<string, number> | null;
+}
+
+function selectRecordArray({ catalog, organizationId }: RecordStore, resource: ResourceName): Sql {
+  return sql`SELECT coalesce(json_agg(fields), '[]') FROM (
+    SELECT ${buildSelectList(catalog[resource])} FROM ${getTableName(resource)} record
+    WHERE organization_id = ${organizationId}::uuid AND deleted_at IS NULL) fields`;
+}
 
 function selectOpenWorkItems(organizationId: string): Sql {
   return sql`SELECT bmp_id FROM work_items
@@ -19,19 +32,17 @@ export async function createBmpViews(
   bmps: Bmp[],
   today: CalendarDate,
 ): Promise<BmpView[]> {
-  const [bmpTypes, loadingRates, counts] = await Promise.all([
-    store.listRecords('bmp-types'),
-    store.listRecords('loading-rates'),
-    store.queryRows<{ bmpId: string; count: number }>(
-      sql`SELECT bmp_id AS "bmpId", count(*) FROM (${selectOpenWorkItems(store.organizationId)}) item
-          WHERE bmp_id = ANY(${bmps.map((bmp) => bmp.id)}::uuid[]) GROUP BY bmp_id`,
-      PREPARED,
-    ),
-  ]);
+  const [{ bmpTypes, loadingRates, openCountsByBmpId }] = (await store.queryRows(
+    sql`SELECT (${selectRecordArray(store, 'bmp-types')}) AS "bmpTypes",
+          (${selectRecordArray(store, 'loading-rates')}) AS "loadingRates",
+          json_object_agg(bmp_id, count) AS "openCountsByBmpId"
+        FROM (SELECT bmp_id, count(*) FROM (${selectOpenWorkItems(store.organizationId)}) item
+              WHERE bmp_id = ANY(${bmps.map((bmp) => bmp.id)}::uuid[]) GROUP BY bmp_id) counts`,
+    PREPARED,
+  )) as [ViewInputs];
   const factors = createLoadFactors(bmpTypes, loadingRates);
-  const countsByBmpId = new Map(counts.map(({ bmpId, count }) => [bmpId, count]));
   return bmps.map((bmp) =>
-    createBmpView(bmp, { factors, today, openWorkItemCount: countsByBmpId.get(bmp.id) ?? 0 }),
+    createBmpView(bmp, { factors, today, openWorkItemCount: openCountsByBmpId?.[bmp.id] ?? 0 }),
   );
 }
 

@@ -1,4 +1,4 @@
-import { createValidationError, parseInput } from '@siltline/domain/errors';
+import { createValidationError } from '@siltline/domain/errors';
 import {
   allowBlank,
   createIdSchema,

@@ -8,7 +8,8 @@ const MAX_PASSWORD_LENGTH = 72;
 
 export const emailSchema = createRequiredTextSchema('Enter an email address.')
   .toLowerCase()
-  .regex(z.regexes.html5Email, 'Enter an email address, such as name@example.com.');
+  .regex(z.regexes.html5Email, 'Enter an email address, such as name@example.com.')
+  .meta({ example: 'name@example.com' });
 
 const existingPasswordSchema = z.string('Enter your password.').min(1, 'Enter your password.');
 
