@@ -45,7 +45,7 @@ export function listScheduleDetails(
       value: intervalDays === null ? null : formatCount(intervalDays, 'day'),
     },
     {
-      label: 'Next inspection due',
+      label: 'Inspection due',
       value: daysUntilDue === null ? null : formatDate(addCalendarDays(today, daysUntilDue)),
     },
   ];

@@ -2,18 +2,12 @@ import { selectConnectedBmps } from '../bmps';
 import { calculateCreditsAtRisk, createDrainageNetwork, mapPollutants } from '../credits';
 import type { Position } from '../geometry';
 import { POLLUTANTS, roundLoadLb } from '../loads';
-import { formatEnumValue } from '../text';
 import { findDueEntries } from './entries';
 import type { DueEntry, DueInputs } from './entries';
 import type { DueState } from './schedules';
 
 export const DUE_ORDERS = ['urgency', 'credit_at_risk', 'distance'] as const;
 export type DueOrder = (typeof DUE_ORDERS)[number];
-
-export const DUE_ORDER_OPTIONS = DUE_ORDERS.map((value) => ({
-  value,
-  label: formatEnumValue(`by_${value}`),
-}));
 
 export interface DueQuery {
   order: DueOrder;

@@ -55,7 +55,7 @@ it('includes other projects when Mine is turned off', async () => {
 it('orders by credit at risk', async () => {
   await openDueList();
 
-  await press('By credit at risk');
+  await press('Credit at risk');
 
   expect(listEntryNames()).toEqual(['Large cell', 'Small cell', 'Near cell']);
   expect(screen.getByText('1,360.0')).toBeVisible();
@@ -65,7 +65,7 @@ it('orders by distance from the phone', async () => {
   const phone = await openDueList();
   phone.location.position = { latitude: 38, longitude: -78, accuracyMeters: 5 };
 
-  await press('By distance');
+  await press('Distance');
 
   expect(listEntryNames()).toEqual(['Near cell', 'Large cell', 'Small cell']);
   expect(screen.getByText('0.7 mi · Oak Ridge')).toBeVisible();
@@ -75,7 +75,7 @@ it('keeps the order of urgency when location access is denied', async () => {
   const phone = await openDueList();
   phone.location.permission = 'denied';
 
-  await press('By distance');
+  await press('Distance');
 
   expect(screen.getByText(/^Location access is off/)).toBeVisible();
   expect(listEntryNames()).toEqual(['Small cell', 'Large cell', 'Near cell']);

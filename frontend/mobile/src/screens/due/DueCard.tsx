@@ -59,7 +59,7 @@ export function DueCard({
           {!isSite && projectBmpIds.length > 1 && (
             <Button
               variant="text"
-              label={`All ${formatCount(projectBmpIds.length, 'BMP')} here`}
+              label={`All ${projectBmpIds.length} due here`}
               accessibilityLabel={`Inspect ${formatCount(projectBmpIds.length, 'BMP')} at ${entry.projectName}`}
               onPress={() => startInspection(projectBmpIds)}
             />

@@ -1,9 +1,16 @@
-import { DUE_ORDER_OPTIONS, DUE_STATES } from '@siltline/domain/due';
+import { DUE_ORDERS, DUE_STATES } from '@siltline/domain/due';
 import type { DueEntry, DueOrder, DueState } from '@siltline/domain/due';
 import { formatCount, formatEnumValue, groupDigits } from '@siltline/domain/text';
 import { useMemo, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { Chip, ChipGroup, ListScreen, useSyncedList } from '../../components';
+import {
+  AppText,
+  Chip,
+  ChipGroup,
+  ListScreen,
+  createEnumOptions,
+  useSyncedList,
+} from '../../components';
 import { useCurrentUser, useRecordsBy, useSettings } from '../../sync';
 import { DueCard } from './DueCard';
 import { OriginNotice } from './OriginNotice';
@@ -85,7 +92,11 @@ export function DueList({ header }: { header?: ReactNode }): ReactElement {
       header={
         <>
           {header}
-          <ChipGroup options={DUE_ORDER_OPTIONS} value={order} onChange={changeOrder} />
+          <ChipGroup options={createEnumOptions(DUE_ORDERS)} value={order} onChange={changeOrder}>
+            <AppText variant="label" color="secondary" className="self-center">
+              By
+            </AppText>
+          </ChipGroup>
           {order === 'distance' && <OriginNotice status={origin.status} onRetry={locateOrigin} />}
         </>
       }

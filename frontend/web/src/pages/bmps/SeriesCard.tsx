@@ -43,7 +43,7 @@ export function SeriesCard({
       <div className="flex flex-wrap items-center gap-3">
         {upstreamBmps.length > 0 && (
           <>
-            <div className="space-y-2">
+            <div className="-m-1 max-h-80 space-y-2 overflow-y-auto p-1">
               {upstreamBmps.map((upstreamBmp) => (
                 <NeighborLink key={upstreamBmp.id} bmp={upstreamBmp} />
               ))}

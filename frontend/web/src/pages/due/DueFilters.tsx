@@ -1,7 +1,10 @@
-import { DUE_ORDER_OPTIONS } from '@siltline/domain/due';
+import { DUE_ORDERS } from '@siltline/domain/due';
 import type { User } from '@siltline/domain/schemas';
+import { formatEnumValue } from '@siltline/domain/text';
 import type { ChangeEvent, ComponentProps, ReactElement } from 'react';
 import { RecordPicker, Select, useSession } from '../../components';
+
+const ORDER_OPTIONS = DUE_ORDERS.map((value) => ({ value, label: formatEnumValue(`by_${value}`) }));
 
 const KIND_OPTIONS = [
   { value: 'site', label: 'Construction sites' },
@@ -44,7 +47,7 @@ export function DueFilters({ values, users, onChange }: DueFiltersProps): ReactE
       />
       <Select
         aria-label="Order"
-        options={DUE_ORDER_OPTIONS}
+        options={ORDER_OPTIONS}
         value={values.order}
         onChange={(event) => onChange({ order: event.target.value, originProjectId: '' })}
       />

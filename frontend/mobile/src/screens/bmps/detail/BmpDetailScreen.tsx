@@ -1,13 +1,11 @@
-import { explainLoads } from '@siltline/domain/loads';
 import type { ReactElement } from 'react';
 import { Button, DeleteButton, MissingRecordState, Screen, useHeader } from '../../../components';
 import type { ScreenProps } from '../../../navigation/param-list';
 import { useRecord } from '../../../sync';
-import { useLoadFactors } from '../../load-factors/use-load-factors';
-import { LoadsCard } from '../LoadsCard';
 import { CreditSection } from './CreditSection';
 import { DetailsCard } from './DetailsCard';
 import { InspectionsSection } from './InspectionsSection';
+import { LoadsCard } from './LoadsCard';
 import { LocationCard } from './LocationCard';
 import { SummaryCard } from './SummaryCard';
 import { WorkItemsSection } from './WorkItemsSection';
@@ -15,7 +13,6 @@ import { WorkItemsSection } from './WorkItemsSection';
 export function BmpDetailScreen({ navigation, route }: ScreenProps<'BmpDetail'>): ReactElement {
   const { id } = route.params;
   const bmp = useRecord('bmps', id);
-  const factors = useLoadFactors();
   useHeader(
     'BMP',
     bmp ? { label: 'Edit', onPress: () => navigation.navigate('BmpForm', { id }) } : undefined,
@@ -33,9 +30,9 @@ export function BmpDetailScreen({ navigation, route }: ScreenProps<'BmpDetail'>)
       }
     >
       <SummaryCard bmp={bmp} />
-      <LoadsCard explanation={explainLoads(bmp, factors)} />
-      <CreditSection bmpId={id} />
       <WorkItemsSection bmp={bmp} />
+      <LoadsCard bmp={bmp} />
+      <CreditSection bmpId={id} />
       <InspectionsSection bmp={bmp} />
       <DetailsCard bmp={bmp} />
       <LocationCard bmp={bmp} />

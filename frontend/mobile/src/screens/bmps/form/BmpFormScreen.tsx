@@ -1,4 +1,4 @@
-import { BMP_FIELD_HINTS, describeDefaultInterval, explainDraftLoads } from '@siltline/domain/bmps';
+import { BMP_FIELD_HINTS, describeDefaultInterval } from '@siltline/domain/bmps';
 import { OWNERSHIPS, RECORDED_BMP_STATUSES } from '@siltline/domain/schemas';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -16,16 +16,15 @@ import {
 import type { ScreenProps } from '../../../navigation/param-list';
 import { useLoadFactors } from '../../load-factors/use-load-factors';
 import { LocationField } from '../../map/LocationField';
-import { LoadsCard } from '../LoadsCard';
 import { DownstreamField } from './DownstreamField';
 import { DrainageCard } from './DrainageCard';
 
 export function BmpFormScreen({ route }: ScreenProps<'BmpForm'>): ReactElement {
   const form = useRecordForm('bmps', route.params);
   const factors = useLoadFactors();
-  const [status, removedDate, bmpTypeId, drainageAcres, landUse, additionalLandUses] = useWatch({
+  const [status, removedDate, bmpTypeId] = useWatch({
     control: form.control,
-    name: ['status', 'removedDate', 'bmpTypeId', 'drainageAcres', 'landUse', 'additionalLandUses'],
+    name: ['status', 'removedDate', 'bmpTypeId'],
   });
   return (
     <RecordFormScreen form={form} hasDeleteButton={false}>
@@ -44,13 +43,6 @@ export function BmpFormScreen({ route }: ScreenProps<'BmpForm'>): ReactElement {
         )}
       </Card>
       <DrainageCard />
-      <LoadsCard
-        isDraft
-        explanation={explainDraftLoads(
-          { bmpTypeId, drainageAcres, landUse, additionalLandUses },
-          factors,
-        )}
-      />
       <Card title="Where it is">
         <LocationField name="location" label="Location" allowsPolygon />
         <RecordField name="watershedId" label="Watershed" resource="watersheds" isOptional />

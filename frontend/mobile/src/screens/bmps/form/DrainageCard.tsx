@@ -1,14 +1,25 @@
-import { BMP_FIELD_HINTS } from '@siltline/domain/bmps';
+import { BMP_FIELD_HINTS, explainDraftLoads } from '@siltline/domain/bmps';
+import { formatLoad } from '@siltline/domain/loads';
 import type { ReactElement } from 'react';
-import { useFieldArray } from 'react-hook-form';
+import { useFieldArray, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { Button, Card, NumberField } from '../../../components';
+import { Button, Card, Notice, NumberField } from '../../../components';
+import { PollutantFigures } from '../../load-factors/PollutantFigures';
+import { useLoadFactors } from '../../load-factors/use-load-factors';
 import { LandUseField } from './LandUseField';
 
+/** The loads are above their inputs, where the keyboard does not cover them. */
 export function DrainageCard(): ReactElement {
   const { fields, append, remove } = useFieldArray({ name: 'additionalLandUses' });
+  const { lines, missingInputs } = explainDraftLoads(useWatch(), useLoadFactors());
   return (
     <Card title="Drainage">
+      <PollutantFigures
+        caption="Estimated loads, lb/yr"
+        formatValue={({ label }) =>
+          formatLoad(lines.find((line) => line.label === label)?.loadLb ?? null)
+        }
+      />
       <LandUseField
         name="landUse"
         label="Land use"
@@ -44,6 +55,7 @@ export function DrainageCard(): ReactElement {
           </View>
         );
       })}
+      {missingInputs.length > 0 && <Notice tone="neutral" message={missingInputs.join('\n')} />}
       <Button
         variant="secondary"
         icon="add-outline"
