@@ -8,7 +8,7 @@ import type { AnyRecord, ConflictNote, RecordOf, ResourceName } from '../schemas
 import { createActivityEntries, createConflictNote } from './activity';
 import { checkNoDependents, checkReferences, checkUniqueField } from './integrity';
 import { mergeChanges } from './merge';
-import type { Mutation } from './mutation';
+import type { FieldValues, Mutation } from './mutation';
 import { parseBaseValues, parseChanges } from './parse-changes';
 
 export interface MutationResult<Name extends ResourceName = ResourceName> {
@@ -39,16 +39,18 @@ function createRuleContext(
 ): RuleContext<ResourceName> {
   const eventTime = getEventTime(mutation, environment.now);
   return {
-    ...environment,
     previous,
     eventTime,
     getEventDate: () => getLocalDate(eventTime, environment.timeZone),
     hasChanged: (field) => !previous || !dequal(previous[field], record[field]),
+    // On Node 20, a literal that starts with a spread and then adds keys is several times slower.
+    ...environment,
   };
 }
 
-async function createEmptyRecord(
+async function createInitialRecord(
   mutation: Mutation,
+  changes: FieldValues,
   { reader, user, now }: WriteEnvironment,
 ): Promise<AnyRecord> {
   const { resource, id } = mutation;
@@ -62,6 +64,7 @@ async function createEmptyRecord(
     updatedAt: now,
     deletedAt: null,
     ...serverFields,
+    ...changes,
   } as AnyRecord;
 }
 
@@ -75,7 +78,7 @@ async function evaluateSave(
   const definition = getDefinition(resource);
 
   const changes = parseChanges(mutation);
-  const original = previous ?? (await createEmptyRecord(mutation, environment));
+  const original = previous ?? (await createInitialRecord(mutation, changes, environment));
   const baseValues = previous ? parseBaseValues(mutation) : {};
   const { values, overwrites } = mergeChanges(original, { resource, changes, baseValues });
   const merged = { ...original, ...values, updatedAt: now };
