@@ -41,7 +41,7 @@ export class PlacementCache {
   }
 
   private async refreshPlacements(): Promise<PlacementSet> {
-    const clock = await readClock(this.store, null);
+    const clock = await readClock(this.store);
     // A database restore changes the epoch or sets the clock back.
     const isContinuous = clock.epoch === this.clock.epoch && clock.time >= this.clock.time;
     const since = isContinuous ? this.clock.time : EARLIEST_TIME;

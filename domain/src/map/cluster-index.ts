@@ -13,6 +13,7 @@ const MAX_AREA_COUNT = 150;
 /** Records that still overlap at this zoom, within about 10 m, are listed in one callout. */
 const MAX_CLUSTER_ZOOM = 19;
 const CLUSTER_RADIUS_PIXELS = 44;
+const MIN_ZOOM_STEP = 2;
 /** A smaller area would be hidden by its own marker. */
 const MIN_AREA_PIXELS = 14;
 
@@ -69,8 +70,14 @@ function createCluster(
   }
   const { cluster_id: clusterId, point_count: recordCount } = properties;
   const position = geometry.coordinates as Position;
-  const expansionZoom = Math.max(pointIndex.getClusterExpansionZoom(clusterId), zoomLevel + 1);
-  if (expansionZoom <= MAX_CLUSTER_ZOOM) return { position, recordCount, expansionZoom, ids: [] };
+  const splitZoom = pointIndex.getClusterExpansionZoom(clusterId);
+  if (zoomLevel < MAX_CLUSTER_ZOOM && splitZoom <= MAX_CLUSTER_ZOOM) {
+    const expansionZoom = Math.min(
+      MAX_CLUSTER_ZOOM,
+      Math.max(splitZoom, zoomLevel + MIN_ZOOM_STEP),
+    );
+    return { position, recordCount, expansionZoom, ids: [] };
+  }
 
   const ids = pointIndex.getLeaves(clusterId, Infinity).map((leaf) => leaf.properties.id);
   return { position, recordCount, expansionZoom: null, ids };

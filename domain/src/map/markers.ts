@@ -8,7 +8,7 @@ export interface MapMarker {
   key: string;
   position: Position;
   recordCount: number;
-  /** The zoom at which a cluster splits, or `null` when zooming in would separate nothing. */
+  /** A zoom at which the cluster is split, or `null` when zooming in would separate nothing. */
   expansionZoom: number | null;
   /** The records for the callout. Empty unless `expansionZoom` is `null`. */
   features: FeatureSummary[];

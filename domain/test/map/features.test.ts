@@ -88,7 +88,7 @@ describe('selectViewport', () => {
       .filter((cluster) => cluster.recordCount > 1)
       .map((cluster) => cluster.expansionZoom);
 
-    expect(new Set(expansionZooms)).toEqual(new Set([17]));
+    expect(new Set(expansionZooms)).toEqual(new Set([18]));
   });
 
   it.each([10, 20])('lists all 300 BMPs at one position in one marker at zoom %d', (zoom) => {

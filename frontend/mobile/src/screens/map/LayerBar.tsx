@@ -25,9 +25,7 @@ function LegendDialog({ onClose }: { onClose: () => void }): ReactElement {
           ))}
         </View>
       ))}
-      <AppText color="secondary">
-        A number counts records that are close together. Tap it to see them.
-      </AppText>
+      <AppText color="secondary">Tap a number to see its records.</AppText>
     </Dialog>
   );
 }

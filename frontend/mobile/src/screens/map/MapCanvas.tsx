@@ -11,9 +11,7 @@ import type { BaseMap, MapViewProps } from '../../device/map/types';
 import { useSettings, useSyncStatus } from '../../sync';
 
 /** Past the zooms of the bundled tiles, whatever the platform has cached is better than nothing. */
-function useBaseMap(zoom: number): BaseMap {
-  const { isOnline } = useSyncStatus();
-  const { tileUrlTemplate } = useSettings();
+function selectBaseMap(isOnline: boolean, tileUrlTemplate: string | null, zoom: number): BaseMap {
   if (isOnline) {
     return tileUrlTemplate
       ? { source: 'server', urlTemplate: tileUrlTemplate }
@@ -31,7 +29,8 @@ export function MapCanvas({
   const { MapView } = useDependencies();
   const isFocused = useIsFocused();
   const [zoom, setZoom] = useState(Infinity);
-  const baseMap = useBaseMap(zoom);
+  const { isOnline } = useSyncStatus();
+  const baseMap = selectBaseMap(isOnline, useSettings().tileUrlTemplate, zoom);
 
   function reportViewport(viewport: Viewport): void {
     setZoom(viewport.zoom);
@@ -41,13 +40,13 @@ export function MapCanvas({
   return (
     <View className="flex-1 bg-input">
       {isFocused && <MapView {...mapProps} baseMap={baseMap} onViewportIdle={reportViewport} />}
-      {baseMap.source === 'bundle' && (
+      {!isOnline && (
         <AppText
           variant="caption"
           color="secondary"
           className="absolute bottom-0 right-0 bg-card px-1.5"
         >
-          {manifest.attribution}
+          {baseMap.source === 'bundle' ? manifest.attribution : 'No offline map at this zoom'}
         </AppText>
       )}
     </View>
