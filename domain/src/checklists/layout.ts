@@ -31,7 +31,7 @@ export interface QuestionGroup {
 /** The answer that `response` amounts to. For a number or a choice, `response.value` decides. */
 export function evaluateAnswer(
   item: ChecklistItem,
-  response: ChecklistResponse | undefined,
+  response: Pick<ChecklistResponse, 'answer' | 'value'> | undefined,
 ): Answer | null {
   if (!response) return null;
   if (response.answer === 'na') return item.allowsNotApplicable === false ? null : 'na';
@@ -106,4 +106,8 @@ export function buildQuestionGroups(
     }
   }
   return groups;
+}
+
+export function listQuestions(groups: readonly QuestionGroup[]): Question[] {
+  return groups.flatMap((group) => group.questions);
 }

@@ -1,38 +1,46 @@
 import type { FieldErrors } from '../errors';
+import { isBlank } from '../schemas';
 import type { InspectionContent, InspectionResult, TemplateContent } from '../schemas';
-import { buildQuestionGroups } from './layout';
+import { buildQuestionGroups, listQuestions } from './layout';
 import type { Question, QuestionGroup } from './layout';
 
-/** Returns what `question` still needs before submission, or `null` when it is complete. */
-export function findQuestionError({
-  item,
-  bmp,
-  response,
-  answer,
-  isAnswered,
-}: Question): string | null {
-  const name = bmp ? `"${item.text}" for ${bmp.name}` : `"${item.text}"`;
-  if (!isAnswered) return `Answer ${name}.`;
-  if (answer !== 'fail') return null;
-  const missingParts = [
-    item.requiresPhotoOnFail && !response?.photoIds.length && 'a photo',
-    item.requiresNoteOnFail && !response?.note && 'a note',
-  ].filter(Boolean);
-  return missingParts.length > 0 ? `Add ${missingParts.join(' and ')} to ${name}.` : null;
+export const NO_QUESTIONS_MESSAGE = 'Choose at least one BMP of a type that this checklist covers.';
+
+/** The key of a question's message in `FieldErrors`. */
+export function getResponseField(responseKey: string): string {
+  return `responses.${responseKey}`;
 }
 
-/** Lists all that blocks submission, in form order. An item's field is `responses.<responseKey>`. */
+/** What a failed question still needs, such as "a photo and a note". Empty when it needs nothing. */
+export function describeMissingEvidence({ item, response, answer }: Question): string {
+  if (answer !== 'fail') return '';
+  const missingParts = [
+    item.requiresPhotoOnFail && !response?.photoIds.length && 'a photo',
+    item.requiresNoteOnFail && isBlank(response?.note) && 'a note',
+  ];
+  return missingParts.filter(Boolean).join(' and ');
+}
+
+/** Returns what `question` still needs before submission, or `null` when it is complete. */
+export function findQuestionError(question: Question): string | null {
+  const { item, bmp, isAnswered } = question;
+  const name = bmp ? `"${item.text}" for ${bmp.name}` : `"${item.text}"`;
+  if (!isAnswered) return `Answer ${name}.`;
+  const missingEvidence = describeMissingEvidence(question);
+  return missingEvidence ? `Add ${missingEvidence} to ${name}.` : null;
+}
+
+/** Lists all that blocks submission, in form order. */
 export function findSubmissionErrors(
   template: TemplateContent,
   inspection: InspectionContent,
 ): FieldErrors {
   if (inspection.siteInaccessible) return {};
-  const fieldErrors: FieldErrors = {};
-  for (const question of buildQuestionGroups(template, inspection).flatMap(
-    (group) => group.questions,
-  )) {
+  const questions = listQuestions(buildQuestionGroups(template, inspection));
+  const fieldErrors: FieldErrors = questions.length === 0 ? { bmpIds: NO_QUESTIONS_MESSAGE } : {};
+  for (const question of questions) {
     const message = findQuestionError(question);
-    if (message) fieldErrors[`responses.${question.responseKey}`] = message;
+    if (message) fieldErrors[getResponseField(question.responseKey)] = message;
   }
   if (template.certificationStatement && !inspection.certification) {
     fieldErrors.certification = 'Confirm the certification with your name and certificate number.';
@@ -41,7 +49,7 @@ export function findSubmissionErrors(
 }
 
 export function listFailures(groups: QuestionGroup[]): Question[] {
-  return groups.flatMap((group) => group.questions).filter(({ answer }) => answer === 'fail');
+  return listQuestions(groups).filter(({ answer }) => answer === 'fail');
 }
 
 /** A failed critical item suggests non-compliant, and any other failure suggests minor issues. */

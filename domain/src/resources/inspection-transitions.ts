@@ -5,9 +5,14 @@ import {
   suggestResult,
 } from '../checklists';
 import { addCalendarDays } from '../dates';
-import { createForbiddenError, createRuleError, createValidationError } from '../errors';
+import {
+  createForbiddenError,
+  createRuleError,
+  createValidationError,
+  parseInput,
+} from '../errors';
 import type { RecordReader } from '../repository';
-import { inspectionSchema } from '../schemas';
+import { inspectionSchema, reopeningSchema } from '../schemas';
 import type { InspectedBmp, Inspection, InspectionValues, TemplateVersion } from '../schemas';
 import type { RuleContext } from './definition';
 import { checkPhotos, listPhotoIds } from './inspection-photos';
@@ -60,9 +65,10 @@ export async function getInspectedBmps(
   inspection: Inspection,
   reader: RecordReader,
 ): Promise<InspectedBmp[]> {
+  const knownBmpsById = new Map(inspection.inspectedBmps.map((bmp) => [bmp.id, bmp]));
   const inspectedBmps: InspectedBmp[] = [];
   for (const id of inspection.bmpIds) {
-    const knownBmp = inspection.inspectedBmps.find((bmp) => bmp.id === id);
+    const knownBmp = knownBmpsById.get(id);
     if (knownBmp) {
       inspectedBmps.push(knownBmp);
       continue;
@@ -117,9 +123,7 @@ export function reopenInspection(
   }
   if (user.role !== 'admin')
     throw createForbiddenError('Only an administrator can reopen an inspection.');
-  if (!inspection.reopenReason) {
-    throw createValidationError({ reopenReason: 'Give the reason for reopening this inspection.' });
-  }
+  parseInput(reopeningSchema, inspection);
   const { id, createdAt, createdBy, updatedAt, deletedAt, previousSubmissions, ...content } =
     inspection;
   return {

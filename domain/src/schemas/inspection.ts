@@ -47,6 +47,17 @@ export const certificationSchema = z.object({
   certificateNumber: createRequiredTextSchema('Enter your certificate number.'),
 });
 
+export type Certification = z.output<typeof certificationSchema>;
+
+const MAX_REOPEN_REASON_LENGTH = 2000;
+
+export const reopeningSchema = z.object({
+  reopenReason: createRequiredTextSchema(
+    'Give the reason for reopening this inspection.',
+    MAX_REOPEN_REASON_LENGTH,
+  ),
+});
+
 export const inspectionSchema = z.object({
   projectId: projectIdSchema,
   templateId: createIdSchema('Choose a checklist.'),
@@ -74,7 +85,7 @@ export const inspectionSchema = z.object({
     .default([]),
   result: allowBlank(z.enum(INSPECTION_RESULTS, 'Choose an overall result.')),
   certification: allowBlank(certificationSchema),
-  reopenReason: createOptionalTextSchema(2000),
+  reopenReason: createOptionalTextSchema(MAX_REOPEN_REASON_LENGTH),
 });
 
 export type InspectionValues = z.output<typeof inspectionSchema>;

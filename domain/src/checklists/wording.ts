@@ -1,0 +1,50 @@
+import type { ChecklistItem } from '../schemas';
+import { formatEnumValue } from '../text';
+import type { Question, QuestionGroup } from './layout';
+
+export function getGroupTitle({ section, bmp }: QuestionGroup): string {
+  const title = section?.title ?? 'Checklist';
+  return bmp ? `${title}: ${bmp.name}` : title;
+}
+
+function formatMeasurement(value: number, { unit }: ChecklistItem): string {
+  if (!unit) return String(value);
+  return unit === '%' ? `${value}%` : `${value} ${unit}`;
+}
+
+/** The number with its unit, the chosen option or the text. `null` for other items and for N/A. */
+export function describeValue({ item, response, answer, isAnswered }: Question): string | null {
+  const hasValue =
+    (item.answerType ?? 'pass_fail') !== 'pass_fail' && isAnswered && answer !== 'na';
+  const value = hasValue ? response?.value : null;
+  return typeof value === 'number' ? formatMeasurement(value, item) : (value ?? null);
+}
+
+/** For example "Pass", "Fail: 14 in" or "Not answered". */
+export function describeAnswer(question: Question): string {
+  const parts = [question.answer && formatEnumValue(question.answer), describeValue(question)];
+  return parts.filter(Boolean).join(': ') || 'Not answered';
+}
+
+/** The status for a question's badge. Answered text has none. */
+export function getAnswerStatus({ answer, isAnswered }: Question): string | null {
+  return isAnswered ? answer : 'not_answered';
+}
+
+export function describeLimits(item: ChecklistItem): string | null {
+  const { answerType, minimum, maximum } = item;
+  if (answerType !== 'number') return null;
+  if (maximum === undefined) {
+    return minimum === undefined ? null : `Passes at ${formatMeasurement(minimum, item)} or more`;
+  }
+  return minimum === undefined
+    ? `Passes at ${formatMeasurement(maximum, item)} or less`
+    : `Passes from ${minimum} to ${formatMeasurement(maximum, item)}`;
+}
+
+/** What an item was judged by, such as "Critical · Passes at 6 in or less · Permit 4.2". */
+export function describeCriteria(item: ChecklistItem): string {
+  return [item.critical && 'Critical', describeLimits(item), item.regulationReference]
+    .filter(Boolean)
+    .join(' · ');
+}

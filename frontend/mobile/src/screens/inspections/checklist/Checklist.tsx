@@ -1,0 +1,141 @@
+import { FlashList } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
+import { calculateProgress, describeProgress, getGroupTitle } from '@siltline/domain/checklists';
+import type { QuestionGroup, ResponseChange } from '@siltline/domain/checklists';
+import { getResponseKey } from '@siltline/domain/schemas';
+import { memo, useCallback, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import type { ComponentType, ReactElement, ReactNode, Ref } from 'react';
+import { View } from 'react-native';
+import type { ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { shallow } from 'zustand/shallow';
+import { BulkPassButton } from './BulkPassButton';
+import { ChecklistToolbar } from './ChecklistToolbar';
+import { GroupHeading } from './GroupHeading';
+import type { ChecklistItemProps } from './ItemCard';
+import { ProgressHeader } from './ProgressHeader';
+import { buildRows } from './rows';
+import type { ChecklistRow } from './rows';
+import { SectionSheet } from './SectionSheet';
+import { useChecklistScroller } from './use-checklist-scroller';
+import type { ChecklistScroller } from './use-checklist-scroller';
+
+/** Keeps the caret clear of the toolbar, which sits above the keyboard, with room for an error line. */
+const KEYBOARD_OFFSET = 128;
+
+function renderScrollView(props: ScrollViewProps): ReactElement {
+  return <KeyboardAwareScrollView {...props} bottomOffset={KEYBOARD_OFFSET} />;
+}
+
+type MemoizedItemProps = ChecklistItemProps & Pick<ChecklistProps, 'ItemComponent'>;
+
+/** Every answer rebuilds each `question`, but the fields of the others keep their identity. */
+const MemoizedItem = memo(
+  ({ ItemComponent, ...props }: MemoizedItemProps) => <ItemComponent {...props} />,
+  ({ question: previousQuestion, ...previousProps }, { question, ...props }) =>
+    shallow(previousQuestion, question) && shallow(previousProps, props),
+);
+
+interface ChecklistProps extends Pick<ChecklistItemProps, 'showsErrors' | 'onChange'> {
+  groups: QuestionGroup[];
+  ItemComponent: ComponentType<ChecklistItemProps>;
+  /** Shown beside the progress. */
+  badge?: ReactNode;
+  header?: ReactNode;
+  footer?: ReactNode;
+  onSubmit: () => void;
+  /** Called once the list can scroll. */
+  onLoad?: () => void;
+  ref?: Ref<ChecklistScroller>;
+}
+
+/** Fills its parent and reads no records. A new `onChange` renders every mounted item again. */
+export function Checklist(props: ChecklistProps): ReactElement {
+  const { groups, ItemComponent, showsErrors, header, footer, onChange } = props;
+  const rows = useMemo(() => buildRows(groups), [groups]);
+  const listRef = useRef<FlashListRef<ChecklistRow>>(null);
+  const { scroller, targetKey } = useChecklistScroller(listRef, rows);
+  const [bulkPassesByRowKey, setBulkPassesByRowKey] = useState<Record<string, ResponseChange[]>>(
+    {},
+  );
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const openSheet = useCallback(() => setIsSheetOpen(true), []);
+  useImperativeHandle(props.ref, () => scroller, [scroller]);
+
+  const changeResponses = useCallback(
+    (changes: ResponseChange[]) => {
+      for (const change of changes) scroller.setCurrentKey(getResponseKey(change));
+      onChange(changes);
+    },
+    [scroller, onChange],
+  );
+
+  function renderRow(row: ChecklistRow): ReactElement {
+    switch (row.type) {
+      case 'group_start':
+        return (
+          <GroupHeading
+            title={getGroupTitle(row.group)}
+            progressText={describeProgress(calculateProgress(row.group.questions))}
+          />
+        );
+      case 'question':
+        return (
+          <MemoizedItem
+            // A recycled row must not carry typed text or an open camera over to another item.
+            key={row.key}
+            ItemComponent={ItemComponent}
+            question={row.question}
+            isTarget={row.question.responseKey === targetKey}
+            showsErrors={showsErrors}
+            onChange={changeResponses}
+          />
+        );
+      case 'group_end':
+        return (
+          <BulkPassButton
+            group={row.group}
+            appliedChanges={bulkPassesByRowKey[row.key]}
+            onPass={(changes) => {
+              setBulkPassesByRowKey({ ...bulkPassesByRowKey, [row.key]: changes });
+              changeResponses(changes);
+            }}
+            onUndo={(changes) => {
+              setBulkPassesByRowKey({ ...bulkPassesByRowKey, [row.key]: [] });
+              onChange(changes);
+            }}
+          />
+        );
+    }
+  }
+
+  return (
+    <View className="flex-1 bg-page">
+      <ProgressHeader groups={groups} badge={props.badge} />
+      <FlashList
+        ref={listRef}
+        data={rows}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.type}
+        renderItem={({ item }) => <View className="px-4 pt-3">{renderRow(item)}</View>}
+        renderScrollComponent={renderScrollView}
+        ListHeaderComponent={header ? <View className="gap-3 px-4 pt-4">{header}</View> : null}
+        ListFooterComponent={<View className="gap-3 p-4">{footer}</View>}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        onLoad={props.onLoad}
+      />
+      <ChecklistToolbar
+        isComplete={groups.every(({ questions }) =>
+          questions.every(({ isAnswered }) => isAnswered),
+        )}
+        onOpenSections={openSheet}
+        onNext={scroller.scrollToNextUnanswered}
+        onSubmit={props.onSubmit}
+      />
+      {isSheetOpen && (
+        <SectionSheet groups={groups} scroller={scroller} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </View>
+  );
+}

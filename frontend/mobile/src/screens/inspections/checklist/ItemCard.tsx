@@ -1,0 +1,114 @@
+import { createResponseChange, describeMissingEvidence } from '@siltline/domain/checklists';
+import type { Question, ResponseChange } from '@siltline/domain/checklists';
+import { useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText, Badge, CARD_SHADOW, Notice, TextInput, joinDetails } from '../../../components';
+import { usePalette } from '../../../theme/use-palette';
+import { AnswerInput } from './AnswerInput';
+import { ItemAction } from './ItemAction';
+
+/** What `Checklist` passes to the component of each item. */
+export interface ChecklistItemProps {
+  question: Question;
+  /** Whether the inspector has just jumped to this item. */
+  isTarget: boolean;
+  /** Marks a missing answer, photo or note as an error. */
+  showsErrors: boolean;
+  onChange: (changes: ResponseChange[]) => void;
+}
+
+interface ItemCardProps extends ChecklistItemProps {
+  saveError?: string;
+  isCameraBusy?: boolean;
+  onTakePhoto: () => void;
+  /** Shown above the answer. */
+  history?: ReactNode;
+  /** Shown below the note. */
+  children?: ReactNode;
+}
+
+function describeMissingInput(question: Question): string | null {
+  if (!question.isAnswered) return 'Answer this item.';
+  const missingEvidence = describeMissingEvidence(question);
+  return missingEvidence ? `A Fail here needs ${missingEvidence}.` : null;
+}
+
+export function ItemCard(props: ItemCardProps): ReactElement {
+  const { question, isTarget, showsErrors, saveError, onChange } = props;
+  const { item, bmp, response, responseKey, answer } = question;
+  const palette = usePalette();
+  const [note, setNote] = useState(response?.note || null);
+  const [isGuidanceOpen, setIsGuidanceOpen] = useState(false);
+
+  const isNoteOpen = note !== null || (answer === 'fail' && Boolean(item.requiresNoteOnFail));
+  const missingInput = describeMissingInput(question);
+  const error = saveError ?? (showsErrors ? missingInput : null);
+  const message = error ?? (question.isAnswered ? missingInput : null);
+  const restingBorderColor = isTarget && !question.isAnswered ? palette.primary : palette.card;
+  const subtitle = joinDetails(bmp?.name, item.regulationReference);
+
+  function changeNote(text: string): void {
+    setNote(text);
+    onChange([createResponseChange(question, { note: text })]);
+  }
+
+  return (
+    <View
+      testID={`item ${responseKey}`}
+      className="gap-3 rounded-2xl border-2 bg-card px-4 pb-1 pt-4"
+      style={{ ...CARD_SHADOW, borderColor: error ? palette.danger : restingBorderColor }}
+    >
+      <View className="gap-1.5">
+        <AppText variant="heading">{item.text}</AppText>
+        {Boolean(item.critical || subtitle) && (
+          <View className="flex-row items-center gap-2">
+            {item.critical && <Badge label="Critical" tone="warning" />}
+            <AppText variant="detail" color="secondary" className="flex-1">
+              {subtitle}
+            </AppText>
+          </View>
+        )}
+      </View>
+      {props.history}
+      <AnswerInput question={question} onChange={(change) => onChange([change])} />
+      {message !== null && <Notice tone={error ? 'error' : 'warning'} message={message} />}
+      {isNoteOpen && (
+        <TextInput
+          label="Note"
+          multiline
+          autoFocus={note === ''}
+          value={note ?? ''}
+          onChange={changeNote}
+        />
+      )}
+      {props.children}
+      <View className="-mx-2 -mt-2 flex-row flex-wrap">
+        {Boolean(item.guidance) && (
+          <ItemAction
+            label="Guidance"
+            icon={isGuidanceOpen ? 'chevron-up-outline' : 'help-circle-outline'}
+            itemText={item.text}
+            onPress={() => setIsGuidanceOpen(!isGuidanceOpen)}
+          />
+        )}
+        {!isNoteOpen && (
+          <ItemAction
+            label="Note"
+            icon="create-outline"
+            itemText={item.text}
+            onPress={() => setNote('')}
+          />
+        )}
+        <ItemAction
+          label="Photo"
+          icon="camera-outline"
+          itemText={item.text}
+          disabled={props.isCameraBusy}
+          onPress={props.onTakePhoto}
+        />
+      </View>
+      {isGuidanceOpen && <AppText className="-mt-2 pb-3">{item.guidance}</AppText>}
+    </View>
+  );
+}

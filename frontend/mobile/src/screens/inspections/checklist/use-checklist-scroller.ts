@@ -1,0 +1,73 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { findNextUnanswered, getResponseField } from '@siltline/domain/checklists';
+import { useLayoutEffect, useMemo, useRef, useState } from 'react';
+import type { RefObject } from 'react';
+import { AccessibilityInfo, Keyboard } from 'react-native';
+import type { ChecklistRow } from './rows';
+
+export interface ChecklistScroller {
+  scrollToTop(): void;
+  scrollToEnd(): void;
+  scrollToGroup(groupKey: string): void;
+  /** @param field The question's key in `FieldErrors`. */
+  scrollToQuestion(field: string): void;
+  /** Continues from the current question, and goes to the end once all are answered. */
+  scrollToNextUnanswered(): void;
+  setCurrentKey(responseKey: string): void;
+}
+
+const TOP_MARGIN = 12;
+
+/** `scroller` keeps its identity. `targetKey` is the response key of the last question scrolled to. */
+export function useChecklistScroller(
+  listRef: RefObject<FlashListRef<ChecklistRow> | null>,
+  rows: ChecklistRow[],
+): { scroller: ChecklistScroller; targetKey: string | null } {
+  const [targetKey, setTargetKey] = useState<string | null>(null);
+  const currentKeyRef = useRef<string | null>(null);
+  const rowsRef = useRef(rows);
+  useLayoutEffect(() => {
+    rowsRef.current = rows;
+  });
+
+  const scroller = useMemo((): ChecklistScroller => {
+    function scrollToRow(isMatch: (row: ChecklistRow) => boolean): void {
+      const index = rowsRef.current.findIndex(isMatch);
+      const row = rowsRef.current[index];
+      void listRef.current?.scrollToIndex({ index, animated: true, viewOffset: -TOP_MARGIN });
+      if (row?.type !== 'question') return;
+      currentKeyRef.current = row.question.responseKey;
+      setTargetKey(row.question.responseKey);
+      AccessibilityInfo.announceForAccessibility(row.question.item.text);
+    }
+
+    function scrollToEnd(): void {
+      listRef.current?.scrollToEnd({ animated: true });
+    }
+
+    return {
+      scrollToEnd,
+      scrollToTop: () => listRef.current?.scrollToTop({ animated: true }),
+      scrollToGroup: (groupKey) =>
+        scrollToRow((row) => row.type === 'group_start' && row.group.groupKey === groupKey),
+      scrollToQuestion: (field) =>
+        scrollToRow(
+          (row) => row.type === 'question' && getResponseField(row.question.responseKey) === field,
+        ),
+      scrollToNextUnanswered() {
+        Keyboard.dismiss();
+        const questions = rowsRef.current.flatMap((row) =>
+          row.type === 'question' ? row.question : [],
+        );
+        const next = findNextUnanswered(questions, currentKeyRef.current);
+        if (next) scrollToRow((row) => row.type === 'question' && row.question === next);
+        else scrollToEnd();
+      },
+      setCurrentKey(responseKey) {
+        currentKeyRef.current = responseKey;
+      },
+    };
+  }, [listRef]);
+
+  return { scroller, targetKey };
+}
