@@ -1,3 +1,4 @@
+import { addCalendarDays, getLocalDate } from '@siltline/domain/dates';
 import { createOrganization } from './harness';
 import { FUTURE_DATE, createParentRecords, createProject } from './record-fixtures';
 
@@ -60,6 +61,27 @@ describe('GET /due-list', () => {
     const { body } = await inspector.get('/due-list', { order: 'credit_at_risk', limit: 1 });
 
     expect(body).toMatchObject({ items: [{ name: 'Pond' }], totalCount: 2, hasMore: true });
+  });
+
+  it('includes the last day that counts as due soon, and a BMP that is about to be removed', async () => {
+    const { admin: client } = await createOrganization();
+    const { projectId, bmpTypeId } = await createParentRecords(client);
+    const [{ timeZone }] = (await client.get('/settings')).body.items;
+    const getDate = (dayOffset) =>
+      addCalendarDays(getLocalDate(new Date().toISOString(), timeZone), dayOffset);
+    const values = { projectId, bmpTypeId, status: 'installed', installDate: getDate(0) };
+    await client.createRecord('bmps', {
+      ...values,
+      name: 'Day 1',
+      maintenanceIntervalDays: 1,
+      removedDate: getDate(3),
+    });
+    await client.createRecord('bmps', { ...values, name: 'Day 7', maintenanceIntervalDays: 7 });
+    await client.createRecord('bmps', { ...values, name: 'Day 8', maintenanceIntervalDays: 8 });
+
+    const { body } = await client.get('/due-list');
+
+    expect(body.items).toMatchObject([{ name: 'Day 1' }, { name: 'Day 7' }]);
   });
 
   it('measures distances from a project', async () => {

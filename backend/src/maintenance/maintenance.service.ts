@@ -12,7 +12,7 @@ import type { Actor } from '../auth/actor';
 import { Database } from '../database/database';
 import type { RecordStore } from '../database/record-store';
 import type { DueRequest } from './due-query';
-import { BMP_INPUT_FIELDS, readDueRecords, readLoadFactors, readSeries } from './queries';
+import { BMP_INPUT_FIELDS, readDueInputs, readLoadFactors, readSeries } from './queries';
 
 async function readProjectPosition(store: RecordStore, projectId: string): Promise<Position> {
   const project = await store.getRecord('projects', projectId);
@@ -30,16 +30,13 @@ async function readProjectPosition(store: RecordStore, projectId: string): Promi
 export class MaintenanceService {
   constructor(private readonly database: Database) {}
 
-  getDueList(
-    { organizationId, settings, today }: Actor,
-    { originProjectId, ...query }: DueRequest,
-  ): Promise<DuePage> {
-    return this.database.runReadTransaction(organizationId, async (store) => {
+  getDueList(actor: Actor, { originProjectId, ...query }: DueRequest): Promise<DuePage> {
+    return this.database.runReadTransaction(actor.organizationId, async (store) => {
       const origin = originProjectId
         ? await readProjectPosition(store, originProjectId)
         : undefined;
-      const records = await readDueRecords(store, origin !== undefined);
-      return buildDueList({ ...records, settings, today }, { ...query, origin });
+      const inputs = await readDueInputs(store, actor, origin !== undefined);
+      return buildDueList(inputs, { ...query, origin });
     });
   }
 
