@@ -8,10 +8,14 @@ import type {
   PhotoRecord,
   PreviousSubmission,
   TemplateContent,
+  WorkItem,
 } from '../schemas';
 import { formatEnumValue, formatList } from '../text';
 import { buildQuestionGroups } from './layout';
 import type { QuestionGroup } from './layout';
+
+export const REOPENING_EXPLANATION =
+  "The inspection goes back to its inspector's drafts, and does not count until it is submitted again. What was submitted stays readable, with your reason.";
 
 export interface RecordContext {
   timeZone: string;
@@ -39,6 +43,16 @@ export function findSubmission(
 ): Inspection | PreviousSubmission | null {
   if (submissionNumber === undefined) return inspection;
   return inspection.previousSubmissions[submissionNumber - 1] ?? null;
+}
+
+/** An earlier submission does not list the work items that were raised after it was reopened. */
+export function listSubmissionWorkItems(
+  content: Inspection | PreviousSubmission,
+  inspectionWorkItems: readonly WorkItem[],
+): WorkItem[] {
+  return inspectionWorkItems
+    .filter(({ createdAt }) => !('reopenedAt' in content) || createdAt <= content.reopenedAt)
+    .sort((first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt));
 }
 
 /** A visit without access has no questions, whatever was answered before that was recorded. */

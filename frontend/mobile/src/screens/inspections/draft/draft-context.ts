@@ -1,0 +1,71 @@
+import { findPreviousFindings } from '@siltline/domain/checklists';
+import type { Finding } from '@siltline/domain/checklists';
+import { isCompletedInspection } from '@siltline/domain/schemas';
+import type { Inspection, TemplateVersion } from '@siltline/domain/schemas';
+import { createContext, useContext, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import type { TextInputProps } from '../../../components';
+import { useAccount, useAccountState, useRecordsBy } from '../../../sync';
+import { createDraftEditor } from './draft-editor';
+import type { DraftEditor } from './draft-editor';
+
+/** Holds nothing that an answer changes, so that an answer renders none of its consumers again. */
+export interface Draft {
+  inspectionId: string;
+  projectId: string;
+  template: TemplateVersion;
+  editor: DraftEditor;
+  previousFindings: ReadonlyMap<string, Finding>;
+}
+
+export const DraftContext = createContext<Draft | null>(null);
+
+export function useDraftContextValue(inspection: Inspection, template: TemplateVersion): Draft {
+  const { id: inspectionId, projectId, templateId, date } = inspection;
+  const account = useAccount();
+  const [editor] = useState(() => createDraftEditor(account, inspectionId));
+  const versions = useRecordsBy('template-versions', 'templateId', templateId);
+  const completedInspections = useAccountState(
+    useShallow(() =>
+      account.repository
+        .findRecords('inspections', 'projectId', projectId)
+        .filter(isCompletedInspection),
+    ),
+  );
+  return useMemo(() => {
+    const previousFindings = findPreviousFindings(
+      { templateId, date },
+      completedInspections,
+      versions,
+    );
+    return { inspectionId, projectId, template, editor, previousFindings };
+  }, [inspectionId, projectId, templateId, date, template, editor, completedInspections, versions]);
+}
+
+export function useDraft(): Draft {
+  const draft = useContext(DraftContext);
+  if (!draft) throw new Error('useDraft requires a DraftContext provider.');
+  return draft;
+}
+
+export function useSaveError(field: string): string | undefined {
+  return useStore(useDraft().editor.saveErrors, (errors) => errors[field]);
+}
+
+/** Binds a text input to `field`. The input keeps the text as typed, which the save trims or parses. */
+export function useDraftText(
+  field: 'weather' | 'rainfallInches' | 'attendees' | 'notes',
+  savedValue: string | number | null,
+): Pick<TextInputProps, 'value' | 'error' | 'onChange'> {
+  const { editor } = useDraft();
+  const [text, setText] = useState(String(savedValue ?? ''));
+  return {
+    value: text,
+    error: useSaveError(field),
+    onChange(newText) {
+      setText(newText);
+      void editor.saveField(field, newText);
+    },
+  };
+}

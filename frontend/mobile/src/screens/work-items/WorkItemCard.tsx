@@ -1,0 +1,52 @@
+import { countDaysBetween, formatDate } from '@siltline/domain/dates';
+import type { CalendarDate } from '@siltline/domain/dates';
+import { isWorkItemOpen } from '@siltline/domain/schemas';
+import type { WorkItem } from '@siltline/domain/schemas';
+import { formatCount } from '@siltline/domain/text';
+import type { ReactElement } from 'react';
+import { Badge, ListCard, StatusBadge, SyncBadge, joinDetails } from '../../components';
+import { useOpenRecord } from '../../navigation/use-open-record';
+import { useRecord, useToday } from '../../sync';
+
+export function isOverdue(workItem: WorkItem, today: CalendarDate): boolean {
+  return isWorkItemOpen(workItem) && workItem.dueDate < today;
+}
+
+export function sortByDueDate(workItems: readonly WorkItem[]): WorkItem[] {
+  return [...workItems].sort((first, second) => countDaysBetween(second.dueDate, first.dueDate));
+}
+
+interface WorkItemCardProps {
+  workItem: WorkItem;
+  showsProject?: boolean;
+}
+
+export function WorkItemCard({ workItem, showsProject }: WorkItemCardProps): ReactElement {
+  const openRecord = useOpenRecord();
+  const today = useToday();
+  const project = useRecord('projects', workItem.projectId);
+  const bmp = useRecord('bmps', workItem.bmpId);
+  return (
+    <ListCard
+      title={workItem.description.split('\n')[0] ?? ''}
+      subtitle={joinDetails(
+        `Due ${formatDate(workItem.dueDate)}`,
+        showsProject && project?.name,
+        bmp?.name,
+      )}
+      badges={
+        <>
+          <StatusBadge status={workItem.status} />
+          {isOverdue(workItem, today) && (
+            <Badge
+              tone="error"
+              label={`${formatCount(countDaysBetween(workItem.dueDate, today), 'day')} overdue`}
+            />
+          )}
+          <SyncBadge id={workItem.id} />
+        </>
+      }
+      onPress={() => openRecord('work-items', workItem.id)}
+    />
+  );
+}
