@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { InspectionPdfController } from './inspection-pdf.controller';
+import { InspectionPdfService } from './inspection-pdf.service';
 
-@Module({})
+@Module({ controllers: [InspectionPdfController], providers: [InspectionPdfService] })
 export class InspectionPdfModule {}

@@ -1,0 +1,40 @@
+import { Injectable, StreamableFile } from '@nestjs/common';
+import { getPdfFileName } from '@siltline/domain/checklists';
+import type { Actor } from '../auth/actor';
+import { Database } from '../database/database';
+import { PDF_CONTENT_TYPE } from '../pdf/render-pdf';
+import { PhotoStorage } from '../photos/photo-storage';
+import { loadPrintedInspection } from './load-printed-inspection';
+import { renderInspectionPdf } from './render-inspection-pdf';
+
+@Injectable()
+export class InspectionPdfService {
+  constructor(
+    private readonly database: Database,
+    private readonly photoStorage: PhotoStorage,
+  ) {}
+
+  async createPdf(
+    { organizationId, settings }: Actor,
+    id: string,
+    submissionNumber?: number,
+  ): Promise<StreamableFile> {
+    const { organizationName, timeZone } = settings;
+    const inspection = await this.database.runReadTransaction(organizationId, (store) =>
+      loadPrintedInspection(store, { id, submissionNumber, timeZone }),
+    );
+    const pdf = await renderInspectionPdf({
+      ...inspection,
+      inspectionId: id,
+      organizationName,
+      printedAt: new Date().toISOString(),
+      getFilePath: (photoId) => this.photoStorage.getFilePath(organizationId, photoId),
+    });
+    const { permitNo } = inspection.project;
+    const fileName = getPdfFileName(inspection.content, { permitNo, timeZone, submissionNumber });
+    return new StreamableFile(pdf, {
+      type: PDF_CONTENT_TYPE,
+      disposition: `attachment; filename="${fileName}"`,
+    });
+  }
+}
