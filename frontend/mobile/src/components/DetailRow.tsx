@@ -17,7 +17,7 @@ export function DetailRow({ label, value, onPress }: DetailRowProps): ReactEleme
       <AppText variant="detail" color="secondary" className="max-w-[50%]">
         {label}
       </AppText>
-      <AppText color={isLink ? 'primary' : 'default'} className="flex-1 text-right">
+      <AppText color={isLink ? 'primary' : 'default'} className="min-w-0 flex-1 text-right">
         {value || '—'}
       </AppText>
     </View>

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { Dialog as PaperDialog, Portal } from 'react-native-paper';
+import { usePalette } from '../theme/use-palette';
 import { AppText } from './AppText';
 
 interface DialogProps {
@@ -22,6 +23,7 @@ export function Dialog({
   onDismiss,
   children,
 }: DialogProps): ReactElement {
+  const { border } = usePalette();
   useEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
@@ -29,7 +31,7 @@ export function Dialog({
         testID="dialog"
         visible
         onDismiss={onDismiss}
-        style={{ borderRadius: 16, maxHeight: '85%' }}
+        style={{ borderRadius: 16, borderWidth: 1, borderColor: border, maxHeight: '85%' }}
       >
         <ScrollView className="grow-0" contentContainerClassName="gap-3 px-6">
           <AppText variant="title" role="heading">

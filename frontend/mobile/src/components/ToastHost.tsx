@@ -14,7 +14,7 @@ const DURATIONS_MS: Record<ToastTone, number> = { success: 2000, info: 4000, err
 
 function renderToast({ type, text1 = '' }: ToastConfigParams<unknown>): ReactElement {
   return (
-    <View className="w-full px-4">
+    <View pointerEvents="none" className="w-full px-4">
       <Notice tone={type as ToastTone} message={text1} />
     </View>
   );
@@ -22,7 +22,7 @@ function renderToast({ type, text1 = '' }: ToastConfigParams<unknown>): ReactEle
 
 const TOAST_CONFIG: ToastConfig = { success: renderToast, info: renderToast, error: renderToast };
 
-/** Shows toasts below the header, so that they never cover its buttons. */
+/** Shows toasts below the header, where they cover none of its buttons. Taps pass through them. */
 export function ToastHost(): ReactElement {
   return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + HEADER_HEIGHT} />;
 }

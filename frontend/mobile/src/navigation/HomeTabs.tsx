@@ -36,7 +36,7 @@ export function HomeTabs(): ReactElement {
         headerTitleAlign: 'left',
         headerTitleStyle: { fontSize: 22, fontWeight: '700' },
         tabBarInactiveTintColor: palette.secondaryText,
-        tabBarLabelStyle: { fontSize: 11, fontWeight: '600', marginHorizontal: -5 },
+        tabBarLabelStyle: { fontSize: 11 },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
     >

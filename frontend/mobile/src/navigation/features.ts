@@ -2,7 +2,6 @@ import type { Role } from '@siltline/domain/schemas';
 import { BMP_ROUTES } from '../screens/bmps/routes';
 import { COMPLAINT_ROUTES } from '../screens/complaints/routes';
 import { CONTACT_ROUTES } from '../screens/contacts/routes';
-import { DUE_ROUTES } from '../screens/due/routes';
 import { FINANCE_ROUTES } from '../screens/finance/routes';
 import { INSPECTION_ROUTES } from '../screens/inspections/routes';
 import { LOAD_FACTOR_ROUTES } from '../screens/load-factors/routes';
@@ -25,7 +24,6 @@ const FEATURES = [
   INSPECTION_ROUTES,
   MAP_ROUTES,
   REPORT_ROUTES,
-  DUE_ROUTES,
   BMP_ROUTES,
   WORK_ITEM_ROUTES,
   COMPLAINT_ROUTES,

@@ -7,7 +7,6 @@ import type {
 import type { BmpParams } from '../screens/bmps/routes';
 import type { ComplaintParams } from '../screens/complaints/routes';
 import type { ContactParams } from '../screens/contacts/routes';
-import type { DueParams } from '../screens/due/routes';
 import type { FinanceParams } from '../screens/finance/routes';
 import type { InspectionParams } from '../screens/inspections/routes';
 import type { LoadFactorParams } from '../screens/load-factors/routes';
@@ -36,7 +35,6 @@ export type RootParamList = {
   InspectionParams &
   MapParams &
   ReportParams &
-  DueParams &
   BmpParams &
   WorkItemParams &
   ComplaintParams &

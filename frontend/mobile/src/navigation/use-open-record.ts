@@ -41,7 +41,8 @@ export function useOpenRecord(): (resource: ResourceName, id: string) => void {
   return useCallback(
     (resource, id) => {
       const route = DETAIL_ROUTES[resource] ?? FORM_ROUTES[resource];
-      if (route) navigation.dispatch(StackActions.push(route, { id }));
+      // After the first tap of a double tap, the calling screen is no longer focused.
+      if (route && navigation.isFocused()) navigation.dispatch(StackActions.push(route, { id }));
     },
     [navigation],
   );

@@ -28,7 +28,7 @@ export function createPaperTheme(colorScheme: ColorScheme): MD3Theme {
       outline: palette.tones.neutral.border,
       outlineVariant: palette.border,
       error: palette.danger,
-      backdrop: `${PALETTES.dark.page}99`,
+      backdrop: 'rgba(0, 0, 0, 0.55)',
       elevation: {
         level0: 'transparent',
         level1: palette.card,

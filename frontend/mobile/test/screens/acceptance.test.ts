@@ -22,7 +22,7 @@ describe.each(API_KINDS)('with the %s', (apiKind) => {
     await press('I have an invitation code');
     await enterTexts({
       Email: `${organization.invitationCode}@example.com`,
-      'Choose a password': 'a long password',
+      'New password': 'a long password',
       'Invitation code': organization.invitationCode,
       'Your name': 'Dana Whitlock',
     });

@@ -115,6 +115,31 @@ describe('a record form', () => {
     expect(screen.getByLabelText('Address')).toHaveDisplayValue('12 Mill Road');
   });
 
+  it('keeps typed text when a field crashes', async () => {
+    const location = { type: 'Point', coordinates: [-77.9, 38.55] };
+    await office.createRecord('complaints', {
+      projectId,
+      description: 'Mud',
+      receivedDate: office.today,
+      location,
+    });
+    const phone = await openSection('Complaints');
+    await press('Mud');
+    await enterText('Description', 'Mud on Mill Road');
+    const { MapView } = phone;
+    const errorLog = jest.spyOn(console, 'error').mockImplementation();
+
+    phone.MapView = () => {
+      throw new Error('The map crashed.');
+    };
+    await chooseOption('Status', 'Investigating');
+    errorLog.mockRestore();
+    phone.MapView = MapView;
+    await press('Try again');
+
+    expect(screen.getByLabelText('Description')).toHaveDisplayValue('Mud on Mill Road');
+  });
+
   it('lists the open work item that blocks the Closed status', async () => {
     await office.createRecord('work-items', {
       projectId,

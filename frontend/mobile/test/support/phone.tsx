@@ -55,8 +55,7 @@ export function createPhone({ serverUrl, adapter }: Organization) {
     await runAction(() => undefined);
   }
 
-  return {
-    ...devices,
+  return Object.assign(devices, {
     launchApp,
     async restartApp() {
       screen.unmount();
@@ -69,7 +68,7 @@ export function createPhone({ serverUrl, adapter }: Organization) {
     setFault(selector: FaultSelector) {
       selectFault = selector;
     },
-  };
+  });
 }
 
 export type Phone = ReturnType<typeof createPhone>;

@@ -1,3 +1,4 @@
+import { getChangedValues } from '@siltline/domain/mutations';
 import type { PhotoParentType, PhotoRecord, ResourceName } from '@siltline/domain/schemas';
 import type { ReactElement } from 'react';
 import type { FormParams } from '../../navigation/form-params';
@@ -17,7 +18,7 @@ interface PhotoChanges {
 const FIELD_NAME = 'photoChanges';
 const NO_CHANGES: PhotoChanges = { addedIds: [], removedIds: [] };
 
-type PhotoForm = Pick<RecordForm<ResourceName>, 'recordId' | 'getValues'>;
+type PhotoForm = Pick<RecordForm<ResourceName>, 'recordId' | 'getValues' | 'formState'>;
 
 export function getPhotoChanges(form: PhotoForm): PhotoChanges {
   return form.getValues(FIELD_NAME) ?? NO_CHANGES;
@@ -49,6 +50,11 @@ export function PhotoField({
   );
   const photos = useRecordsBy('photo-records', 'parentId', form.recordId);
 
+  function getRecoveryParams(): FormParams {
+    const { changes } = getChangedValues(form.formState.defaultValues ?? {}, form.getValues());
+    return { newId: form.recordId, draftValues: changes };
+  }
+
   function recordChange(list: keyof PhotoChanges, { id }: PhotoRecord): void {
     const changes = getPhotoChanges(form);
     onChange({ ...changes, [list]: [...changes[list], id] });
@@ -62,10 +68,7 @@ export function PhotoField({
         photoIds={photos.map(({ id }) => id).filter((id) => !value.removedIds.includes(id))}
         allowsFiles={allowsFiles}
         isReadOnly={frameProps.disabled}
-        getRecoveryParams={(): FormParams => ({
-          newId: form.recordId,
-          draftValues: form.getValues(),
-        })}
+        getRecoveryParams={getRecoveryParams}
         onAdd={(photo) => {
           recordChange('addedIds', photo);
           onAdd?.(photo);

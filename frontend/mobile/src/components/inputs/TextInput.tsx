@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useState } from 'react';
+import { TextInput as NativeTextInput, View } from 'react-native';
 import type { TextInputProps as NativeTextInputProps } from 'react-native';
 import { TextInput as PaperTextInput } from 'react-native-paper';
 import { usePalette } from '../../theme/use-palette';
+import { AppText } from '../AppText';
 import { InputFrame } from './InputFrame';
 import type { InputFrameProps } from './InputFrame';
 
@@ -53,21 +55,40 @@ export function TextInput(props: TextInputProps): ReactElement {
       onPress={() => setIsRevealed(!isRevealed)}
     />
   );
+
+  // Paper's own affixes are hidden while the input is empty, which is when the unit matters most.
+  function renderNativeInput(nativeProps: NativeTextInputProps): ReactElement {
+    return (
+      <View className="grow flex-row">
+        {Boolean(prefix) && (
+          <AppText color="secondary" className="-mr-3 self-center pl-4">
+            {prefix}
+          </AppText>
+        )}
+        <NativeTextInput {...nativeProps} style={[nativeProps.style, { flex: 1, minWidth: 0 }]} />
+        {Boolean(unit) && (
+          <AppText color="secondary" className="-ml-3 self-center pr-4">
+            {unit}
+          </AppText>
+        )}
+      </View>
+    );
+  }
+
   return (
     <InputFrame {...props}>
       <PaperTextInput
         {...inputProps}
         mode="outlined"
         accessibilityLabel={label}
+        accessibilityHint={error ?? unit}
         onChangeText={onChange}
         editable={!disabled}
         error={Boolean(error)}
         secureTextEntry={secureTextEntry && !isRevealed}
         placeholderTextColor={palette.secondaryText}
-        left={prefix ? <PaperTextInput.Affix text={prefix} /> : undefined}
-        right={
-          secureTextEntry ? revealButton : unit ? <PaperTextInput.Affix text={unit} /> : undefined
-        }
+        right={secureTextEntry ? revealButton : undefined}
+        render={renderNativeInput}
         outlineStyle={{ borderRadius: 12 }}
         style={[
           { backgroundColor: disabled ? palette.card : palette.input },

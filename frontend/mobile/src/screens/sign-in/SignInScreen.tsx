@@ -76,7 +76,7 @@ export function SignInScreen(): ReactElement {
             <>
               <PasswordField
                 name="password"
-                label="Choose a password"
+                label="New password"
                 hint={`At least ${MIN_PASSWORD_LENGTH} characters.`}
                 autoComplete="new-password"
               />

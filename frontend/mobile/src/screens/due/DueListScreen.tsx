@@ -1,6 +1,0 @@
-import type { ReactElement } from 'react';
-import { DueList } from './DueList';
-
-export function DueListScreen(): ReactElement {
-  return <DueList />;
-}
