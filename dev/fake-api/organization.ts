@@ -28,6 +28,9 @@ export interface FakeOrganization {
   /** Every version of every record, in the order of `updatedAt`. */
   log: readonly LogEntry[];
   restoreCount: number;
+  /** The log entries that one page of `GET /changes` covers. */
+  changesPageSize: number;
+  hasMutation(mutationId: string): boolean;
   getSettings(): Settings;
   /** Saves without the write rules, under the next `updatedAt`. */
   saveRecord(resource: ResourceName, record: AnyRecord): void;
@@ -96,6 +99,8 @@ export function createFakeOrganization(
     photoFiles: new Map(),
     log,
     restoreCount: 0,
+    changesPageSize: 2000,
+    hasMutation: (mutationId) => mutationIds.has(mutationId),
     getSettings,
     saveRecord(resource, values) {
       const record = { ...values, updatedAt: takeTimestamp() };

@@ -5,10 +5,10 @@ import { createErrorResponse, createResponse } from './responses';
 import { ROUTES } from './routes';
 import type { FakeRequest } from './types';
 
-function matchPath(pattern: string, path: string): FakeRequest['params'] | null {
-  const match = new RegExp(`^${pattern.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`).exec(path);
-  return match && { ...match.groups };
-}
+const COMPILED_ROUTES = ROUTES.map((route) => ({
+  route,
+  pathPattern: new RegExp(`^${route.path.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`),
+}));
 
 function readQuery({ params = {} }: InternalAxiosRequestConfig): FakeRequest['query'] {
   const entries = Object.entries(params).filter(([, value]) => value != null);
@@ -16,12 +16,12 @@ function readQuery({ params = {} }: InternalAxiosRequestConfig): FakeRequest['qu
 }
 
 function routeRequest(config: InternalAxiosRequestConfig, accounts: FakeAccounts): unknown {
-  for (const route of ROUTES) {
-    const params =
-      route.method === config.method?.toUpperCase() && matchPath(route.path, config.url ?? '');
-    if (!params) continue;
+  for (const { route, pathPattern } of COMPILED_ROUTES) {
+    const match =
+      route.method === config.method?.toUpperCase() && pathPattern.exec(config.url ?? '');
+    if (!match) continue;
     const body: unknown = typeof config.data === 'string' ? JSON.parse(config.data) : config.data;
-    const request = { params, query: readQuery(config), body, accounts };
+    const request = { params: { ...match.groups }, query: readQuery(config), body, accounts };
     if (route.isPublic) return route.handleRequest(request);
     const accessToken = String(config.headers.Authorization).replace('Bearer ', '');
     return route.handleRequest({ ...request, ...accounts.getActor(accessToken) });

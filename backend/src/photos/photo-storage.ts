@@ -22,6 +22,10 @@ export class PhotoStorage {
     return path.join(this.storageDirectory, organizationId, photoId.slice(-2), photoId);
   }
 
+  async hasFile(organizationId: string, photoId: string): Promise<boolean> {
+    return (await stat(this.getFilePath(organizationId, photoId)).catch(() => null)) !== null;
+  }
+
   /** Hard-links `sourcePath` durably into the storage. A file that is already stored is kept. */
   async storeFile(organizationId: string, photoId: string, sourcePath: string): Promise<void> {
     const filePath = this.getFilePath(organizationId, photoId);

@@ -21,6 +21,7 @@ import { MutationsService } from './mutations.service';
 import { RecordListService } from './record-list.service';
 import {
   creationBodySchema,
+  deletionQuerySchema,
   parseRecordPath,
   parseResourceName,
   updateBodySchema,
@@ -93,10 +94,12 @@ export class RecordsController {
     @CurrentActor() actor: Actor,
     @Param('resource') name: string,
     @Param('id') id: string,
+    @Query() query: unknown,
   ): Promise<MutationResponse> {
     return this.mutations.applyMutation(actor, {
       operation: 'delete',
       ...parseRecordPath(name, id),
+      ...parseInput(deletionQuerySchema, query),
       changes: {},
     });
   }

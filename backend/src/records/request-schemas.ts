@@ -9,7 +9,10 @@ import {
 import type { ResourceName } from '@siltline/domain/schemas';
 import { z } from 'zod';
 
-const mutationIdSchema = createRequiredTextSchema('mutationId must be a unique string.', 200);
+export const mutationIdSchema = createRequiredTextSchema(
+  'mutationId must be a unique string.',
+  200,
+);
 const fieldValuesSchema = z.record(z.string(), z.unknown(), 'Expected an object of field values.');
 
 export const updateBodySchema = z.object({
@@ -22,6 +25,8 @@ export const updateBodySchema = z.object({
 export const creationBodySchema = updateBodySchema
   .omit({ baseValues: true })
   .extend({ id: createIdSchema('id must be a UUID.') });
+
+export const deletionQuerySchema = z.object({ mutationId: mutationIdSchema.optional() });
 
 export function parseResourceName(name: string): ResourceName {
   if (isResourceName(name)) return name;

@@ -1,11 +1,9 @@
-import type { ChangesResponse } from '@siltline/domain/api';
+import type { ChangesResponse, SentWork } from '@siltline/domain/api';
 import { DomainError } from '@siltline/domain/errors';
 import type { AnyRecord, Inspection, PhotoRecord, ResourceName } from '@siltline/domain/schemas';
 import { findLatestInspections } from '@siltline/mobile/src/sync/replication/latest-inspections';
 import type { LogEntry } from '../organization';
 import type { FakeActor, FakeRoute } from '../types';
-
-const PAGE_SIZE = 2000;
 
 function listLatestInspections({ organization }: FakeActor, projectId: string): Set<Inspection> {
   return findLatestInspections(
@@ -69,9 +67,9 @@ export function parseCursor(
 }
 
 function getChanges(actor: FakeActor, cursor: string | undefined): ChangesResponse {
-  const { log, restoreCount } = actor.organization;
+  const { log, restoreCount, changesPageSize } = actor.organization;
   const { initialLength, startIndex } = parseCursor(actor, cursor);
-  const endIndex = Math.min(startIndex + PAGE_SIZE, log.length);
+  const endIndex = Math.min(startIndex + changesPageSize, log.length);
   const changes: Partial<Record<ResourceName, AnyRecord[]>> = {};
   for (const [offset, entry] of log.slice(startIndex, endIndex).entries()) {
     for (const { resource, record } of listPulledRecords(
@@ -89,10 +87,25 @@ function getChanges(actor: FakeActor, cursor: string | undefined): ChangesRespon
   };
 }
 
+function findMissingWork({ organization }: FakeActor, work: SentWork): SentWork {
+  const { repository, photoFiles } = organization;
+  return {
+    mutationIds: work.mutationIds.filter((id) => !organization.hasMutation(id)),
+    photoIds: work.photoIds.filter(
+      (id) => !photoFiles.has(id) && !repository.getRecord('photo-records', id)?.deletedAt,
+    ),
+  };
+}
+
 export const CHANGE_ROUTES: FakeRoute[] = [
   {
     method: 'GET',
     path: '/changes',
     handleRequest: (request) => getChanges(request, request.query.cursor),
+  },
+  {
+    method: 'POST',
+    path: '/changes/missing',
+    handleRequest: (request) => findMissingWork(request, request.body as SentWork),
   },
 ];

@@ -22,6 +22,7 @@ async function saveMutation(
   const resource = getResource(request);
   const mutation = {
     id: params.id,
+    mutationId: query.mutationId,
     changes: {},
     ...(body as object),
     resource,

@@ -41,3 +41,12 @@ export interface ChangesResponse {
   cursor: string;
   hasMore: boolean;
 }
+
+export const MAX_SENT_WORK_ID_COUNT = 5000;
+
+/** The body of `POST /changes/missing`, and its response: the ids that the server lacks. */
+export interface SentWork {
+  mutationIds: string[];
+  /** Photo records whose files were uploaded. */
+  photoIds: string[];
+}

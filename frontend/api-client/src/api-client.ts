@@ -3,6 +3,7 @@ import type {
   ListQuery,
   ListResponse,
   MutationResponse,
+  SentWork,
   SessionResponse,
 } from '@siltline/domain/api';
 import type { Mutation } from '@siltline/domain/mutations';
@@ -36,7 +37,7 @@ export interface MutationRequest<Name extends ResourceName = ResourceName> exten
   cursor?: string | null;
 }
 
-export type UploadOptions = Pick<ApiRequest, 'onUploadProgress' | 'signal'>;
+export type UploadOptions = Pick<ApiRequest, 'onUploadProgress' | 'signal' | 'timeoutMs'>;
 
 export interface BinaryResponse {
   bytes: Uint8Array<ArrayBuffer>;
@@ -79,6 +80,8 @@ export interface ApiClient {
     mutation: MutationRequest<Name>,
   ): Promise<MutationResponse<Name>>;
   getChanges(cursor: string | null): Promise<ChangesResponse>;
+  /** The part of `work` that the server does not have. */
+  findMissingWork(work: SentWork): Promise<SentWork>;
 
   uploadPhoto(photoId: string, file: FilePart, options?: UploadOptions): Promise<{ url: string }>;
   /** `url` is the `url` of a photo record. */
@@ -91,15 +94,16 @@ const SIGN_OUT_TIMEOUT_MS = 5000;
 const MAX_PAGE_SIZE = 1000;
 
 function createMutationRequest(mutation: MutationRequest): ApiRequest {
-  const { resource, id, mutationId, changes, baseValues, clientTimestamp } = mutation;
+  const { resource, id, mutationId, changes, baseValues, clientTimestamp, cursor } = mutation;
   const body = { mutationId, changes, clientTimestamp };
+  const path = `/${resource}/${id}`;
   switch (mutation.operation) {
     case 'create':
-      return { method: 'POST', path: `/${resource}`, body: { ...body, id } };
+      return { method: 'POST', path: `/${resource}`, query: { cursor }, body: { ...body, id } };
     case 'update':
-      return { method: 'PATCH', path: `/${resource}/${id}`, body: { ...body, baseValues } };
+      return { method: 'PATCH', path, query: { cursor }, body: { ...body, baseValues } };
     case 'delete':
-      return { method: 'DELETE', path: `/${resource}/${id}` };
+      return { method: 'DELETE', path, query: { cursor, mutationId } };
   }
 }
 
@@ -192,15 +196,16 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     },
     getRecord: (resource, id) =>
       requestJson({ path: `/${resource}/${encodeURIComponent(id)}` }, 'id'),
-    sendMutation: (mutation) =>
-      requestJson(
-        { ...createMutationRequest(mutation), query: { cursor: mutation.cursor } },
-        'record',
-      ),
+    sendMutation: (mutation) => requestJson(createMutationRequest(mutation), 'record'),
     getChanges: (cursor) =>
       requestJson(
         { path: '/changes', query: { cursor }, timeoutMs: DOWNLOAD_TIMEOUT_MS },
         'changes',
+      ),
+    findMissingWork: (body) =>
+      requestJson(
+        { method: 'POST', path: '/changes/missing', body, timeoutMs: DOWNLOAD_TIMEOUT_MS },
+        'mutationIds',
       ),
 
     uploadPhoto: (id, file, uploadOptions) =>

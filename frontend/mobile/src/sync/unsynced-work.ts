@@ -1,5 +1,6 @@
 import type { Timestamp } from '@siltline/domain/dates';
 import type { ErrorBody } from '@siltline/domain/errors';
+import { mergeChanges } from '@siltline/domain/mutations';
 import type { FieldValues } from '@siltline/domain/mutations';
 import type { Operation } from '@siltline/domain/resources';
 import { PHOTO_PARENT_RESOURCES } from '@siltline/domain/schemas';
@@ -48,7 +49,9 @@ function listUnsyncedItems({ queue, uploads, repository }: Sources): UnsyncedIte
       name: mutation.name,
       operation: earlierItem && operation === 'update' ? earlierItem.operation : operation,
       savedAt: mutation.clientTimestamp,
-      changes: earlierItem ? { ...earlierItem.changes, ...changes } : changes,
+      changes: earlierItem
+        ? { ...earlierItem.changes, ...mergeChanges(earlierItem.changes, mutation).values }
+        : changes,
       parent: photo && getParentKey(photo),
       error: earlierItem?.error ?? mutation.rejection,
     });

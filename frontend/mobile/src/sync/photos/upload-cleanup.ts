@@ -9,7 +9,7 @@ import type { Upload } from './upload-queue';
 async function fetchPhotoRecord(context: AccountContext, id: string): Promise<boolean> {
   const { api, cache } = context;
   try {
-    cache.putRecord('photo-records', await api.getRecord('photo-records', id));
+    cache.putTransientRecord('photo-records', await api.getRecord('photo-records', id));
     refreshRecords(context, [{ resource: 'photo-records', id }]);
     return true;
   } catch (error) {

@@ -17,7 +17,7 @@ export interface Upload {
   savedAt: Timestamp;
   /** Attempts that failed while the server was reachable. */
   failureCount: number;
-  /** Set when only a manual retry sends the file again. */
+  /** Set when the file needs attention. */
   error: ErrorBody | null;
   uploadedAt: Timestamp | null;
 }
@@ -62,6 +62,8 @@ export async function loadUploadQueue(
       const previousUpload = uploadsById.get(photoId);
       if (!previousUpload) return;
       const upload = { ...previousUpload, ...values };
+      // On a full disk the write calls `removeFinishedUploads`, which must leave this file.
+      uploadsById.set(photoId, { ...upload, uploadedAt: null });
       await storage.writeValue(UPLOAD_PREFIX + photoId, upload).catch(ignoreFullStorage);
       uploadsById.set(photoId, upload);
     },

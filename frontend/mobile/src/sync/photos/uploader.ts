@@ -7,7 +7,12 @@ import { isRefusal } from '../replication/refusal';
 import type { Upload } from './upload-queue';
 
 const RETRY_DELAYS_MS = [2000, 8000, 30_000];
-const MAX_RETRY_DELAY_MS = Math.max(...RETRY_DELAYS_MS);
+/** On a weak connection a few files in a thousand use up their retries by chance. */
+const FAILED_UPLOAD_DELAY_MS = 15 * 60_000;
+
+/** A stalled upload holds up the whole sync, but a plan file can have 100 MB. */
+const PHOTO_TIMEOUT_MS = 5 * 60_000;
+const PLAN_FILE_TIMEOUT_MS = 30 * 60_000;
 
 const RETRIES_EXHAUSTED_ERROR: ErrorBody = {
   code: 'upload_failed',
@@ -24,37 +29,40 @@ export interface Uploader {
 export function createUploader(context: AccountContext): Uploader {
   const { api, uploads, queue, repository, dependencies, runExclusive } = context;
   const { clock, files } = dependencies;
-  const retryTimesMs = new Map<string, number>();
+  const failureTimesMs = new Map<string, number>();
 
   function isReady({ photoId, uploadedAt, error }: Upload): boolean {
-    if (uploadedAt || error || findPendingCreation(queue, photoId)) return false;
+    if (error && error.code !== RETRIES_EXHAUSTED_ERROR.code) return false;
+    if (uploadedAt || findPendingCreation(queue, photoId)) return false;
     return repository.getRecord('photo-records', photoId)?.deletedAt === null;
   }
 
-  function getRemainingDelayMs({ photoId }: Upload): number {
-    const delayMs = (retryTimesMs.get(photoId) ?? 0) - clock.getNow().getTime();
-    // A longer delay means that the clock was set back.
-    return delayMs > MAX_RETRY_DELAY_MS ? 0 : Math.max(delayMs, 0);
+  function getRemainingDelayMs({ photoId, failureCount, error }: Upload): number {
+    const delayMs = error ? FAILED_UPLOAD_DELAY_MS : (RETRY_DELAYS_MS[failureCount - 1] ?? 0);
+    const elapsedMs = clock.getNow().getTime() - (failureTimesMs.get(photoId) ?? -Infinity);
+    // A negative time means that the clock was set back.
+    return elapsedMs < 0 ? 0 : Math.max(delayMs - elapsedMs, 0);
   }
 
   /** Throws when the server is unreachable, so that the attempt does not count. */
   async function attemptUpload(upload: Upload): Promise<Partial<Upload>> {
-    const { photoId, localPath, contentType, failureCount } = upload;
+    const { photoId, localPath, contentType, failureCount, parent } = upload;
+    const timeoutMs = parent.resource === 'submittals' ? PLAN_FILE_TIMEOUT_MS : PHOTO_TIMEOUT_MS;
     try {
       const file = {
         uri: files.getDocumentUri(localPath),
         name: localPath.replace(/^.*\//, ''),
         type: contentType,
       };
-      await api.uploadPhoto(photoId, await files.createFilePart(file));
-      return { uploadedAt: clock.getNow().toISOString() };
+      await api.uploadPhoto(photoId, await files.createFilePart(file), { timeoutMs });
+      return { uploadedAt: clock.getNow().toISOString(), error: null };
     } catch (error) {
       if (isRefusal(error) && !hasErrorStatus(error, 404)) return { error: error.body };
       await api.checkHealth();
-      const delayMs = RETRY_DELAYS_MS[failureCount];
-      if (delayMs === undefined) return { error: RETRIES_EXHAUSTED_ERROR };
-      retryTimesMs.set(photoId, clock.getNow().getTime() + delayMs);
-      return { failureCount: failureCount + 1 };
+      failureTimesMs.set(photoId, clock.getNow().getTime());
+      return failureCount < RETRY_DELAYS_MS.length
+        ? { failureCount: failureCount + 1 }
+        : { error: RETRIES_EXHAUSTED_ERROR };
     }
   }
 

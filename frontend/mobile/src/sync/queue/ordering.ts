@@ -1,6 +1,7 @@
 import { getReferencedIds } from '@siltline/domain/mutations';
 import { getDefinition, listReferences } from '@siltline/domain/resources';
 import type { MutationQueue } from './mutation-queue';
+import { listMentionedIds } from './queued-mutation';
 import type { QueuedMutation } from './queued-mutation';
 
 export function findPendingCreation(
@@ -50,7 +51,7 @@ export function isSendable(queue: MutationQueue, mutation: QueuedMutation): bool
   );
   return (
     referencedIds.every((id) => !findPendingCreation(queue, id)) &&
-    mutation.dependencyIds.every(
+    listMentionedIds(mutation).every(
       (id) => (findPendingCreation(queue, id)?.sequence ?? Infinity) >= mutation.sequence,
     )
   );

@@ -1,8 +1,13 @@
 /** History is older inspections, their photo records, and activity. It is held in memory only. */
 import type { ApiClient } from '@siltline/api-client';
 import type { ListQuery } from '@siltline/domain/api';
-import { toStoredRecord } from '@siltline/domain/resources';
-import type { AnyRecord, ResourceName } from '@siltline/domain/schemas';
+import type {
+  AnyRecord,
+  Inspection,
+  PhotoRecord,
+  ResourceName,
+  User,
+} from '@siltline/domain/schemas';
 import type { AccountContext } from '../account-context';
 import { refreshRecords } from '../local-records';
 import { findLatestInspections } from './latest-inspections';
@@ -10,19 +15,13 @@ import { findLatestInspections } from './latest-inspections';
 /** Keeps a URL under the 8 kB that reverse proxies accept by default. */
 const IDS_PER_REQUEST = 100;
 
-/** The server's records whose `field` is one of `ids`. */
-export async function fetchRecordsByIds(
-  api: ApiClient,
-  resource: ResourceName,
-  { field, ids, filters }: { field: string; ids: string[]; filters?: ListQuery },
-): Promise<AnyRecord[]> {
-  const records: AnyRecord[] = [];
-  for (let index = 0; index < ids.length; index += IDS_PER_REQUEST) {
-    const query = { ...filters, [field]: ids.slice(index, index + IDS_PER_REQUEST).join(',') };
-    for (const view of await api.listAllRecords(resource, query))
-      records.push(toStoredRecord(resource, view));
+async function fetchPhotoRecords(api: ApiClient, parentIds: string[]): Promise<PhotoRecord[]> {
+  const photos: PhotoRecord[] = [];
+  for (let index = 0; index < parentIds.length; index += IDS_PER_REQUEST) {
+    const parentId = parentIds.slice(index, index + IDS_PER_REQUEST).join(',');
+    photos.push(...(await api.listAllRecords('photo-records', { parentId })));
   }
-  return records;
+  return photos;
 }
 
 function addHistory(context: AccountContext, resource: ResourceName, records: AnyRecord[]): void {
@@ -36,11 +35,7 @@ function addHistory(context: AccountContext, resource: ResourceName, records: An
 async function loadInspections(context: AccountContext, filters: ListQuery): Promise<void> {
   const inspections = await context.api.listAllRecords('inspections', filters);
   const ids = inspections.map(({ id }) => id);
-  addHistory(
-    context,
-    'photo-records',
-    await fetchRecordsByIds(context.api, 'photo-records', { field: 'parentId', ids }),
-  );
+  addHistory(context, 'photo-records', await fetchPhotoRecords(context.api, ids));
   addHistory(context, 'inspections', inspections);
 }
 
@@ -59,6 +54,10 @@ export async function loadProjectHistory(
   await Promise.all([loadInspections(context, { projectId }), loadActivity(context, projectId)]);
 }
 
+export function isOwnDraft(inspection: Inspection, user: User): boolean {
+  return inspection.status === 'draft' && inspection.inspectorId === user.id;
+}
+
 /** Removes from disk the inspections that have become history, and their photo records. */
 export function evictHistory({ cache, store }: AccountContext): void {
   const { user, syncStatesById } = store.getState();
@@ -66,8 +65,8 @@ export function evictHistory({ cache, store }: AccountContext): void {
   const latestInspections = findLatestInspections(inspections);
   const keptIds = new Set(syncStatesById.keys());
   for (const inspection of inspections) {
-    const isOwnDraft = inspection.status === 'draft' && inspection.inspectorId === user.id;
-    if (isOwnDraft || latestInspections.has(inspection)) keptIds.add(inspection.id);
+    if (isOwnDraft(inspection, user) || latestInspections.has(inspection))
+      keptIds.add(inspection.id);
     if (!keptIds.has(inspection.id)) cache.evictRecord('inspections', inspection);
   }
   for (const photo of cache.listStoredRecords('photo-records')) {

@@ -1,75 +1,87 @@
-import type { Timestamp } from '@siltline/domain/dates';
-import { getChangedValues, mergeChanges } from '@siltline/domain/mutations';
-import { RESOURCE_NAMES } from '@siltline/domain/resources';
-import type { AnyRecord } from '@siltline/domain/schemas';
+import type { ApiClient } from '@siltline/api-client';
+import { MAX_SENT_WORK_ID_COUNT } from '@siltline/domain/api';
+import type { SentWork } from '@siltline/domain/api';
+import type { ErrorBody } from '@siltline/domain/errors';
+import type { Operation } from '@siltline/domain/resources';
 import type { AccountContext } from '../account-context';
+import { refreshRecords } from '../local-records';
+import type { MutationQueue } from '../queue/mutation-queue';
+import { listAffectedRecords } from '../queue/queued-mutation';
 import type { QueuedMutation } from '../queue/queued-mutation';
-import type { JournalEntry } from '../storage/journal';
-import { fetchRecordsByIds } from './history';
 
-/** With `updatedSince`, a list includes deleted records. */
-const INCLUDE_DELETED = { updatedSince: new Date(0).toISOString() };
+const LOST_IN_RESTORE_ERROR: ErrorBody = {
+  code: 'lost_in_restore',
+  message:
+    'The server was restored from a backup that does not have this. Send it again, or discard it.',
+};
 
-async function fetchServerRecords(
-  { api }: AccountContext,
-  mutations: QueuedMutation[],
-): Promise<Map<string, AnyRecord>> {
-  const recordsById = new Map<string, AnyRecord>();
-  for (const resource of RESOURCE_NAMES) {
-    const ids = new Set(
-      mutations.filter((mutation) => mutation.resource === resource).map(({ id }) => id),
-    );
-    const selection = { field: 'id', ids: [...ids], filters: INCLUDE_DELETED };
-    for (const record of await fetchRecordsByIds(api, resource, selection))
-      recordsById.set(record.id, record);
+/** The mutation ids and photo ids of `work` that the server does not have. */
+async function fetchMissingIds(api: ApiClient, work: SentWork): Promise<Set<string>> {
+  const idCount = Math.max(work.mutationIds.length, work.photoIds.length);
+  const missingIds: string[] = [];
+  for (let index = 0; index < idCount; index += MAX_SENT_WORK_ID_COUNT) {
+    const { mutationIds, photoIds } = await api.findMissingWork({
+      mutationIds: work.mutationIds.slice(index, index + MAX_SENT_WORK_ID_COUNT),
+      photoIds: work.photoIds.slice(index, index + MAX_SENT_WORK_ID_COUNT),
+    });
+    missingIds.push(...mutationIds, ...photoIds);
   }
-  return recordsById;
+  return new Set(missingIds);
 }
 
-function findLastCachedTime({ cache }: AccountContext): Timestamp {
-  return RESOURCE_NAMES.flatMap((resource) => cache.listStoredRecords(resource)).reduce(
-    (latest, { updatedAt }) => (updatedAt > latest ? updatedAt : latest),
-    '',
+/**
+ * Nobody misses a record that was added and deleted, nor its photos. A deleted photo of another
+ * record stays, because an earlier answer can list it.
+ */
+function omitDeletedRecords(mutations: QueuedMutation[]): QueuedMutation[] {
+  const listIds = (operation: Operation): string[] =>
+    mutations
+      .filter((mutation) => mutation.operation === operation)
+      .filter(({ resource }) => resource !== 'photo-records')
+      .map(({ id }) => id);
+  const createdIds = new Set(listIds('create'));
+  const omittedIds = new Set<unknown>(listIds('delete').filter((id) => createdIds.has(id)));
+  for (const { id, changes } of mutations) if (omittedIds.has(changes.parentId)) omittedIds.add(id);
+  return mutations.filter(({ id }) => !omittedIds.has(id));
+}
+
+/** Inserts from the last to the first, so that a run that is interrupted and repeated keeps the order. */
+async function prependMutations(queue: MutationQueue, mutations: QueuedMutation[]): Promise<void> {
+  const queuedIds = new Set(
+    queue.listMutations().flatMap((queued) => [queued.mutationId, ...queued.replacedMutationIds]),
   );
-}
-
-function isMissingFrom(
-  record: AnyRecord,
-  { mutation, serverTimestamp }: JournalEntry,
-  lastCachedTime: Timestamp,
-): boolean {
-  if (record.deletedAt || mutation.operation === 'create') return false;
-  if (mutation.operation === 'delete' || record.updatedAt < serverTimestamp) return true;
-  if (record.updatedAt <= lastCachedTime) return false;
-  // The record may have been written after the restore, so only its values can tell. A wrong guess
-  // is harmless, because the server ignores a `mutationId` that it knows.
-  const { changes } = getChangedValues(record, mergeChanges(record, mutation).values);
-  return Object.keys(changes).length > 0;
-}
-
-/** The journal's mutations that a restored server no longer has, in their original order. */
-export async function findLostMutations(context: AccountContext): Promise<QueuedMutation[]> {
-  const entries = await context.journal.readEntries();
-  const mutations = entries.map((entry) => entry.mutation);
-  const serverRecords = await fetchServerRecords(context, mutations);
-  const lastCachedTime = findLastCachedTime(context);
-  const deletedIds = new Set<unknown>(
-    mutations.filter(({ operation }) => operation === 'delete').map(({ id }) => id),
-  );
-
-  const affectedIds = new Set<string>();
-  const lostMutations: QueuedMutation[] = [];
-  for (const entry of entries) {
-    const { id, changes } = entry.mutation;
-    const record = serverRecords.get(id);
-    // A record that was added and deleted is not missed. A deleted photo is, if its parent lives,
-    // because an earlier answer can list it.
-    const isLost = record
-      ? isMissingFrom(record, entry, lastCachedTime)
-      : !deletedIds.has(changes.parentId ?? id);
-    if (!isLost && !affectedIds.has(id)) continue;
-    affectedIds.add(id);
-    lostMutations.push(entry.mutation);
+  for (const mutation of [...mutations].reverse()) {
+    if (queuedIds.has(mutation.mutationId)) continue;
+    const sequence = (queue.listMutations()[0]?.sequence ?? 1) - 1;
+    queue.sealMutation(mutation);
+    await queue.saveMutation({ ...mutation, sequence, rejection: LOST_IN_RESTORE_ERROR });
   }
-  return lostMutations;
+}
+
+/**
+ * Puts the journal's mutations that the server no longer has under "Needs attention", and queues
+ * the files that it no longer has.
+ */
+export async function requeueLostWork(context: AccountContext): Promise<void> {
+  const { api, queue, uploads, journal, runExclusive } = context;
+  const sentMutations = await journal.readMutations();
+  const photoIds = uploads
+    .listUploads()
+    .filter((upload) => upload.uploadedAt)
+    .map((upload) => upload.photoId);
+  const mutationIds = sentMutations.map((mutation) => mutation.mutationId);
+  const missingIds = await fetchMissingIds(api, { mutationIds, photoIds });
+  const lostMutations = sentMutations.filter(({ mutationId }) => missingIds.has(mutationId));
+
+  await runExclusive(async () => {
+    // These are not in the journal yet. Sending them again settles whether the server has them.
+    queue.resetAcknowledgments();
+    // Files come first, because a full disk deletes those that count as uploaded.
+    for (const id of photoIds.filter((photoId) => missingIds.has(photoId)))
+      await uploads.updateUpload(id, { uploadedAt: null, failureCount: 0 });
+    await prependMutations(queue, omitDeletedRecords(lostMutations));
+    // Otherwise the next restore would offer again what the user has since edited or discarded.
+    await journal.removeMutations(missingIds);
+    refreshRecords(context, listAffectedRecords(queue.listMutations()));
+  });
 }

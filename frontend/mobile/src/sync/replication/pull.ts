@@ -1,21 +1,32 @@
+import type { ChangesResponse } from '@siltline/domain/api';
 import type { AccountContext } from '../account-context';
 import { refreshRecords } from '../local-records';
 import { listAffectedRecords } from '../queue/queued-mutation';
-import type { JournalEntry } from '../storage/journal';
 import { applyChangePage, readChangePages } from './change-pages';
-import { evictHistory } from './history';
+import { evictHistory, isOwnDraft } from './history';
+import { requeueLostWork } from './lost-work';
 
 /** A first sync that is interrupted resumes from its last flush. */
 const PAGES_PER_FLUSH = 3;
 
-/** A pull leaves out history, so the records in the responses to mutations are cached too. */
-function cacheAcknowledgedRecords({ queue, cache }: AccountContext): JournalEntry[] {
-  return queue.listMutations().flatMap((mutation) => {
-    const record = queue.getAcknowledgedRecord(mutation);
-    if (!record) return [];
-    cache.putRecord(mutation.resource, record);
-    return { mutation, serverTimestamp: record.updatedAt };
-  });
+function mayAddHistory({ store }: AccountContext, { changes }: ChangesResponse): boolean {
+  const { user } = store.getState();
+  return Boolean(changes.inspections?.some((inspection) => !isOwnDraft(inspection, user)));
+}
+
+async function moveAcknowledgedToJournal(context: AccountContext): Promise<void> {
+  const { cache, queue, journal, runExclusive } = context;
+  const mutations = queue.listMutations().filter(queue.getAcknowledgedRecord);
+  let serverTime = '';
+  for (const mutation of mutations) {
+    const record = queue.getAcknowledgedRecord(mutation)!;
+    // A pull leaves out history, which the user may still have open.
+    cache.putTransientRecord(mutation.resource, record);
+    if (record.updatedAt > serverTime) serverTime = record.updatedAt;
+  }
+  if (mutations.length > 0) await journal.appendMutations(mutations, serverTime.slice(0, 10));
+  for (const mutation of mutations) await runExclusive(() => queue.removeMutation(mutation));
+  refreshRecords(context, listAffectedRecords(mutations));
 }
 
 /**
@@ -24,25 +35,20 @@ function cacheAcknowledgedRecords({ queue, cache }: AccountContext): JournalEntr
  * @throws DomainError `cursor_expired` when the server was restored from a backup.
  */
 export async function pullChanges(context: AccountContext): Promise<void> {
-  const { api, cache, queue, journal, dependencies, runExclusive } = context;
+  const { api, cache, dependencies } = context;
   let pageCount = 0;
-  let hasInspections = false;
+  let hasHistory = false;
   await readChangePages(api, cache.getCheckpoint().cursor, async (page) => {
     refreshRecords(context, applyChangePage(cache, page));
-    hasInspections ||= Boolean(
-      page.changes.inspections?.some(({ status }) => status === 'submitted'),
-    );
+    hasHistory ||= mayAddHistory(context, page);
     pageCount += 1;
     if (page.hasMore && pageCount % PAGES_PER_FLUSH === 0) await cache.flush();
   });
+  // A first pull reports neither a restore nor a deletion, so it confirms nothing sent before it.
+  if (cache.getCheckpoint().lastSyncedAt === null) await requeueLostWork(context);
 
-  const journalEntries = cacheAcknowledgedRecords(context);
-  if (hasInspections) evictHistory(context);
+  if (hasHistory) evictHistory(context);
   cache.updateCheckpoint({ lastSyncedAt: dependencies.clock.getNow().toISOString() });
   await cache.flush();
-  await journal.appendEntries(journalEntries);
-
-  const mutations = journalEntries.map((entry) => entry.mutation);
-  for (const mutation of mutations) await runExclusive(() => queue.removeMutation(mutation));
-  refreshRecords(context, listAffectedRecords(mutations));
+  await moveAcknowledgedToJournal(context);
 }

@@ -4,6 +4,7 @@ import { getErrorMessage } from '../error-message';
 import { publishState } from '../local-records';
 import { createUploader } from '../photos/uploader';
 import { createPusher } from './push';
+import { createRecovery } from './restore';
 import { runSyncCycle } from './sync-cycle';
 
 const POLL_INTERVAL_MS = 60_000;
@@ -24,6 +25,7 @@ export function createScheduler(context: AccountContext): Scheduler {
   const { clock, connectivity, lifecycle } = dependencies;
   const pusher = createPusher(context);
   const uploader = createUploader(context);
+  const recovery = createRecovery(context);
   let subscriptions: Unsubscribe[] = [];
   let cancelTimer: (() => void) | undefined;
   let activeRun: Promise<void> | null = null;
@@ -48,7 +50,12 @@ export function createScheduler(context: AccountContext): Scheduler {
     const initialProgress = describeProgress();
     store.setState({ isSyncing: true });
     try {
-      await runSyncCycle(context, { pusher, uploader, shouldStopUploads: () => isRequested });
+      await runSyncCycle(context, {
+        pusher,
+        uploader,
+        recovery,
+        shouldStopUploads: () => isRequested,
+      });
       failureCount = 0;
       store.setState({ errorMessage: null });
       return uploader.getRetryDelayMs();

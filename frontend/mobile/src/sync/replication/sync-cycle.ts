@@ -4,11 +4,12 @@ import { reconcileUploads } from '../photos/upload-cleanup';
 import type { Uploader } from '../photos/uploader';
 import { pullChanges } from './pull';
 import type { Pusher } from './push';
-import { recoverFromRestore } from './restore';
+import type { Recovery } from './restore';
 
 interface CycleOptions {
   pusher: Pusher;
   uploader: Uploader;
+  recovery: Recovery;
   /** Lets newly saved records go ahead of a long list of files. */
   shouldStopUploads: () => boolean;
 }
@@ -19,8 +20,11 @@ async function exchangeChanges(
 ): Promise<void> {
   let hasMore = true;
   while (hasMore) {
+    const isFirstPull = context.cache.getCheckpoint().lastSyncedAt === null;
     ({ hasMore } = await pusher.pushMutations());
     await pullChanges(context);
+    // A first pull makes the acknowledged mutations pending again.
+    hasMore ||= isFirstPull && context.queue.listMutations().length > 0;
   }
   await reconcileUploads(context);
   if ((await uploader.uploadFiles(shouldStopUploads)) === 0) return;
@@ -31,12 +35,12 @@ async function exchangeChanges(
 /** Pushes, pulls and uploads. With nothing to send it makes one request. */
 export async function runSyncCycle(context: AccountContext, options: CycleOptions): Promise<void> {
   // A corrupt cache needs the same full pull as a restored server.
-  if (context.cache.isCorrupt()) await recoverFromRestore(context);
+  if (context.cache.isCorrupt()) await options.recovery.recoverFromRestore();
   try {
     await exchangeChanges(context, options);
   } catch (error) {
     if (!hasErrorCode(error, 'cursor_expired')) throw error;
-    await recoverFromRestore(context);
+    await options.recovery.recoverFromRestore();
     await exchangeChanges(context, options);
   }
 }

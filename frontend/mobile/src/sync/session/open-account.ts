@@ -1,5 +1,5 @@
 import { createApiClient } from '@siltline/api-client';
-import type { ApiClient, SignOutReason, TokenStorage, Tokens } from '@siltline/api-client';
+import type { ApiClient, SignOutReason, Tokens } from '@siltline/api-client';
 import { createMemoryReader } from '@siltline/domain/repository';
 import { createStore } from 'zustand/vanilla';
 import type { Account } from '../account';
@@ -21,6 +21,7 @@ import { createJournal } from '../storage/journal';
 import { getAccountPrefix } from '../storage/keys';
 import { loadRecordCache } from '../storage/record-cache';
 import { loadStoredValues } from '../storage/stored-values';
+import { createAccountTokens } from './account-tokens';
 import type { StoredSession } from './stored-session';
 
 interface AccountOptions {
@@ -80,15 +81,7 @@ export async function openAccount(options: AccountOptions): Promise<AccountHandl
   const { dependencies, deviceStorage, session, onSignOut } = options;
   const { serverUrl } = session;
 
-  // The account never reads the device's token storage, so it cannot use a later user's tokens.
-  let tokens: Tokens | null = options.tokens;
-  const tokenStorage: TokenStorage = {
-    getTokens: async () => tokens,
-    async setTokens(newTokens) {
-      if (tokens) await dependencies.tokenStorage.setTokens(newTokens);
-      tokens &&= newTokens;
-    },
-  };
+  const tokenStorage = createAccountTokens(dependencies.tokenStorage, options.tokens);
   const api = createApiClient({
     baseUrl: serverUrl,
     adapter: dependencies.httpAdapter,
@@ -98,7 +91,7 @@ export async function openAccount(options: AccountOptions): Promise<AccountHandl
   const storage = createAccountStorage(
     dependencies.storage,
     deviceStorage,
-    getAccountPrefix(serverUrl, session.user.id),
+    getAccountPrefix(serverUrl, session.user.email),
   );
   const context = await loadContext(options, storage, api);
   const storedValues = await loadStoredValues(storage);
@@ -123,7 +116,7 @@ export async function openAccount(options: AccountOptions): Promise<AccountHandl
     },
     startSync: scheduler.start,
     async close() {
-      tokens = null;
+      tokenStorage.close();
       scheduler.stop();
       unsubscribe();
       await context.runExclusive(storage.close);

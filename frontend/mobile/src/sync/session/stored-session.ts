@@ -1,8 +1,8 @@
-import { createRuleError } from '@siltline/domain/errors';
 import type { Settings, User } from '@siltline/domain/schemas';
 import type { KeyValueStorage } from '../dependencies';
 import type { DeviceStorage } from '../storage/device-storage';
-import { FORMAT_VERSION, FORMAT_VERSION_KEY, SESSION_KEY } from '../storage/keys';
+import { FORMAT_VERSION_KEY, SESSION_KEY } from '../storage/keys';
+import { FORMAT_VERSION } from '../storage/migrations';
 
 /**
  * The last account that signed in. It is signed in while the token storage holds tokens. `user` and
@@ -15,12 +15,6 @@ export interface StoredSession {
 }
 
 export async function readStoredSession(storage: KeyValueStorage): Promise<StoredSession | null> {
-  if (Number(await storage.getItem(FORMAT_VERSION_KEY)) > FORMAT_VERSION) {
-    throw createRuleError(
-      'app_outdated',
-      'The data on this phone was saved by a newer Siltline. Update the app to open it.',
-    );
-  }
   return JSON.parse((await storage.getItem(SESSION_KEY)) ?? 'null');
 }
 

@@ -7,8 +7,11 @@ import type { Account } from '../account';
 import type { SyncDependencies } from '../dependencies';
 import { getErrorMessage } from '../error-message';
 import { createMutex } from '../mutex';
+import { loadUploadQueue } from '../photos/upload-queue';
+import { createAccountStorage } from '../storage/account-storage';
 import { createDeviceStorage } from '../storage/device-storage';
 import { getAccountPrefix } from '../storage/keys';
+import { MIGRATIONS, migrateStorage } from '../storage/migrations';
 import { authenticateUser, normalizeServerUrl } from './authenticate';
 import type { SignInValues } from './authenticate';
 import { openAccount } from './open-account';
@@ -49,7 +52,7 @@ const INITIAL_STATE: SessionState = {
 };
 
 export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
-  const { storage, tokenStorage, httpAdapter } = dependencies;
+  const { storage, tokenStorage, files, httpAdapter } = dependencies;
   const store = createStore(() => INITIAL_STATE);
   const deviceStorage = createDeviceStorage(dependencies);
   const runExclusive = createMutex();
@@ -61,9 +64,13 @@ export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
     activeHandle = null;
   }
 
+  /** Removes every copy of what the server has, and keeps unsent work. */
   async function dropSessionCache(): Promise<void> {
-    if (session)
-      await deviceStorage.dropCache(getAccountPrefix(session.serverUrl, session.user.id));
+    if (!session) return;
+    const prefix = getAccountPrefix(session.serverUrl, session.user.email);
+    await deviceStorage.dropCache(prefix);
+    const accountStorage = createAccountStorage(storage, deviceStorage, prefix);
+    await (await loadUploadQueue(accountStorage, files)).removeFinishedUploads();
   }
 
   /** The tokens are removed last, so after a kill the server repeats its reason. */
@@ -91,6 +98,11 @@ export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
     activeHandle = handle;
     handle.startSync();
     store.setState({ ...state, status: 'signed_in', account: handle.account });
+  }
+
+  async function openStoredData(): Promise<void> {
+    await migrateStorage(storage, deviceStorage, MIGRATIONS);
+    await restoreSession();
   }
 
   async function signIn(values: SignInValues): Promise<void> {
@@ -127,7 +139,7 @@ export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
   return {
     store,
     start: () =>
-      runExclusive(restoreSession).catch((error: unknown) =>
+      runExclusive(openStoredData).catch((error: unknown) =>
         store.setState({ status: 'failed', errorMessage: getErrorMessage(error), account: null }),
       ),
     stop: () => runExclusive(closeAccount),

@@ -1,3 +1,4 @@
+import { createRuleError } from '@siltline/domain/errors';
 import type { KeyValueStorage } from '../dependencies';
 import type { DeviceStorage } from './device-storage';
 
@@ -17,6 +18,18 @@ export interface AccountStorage extends Pick<
   removeValues(prefix: string): Promise<void>;
   /** Refuses later access, so a response that arrives after sign-out cannot change stored data. */
   close(): void;
+}
+
+/** Android writes a larger value but cannot read it, and the account would then not open. */
+const MAX_VALUE_BYTES = 2_000_000;
+
+function serializeWithinLimit(value: unknown): string {
+  const text = JSON.stringify(value);
+  if (new TextEncoder().encode(text).length <= MAX_VALUE_BYTES) return text;
+  throw createRuleError(
+    'value_too_large',
+    'This is too large to save on a phone, where one change can hold 2 MB. Shorten it, or use the office app.',
+  );
 }
 
 export function createAccountStorage(
@@ -53,7 +66,7 @@ export function createAccountStorage(
     readValues: async (prefix) =>
       new Map((await readTexts(prefix)).map(([key, text]) => [key, JSON.parse(text)])),
     writeValue: async (key, value) =>
-      deviceStorage.writeText(getFullKey(key), JSON.stringify(value)),
+      deviceStorage.writeText(getFullKey(key), serializeWithinLimit(value)),
     writeCacheValue: async (key, value) =>
       deviceStorage.writeCacheText(getFullKey(key), JSON.stringify(value)),
     removeValue: async (key) => storage.removeItem(getFullKey(key)),

@@ -59,7 +59,10 @@ export function createDeviceStorage({ storage, files, clock }: SyncDependencies)
   }
 
   function canWriteCache(): boolean {
-    return Math.abs(clock.getNow().getTime() - diskFullTimeMs) >= CACHE_SUSPENSION_MS;
+    // The time is reset, or a clock that is set back would skip writes without dropping the cache.
+    if (Math.abs(clock.getNow().getTime() - diskFullTimeMs) >= CACHE_SUSPENSION_MS)
+      diskFullTimeMs = -Infinity;
+    return diskFullTimeMs === -Infinity;
   }
 
   return {

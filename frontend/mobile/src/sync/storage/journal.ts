@@ -1,23 +1,21 @@
 import { addCalendarDays } from '@siltline/domain/dates';
-import type { Timestamp } from '@siltline/domain/dates';
+import type { CalendarDate } from '@siltline/domain/dates';
 import type { QueuedMutation } from '../queue/queued-mutation';
 import type { AccountStorage } from './account-storage';
 import { JOURNAL_PREFIX } from './keys';
 
 /** How long sent mutations and uploaded files stay on the phone. */
 export const RETENTION_DAYS = 30;
-
-export interface JournalEntry {
-  mutation: QueuedMutation;
-  /** The `updatedAt` of the record in the server's response. */
-  serverTimestamp: Timestamp;
-}
+/** In characters. Android cannot read a value of more than 2 MB. */
+const MAX_BATCH_LENGTH = 512 * 1024;
 
 /** The mutations that the server accepted, kept in case it is restored from an older backup. */
 export interface Journal {
-  appendEntries(entries: JournalEntry[]): Promise<void>;
+  /** @param date From the server's clock, so that a wrong phone clock expires nothing. */
+  appendMutations(mutations: QueuedMutation[], date: CalendarDate): Promise<void>;
   /** Oldest first. */
-  readEntries(): Promise<JournalEntry[]>;
+  readMutations(): Promise<QueuedMutation[]>;
+  removeMutations(mutationIds: Set<string>): Promise<void>;
 }
 
 function parseKey(key: string): { batchNumber: number; date: string } {
@@ -31,21 +29,25 @@ function sortKeys(keys: Iterable<string>): string[] {
   );
 }
 
+function splitIntoBatches(mutations: QueuedMutation[]): QueuedMutation[][] {
+  if (mutations.length === 1 || JSON.stringify(mutations).length <= MAX_BATCH_LENGTH)
+    return [mutations];
+  const middleIndex = Math.floor(mutations.length / 2);
+  return [mutations.slice(0, middleIndex), mutations.slice(middleIndex)].flatMap(splitIntoBatches);
+}
+
 export function createJournal(storage: AccountStorage): Journal {
   let keys: string[] | undefined;
 
   return {
-    async appendEntries(entries) {
-      const date = entries
-        .map((entry) => entry.serverTimestamp.slice(0, 10))
-        .sort()
-        .at(-1);
-      if (!date) return;
+    async appendMutations(mutations, date) {
       keys ??= sortKeys(await storage.listKeys(JOURNAL_PREFIX));
-      const lastKey = keys.at(-1);
-      const key = `${JOURNAL_PREFIX}${lastKey ? parseKey(lastKey).batchNumber + 1 : 1}/${date}`;
-      await storage.writeCacheValue(key, entries);
-      keys.push(key);
+      for (const batch of splitIntoBatches(mutations)) {
+        const lastKey = keys.at(-1);
+        const key = `${JOURNAL_PREFIX}${lastKey ? parseKey(lastKey).batchNumber + 1 : 1}/${date}`;
+        await storage.writeCacheValue(key, batch);
+        keys.push(key);
+      }
 
       const oldestDate = addCalendarDays(date, -RETENTION_DAYS);
       while (keys[0] && parseKey(keys[0]).date < oldestDate) {
@@ -54,11 +56,18 @@ export function createJournal(storage: AccountStorage): Journal {
       }
     },
 
-    async readEntries() {
-      const batches = await storage.readValues<JournalEntry[]>(JOURNAL_PREFIX);
-      const entries = sortKeys(batches.keys()).flatMap((key) => batches.get(key) ?? []);
-      // A replayed mutation is listed twice. It keeps its first position and its last timestamp.
-      return [...new Map(entries.map((entry) => [entry.mutation.mutationId, entry])).values()];
+    async readMutations() {
+      const batches = await storage.readValues<QueuedMutation[]>(JOURNAL_PREFIX);
+      const mutations = sortKeys(batches.keys()).flatMap((key) => batches.get(key) ?? []);
+      // A mutation that was replayed after a kill is listed twice. It keeps its first position.
+      return [...new Map(mutations.map((mutation) => [mutation.mutationId, mutation])).values()];
+    },
+
+    async removeMutations(mutationIds) {
+      for (const [key, batch] of await storage.readValues<QueuedMutation[]>(JOURNAL_PREFIX)) {
+        const keptMutations = batch.filter(({ mutationId }) => !mutationIds.has(mutationId));
+        if (keptMutations.length < batch.length) await storage.writeCacheValue(key, keptMutations);
+      }
     },
   };
 }

@@ -1,5 +1,4 @@
 /** The layout of the key-value storage. docs/sync.md describes each value. */
-export const FORMAT_VERSION = 1;
 export const FORMAT_VERSION_KEY = 'siltline/format-version';
 export const SESSION_KEY = 'siltline/session';
 
@@ -13,8 +12,9 @@ export const MUTATION_PREFIX = 'mutations/';
 export const UPLOAD_PREFIX = 'uploads/';
 export const DRAFT_PREFIX = 'drafts/';
 
-export function getAccountPrefix(serverUrl: string, userId: string): string {
-  return `siltline/accounts/${encodeURIComponent(serverUrl)}/${userId}/`;
+/** Uses `email`, because a user whom a restore removed is invited again under a new id. */
+export function getAccountPrefix(serverUrl: string, email: string): string {
+  return `siltline/accounts/${encodeURIComponent(serverUrl)}/${encodeURIComponent(email)}/`;
 }
 
 /** Returns `key` without its account prefix, or the empty string when it belongs to no account. */

@@ -19,7 +19,7 @@ export interface RecordCache {
   listStoredRecords<Name extends ResourceName>(resource: Name): RecordOf<Name>[];
   /** Ignores a record that is older than the cached one. */
   putRecord(resource: ResourceName, record: AnyRecord): void;
-  /** Keeps a record in memory only, unless it is stored already. */
+  /** Like `putRecord`, but a record that is not stored already stays in memory only. */
   putTransientRecord(resource: ResourceName, record: AnyRecord): void;
   /** Removes a record from disk. It stays readable until the app ends. */
   evictRecord(resource: ResourceName, record: AnyRecord): void;
@@ -99,24 +99,25 @@ export async function loadRecordCache(storage: AccountStorage): Promise<RecordCa
     getTable(resource).transient.set(record.id, record);
   }
 
+  function putRecord(resource: ResourceName, incomingRecord: AnyRecord): void {
+    const { stored, transient } = getTable(resource);
+    const record = selectNewerRecord(resource, incomingRecord);
+    if (record.deletedAt) return evictRecord(resource, record);
+    if (stored.getRecord(record.id) !== record) stored.putRecord(record);
+    transient.delete(record.id);
+  }
+
   return {
     getRecord,
+    putRecord,
     evictRecord,
     listStoredRecords: <Name extends ResourceName>(resource: Name) =>
       getTable(resource).stored.listRecords() as RecordOf<Name>[],
 
-    putRecord(resource, incomingRecord) {
-      const { stored, transient } = getTable(resource);
-      const record = selectNewerRecord(resource, incomingRecord);
-      if (record.deletedAt) return evictRecord(resource, record);
-      if (stored.getRecord(record.id) !== record) stored.putRecord(record);
-      transient.delete(record.id);
-    },
-
     putTransientRecord(resource, record) {
       const { stored, transient } = getTable(resource);
-      if (!stored.getRecord(record.id))
-        transient.set(record.id, selectNewerRecord(resource, record));
+      if (stored.getRecord(record.id)) putRecord(resource, record);
+      else transient.set(record.id, selectNewerRecord(resource, record));
     },
 
     isCorrupt: () => isCorrupt,
