@@ -8,7 +8,7 @@ import type { PendingLink } from './links';
 import type { ImportPlan } from './plan';
 import type { ImportResult, RowProblem } from './result';
 import { createRowImporter } from './row-importer';
-import { findOutlierRowNumbers, sumAreas } from './summary';
+import { countUpdatedFields, findOutlierRowNumbers, sumAreas } from './summary';
 import type { AcceptedRow } from './summary';
 
 const STEPS_PER_PROGRESS_REPORT = 100;
@@ -104,6 +104,7 @@ export async function evaluateImport(
     rejectedCount: plan.table.rows.length - acceptedRows.length,
     rowErrors,
     rowWarnings: rowWarnings.sort((first, second) => first.rowNumber - second.rowNumber),
+    updatedFieldCounts: countUpdatedFields(rowWrites),
     area: areaField ? sumAreas(acceptedRows) : null,
     conventions: plan.conventions,
     createdValues: importer.getCreatedValues(),

@@ -30,6 +30,7 @@ export function createResolver(
   const records = changeSet.repository.listRecords(resource);
   const indexes = keyFields.map((field) => indexRecords(records, [field]));
   const createdNames: string[] = [];
+  const resultsByValue = new Map<unknown, Promise<CellResult>>();
 
   const toResult = (record: AnyRecord): CellResult => ({
     value: storesKey ? getFieldValue(record, keyFields[0]) : record.id,
@@ -77,6 +78,11 @@ export function createResolver(
 
   return {
     createdNames,
-    resolveValue: (value) => (isList ? resolveList(value) : resolveText(String(value))),
+    resolveValue(value) {
+      const result =
+        resultsByValue.get(value) ?? (isList ? resolveList(value) : resolveText(String(value)));
+      resultsByValue.set(value, result);
+      return result;
+    },
   };
 }

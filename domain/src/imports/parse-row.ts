@@ -22,12 +22,11 @@ export interface ParsedRow {
 const TOTALS_LABEL_PATTERN = /^((grand)?totals?|sum)$/;
 const MAX_CACHED_CELL_COUNT = 5000;
 
-export function applyCellResult(
+export function addCellProblems(
   row: ParsedRow,
   field: string,
-  { value, error, warning }: CellResult,
+  { error, warning }: CellResult,
 ): void {
-  row.values[field] = value;
   if (error) row.errors[field] = error;
   if (warning) row.warnings[field] = warning;
 }
@@ -44,10 +43,11 @@ function findStructureError(row: SourceRow, { headers, rows, sheet }: Table): st
 }
 
 /** Replaces `latitude` and `longitude` with `location`, unless a shape has already set it. */
-function combineCoordinates(row: ParsedRow): ParsedRow {
+function combineCoordinates(row: ParsedRow): void {
   const { latitude, longitude, ...values } = row.values;
-  const warnings = { ...row.warnings };
-  if (values.location || warnings.latitude || warnings.longitude) return { ...row, values };
+  const { warnings } = row;
+  row.values = values;
+  if (values.location || warnings.latitude || warnings.longitude) return;
 
   if (typeof latitude === 'number' && typeof longitude === 'number') {
     const { value, warning } = parsePosition([longitude, latitude]);
@@ -60,7 +60,6 @@ function combineCoordinates(row: ParsedRow): ParsedRow {
   } else if (latitude === null && !warnings.location) {
     values.location = null;
   }
-  return { ...row, values, warnings };
 }
 
 export function createRowParser(
@@ -80,8 +79,11 @@ export function createRowParser(
       const cell = getCell(sourceRow, column);
       const result = cache.get(cell) ?? parseCell(cell, column.field, context);
       if (cache.size < MAX_CACHED_CELL_COUNT) cache.set(cell, result);
-      applyCellResult(row, getRecordField(column.field), result);
+      const field = getRecordField(column.field);
+      row.values[field] = result.value;
+      addCellProblems(row, field, result);
     }
-    return combineCoordinates(row);
+    combineCoordinates(row);
+    return row;
   };
 }

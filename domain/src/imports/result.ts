@@ -18,6 +18,8 @@ export interface ImportResult {
   rowErrors: RowProblem[];
   /** Only accepted rows have warnings. */
   rowWarnings: RowProblem[];
+  /** How many existing records each field changes in. */
+  updatedFieldCounts: Record<string, number>;
   /** The areas in accepted rows. `null` when no area column is mapped. */
   area: { rowCount: number; totalAcres: number } | null;
   /** The conventions that decided how at least one cell was read. */

@@ -22,7 +22,7 @@ export function getRowChanges(
   record: AnyRecord | undefined,
   { definition, options, today }: ImportPlan,
 ): FieldValues {
-  const existing: FieldValues | null = record ? { ...record } : null;
+  const existing = (record ?? null) as FieldValues | null;
   const changes: FieldValues = {};
   for (const [field, value] of Object.entries(row.values)) {
     if (value === undefined || (value === null && !options.clearEmptyFields)) continue;
@@ -34,5 +34,8 @@ export function getRowChanges(
   const addWarning = (field: string, message: string): void => {
     row.warnings[field] = message;
   };
-  return { ...changes, ...definition.deriveValues?.(changes, { existing, today, addWarning }) };
+  return Object.assign(
+    changes,
+    definition.deriveValues?.(changes, { existing, today, addWarning }),
+  );
 }

@@ -4,7 +4,7 @@ import type { ChangeSet } from './change-set';
 import { getRecordField } from './definitions';
 import { createResolver } from './lookups';
 import { createMatcher } from './matching';
-import { applyCellResult } from './parse-row';
+import { addCellProblems } from './parse-row';
 import type { ParsedRow } from './parse-row';
 import type { ImportPlan } from './plan';
 import type { ImportResult } from './result';
@@ -22,6 +22,7 @@ function hasErrors(row: ParsedRow): boolean {
 
 export function createRowImporter(plan: ImportPlan, changeSet: ChangeSet): RowImporter {
   const { resource } = plan.options;
+  const keyFields = ['id', plan.definition.keyField, ...(plan.definition.secondaryKeyFields ?? [])];
   const matchRow = createMatcher(plan, changeSet.repository);
   const references = plan.definition.fields.flatMap((field) => {
     const { lookup, isRequired } = field;
@@ -32,24 +33,27 @@ export function createRowImporter(plan: ImportPlan, changeSet: ChangeSet): RowIm
 
   /** Resolves the references in `row`, and returns the defaults with theirs resolved. */
   async function resolveReferences(row: ParsedRow): Promise<FieldValues> {
-    const defaults = { ...row, values: { ...plan.defaultValues } };
+    const defaultValues = Object.assign({}, plan.defaultValues);
     for (const { field, resolver } of references) {
       const name = getRecordField(field);
-      const source = row.values[name] == null ? defaults : row;
-      const value = source.values[name];
+      const usesDefault = row.values[name] == null;
+      const value = usesDefault ? defaultValues[name] : row.values[name];
       if (value == null) continue;
-      defaults.values[name] = undefined;
-      applyCellResult(source, name, await resolver.resolveValue(value));
+      const result = await resolver.resolveValue(value);
+      addCellProblems(row, name, result);
+      // A default must not replace a cell that matches no record.
+      defaultValues[name] = usesDefault ? result.value : undefined;
+      if (!usesDefault) row.values[name] = result.value;
     }
-    return defaults.values;
+    return defaultValues;
   }
 
   return {
     async importRow(row) {
       if (row.errors.row) return undefined;
       const defaultValues = await resolveReferences(row);
-      const keyValues = { ...row.values };
-      for (const [field, value] of Object.entries(defaultValues)) keyValues[field] ??= value;
+      const keyValues: FieldValues = {};
+      for (const field of keyFields) keyValues[field] = row.values[field] ?? defaultValues[field];
       const match = matchRow(keyValues, row.rowNumber);
       Object.assign(row.errors, match.errors);
       if (hasErrors(row)) return undefined;

@@ -1,7 +1,10 @@
 import Big from 'big.js';
+import { dequal } from 'dequal';
 import type { Geometry } from '../geometry';
+import { getDefinition } from '../resources';
 import { getFieldValue } from '../schemas';
 import type { AnyRecord } from '../schemas';
+import type { ImportWrite } from './change-set';
 import type { ImportResult } from './result';
 
 export interface AcceptedRow {
@@ -18,6 +21,18 @@ export function sumAreas(rows: AcceptedRow[]): ImportResult['area'] {
   const areas = rows.flatMap(({ acres }) => acres ?? []);
   const totalAcres = areas.reduce((sum, acres) => sum.plus(acres), new Big(0)).toNumber();
   return { rowCount: areas.length, totalAcres };
+}
+
+export function countUpdatedFields(writes: ImportWrite[]): Record<string, number> {
+  const counts: Record<string, number> = {};
+  for (const { resource, record, previous } of writes) {
+    if (!previous) continue;
+    for (const field of Object.keys(getDefinition(resource).schema.shape)) {
+      if (dequal(getFieldValue(previous, field), getFieldValue(record, field))) continue;
+      counts[field] = (counts[field] ?? 0) + 1;
+    }
+  }
+  return counts;
 }
 
 function getMedian(values: number[]): number {

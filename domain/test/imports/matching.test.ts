@@ -31,6 +31,7 @@ describe('matching rows to records', () => {
     ]);
 
     expect(result).toMatchObject({ createdCount: 0, updatedCount: 1, unchangedCount: 1 });
+    expect(result.updatedFieldCounts).toEqual({ name: 1 });
     expect(getBmp('A')).toMatchObject({ id, name: 'Pond' });
   });
 

@@ -1,4 +1,4 @@
-import { getImportDefinition } from '@siltline/domain/imports';
+import { findFileFormat, getImportDefinition } from '@siltline/domain/imports';
 import type { ImportField, SourceOptions } from '@siltline/domain/imports';
 import { formatList } from '@siltline/domain/text';
 import { useRef, useState } from 'react';
@@ -80,7 +80,10 @@ export function ColumnsStep({
   onNext,
 }: ColumnsStepProps): ReactElement {
   const { analysis, options } = draft;
-  const { fields } = getImportDefinition(options.resource);
+  // A layer's geometry is always imported.
+  const fields = getImportDefinition(options.resource).fields.filter(
+    ({ kind }) => kind !== 'geometry' || findFileFormat(draft.file.name) !== 'geojson',
+  );
   const fieldsetRef = useRef<HTMLFieldSetElement>(null);
   const [showsErrors, setShowsErrors] = useState(false);
   const mappedHeaders = Object.values(options.columnMappings);
@@ -93,6 +96,7 @@ export function ColumnsStep({
     if (options.areaUnit || !(unitSelect instanceof HTMLElement)) return onNext();
     setShowsErrors(true);
     unitSelect.focus();
+    unitSelect.scrollIntoView({ block: 'center' });
   }
 
   return (

@@ -82,11 +82,11 @@ export function DefaultsCard({ draft, onOptionsChange }: DraftProps): ReactEleme
   return (
     <Card
       title="Missing values"
-      description="Where the file has no value, an existing record keeps the one that it has."
+      description="Where a cell is empty or a column is missing, an existing record keeps its value."
     >
       {fields.length > 0 && (
         <fieldset className="mb-4 grid gap-4 sm:grid-cols-2 lg:grid-cols-3">
-          <legend className="mb-3">Where neither has a value, use these defaults.</legend>
+          <legend className="mb-3">Fill any field that is still empty with:</legend>
           {fields.map((field) => (
             <DefaultField
               key={field.name}

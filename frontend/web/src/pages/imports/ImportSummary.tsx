@@ -2,7 +2,7 @@ import { getImportDefinition } from '@siltline/domain/imports';
 import type { ImportResource, ImportResult } from '@siltline/domain/imports';
 import { getDefinition } from '@siltline/domain/resources';
 import type { ResourceName } from '@siltline/domain/schemas';
-import { formatCount, formatList, groupDigits } from '@siltline/domain/text';
+import { formatCount, formatFieldName, formatList, groupDigits } from '@siltline/domain/text';
 import type { ReactElement } from 'react';
 import { Card, Notice } from '../../components';
 
@@ -37,6 +37,9 @@ interface ImportSummaryProps {
 
 export function ImportSummary({ title, resource, result }: ImportSummaryProps): ReactElement {
   const { area, outlierRowNumbers, createdValues } = result;
+  const updatedFields = Object.entries(result.updatedFieldCounts).map(
+    ([field, count]) => `${formatFieldName(field)} (${groupDigits(String(count))})`,
+  );
   return (
     <Card title={title}>
       <dl className="flex flex-wrap gap-4">
@@ -52,6 +55,11 @@ export function ImportSummary({ title, resource, result }: ImportSummaryProps): 
           />
         )}
       </dl>
+      {updatedFields.length > 0 && (
+        <Notice className="mt-3">
+          Changed in existing records: {formatList(updatedFields, 20)}.
+        </Notice>
+      )}
       {getImportDefinition(resource).fields.map(({ name, lookup }) => {
         const names = createdValues[name];
         if (!names || !lookup) return null;

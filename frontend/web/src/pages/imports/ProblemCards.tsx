@@ -10,17 +10,21 @@ import { fetchRejectedRows } from './requests';
 
 const PAGE_SIZE = 10;
 
-interface ProblemGroup extends Omit<RowProblem, 'rowNumber'> {
+interface ProblemGroup {
+  field: string;
+  messages: Set<string>;
   rowNumbers: string[];
 }
 
-/** The most frequent problem comes first. */
+/** Groups messages that differ only in a quoted value or a number. The largest group comes first. */
 function groupProblems(problems: RowProblem[]): ProblemGroup[] {
   const groups = new Map<string, ProblemGroup>();
   for (const { rowNumber, field, message } of problems) {
-    const group = groups.get(field + message) ?? { field, message, rowNumbers: [] };
+    const key = field + message.replace(/".*"|\d+/g, '');
+    const group = groups.get(key) ?? { field, messages: new Set(), rowNumbers: [] };
+    group.messages.add(message);
     group.rowNumbers.push(String(rowNumber));
-    groups.set(field + message, group);
+    groups.set(key, group);
   }
   return [...groups.values()].sort(
     (first, second) => second.rowNumbers.length - first.rowNumbers.length,
@@ -49,11 +53,18 @@ function ProblemTable({
         <tbody>
           {groups
             .slice((pageNumber - 1) * PAGE_SIZE, pageNumber * PAGE_SIZE)
-            .map(({ field, message, rowNumbers }) => (
+            .map(({ field, messages: [message, ...similarMessages], rowNumbers }) => (
               <tr key={field + message} className="align-top">
                 <td className="font-medium">{getFieldLabel(resource, field)}</td>
-                <td>{message}</td>
-                <td className="tabular-nums text-secondary">{formatList(rowNumbers, 3)}</td>
+                <td>
+                  {message}
+                  {similarMessages.length > 0 && (
+                    <span className="block text-caption text-secondary">
+                      The same goes for {formatCount(similarMessages.length, 'other value')}.
+                    </span>
+                  )}
+                </td>
+                <td className="tabular-nums text-secondary">{formatList(rowNumbers, 8)}</td>
               </tr>
             ))}
         </tbody>
@@ -106,7 +117,7 @@ export function ProblemCards({
         <Card
           isFlush
           title={formatCount(result.rowWarnings.length, 'warning')}
-          description="A warning does not keep its row out."
+          description="Rows with a warning are still imported."
         >
           <ProblemTable resource={resource} problems={result.rowWarnings} />
         </Card>

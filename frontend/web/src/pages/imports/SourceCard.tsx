@@ -28,7 +28,8 @@ export function SourceCard({
   if (format === 'geojson') {
     return (
       <Card title={file.name} description={size}>
-        Each feature of the layer is one row, counted from 1.
+        Each feature of the layer is one row, counted from 1. A BMP or project takes its feature's
+        point or polygon.
       </Card>
     );
   }
