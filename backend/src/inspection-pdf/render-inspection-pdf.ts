@@ -2,6 +2,7 @@ import {
   calculateProgress,
   describeCertification,
   describeCriteria,
+  describeInspectedBmps,
   describeProgress,
   describeReopening,
   describeValue,
@@ -109,6 +110,8 @@ async function drawSummary(pdf: Pdf, document: InspectionDocument): Promise<void
   for (let index = 0; index < details.length; index += DETAIL_COLUMN_COUNT) {
     drawRow(pdf, createDetailRow(details.slice(index, index + DETAIL_COLUMN_COUNT)));
   }
+  const bmpNames = describeInspectedBmps(content);
+  if (bmpNames) drawRow(pdf, createDetailRow([{ label: 'BMPs', value: bmpNames }]));
   if (content.notes) drawRow(pdf, createDetailRow([{ label: 'Notes', value: content.notes }]));
   if (content.overviewPhotoIds.length > 0) drawHeading(pdf, 'Overview photos', PHOTO_ROW_HEIGHT);
   await drawPhotos(pdf, content.overviewPhotoIds, document);

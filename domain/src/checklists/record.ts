@@ -73,7 +73,6 @@ export function listInspectionDetails(
 ): InspectionDetail[] {
   const { rainfallInches, submittedAt } = content;
   const { timeZone } = context;
-  const bmpNames = content.inspectedBmps.map(({ name }) => name);
   const submitterName = getUserName(content.submittedBy, context);
   return [
     { label: 'Date', value: formatTimestamp(content.date, timeZone) },
@@ -86,8 +85,16 @@ export function listInspectionDetails(
       label: 'Submitted',
       value: submittedAt ? `${formatTimestamp(submittedAt, timeZone)} by ${submitterName}` : '',
     },
-    { label: 'BMPs', value: formatList(bmpNames, Infinity) },
   ];
+}
+
+/** The BMPs by their names at the time of the visit. Those past `maxNameCount` are counted. */
+export function describeInspectedBmps(
+  { inspectedBmps }: Pick<InspectionContent, 'inspectedBmps'>,
+  maxNameCount = Infinity,
+): string {
+  const names = inspectedBmps.map(({ name }) => name);
+  return formatList(names, maxNameCount);
 }
 
 export function describeReopening(

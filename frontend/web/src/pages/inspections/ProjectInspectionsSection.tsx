@@ -1,6 +1,7 @@
 import type { Project } from '@siltline/domain/schemas';
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
+import { InspectionTable } from './InspectionTable';
 
-export function ProjectInspectionsSection(_props: { project: Project }): ReactNode {
-  return null;
+export function ProjectInspectionsSection({ project }: { project: Project }): ReactElement {
+  return <InspectionTable query={{ projectId: project.id }} />;
 }
