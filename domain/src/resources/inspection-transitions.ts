@@ -111,10 +111,10 @@ export async function submitInspection(
 }
 
 /** Reopening is the only change that a submitted inspection accepts. */
-export function reopenInspection(
+export async function reopenInspection(
   inspection: Inspection,
-  { user, eventTime, hasChanged }: Context,
-): Inspection {
+  { reader, user, eventTime, hasChanged }: Context,
+): Promise<Inspection> {
   if (inspection.status === 'submitted' || FIELDS_FIXED_ON_SUBMIT.some(hasChanged)) {
     throw createRuleError(
       'inspection_submitted',
@@ -126,8 +126,11 @@ export function reopenInspection(
   parseInput(reopeningSchema, inspection);
   const { id, createdAt, createdBy, updatedAt, deletedAt, previousSubmissions, ...content } =
     inspection;
+  const groups = buildQuestionGroups(await findTemplateVersion(inspection, reader), inspection);
   return {
     ...inspection,
+    // A result that followed the answers also follows their correction. An override is kept.
+    result: inspection.result === suggestResult(groups) ? null : inspection.result,
     failedItemKeys: [],
     submittedAt: null,
     submittedBy: null,

@@ -1,13 +1,14 @@
 import {
   buildVisitGroups,
   calculateProgress,
+  describeInspectedBmps,
   describeProgress,
   getInspectionOutcome,
   listQuestions,
 } from '@siltline/domain/checklists';
 import { formatDate, getLocalDate } from '@siltline/domain/dates';
 import type { Inspection, TemplateContent } from '@siltline/domain/schemas';
-import { formatEnumValue, formatList } from '@siltline/domain/text';
+import { formatEnumValue } from '@siltline/domain/text';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -49,7 +50,6 @@ export const InspectionCard = memo(function InspectionCard({
   const template = useRecord('template-versions', inspection.templateVersionId);
   const inspector = useRecord('users', inspection.inspectorId);
   const date = formatDate(getLocalDate(inspection.date, timeZone));
-  const bmpNames = inspection.inspectedBmps.map(({ name }) => name);
   const isDraft = inspection.status === 'draft';
   return (
     <ListCard
@@ -61,7 +61,7 @@ export const InspectionCard = memo(function InspectionCard({
       subtitle={joinDetails(
         showsProject ? date : inspector?.displayName,
         template?.name,
-        formatList(bmpNames, 1),
+        describeInspectedBmps(inspection, 1),
       )}
       badges={
         <>

@@ -16,8 +16,6 @@ export interface ChecklistScroller {
   setCurrentKey(responseKey: string): void;
 }
 
-const TOP_MARGIN = 12;
-
 /** `scroller` keeps its identity. `targetKey` is the response key of the last question scrolled to. */
 export function useChecklistScroller(
   listRef: RefObject<FlashListRef<ChecklistRow> | null>,
@@ -34,7 +32,11 @@ export function useChecklistScroller(
     function scrollToRow(isMatch: (row: ChecklistRow) => boolean): void {
       const index = rowsRef.current.findIndex(isMatch);
       const row = rowsRef.current[index];
-      void listRef.current?.scrollToIndex({ index, animated: true, viewOffset: -TOP_MARGIN });
+      const followsHeading = rowsRef.current[index - 1]?.type === 'group_start';
+      void listRef.current?.scrollToIndex({
+        index: followsHeading ? index - 1 : index,
+        animated: true,
+      });
       if (row?.type !== 'question') return;
       currentKeyRef.current = row.question.responseKey;
       setTargetKey(row.question.responseKey);

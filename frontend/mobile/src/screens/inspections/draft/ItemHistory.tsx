@@ -9,6 +9,7 @@ import { AppText, Icon } from '../../../components';
 import { useOpenRecord } from '../../../navigation/use-open-record';
 import { useSettings, useToday } from '../../../sync';
 import { usePalette } from '../../../theme/use-palette';
+import { isOverdue } from '../../work-items/WorkItemCard';
 
 export function PreviousFinding({
   finding,
@@ -47,26 +48,28 @@ export function PreviousFinding({
 }
 
 export function WorkItemLink({ workItem }: { workItem: WorkItem }): ReactElement {
-  const palette = usePalette();
   const openRecord = useOpenRecord();
-  const deadline = `${workItem.dueDate < useToday() ? 'was due' : 'due'} ${formatDate(workItem.dueDate)}`;
+  const isLate = isOverdue(workItem, useToday());
+  const isOpen = isWorkItemOpen(workItem);
   return (
     <Pressable
       role="button"
       onPress={() => openRecord('work-items', workItem.id)}
-      className="min-h-12 flex-row items-center gap-2 rounded-xl border border-warning-border bg-warning-fill py-2 pl-3 pr-2 active:opacity-60"
+      className="min-h-12 flex-row items-center gap-3 rounded-xl border border-neutral-border py-2 pl-3 pr-2 active:bg-primary-tint"
     >
+      <Icon name="construct-outline" />
       <View className="flex-1">
-        <AppText variant="label">
-          {isWorkItemOpen(workItem)
-            ? `Open work item, ${deadline}`
-            : 'Work item done, ready to verify'}
-        </AppText>
+        <AppText variant="label">{isOpen ? 'Open work item' : 'Work item to verify'}</AppText>
         <AppText variant="detail" numberOfLines={2}>
           {workItem.description}
         </AppText>
+        {isOpen && (
+          <AppText variant="detail" color={isLate ? 'danger' : 'secondary'}>
+            {`${isLate ? 'Was due' : 'Due'} ${formatDate(workItem.dueDate)}`}
+          </AppText>
+        )}
       </View>
-      <Icon name="chevron-forward-outline" size={18} color={palette.text} />
+      <Icon name="chevron-forward-outline" size={18} />
     </Pressable>
   );
 }

@@ -1,5 +1,6 @@
 import {
   describeCertification,
+  describeInspectedBmps,
   getInspectionOutcome,
   listInspectionDetails,
   listRecordWarnings,
@@ -34,7 +35,10 @@ export function RecordSummary({
   const openRecord = useOpenRecord();
   const context = useRecordContext();
   const project = useRecord('projects', content.projectId);
-  const details = listInspectionDetails(content, context).filter(({ value }) => value !== '');
+  const details = [
+    { label: 'BMPs', value: describeInspectedBmps(content) },
+    ...listInspectionDetails(content, context),
+  ].filter(({ value }) => value !== '');
   return (
     <>
       {listRecordWarnings(content, context).map((warning) => (

@@ -1,20 +1,37 @@
 import { hasBmpSection } from '@siltline/domain/checklists';
 import type { TemplateVersion } from '@siltline/domain/schemas';
 import { formatCount } from '@siltline/domain/text';
+import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { InputFrame, joinDetails, useFormField } from '../../../components';
 import { OptionButton } from '../checklist/OptionButton';
 
-export function ChecklistField({ versions }: { versions: TemplateVersion[] }): ReactElement {
+interface ChecklistFieldProps {
+  versions: TemplateVersion[];
+  /** This template is listed first, and is selected until the user makes a choice. */
+  suggestedId: string | null;
+}
+
+export function ChecklistField({ versions, suggestedId }: ChecklistFieldProps): ReactElement {
   const { value, onChange, ...frameProps } = useFormField(
     { name: 'templateId', label: 'Checklist' },
     '',
   );
+  const [chosenId, setChosenId] = useState<string | null>(null);
+  const orderedVersions = [
+    ...versions.filter(({ templateId }) => templateId === suggestedId),
+    ...versions.filter(({ templateId }) => templateId !== suggestedId),
+  ];
+
+  useEffect(() => {
+    onChange(chosenId ?? suggestedId ?? '');
+  }, [chosenId, suggestedId, onChange]);
+
   return (
     <InputFrame {...frameProps}>
       <View role="radiogroup" className="gap-2">
-        {versions.map((version) => (
+        {orderedVersions.map((version) => (
           <OptionButton
             key={version.id}
             label={version.name}
@@ -24,7 +41,7 @@ export function ChecklistField({ versions }: { versions: TemplateVersion[] }): R
               hasBmpSection(version) && 'Per BMP',
             )}
             isSelected={version.templateId === value}
-            onPress={() => onChange(version.templateId)}
+            onPress={() => setChosenId(version.templateId)}
           />
         ))}
       </View>

@@ -1,6 +1,6 @@
+import { describeInspectedBmps } from '@siltline/domain/checklists';
 import { formatTimestamp } from '@siltline/domain/dates';
 import type { Inspection } from '@siltline/domain/schemas';
-import { formatList } from '@siltline/domain/text';
 import type { ReactElement } from 'react';
 import { Notice, joinDetails } from '../../../components';
 import { useAppNavigation } from '../../../navigation/param-list';
@@ -13,13 +13,12 @@ function DraftNotice({ draft }: { draft: Inspection }): ReactElement {
   const navigation = useAppNavigation();
   const { timeZone } = useSettings();
   const template = useRecord('template-versions', draft.templateVersionId);
-  const bmpNames = draft.inspectedBmps.map(({ name }) => name);
   return (
     <Notice
       title="You have a draft at this project"
       message={joinDetails(
         template?.name,
-        formatList(bmpNames, 2),
+        describeInspectedBmps(draft, 2),
         formatTimestamp(draft.date, timeZone),
       )}
       action={{

@@ -8,7 +8,6 @@ import {
 } from '@siltline/domain/checklists';
 import { createValidationError } from '@siltline/domain/errors';
 import { VISIT_TYPES } from '@siltline/domain/schemas';
-import { useEffect } from 'react';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
@@ -41,19 +40,14 @@ export function InspectionStartScreen({
     templateId: null,
     visitType: 'routine',
   });
-  const { control, getValues, setValue } = form;
   const [projectId, templateId, bmpIds] = useWatch({
-    control,
+    control: form.control,
     name: ['projectId', 'templateId', 'bmpIds'],
   });
   const projectInspections = useRecordsBy('inspections', 'projectId', projectId);
   const suggestedId =
     projectId && suggestTemplateId(versions, projectInspections, bmpIds.length > 0);
   const version = versions.find((candidate) => candidate.templateId === templateId);
-
-  useEffect(() => {
-    if (!getValues('templateId')) setValue('templateId', suggestedId);
-  }, [suggestedId, getValues, setValue]);
 
   async function startInspection(values: z.output<typeof inspectionStartSchema>): Promise<void> {
     if (!version)
@@ -98,7 +92,7 @@ export function InspectionStartScreen({
           label="Kind of visit"
           options={createEnumOptions(VISIT_TYPES)}
         />
-        <ChecklistField versions={versions} />
+        <ChecklistField versions={versions} suggestedId={suggestedId} />
       </Card>
     </FormScreen>
   );
