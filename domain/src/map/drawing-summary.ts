@@ -3,7 +3,7 @@ import type { Bounds, Geometry } from '../geometry';
 import { formatCount } from '../text';
 import type { Drawing } from './drawing';
 import { convertToGeometry } from './drawing-shape';
-import type { DrawingMode, Shape, Vertex } from './drawing-shape';
+import type { DrawingMode, Vertex } from './drawing-shape';
 import { describeGeometry } from './features';
 
 /** More handles than this overlap too much to be dragged. */
