@@ -21,13 +21,13 @@ describe('annual-summary', () => {
     await updateProject({ status: 'active_construction', disturbedAcres: 3.2 }, '2025-03-01');
     await submitInspection('2025-03-10', { result: 'non_compliant' });
     await createWorkItem('2025-03-10', { closedDate: '2025-03-15' });
-    await submitInspection('2025-03-30');
     await updateProject({ status: 'post_construction' }, '2025-04-01');
-    const { upstream } = await agency.createSeries({
+    const { upstream, downstream } = await agency.createSeries({
       installDate: '2025-04-01',
       ownership: 'private',
     });
     await agency.createBmp('Old basin', { landUse: null, ownership: 'public' });
+    await submitInspection('2025-03-30', { bmpIds: [downstream.id] });
     await submitInspection('2025-09-01', { bmpIds: [upstream.id] });
     await submitInspection('2025-12-31', { bmpIds: [upstream.id] });
     await createWorkItem('2025-12-31');

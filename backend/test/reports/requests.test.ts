@@ -1,4 +1,5 @@
 import { REPORT_TYPES } from '@siltline/domain/reports';
+import { queryDatabase } from '../harness';
 import { YEAR, createAgency, getDateFromToday } from './fixtures';
 
 describe('GET /reports/:reportType', () => {
@@ -46,6 +47,26 @@ describe('GET /reports/:reportType', () => {
     const response = await agency.admin.get('/reports/fees', { projectId: project.id });
 
     expect(response.status).toBe(404);
+  });
+
+  it('returns each row once when there are several batches of rows', async () => {
+    const { admin, getReport, getCsvLines } = await createAgency();
+    const { id } = await admin.createRecord('complaints', {
+      description: 'Mud',
+      receivedDate: '2025-03-01',
+    });
+    await queryDatabase(
+      `INSERT INTO complaints
+       SELECT copy.* FROM complaints original, generate_series(2, 4500) AS number,
+         jsonb_populate_record(original, jsonb_build_object('id', md5(original.id::text || number))) copy
+       WHERE original.id = $1`,
+      [id],
+    );
+
+    const { rows } = await getReport('complaints');
+
+    expect(new Set(rows.map((row) => row.complaintId)).size).toBe(4500);
+    expect(await getCsvLines('complaints')).toHaveLength(4501);
   });
 
   it('defaults to the current reporting year', async () => {

@@ -9,6 +9,7 @@ export type PollutantAmounts = ByPollutant<Big | null>;
 
 export interface PollutantTotals {
   totalLb: ByPollutant<Big>;
+  itemCount: number;
   /** How many of the summed items have an unknown amount, which `totalLb` leaves out. */
   unknownCount: number;
 }
@@ -30,15 +31,23 @@ export function hasUnknownAmount(amounts: PollutantAmounts): boolean {
   return POLLUTANTS.some(({ key }) => amounts[key] === null);
 }
 
-export function sumAmounts(items: Iterable<PollutantAmounts>): PollutantTotals {
-  const totalLb = mapPollutants(() => ZERO);
-  let unknownCount = 0;
-  for (const amounts of items) {
-    if (hasUnknownAmount(amounts)) unknownCount += 1;
-    for (const { key } of POLLUTANTS)
-      totalLb[key] = amounts[key]?.plus(totalLb[key]) ?? totalLb[key];
+export function createTotals(): PollutantTotals {
+  return { totalLb: { ...NO_CREDIT }, itemCount: 0, unknownCount: 0 };
+}
+
+export function addToTotals(totals: PollutantTotals, amounts: PollutantAmounts): void {
+  totals.itemCount += 1;
+  if (hasUnknownAmount(amounts)) totals.unknownCount += 1;
+  for (const { key } of POLLUTANTS) {
+    const amountLb = amounts[key];
+    if (amountLb) totals.totalLb[key] = totals.totalLb[key].plus(amountLb);
   }
-  return { totalLb, unknownCount };
+}
+
+export function sumAmounts(items: Iterable<PollutantAmounts>): PollutantTotals {
+  const totals = createTotals();
+  for (const amounts of items) addToTotals(totals, amounts);
+  return totals;
 }
 
 export function subtractAmounts(

@@ -4,7 +4,7 @@ import { isRemovedBy } from '../maintenance/flags';
 import type { Bmp } from '../schemas';
 import { ZERO, mapPollutants } from './amounts';
 import type { ByPollutant, PollutantAmounts } from './amounts';
-import type { CreditInputs, DrainageNetwork, DrainageNode } from './network';
+import type { DrainageNetwork, DrainageNode, RoutingInputs } from './network';
 
 /** Each BMP in a series adds digits, so a long series would take quadratic time without a limit. */
 export const MAX_CREDIT_DECIMAL_PLACES = 40;
@@ -13,7 +13,7 @@ export interface RoutedLoads {
   /** Holds the working BMPs only. */
   creditsByBmpId: Map<string, PollutantAmounts>;
   /** The sum of all credits upstream. Holds only nodes with a working BMP upstream. */
-  upstreamCreditsByNode: Map<DrainageNode, ByPollutant<Big>>;
+  upstreamCreditsByNode: Map<DrainageNode<RoutingInputs>, ByPollutant<Big>>;
 }
 
 export function isInService(
@@ -23,7 +23,10 @@ export function isInService(
   return bmp.status !== 'planned' && (bmp.installDate ?? date) <= date && !isRemovedBy(bmp, date);
 }
 
-function calculateSeriesCredit(node: DrainageNode, upstreamLb: ByPollutant<Big>): PollutantAmounts {
+function calculateSeriesCredit(
+  node: DrainageNode<RoutingInputs>,
+  upstreamLb: ByPollutant<Big>,
+): PollutantAmounts {
   return mapPollutants(({ key }) => {
     const inflowLb = node.generatedLb[key]?.minus(upstreamLb[key]);
     const fraction = node.removalFraction[key];
@@ -34,19 +37,22 @@ function calculateSeriesCredit(node: DrainageNode, upstreamLb: ByPollutant<Big>)
 }
 
 /** Passes loads down `network`. Only BMPs that `isWorking` accepts remove any. */
-export function routeLoads<Inputs extends CreditInputs>(
+export function routeLoads<Inputs extends RoutingInputs>(
   network: DrainageNetwork<Inputs>,
   isWorking: (bmp: Inputs) => boolean,
 ): RoutedLoads {
   const creditsByBmpId: RoutedLoads['creditsByBmpId'] = new Map();
   const upstreamCreditsByNode: RoutedLoads['upstreamCreditsByNode'] = new Map();
 
-  function addUpstreamCredit(node: DrainageNode | null, creditLb: PollutantAmounts): void {
+  function addUpstreamCredit(node: DrainageNode<Inputs> | null, creditLb: PollutantAmounts): void {
     if (!node) return;
     const sumLb = upstreamCreditsByNode.get(node);
     upstreamCreditsByNode.set(
       node,
-      mapPollutants(({ key }) => (creditLb[key] ?? ZERO).plus(sumLb?.[key] ?? ZERO)),
+      mapPollutants(({ key }) => {
+        const amountLb = creditLb[key] ?? ZERO;
+        return sumLb ? sumLb[key].plus(amountLb) : amountLb;
+      }),
     );
   }
 

@@ -2,3 +2,4 @@ export * from './amounts';
 export * from './credits';
 export * from './network';
 export * from './risk';
+export * from './series';

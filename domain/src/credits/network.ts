@@ -5,10 +5,10 @@ import type { Bmp, BmpType } from '../schemas';
 import { mapPollutants } from './amounts';
 import type { PollutantAmounts } from './amounts';
 
-export type CreditInputs = LoadInputs &
-  Pick<Bmp, 'id' | 'status' | 'installDate' | 'removedDate' | 'downstreamBmpId'>;
+export type RoutingInputs = LoadInputs & Pick<Bmp, 'id' | 'downstreamBmpId'>;
+export type CreditInputs = RoutingInputs & Pick<Bmp, 'status' | 'installDate' | 'removedDate'>;
 
-export interface DrainageNode<Inputs extends CreditInputs = CreditInputs> {
+export interface DrainageNode<Inputs extends RoutingInputs = CreditInputs> {
   bmp: Inputs;
   downstream: DrainageNode<Inputs> | null;
   generatedLb: PollutantAmounts;
@@ -19,7 +19,7 @@ export interface DrainageNode<Inputs extends CreditInputs = CreditInputs> {
 }
 
 /** Every BMP, each one before the BMP that it drains into. */
-export type DrainageNetwork<Inputs extends CreditInputs = CreditInputs> =
+export type DrainageNetwork<Inputs extends RoutingInputs = CreditInputs> =
   readonly DrainageNode<Inputs>[];
 
 function getRemovalFractions(bmpType?: BmpType): PollutantAmounts {
@@ -30,8 +30,10 @@ function getRemovalFractions(bmpType?: BmpType): PollutantAmounts {
 }
 
 /** Kahn's topological sort. */
-function sortUpstreamFirst<Node extends DrainageNode>(nodes: readonly Node[]): Node[] {
-  const inflowCounts = new Map<DrainageNode, number>();
+function sortUpstreamFirst<Inputs extends RoutingInputs>(
+  nodes: DrainageNetwork<Inputs>,
+): DrainageNetwork<Inputs> {
+  const inflowCounts = new Map<DrainageNode<Inputs>, number>();
   for (const { downstream } of nodes) {
     if (downstream) inflowCounts.set(downstream, (inflowCounts.get(downstream) ?? 0) + 1);
   }
@@ -41,19 +43,19 @@ function sortUpstreamFirst<Node extends DrainageNode>(nodes: readonly Node[]): N
     if (!downstream) continue;
     const inflowCount = (inflowCounts.get(downstream) ?? 0) - 1;
     inflowCounts.set(downstream, inflowCount);
-    if (inflowCount === 0) sortedNodes.push(downstream as Node);
+    if (inflowCount === 0) sortedNodes.push(downstream);
   }
   // The server refuses a cycle, but a phone holds one until its queued edit is rejected.
   for (const [node, inflowCount] of inflowCounts) {
     if (inflowCount === 0) continue;
     node.downstream = null;
-    sortedNodes.push(node as Node);
+    sortedNodes.push(node);
   }
   return sortedNodes;
 }
 
 /** `bmps` includes planned and removed BMPs, because runoff still passes through their sites. */
-export function createDrainageNetwork<Inputs extends CreditInputs>(
+export function createDrainageNetwork<Inputs extends RoutingInputs>(
   bmps: readonly Inputs[],
   factors: LoadFactors,
 ): DrainageNetwork<Inputs> {
@@ -79,12 +81,12 @@ export function createDrainageNetwork<Inputs extends CreditInputs>(
  * Returns, for each key, the BMPs that have it and all that share an outfall with them. Credits in
  * such a part equal those in the whole network.
  */
-export function splitNetwork<Inputs extends CreditInputs, Key>(
+export function splitNetwork<Inputs extends RoutingInputs, Key>(
   network: DrainageNetwork<Inputs>,
   getKey: (bmp: Inputs) => Key,
 ): Map<Key, DrainageNetwork<Inputs>> {
   // All nodes with one outfall share one set.
-  const keysByNode = new Map<DrainageNode | null, Set<Key>>();
+  const keysByNode = new Map<DrainageNode<Inputs> | null, Set<Key>>();
   for (const node of [...network].reverse()) {
     const keys = keysByNode.get(node.downstream) ?? new Set();
     keysByNode.set(node, keys.add(getKey(node.bmp)));

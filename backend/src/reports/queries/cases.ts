@@ -24,6 +24,7 @@ function buildCaseTable(
   const isClosedInRange = buildDateCondition(closedDate, scope.parameters);
   const isOpenAtEnd = sql`coalesce(${closedDate} > ${endDate}::date, TRUE)`;
   return {
+    // OFFSET 0 makes PostgreSQL convert a timestamp to a date once, not at each use.
     query: sql`
       SELECT *, ${isOpenedInRange} AS "isOpenedInRange", ${isClosedInRange} AS "isClosedInRange",
              ${isOpenedInRange} OR ${isClosedInRange} AS "isInRange",
@@ -31,7 +32,7 @@ function buildCaseTable(
              CASE WHEN ${isOpenAtEnd}
                THEN greatest(${getCutoffDate(scope)}::date - ${openedDate}, 0) END AS "ageDays",
              CASE WHEN ${isClosedInRange} THEN ${closedDate} - ${openedDate} END AS "daysToClose"
-      FROM (${cases}) case_row
+      FROM (${cases} OFFSET 0) case_row
       WHERE ${openedDate} <= ${endDate}::date AND coalesce(${closedDate} >= ${startDate}::date, TRUE)`,
     order: sql`${openedDate} DESC, ${id}`,
     aggregates: { averageDaysToClose: sql`round(avg("daysToClose"), 1)` },

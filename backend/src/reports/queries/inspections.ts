@@ -64,12 +64,15 @@ function buildVisitTable(scope: ReportScope): SqlTable {
 
 function buildInspectedBmpTable(scope: ReportScope): SqlTable {
   const { parameters, settings } = scope;
+  const lastDate = buildLocalDate(sql`last_time`, settings.timeZone);
   return {
     query: sql`
       SELECT bmp_id AS "bmpId", bmp.name AS "bmpName",
              project.id AS "projectId", project.name AS "projectName",
-             ${buildLocalDate(sql`last_time`, settings.timeZone)} AS "lastDate",
-             inspection_count AS "inspectionCount"
+             ${lastDate} AS "lastDate",
+             inspection_count AS "inspectionCount",
+             bmp.status <> 'planned'
+               AND coalesce(bmp.install_date <= ${lastDate}, TRUE) AS "wasInstalled"
       FROM (
         SELECT bmp_id, max(inspection.date) AS last_time, count(*) AS inspection_count
         FROM inspections inspection, unnest(inspection.bmp_ids) AS bmp_id

@@ -40,7 +40,7 @@ export async function readSnapshotContent<Column extends keyof SnapshotContent>(
   id: string,
   column: Column,
 ): Promise<SnapshotContent[Column]> {
-  const [row] = await store.queryRows<SnapshotContent>(sql`
+  const [row] = await store.client.queryRawRows<SnapshotContent>(sql`
     SELECT ${raw(column)} FROM report_snapshots
     WHERE organization_id = ${store.organizationId}::uuid AND id = ${id}::uuid`);
   if (!row) throw createNotFoundError(SNAPSHOT_LABEL);

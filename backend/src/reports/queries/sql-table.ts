@@ -43,12 +43,19 @@ async function* readRowBatches({ client }: RecordStore, query: Sql): AsyncGenera
   // Without this setting, a cursor is planned for its first tenth of the rows.
   await client.executeStatement(sql`SET LOCAL cursor_tuple_fraction = 1`);
   await client.executeStatement(sql`DECLARE report_cursor NO SCROLL CURSOR FOR
-    SELECT row_to_json(page_row)::text AS json FROM (${query}) page_row`);
-  let rows: { json: string }[];
-  do {
-    rows = await client.queryRawRows(raw(`FETCH ${ROW_BATCH_SIZE} FROM report_cursor`));
-    if (rows.length > 0) yield rows.map(({ json }) => JSON.parse(json) as ReportRow);
-  } while (rows.length === ROW_BATCH_SIZE);
+    SELECT row_to_json(page_row) AS cells FROM (${query}) page_row`);
+  const fetchBatch = (): Promise<{ cells: ReportRow }[]> =>
+    client.queryRawRows(raw(`FETCH ${ROW_BATCH_SIZE} FROM report_cursor`));
+  let batch = await fetchBatch();
+  while (batch.length > 0) {
+    // PostgreSQL prepares the next batch while the caller encodes this one.
+    const nextBatch = batch.length === ROW_BATCH_SIZE ? fetchBatch() : [];
+    try {
+      yield batch.map(({ cells }) => cells);
+    } finally {
+      batch = await nextBatch;
+    }
+  }
 }
 
 export async function selectSqlPage(
@@ -66,8 +73,9 @@ export async function selectSqlPage(
   const selectList = Object.entries(expressions).map(
     ([key, expression]) => sql`${expression} AS ${quoteKey(key)}`,
   );
+  // OFFSET 0 makes PostgreSQL evaluate a column once, not in each aggregate that uses it.
   const [{ rowCount, ...totals } = {}] = await store.queryRows<ReportRow>(
-    sql`SELECT ${join(selectList)} FROM (${query}) report_row`,
+    sql`SELECT ${join(selectList)} FROM (${query} OFFSET 0) report_row`,
   );
   const pageQuery = sql`SELECT * FROM (${query}) report_row WHERE ${condition}
     ORDER BY ${buildSortTerm(view, sort)} ${order} LIMIT ${limit ?? null} OFFSET ${offset}`;

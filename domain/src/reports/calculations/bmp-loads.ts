@@ -1,19 +1,26 @@
-import { ZERO, hasUnknownAmount, isInService, mapPollutants, sumAmounts } from '../../credits';
+import {
+  ZERO,
+  addToTotals,
+  createLoadCalculator,
+  createTotals,
+  hasUnknownAmount,
+  isInService,
+} from '../../credits';
 import type { PollutantAmounts } from '../../credits';
-import { POLLUTANTS, calculateLoadLb, formatLoad, roundLoadLb } from '../../loads';
+import { POLLUTANTS, formatLoad, roundLoadLb } from '../../loads';
 import { getMaintenanceState } from '../../maintenance';
 import { formatList } from '../../text';
 import type { DateRange, ReportContext, ReportData, ReportRow } from '../types';
 import {
-  createCellGetter,
+  createCellWriter,
   describeUnknownLoads,
   getInventoryFactors,
   matchesFilters,
 } from './inventory';
 import type { BmpInventory, InventoryBmp } from './inventory';
 
-const getLoadCells = createCellGetter('load');
-const getPlannedCells = createCellGetter('planned');
+const addLoadCells = createCellWriter('load');
+const addPlannedCells = createCellWriter('planned');
 
 function isListed({ status, installDate, removedDate }: InventoryBmp, range: DateRange): boolean {
   if (removedDate !== null && removedDate < range.startDate) return false;
@@ -32,16 +39,17 @@ export function calculateBmpLoads(
   { parameters, today }: ReportContext,
 ): ReportData {
   const factors = getInventoryFactors(inventory);
+  const calculateLoads = createLoadCalculator(factors);
   const rows: ReportRow[] = [];
-  const inServiceLoads: PollutantAmounts[] = [];
-  const plannedLoads: PollutantAmounts[] = [];
+  const inService = createTotals();
+  const planned = createTotals();
   let totalAcres = ZERO;
   let hasSeries = false;
 
   for (const bmp of inventory.bmps) {
     if (!matchesFilters(bmp, parameters) || !isListed(bmp, parameters)) continue;
     const { openWorkItemCount } = bmp;
-    const loadLb = mapPollutants((pollutant) => calculateLoadLb(bmp, pollutant, factors));
+    const loadLb = calculateLoads(bmp);
     const row = {
       bmpId: bmp.id,
       bmpName: bmp.name,
@@ -54,29 +62,24 @@ export function calculateBmpLoads(
       isInService: isInService(bmp, parameters.endDate),
       isPlanned: bmp.status === 'planned',
       isUnknown: hasUnknownAmount(loadLb),
-      ...getLoadCells(loadLb),
     };
-    rows.push(row);
-    if (row.isPlanned) plannedLoads.push(loadLb);
+    rows.push(addLoadCells(row, loadLb));
+    if (row.isPlanned) addToTotals(planned, loadLb);
     if (!row.isInService) continue;
-    inServiceLoads.push(loadLb);
+    addToTotals(inService, loadLb);
     totalAcres = totalAcres.plus(bmp.drainageAcres ?? ZERO);
     hasSeries ||= bmp.downstreamBmpId !== null;
   }
 
-  const inService = sumAmounts(inServiceLoads);
-  const planned = sumAmounts(plannedLoads);
   const notes = describeUnknownLoads(inService.unknownCount);
-  if (plannedLoads.length > planned.unknownCount) notes.push(describePlannedLoads(planned.totalLb));
+  if (planned.itemCount > planned.unknownCount) notes.push(describePlannedLoads(planned.totalLb));
   if (hasSeries) {
     notes.push(
       'Some BMPs drain into others, so their loads overlap. Load credits counts each pound once.',
     );
   }
-  const totals = {
-    drainageAcres: totalAcres.toNumber(),
-    ...getLoadCells(inService.totalLb),
-    ...getPlannedCells(planned.totalLb),
-  };
+  const totals = { drainageAcres: totalAcres.toNumber() };
+  addLoadCells(totals, inService.totalLb);
+  addPlannedCells(totals, planned.totalLb);
   return { rows, totals, notes };
 }

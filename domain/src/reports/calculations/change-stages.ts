@@ -1,27 +1,30 @@
 /** The inventories that lead from a filed state to the current one, one cause at a time. */
 import { dequal } from 'dequal';
 import { isInService } from '../../credits';
+import type { RoutingInputs } from '../../credits';
 import type { CalendarDate } from '../../dates';
 import type { LoadingRate } from '../../schemas';
 import { normalizeText } from '../../text';
 import type { ChangeCause } from '../catalog/annual';
 import type { ReportFilters } from '../types';
 import { matchesFilters } from './inventory';
-import type { BmpInventory, InventoryBmp } from './inventory';
+import type { BmpInventory, InventoryBmp, LoadFactorRecords } from './inventory';
 
 export interface DatedInventory {
   inventory: BmpInventory;
   date: CalendarDate;
 }
 
-export interface StageBmp extends InventoryBmp {
+export interface StageBmp extends RoutingInputs {
+  /** The filed record, or the current one of a BMP that was added since. */
+  source: InventoryBmp;
   isWorking: boolean;
   /** Whether the BMP is working and matches the report's filters. */
   isCounted: boolean;
 }
 
-/** A BMP that a cause does not change is the same object in consecutive stages. */
-export interface Stage extends BmpInventory {
+/** From one stage to the next a BMP keeps its index, and stays the same object unless it changes. */
+export interface Stage extends LoadFactorRecords {
   bmps: readonly StageBmp[];
 }
 
@@ -34,12 +37,16 @@ function createStage(
   const rateIds = new Map(rates.map((rate) => [normalizeText(rate.landUse), rate.id]));
   const getRateId = (landUse: string): string => rateIds.get(normalizeText(landUse)) ?? landUse;
   return {
-    ...inventory,
+    bmpTypes: inventory.bmpTypes,
     loadingRates: inventory.loadingRates.map((rate) => ({ ...rate, landUse: rate.id })),
     bmps: inventory.bmps.map((bmp) => ({
+      id: bmp.id,
+      source: bmp,
       isWorking: isInService(bmp, date),
       isCounted: isInService(bmp, date) && matchesFilters(bmp, filters),
-      ...bmp,
+      bmpTypeId: bmp.bmpTypeId,
+      downstreamBmpId: bmp.downstreamBmpId,
+      drainageAcres: bmp.drainageAcres,
       landUse: bmp.landUse && getRateId(bmp.landUse),
       additionalLandUses: bmp.additionalLandUses.map(({ landUse, acres }) => ({
         landUse: getRateId(landUse),

@@ -1,5 +1,5 @@
-import { calculateCredits, sumAmounts } from '../../credits';
-import type { DrainageNetwork } from '../../credits';
+import { addToTotals, calculateCredits, isInService, sumAmounts } from '../../credits';
+import type { CreditModel } from '../../credits';
 import { countDaysBetween, getLocalDate } from '../../dates';
 import type { CalendarDate, Timestamp } from '../../dates';
 import { POLLUTANTS } from '../../loads';
@@ -11,9 +11,9 @@ import { DELAY_BANDS, selectTopRepairs } from '../dashboard';
 import type { Dashboard } from '../dashboard';
 import { getMonthRange, getReportingYear } from '../ranges';
 import type { DateRange, ReportContext } from '../types';
-import { createInventoryNetwork } from './inventory';
-import type { BmpInventory } from './inventory';
-import { getCreditCells } from './load-credits';
+import { createInventoryModel } from './inventory';
+import type { BmpInventory, InventoryBmp } from './inventory';
+import { summarizeCredits } from './load-credits';
 import { calculateMaintenanceDue } from './maintenance-due';
 import { calculateTargetProgress } from './target-progress';
 
@@ -40,21 +40,23 @@ function formatReportingYear({ startDate, endDate }: DateRange): string {
 }
 
 function calculateCreditByYear(
-  network: DrainageNetwork,
+  { seriesNetwork, standaloneBmps, calculateLoads }: CreditModel<InventoryBmp>,
   { settings, today }: ReportContext,
 ): Dashboard['creditByYear'] {
-  return Array.from({ length: CHART_YEAR_COUNT }, (_, index) => {
-    const year = getReportingYear(
-      today,
-      settings.reportingYearStartMonth,
-      index + 1 - CHART_YEAR_COUNT,
-    );
+  const years = Array.from({ length: CHART_YEAR_COUNT }, (_, index) => {
+    const yearOffset = index + 1 - CHART_YEAR_COUNT;
+    const year = getReportingYear(today, settings.reportingYearStartMonth, yearOffset);
     const endDate = year.endDate < today ? year.endDate : today;
-    const credits = calculateCredits(network, endDate);
-    const { totalLb, unknownCount } = sumAmounts(credits.values());
-    const totals = { inServiceCount: credits.size, unknownCount, ...getCreditCells(totalLb) };
+    const totals = sumAmounts(calculateCredits(seriesNetwork, endDate).values());
     return { label: formatReportingYear(year), endDate, totals };
   });
+  for (const bmp of standaloneBmps) {
+    const loadLb = calculateLoads(bmp);
+    for (const { endDate, totals } of years) {
+      if (isInService(bmp, endDate)) addToTotals(totals, loadLb);
+    }
+  }
+  return years.map((year) => ({ ...year, totals: summarizeCredits(year.totals) }));
 }
 
 function countResultsByMonth(
@@ -86,9 +88,9 @@ export function calculateDashboard(
   const reportingYear = getReportingYear(today, settings.reportingYearStartMonth);
   const parameters = { startDate: reportingYear.startDate, endDate: today, groupBy: 'bmp' };
   const context = { parameters, settings, today };
-  const network = createInventoryNetwork(inputs.inventory);
-  const creditByYear = calculateCreditByYear(network, context);
-  const dueRows = calculateMaintenanceDue(inputs.inventory, context, network).rows;
+  const model = createInventoryModel(inputs.inventory);
+  const creditByYear = calculateCreditByYear(model, context);
+  const dueRows = calculateMaintenanceDue(inputs.inventory, context, model).rows;
   const repairs = POLLUTANTS.flatMap((pollutant) =>
     selectTopRepairs(dueRows, getPollutantKey('creditAtRisk', pollutant)),
   );
@@ -112,7 +114,7 @@ export function calculateDashboard(
       overdueWorkItemCount: workItemDelays.length,
       openComplaintCount: inputs.openComplaintCount,
     },
-    targets: calculateTargetProgress(inputs.inventory, context, network).rows,
+    targets: calculateTargetProgress(inputs.inventory, context, model).rows,
     creditByYear,
     repairs: [...new Set(repairs)],
     overdueWork: [

@@ -1,6 +1,6 @@
 import Big from 'big.js';
-import { createDrainageNetwork } from '../../credits';
-import type { CreditInputs, DrainageNetwork, PollutantAmounts } from '../../credits';
+import { createCreditModel, mapPollutants } from '../../credits';
+import type { CreditInputs, CreditModel, PollutantAmounts } from '../../credits';
 import { POLLUTANTS, createLoadFactors, roundLoadLb } from '../../loads';
 import type { LoadFactors } from '../../loads';
 import type { MaintenanceInputs } from '../../maintenance';
@@ -22,12 +22,15 @@ export interface InventoryBmp
   hasLocation: boolean;
 }
 
-/** Every input of the load reports. A snapshot stores it as JSON. */
-export interface BmpInventory {
-  /** Ordered by project name, then by name. */
-  bmps: readonly InventoryBmp[];
+export interface LoadFactorRecords {
   bmpTypes: readonly BmpType[];
   loadingRates: readonly LoadingRate[];
+}
+
+/** Every input of the load reports. A snapshot stores it as JSON. */
+export interface BmpInventory extends LoadFactorRecords {
+  /** Ordered by project name, then by name. */
+  bmps: readonly InventoryBmp[];
   watersheds: readonly Watershed[];
 }
 
@@ -39,32 +42,27 @@ export function matchesFilters(bmp: InventoryBmp, filters: ReportFilters): boole
   );
 }
 
-export function getInventoryFactors({ bmpTypes, loadingRates }: BmpInventory): LoadFactors {
+export function getInventoryFactors({ bmpTypes, loadingRates }: LoadFactorRecords): LoadFactors {
   return createLoadFactors(bmpTypes, loadingRates);
 }
 
-export function createInventoryNetwork(inventory: BmpInventory): DrainageNetwork<InventoryBmp> {
-  return createDrainageNetwork(inventory.bmps, getInventoryFactors(inventory));
+export function createInventoryModel(inventory: BmpInventory): CreditModel<InventoryBmp> {
+  return createCreditModel(inventory.bmps, getInventoryFactors(inventory));
 }
 
 export function roundCreditLb(creditLb: Big | null): number | null {
   return creditLb?.round(6, Big.roundHalfUp).toNumber() ?? null;
 }
 
-/** Returns a function that rounds three amounts into the cells whose keys start with `prefix`. */
-export function createCellGetter(
+/** Returns a function that adds three rounded amounts to a row, under keys that start with `prefix`. */
+export function createCellWriter(
   prefix: string,
   roundAmount = roundLoadLb,
-): (amounts: PollutantAmounts) => ReportRow {
-  const cellKeys = POLLUTANTS.map((pollutant) => ({
-    pollutantKey: pollutant.key,
-    cellKey: getPollutantKey(prefix, pollutant),
-  }));
-  return (amounts) => {
-    const cells: ReportRow = {};
-    for (const { pollutantKey, cellKey } of cellKeys)
-      cells[cellKey] = roundAmount(amounts[pollutantKey]);
-    return cells;
+): (row: ReportRow, amounts: PollutantAmounts) => ReportRow {
+  const cellKeys = mapPollutants((pollutant) => getPollutantKey(prefix, pollutant));
+  return (row, amounts) => {
+    for (const { key } of POLLUTANTS) row[cellKeys[key]] = roundAmount(amounts[key]);
+    return row;
   };
 }
 

@@ -1,13 +1,15 @@
 import Big from 'big.js';
 import { dequal } from 'dequal';
+import { selectConnectedBmps } from '../../bmps';
 import {
   NO_CREDIT,
   ZERO,
-  createDrainageNetwork,
+  addToTotals,
+  createCreditModel,
+  createTotals,
   mapPollutants,
   routeLoads,
   subtractAmounts,
-  sumAmounts,
 } from '../../credits';
 import type { ByPollutant } from '../../credits';
 import { formatDate } from '../../dates';
@@ -17,33 +19,33 @@ import type { ChangeCause } from '../catalog/annual';
 import type { ReportContext, ReportData, ReportRow } from '../types';
 import { buildChangeStages } from './change-stages';
 import type { DatedInventory, Stage, StageBmp } from './change-stages';
-import { createCellGetter, getInventoryFactors } from './inventory';
-import type { BmpInventory } from './inventory';
+import { createCellWriter, getInventoryFactors } from './inventory';
+import type { BmpInventory, InventoryBmp } from './inventory';
 
-type CreditsByBmpId = Map<string, ByPollutant<Big>>;
+type Amounts = ByPollutant<Big>;
 
 interface CreditChange {
   bmp: StageBmp;
-  changeLb: ByPollutant<Big>;
+  changeLb: Amounts;
 }
 
-const getChangeCells = createCellGetter('change');
-const getFiledCells = createCellGetter('filed');
-const getCurrentCells = createCellGetter('current');
+const addChangeCells = createCellWriter('change');
+const addFiledCells = createCellWriter('filed');
+const addCurrentCells = createCellWriter('current');
 
-/** An unknown credit adds nothing to a total, so it is zero here. */
-function calculateCountedCredits(stage: Stage, bmps: readonly StageBmp[]): CreditsByBmpId {
-  const network = createDrainageNetwork(bmps, getInventoryFactors(stage));
-  const { creditsByBmpId } = routeLoads(network, (bmp) => bmp.isWorking);
-  return new Map(
-    bmps
-      .filter((bmp) => bmp.isCounted)
-      .map(({ id }) => [id, mapPollutants(({ key }) => creditsByBmpId.get(id)?.[key] ?? ZERO)]),
-  );
+/** `bmps` holds whole series. A credit that is unknown or not counted adds nothing, so it is zero. */
+function createCreditCalculator(stage: Stage, bmps = stage.bmps): (bmp?: StageBmp) => Amounts {
+  const { seriesNetwork, calculateLoads } = createCreditModel(bmps, getInventoryFactors(stage));
+  const { creditsByBmpId } = routeLoads(seriesNetwork, (bmp) => bmp.isWorking);
+  return (bmp) => {
+    if (!bmp?.isCounted) return NO_CREDIT;
+    const creditLb = creditsByBmpId.get(bmp.id) ?? calculateLoads(bmp);
+    return mapPollutants(({ key }) => creditLb[key] ?? ZERO);
+  };
 }
 
-/** The BMPs whose credit can differ between two stages: changed ones, and all that are in a series. */
-function listAffectedBmps(previous: Stage, stage: Stage): StageBmp[] {
+/** The BMPs whose credit can differ between two stages: the changed ones, and their series. */
+function findAffectedIds(previous: Stage, stage: Stage): Set<string> {
   const previousFactors = new Map(
     [...previous.bmpTypes, ...previous.loadingRates].map((factor) => [factor.id, factor]),
   );
@@ -57,40 +59,41 @@ function listAffectedBmps(previous: Stage, stage: Stage): StageBmp[] {
     changedFactorIds.has(bmp.bmpTypeId) ||
     changedFactorIds.has(bmp.landUse) ||
     bmp.additionalLandUses.some(({ landUse }) => changedFactorIds.has(landUse));
-  if (!stage.bmps.some(hasChanged)) return [];
-
-  const downstreamIds = new Set(
-    [...previous.bmps, ...stage.bmps].map((bmp) => bmp.downstreamBmpId),
-  );
-  return stage.bmps.filter(
-    (bmp, index) => bmp.downstreamBmpId || downstreamIds.has(bmp.id) || hasChanged(bmp, index),
-  );
+  const changedIds = stage.bmps.filter(hasChanged).map(({ id }) => id);
+  if (changedIds.length === 0) return new Set();
+  const affectedBmps = selectConnectedBmps([...previous.bmps, ...stage.bmps], changedIds);
+  return new Set(affectedBmps.map(({ id }) => id));
 }
 
-/** Updates `credits` from those of `previous` to those of `stage`, and returns what changed. */
-function applyStage(credits: CreditsByBmpId, previous: Stage, stage: Stage): CreditChange[] {
-  const affectedBmps = listAffectedBmps(previous, stage);
-  const newCredits = calculateCountedCredits(stage, affectedBmps);
-  const changes: CreditChange[] = [];
-  for (const bmp of affectedBmps) {
-    const creditLb = newCredits.get(bmp.id);
-    const changeLb = subtractAmounts(creditLb ?? NO_CREDIT, credits.get(bmp.id) ?? NO_CREDIT);
-    const hasEnteredOrLeft = credits.has(bmp.id) !== bmp.isCounted;
+function* findCreditChanges(previous: Stage, stage: Stage): Generator<CreditChange> {
+  const affectedIds = findAffectedIds(previous, stage);
+  const isAffected = ({ id }: StageBmp): boolean => affectedIds.has(id);
+  const calculatePreviousCredit = createCreditCalculator(
+    previous,
+    previous.bmps.filter(isAffected),
+  );
+  const calculateCredit = createCreditCalculator(stage, stage.bmps.filter(isAffected));
+  for (const [index, bmp] of stage.bmps.entries()) {
+    if (!isAffected(bmp)) continue;
+    const previousBmp = previous.bmps[index];
+    const changeLb = subtractAmounts(calculateCredit(bmp), calculatePreviousCredit(previousBmp));
+    const hasEnteredOrLeft = bmp.isCounted !== Boolean(previousBmp?.isCounted);
     if (hasEnteredOrLeft || POLLUTANTS.some(({ key }) => !changeLb[key].eq(ZERO))) {
-      changes.push({ bmp, changeLb });
+      yield { bmp, changeLb };
     }
-    if (creditLb) credits.set(bmp.id, creditLb);
-    else credits.delete(bmp.id);
   }
-  return changes;
 }
 
 /** The difference of two totals as they are displayed, so that the displayed parts add up. */
-function subtractRoundedTotals(totalLb: ByPollutant<Big>, earlierLb: ByPollutant<Big>): ReportRow {
+function subtractRoundedTotals(totalLb: Amounts, earlierLb: Amounts): Amounts {
   const roundTotal = (amountLb: Big): Big => amountLb.round(1, Big.roundHalfUp);
-  return getChangeCells(
-    mapPollutants(({ key }) => roundTotal(totalLb[key]).minus(roundTotal(earlierLb[key]))),
-  );
+  return mapPollutants(({ key }) => roundTotal(totalLb[key]).minus(roundTotal(earlierLb[key])));
+}
+
+function createBmpRow({ bmp, changeLb }: CreditChange, currentBmp?: InventoryBmp): ReportRow {
+  const { id, name, projectId, projectName } = currentBmp ?? bmp.source;
+  const row = { bmpId: id, bmpName: name, projectId, projectName, isDeleted: !currentBmp };
+  return addChangeCells(row, changeLb);
 }
 
 export function calculateLoadChanges(
@@ -98,47 +101,34 @@ export function calculateLoadChanges(
   inventory: BmpInventory,
   { parameters }: ReportContext,
 ): ReportData {
+  const isByBmp = parameters.groupBy === 'bmp';
   const stages = buildChangeStages(filed, { inventory, date: parameters.endDate }, parameters);
   const currentBmps = new Map(inventory.bmps.map((bmp) => [bmp.id, bmp]));
-  const credits = calculateCountedCredits(stages.filed, stages.filed.bmps);
-  const filedLb = sumAmounts(credits.values()).totalLb;
-
-  function createBmpRow({ bmp, changeLb }: CreditChange): ReportRow {
-    const { id, name, projectId, projectName } = currentBmps.get(bmp.id) ?? bmp;
-    const isDeleted = !currentBmps.has(id);
-    return {
-      bmpId: id,
-      bmpName: name,
-      projectId,
-      projectName,
-      isDeleted,
-      ...getChangeCells(changeLb),
-    };
-  }
+  const calculateFiledCredit = createCreditCalculator(stages.filed);
+  const runningTotals = createTotals();
+  for (const bmp of stages.filed.bmps) addToTotals(runningTotals, calculateFiledCredit(bmp));
+  const filedLb = { ...runningTotals.totalLb };
 
   const rows: ReportRow[] = [];
-  let previous = { stage: stages.filed, totalLb: filedLb };
+  let previousStage = stages.filed;
   for (const [cause, causeLabel] of Object.entries(CHANGE_CAUSE_LABELS)) {
     const stage = stages[cause as ChangeCause];
-    const changes = applyStage(credits, previous.stage, stage);
-    const { totalLb } = sumAmounts([previous.totalLb, ...changes.map(({ changeLb }) => changeLb)]);
-    if (parameters.groupBy === 'bmp') {
-      for (const change of changes) rows.push({ cause, causeLabel, ...createBmpRow(change) });
-    } else {
-      const cells = subtractRoundedTotals(totalLb, previous.totalLb);
-      rows.push({ cause, causeLabel, bmpCount: changes.length, ...cells });
+    const previousLb = { ...runningTotals.totalLb };
+    const causeRow = { cause, causeLabel, bmpCount: 0 };
+    for (const change of findCreditChanges(previousStage, stage)) {
+      addToTotals(runningTotals, change.changeLb);
+      causeRow.bmpCount += 1;
+      if (!isByBmp) continue;
+      rows.push({ cause, causeLabel, ...createBmpRow(change, currentBmps.get(change.bmp.id)) });
     }
-    previous = { stage, totalLb };
+    addChangeCells(causeRow, subtractRoundedTotals(runningTotals.totalLb, previousLb));
+    if (!isByBmp) rows.push(causeRow);
+    previousStage = stage;
   }
 
-  const totals = {
-    ...getFiledCells(filedLb),
-    ...getCurrentCells(previous.totalLb),
-    ...subtractRoundedTotals(previous.totalLb, filedLb),
-  };
-  return {
-    rows,
-    totals,
-    notes: [`The filed totals are the credits on ${formatDate(filed.date)}.`],
-  };
+  const totals = addChangeCells({}, subtractRoundedTotals(runningTotals.totalLb, filedLb));
+  addFiledCells(totals, filedLb);
+  addCurrentCells(totals, runningTotals.totalLb);
+  const note = `The filed totals are the credits on ${formatDate(filed.date)}.`;
+  return { rows, totals, notes: [note] };
 }

@@ -1,81 +1,93 @@
-import { calculateCredits, hasUnknownAmount, sumAmounts } from '../../credits';
-import type { PollutantAmounts } from '../../credits';
+import {
+  addToTotals,
+  calculateCredits,
+  createTotals,
+  hasUnknownAmount,
+  isInService,
+} from '../../credits';
+import type { PollutantAmounts, PollutantTotals } from '../../credits';
 import { isInRange } from '../ranges';
 import type { ReportContext, ReportData, ReportRow } from '../types';
 import { groupItems, sortDescending } from './aggregate';
 import {
-  createCellGetter,
-  createInventoryNetwork,
+  createCellWriter,
+  createInventoryModel,
   describeUnknownLoads,
   matchesFilters,
   roundCreditLb,
 } from './inventory';
-import type { BmpInventory } from './inventory';
+import type { BmpInventory, InventoryBmp } from './inventory';
 
-interface CreditedBmp {
-  row: ReportRow;
-  creditLb: PollutantAmounts;
+interface GroupFields {
+  idKey: 'watershedId' | 'bmpTypeId' | 'projectId';
+  nameKey: string;
 }
 
-const GROUP_FIELDS: Record<string, { idKey: string; nameKey: string }> = {
+const GROUP_FIELDS: Record<string, GroupFields> = {
   watershed: { idKey: 'watershedId', nameKey: 'watershedName' },
   type: { idKey: 'bmpTypeId', nameKey: 'bmpTypeName' },
   project: { idKey: 'projectId', nameKey: 'projectName' },
 };
 
-export const getCreditCells = createCellGetter('credit', roundCreditLb);
+const addCreditCells = createCellWriter('credit', roundCreditLb);
 
-function listCreditedBmps(inventory: BmpInventory, { parameters }: ReportContext): CreditedBmp[] {
-  const credits = calculateCredits(createInventoryNetwork(inventory), parameters.endDate);
+export function summarizeCredits({ totalLb, itemCount, unknownCount }: PollutantTotals): ReportRow {
+  return addCreditCells({ inServiceCount: itemCount, unknownCount }, totalLb);
+}
+
+export function calculateLoadCredits(
+  inventory: BmpInventory,
+  { parameters }: ReportContext,
+): ReportData {
+  const { endDate, groupBy } = parameters;
+  const { seriesNetwork, calculateLoads } = createInventoryModel(inventory);
+  const seriesCredits = calculateCredits(seriesNetwork, endDate);
   const namesById = new Map<string | null, string>(
     [...inventory.bmpTypes, ...inventory.watersheds].map(({ id, name }) => [id, name]),
-  );
-  const creditedBmps: CreditedBmp[] = [];
-  for (const bmp of inventory.bmps) {
-    const creditLb = credits.get(bmp.id);
-    if (!creditLb || !matchesFilters(bmp, parameters)) continue;
+  ).set(null, 'No watershed');
+  const totals = createTotals();
+
+  /** Also adds the credit to `totals`. */
+  function countCredit(bmp: InventoryBmp): PollutantAmounts {
+    const creditLb = seriesCredits.get(bmp.id) ?? calculateLoads(bmp);
+    addToTotals(totals, creditLb);
+    return creditLb;
+  }
+
+  function createBmpRow(bmp: InventoryBmp): ReportRow {
+    const creditLb = countCredit(bmp);
     const row = {
       bmpId: bmp.id,
       bmpName: bmp.name,
       projectId: bmp.projectId,
       projectName: bmp.projectName,
-      bmpTypeId: bmp.bmpTypeId,
       bmpTypeName: namesById.get(bmp.bmpTypeId) ?? null,
-      watershedId: bmp.watershedId,
-      watershedName: namesById.get(bmp.watershedId) ?? 'No watershed',
+      watershedName: namesById.get(bmp.watershedId) ?? null,
       ownership: bmp.ownership,
       isNew: isInRange(bmp.installDate, parameters),
       isUnknown: hasUnknownAmount(creditLb),
-      ...getCreditCells(creditLb),
     };
-    creditedBmps.push({ row, creditLb });
+    return addCreditCells(row, creditLb);
   }
-  return creditedBmps;
-}
 
-function summarizeCredits(bmps: CreditedBmp[]): ReportRow {
-  const { totalLb, unknownCount } = sumAmounts(bmps.map(({ creditLb }) => creditLb));
-  return { inServiceCount: bmps.length, unknownCount, ...getCreditCells(totalLb) };
-}
+  function createGroupRows(bmps: InventoryBmp[], { idKey, nameKey }: GroupFields): ReportRow[] {
+    const rows = [...groupItems(bmps, (bmp) => bmp[idKey])].map(([id, members]) => {
+      const name = idKey === 'projectId' ? members[0].projectName : namesById.get(id);
+      const groupTotals = createTotals();
+      for (const bmp of members) addToTotals(groupTotals, countCredit(bmp));
+      return { [idKey]: id, [nameKey]: name ?? null, ...summarizeCredits(groupTotals) };
+    });
+    return sortDescending(rows, 'creditSedimentLb');
+  }
 
-function listRows(bmps: CreditedBmp[], groupBy: string): ReportRow[] {
+  const bmps = inventory.bmps.filter(
+    (bmp) => isInService(bmp, endDate) && matchesFilters(bmp, parameters),
+  );
   const groupFields = GROUP_FIELDS[groupBy];
-  if (!groupFields) return bmps.map(({ row }) => row);
-  const { idKey, nameKey } = groupFields;
-  const rows = [...groupItems(bmps, ({ row }) => row[idKey] ?? null)].map(([id, group]) => ({
-    [idKey]: id,
-    [nameKey]: group[0].row[nameKey] ?? null,
-    ...summarizeCredits(group),
-  }));
-  return sortDescending(rows, 'creditSedimentLb');
-}
-
-export function calculateLoadCredits(inventory: BmpInventory, context: ReportContext): ReportData {
-  const bmps = listCreditedBmps(inventory, context);
-  const totals = summarizeCredits(bmps);
+  const rows = groupFields ? createGroupRows(bmps, groupFields) : bmps.map(createBmpRow);
   return {
-    rows: listRows(bmps, context.parameters.groupBy),
-    totals,
-    notes: describeUnknownLoads(Number(totals.unknownCount)),
+    rows,
+    totals: summarizeCredits(totals),
+    notes: describeUnknownLoads(totals.unknownCount),
   };
 }

@@ -1,64 +1,71 @@
 import {
   NO_CREDIT,
+  addToTotals,
   calculateCreditsAtRisk,
   calculateGroupCreditAtRisk,
+  createTotals,
   hasUnknownAmount,
+  isInService,
 } from '../../credits';
 import { addCalendarDays } from '../../dates';
-import { countDaysUntilDue, describeDaysUntilDue, getMaintenanceState } from '../../maintenance';
+import { findBmpSchedule } from '../../due';
+import { getMaintenanceState } from '../../maintenance';
 import type { ReportContext, ReportData, ReportRow } from '../types';
 import { sortDescending } from './aggregate';
 import {
-  createCellGetter,
-  createInventoryNetwork,
+  createCellWriter,
+  createInventoryModel,
   describeUnknownLoads,
   getInventoryFactors,
   matchesFilters,
 } from './inventory';
 import type { BmpInventory } from './inventory';
 
-const getRiskCells = createCellGetter('creditAtRisk');
+const addRiskCells = createCellWriter('creditAtRisk');
 
 export function calculateMaintenanceDue(
   inventory: BmpInventory,
   { parameters, settings, today }: ReportContext,
-  network = createInventoryNetwork(inventory),
+  { seriesNetwork, calculateLoads } = createInventoryModel(inventory),
 ): ReportData {
   const factors = getInventoryFactors(inventory);
-  const risksByBmpId = calculateCreditsAtRisk(network, today);
+  const seriesRisks = calculateCreditsAtRisk(seriesNetwork, today);
   const rows: ReportRow[] = [];
+  const flaggedRisk = createTotals();
+  const flaggedSeriesIds = new Set<string>();
+  let unknownCount = 0;
 
   for (const bmp of inventory.bmps) {
-    if (!matchesFilters(bmp, parameters)) continue;
-    const { openWorkItemCount } = bmp;
-    const state = getMaintenanceState(bmp, { factors, today, openWorkItemCount });
-    const reasons = [...state.maintenanceReasons];
-    const daysUntilDue = countDaysUntilDue(bmp, factors, today);
-    if (daysUntilDue !== null && daysUntilDue >= 0 && daysUntilDue <= settings.dueSoonDays) {
-      reasons.push(describeDaysUntilDue(daysUntilDue));
-    }
-    if (reasons.length === 0 || state.status === 'removed') continue;
-    const riskLb = risksByBmpId.get(bmp.id) ?? NO_CREDIT;
-    rows.push({
+    const context = { factors, today, openWorkItemCount: bmp.openWorkItemCount };
+    const schedule = findBmpSchedule(bmp, context, settings.dueSoonDays);
+    if (!schedule || !matchesFilters(bmp, parameters)) continue;
+    const { state, daysUntilDue, reasons } = schedule;
+    const riskLb =
+      seriesRisks.get(bmp.id) ?? (isInService(bmp, today) ? calculateLoads(bmp) : NO_CREDIT);
+    const row = {
       bmpId: bmp.id,
       bmpName: bmp.name,
       projectId: bmp.projectId,
       projectName: bmp.projectName,
       bmpTypeName: factors.bmpTypesById.get(bmp.bmpTypeId)?.name ?? null,
-      status: state.status,
+      status: getMaintenanceState(bmp, context).status,
       reasons: reasons.join('; '),
       dueDate: daysUntilDue === null ? null : addCalendarDays(today, daysUntilDue),
-      isOverdue: daysUntilDue !== null && daysUntilDue < 0,
-      isUnknown: hasUnknownAmount(riskLb),
-      ...getRiskCells(riskLb),
-    });
+      isOverdue: state === 'overdue',
+    };
+    rows.push(addRiskCells(row, riskLb));
+
+    if (row.status !== 'needs_maintenance') continue;
+    if (hasUnknownAmount(riskLb)) unknownCount += 1;
+    // The risks of BMPs in a series do not add up, so those are calculated as a group.
+    if (seriesRisks.has(bmp.id)) flaggedSeriesIds.add(bmp.id);
+    else addToTotals(flaggedRisk, riskLb);
   }
 
-  const flaggedRows = rows.filter((row) => row.status === 'needs_maintenance');
-  const flaggedIds = new Set(flaggedRows.map((row) => String(row.bmpId)));
+  addToTotals(flaggedRisk, calculateGroupCreditAtRisk(seriesNetwork, today, flaggedSeriesIds));
   return {
     rows: sortDescending(rows, 'creditAtRiskSedimentLb'),
-    totals: getRiskCells(calculateGroupCreditAtRisk(network, today, flaggedIds)),
-    notes: describeUnknownLoads(flaggedRows.filter((row) => row.isUnknown).length),
+    totals: addRiskCells({}, flaggedRisk.totalLb),
+    notes: describeUnknownLoads(unknownCount),
   };
 }

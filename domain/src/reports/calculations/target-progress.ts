@@ -1,43 +1,67 @@
 import Big from 'big.js';
-import { ZERO, isInService, routeLoads, splitNetwork, sumAmounts } from '../../credits';
-import type { DrainageNetwork, PollutantTotals } from '../../credits';
+import {
+  ZERO,
+  addToTotals,
+  createTotals,
+  isInService,
+  routeLoads,
+  splitNetwork,
+  subtractAmounts,
+  sumAmounts,
+} from '../../credits';
+import type { ByPollutant, CreditModel, PollutantTotals } from '../../credits';
 import type { CalendarDate } from '../../dates';
 import { POLLUTANTS, roundLoadLb } from '../../loads';
 import { getMaintenanceState, isRemovedBy } from '../../maintenance';
 import type { Watershed } from '../../schemas';
 import { formatCount } from '../../text';
 import type { ReportContext, ReportData, ReportRow } from '../types';
-import { createInventoryNetwork, describeUnknownLoads, getInventoryFactors } from './inventory';
+import { groupItems } from './aggregate';
+import { createInventoryModel, describeUnknownLoads, getInventoryFactors } from './inventory';
 import type { BmpInventory, InventoryBmp } from './inventory';
 
 type BmpPredicate = (bmp: InventoryBmp) => boolean;
 
 interface WatershedCredits {
-  achieved: PollutantTotals;
-  withoutFlagged: PollutantTotals;
-  withPlanned: PollutantTotals;
+  achievedLb: ByPollutant<Big>;
+  atRiskLb: ByPollutant<Big>;
+  plannedLb: ByPollutant<Big>;
+  unknownCount: number;
 }
 
+/** `model` holds the watershed's BMPs, and those of other watersheds that share a series with them. */
 function calculateWatershedCredits(
   watershedId: string,
-  network: DrainageNetwork<InventoryBmp>,
+  { seriesNetwork, standaloneBmps, calculateLoads }: CreditModel<InventoryBmp>,
   date: CalendarDate,
   isFlagged: BmpPredicate,
 ): WatershedCredits {
   const isMember: BmpPredicate = (bmp) => bmp.watershedId === watershedId;
-  const members = network.filter(({ bmp }) => isMember(bmp));
+  const members = seriesNetwork.filter(({ bmp }) => isMember(bmp));
 
-  function sumCredits(isMemberWorking: BmpPredicate): PollutantTotals {
-    const { creditsByBmpId } = routeLoads(network, (bmp) =>
+  function sumSeriesCredits(isMemberWorking: BmpPredicate): PollutantTotals {
+    const { creditsByBmpId } = routeLoads(seriesNetwork, (bmp) =>
       isMember(bmp) ? isMemberWorking(bmp) : isInService(bmp, date),
     );
     return sumAmounts(members.flatMap(({ bmp }) => creditsByBmpId.get(bmp.id) ?? []));
   }
 
+  const series = sumSeriesCredits((bmp) => isInService(bmp, date));
+  const withoutFlagged = sumSeriesCredits((bmp) => isInService(bmp, date) && !isFlagged(bmp));
+  const withPlanned = sumSeriesCredits((bmp) => !isRemovedBy(bmp, date));
+
+  const [secure, atRisk, planned] = [createTotals(), createTotals(), createTotals()];
+  for (const bmp of standaloneBmps) {
+    if (isInService(bmp, date)) addToTotals(isFlagged(bmp) ? atRisk : secure, calculateLoads(bmp));
+    else if (!isRemovedBy(bmp, date)) addToTotals(planned, calculateLoads(bmp));
+  }
+
+  const sumParts = (...parts: ByPollutant<Big>[]): ByPollutant<Big> => sumAmounts(parts).totalLb;
   return {
-    achieved: sumCredits((bmp) => isInService(bmp, date)),
-    withoutFlagged: sumCredits((bmp) => isInService(bmp, date) && !isFlagged(bmp)),
-    withPlanned: sumCredits((bmp) => !isRemovedBy(bmp, date)),
+    achievedLb: sumParts(secure.totalLb, atRisk.totalLb, series.totalLb),
+    atRiskLb: sumParts(atRisk.totalLb, subtractAmounts(series.totalLb, withoutFlagged.totalLb)),
+    plannedLb: sumParts(planned.totalLb, subtractAmounts(withPlanned.totalLb, series.totalLb)),
+    unknownCount: secure.unknownCount + atRisk.unknownCount + series.unknownCount,
   };
 }
 
@@ -59,8 +83,8 @@ function compareWithTarget(targetLb: number | null, achievedLb: Big, expectedLb:
 
 function createWatershedRows(watershed: Watershed, credits: WatershedCredits): ReportRow[] {
   return POLLUTANTS.map(({ key, targetField }) => {
-    const achievedLb = credits.achieved.totalLb[key];
-    const expectedLb = credits.withPlanned.totalLb[key];
+    const achievedLb = credits.achievedLb[key];
+    const expectedLb = achievedLb.plus(credits.plannedLb[key]);
     return {
       watershedId: watershed.id,
       watershedName: watershed.name,
@@ -68,8 +92,8 @@ function createWatershedRows(watershed: Watershed, credits: WatershedCredits): R
       targetDate: watershed.targetDate,
       targetLb: watershed[targetField],
       achievedLb: roundLoadLb(achievedLb),
-      atRiskLb: roundLoadLb(achievedLb.minus(credits.withoutFlagged.totalLb[key])),
-      plannedLb: roundLoadLb(expectedLb.minus(achievedLb)),
+      atRiskLb: roundLoadLb(credits.atRiskLb[key]),
+      plannedLb: roundLoadLb(credits.plannedLb[key]),
       ...compareWithTarget(watershed[targetField], achievedLb, expectedLb),
     };
   });
@@ -78,11 +102,12 @@ function createWatershedRows(watershed: Watershed, credits: WatershedCredits): R
 export function calculateTargetProgress(
   inventory: BmpInventory,
   { parameters, today }: ReportContext,
-  network = createInventoryNetwork(inventory),
+  model = createInventoryModel(inventory),
 ): ReportData {
   const { endDate, watershedId } = parameters;
   const factors = getInventoryFactors(inventory);
-  const networksByWatershedId = splitNetwork(network, (bmp) => bmp.watershedId);
+  const networksByWatershedId = splitNetwork(model.seriesNetwork, (bmp) => bmp.watershedId);
+  const bmpsByWatershedId = groupItems(model.standaloneBmps, (bmp) => bmp.watershedId);
   const isFlagged: BmpPredicate = (bmp) =>
     getMaintenanceState(bmp, { factors, today, openWorkItemCount: bmp.openWorkItemCount })
       .status === 'needs_maintenance';
@@ -91,10 +116,14 @@ export function calculateTargetProgress(
   let unknownCount = 0;
   for (const watershed of inventory.watersheds) {
     if (watershedId && watershedId !== watershed.id) continue;
-    const watershedNetwork = networksByWatershedId.get(watershed.id) ?? [];
-    const credits = calculateWatershedCredits(watershed.id, watershedNetwork, endDate, isFlagged);
+    const watershedModel = {
+      ...model,
+      seriesNetwork: networksByWatershedId.get(watershed.id) ?? [],
+      standaloneBmps: bmpsByWatershedId.get(watershed.id) ?? [],
+    };
+    const credits = calculateWatershedCredits(watershed.id, watershedModel, endDate, isFlagged);
     rows.push(...createWatershedRows(watershed, credits));
-    unknownCount += credits.achieved.unknownCount;
+    unknownCount += credits.unknownCount;
   }
 
   const notes = describeUnknownLoads(unknownCount);

@@ -78,7 +78,7 @@ const MEASURES_BY_SECTION: Record<string, Record<string, AnnualMeasure>> = {
       'load-credits',
       'installedCount',
     ),
-    bmpsInspected: createCountMeasure('BMPs inspected', 'inspection-log', 'bmpCount', {
+    bmpsInspected: createCountMeasure('BMPs inspected', 'inspection-log', 'installedBmpCount', {
       groupBy: 'bmp',
     }),
     postConstructionInspections: createCountMeasure(

@@ -6,7 +6,7 @@ import type { ReportDefinition } from './definition';
 
 export const annualSummary: ReportDefinition = {
   title: 'Annual summary',
-  question: 'What does our MS4 annual report say on construction and post-construction?',
+  question: 'What do we put in our MS4 annual report?',
   category: 'Annual report',
   period: 'range',
   filters: ['projectId'],

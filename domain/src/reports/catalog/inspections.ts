@@ -66,7 +66,12 @@ export const inspectionLog: ReportDefinition = {
         { key: 'lastDate', label: 'Last inspected', kind: 'date' },
         { key: 'inspectionCount', label: 'Inspections', kind: 'count' },
       ],
-      figures: [createCountFigure('bmpCount', 'BMPs inspected', {})],
+      figures: [
+        createCountFigure('bmpCount', 'BMPs inspected', {}),
+        createCountFigure('installedBmpCount', 'Inspected after installation', {
+          wasInstalled: true,
+        }),
+      ],
       getRecord: createRecordGetter('bmps', 'bmpId'),
       getDrillDown: ({ bmpId }, columnKey) =>
         columnKey === 'inspectionCount'
@@ -99,7 +104,7 @@ export const checklistFindings: ReportDefinition = {
         { key: 'failurePercent', label: 'Failure rate', kind: 'percent' },
         { key: 'repeatSiteCount', label: 'Repeat sites', kind: 'count' },
       ],
-      figures: [createCountFigure('itemCount', 'Items that failed', {})],
+      figures: [],
       getDrillDown(row, columnKey) {
         const query = getItemQuery(row);
         switch (columnKey) {
@@ -127,7 +132,7 @@ export const checklistFindings: ReportDefinition = {
         { key: 'lastDate', label: 'Last failed', kind: 'date' },
         FAILURES_COLUMN,
       ],
-      figures: [createCountFigure('repeatCount', 'Repeat findings', {})],
+      figures: [],
       getRecord: createRecordGetter('projects', 'projectId'),
       getDrillDown(row, columnKey) {
         if (columnKey !== 'failureCount') return null;

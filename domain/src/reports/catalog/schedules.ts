@@ -64,7 +64,7 @@ export const inspectionFrequency: ReportDefinition = {
         INTERVAL_COLUMN,
         { key: 'daysLate', label: 'Delay', kind: 'number', unit: 'days' },
       ],
-      figures: [createCountFigure('missedCount', 'Missed intervals', {})],
+      figures: [],
       getRecord: getProject,
     },
   ],

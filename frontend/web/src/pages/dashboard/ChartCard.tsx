@@ -77,7 +77,7 @@ export function ChartCard({ chart, className }: ChartCardProps): ReactElement {
       {showsTable ? (
         <ChartTable chart={chart} />
       ) : (
-        <div className="relative h-64">
+        <div className="relative h-72">
           <Suspense fallback={<LoadingState />}>
             <BarChart chart={chart} />
           </Suspense>

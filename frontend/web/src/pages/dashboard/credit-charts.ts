@@ -8,13 +8,14 @@ const MAX_TARGET_BAR_COUNT = 6;
 
 function createTargetBar(row: ReportRow): ChartBar {
   const targetLb = Number(row.targetLb);
+  const expectedLb = Number(row.achievedLb) + Number(row.plannedLb);
   const secureLb = Number(row.achievedLb) - Number(row.atRiskLb);
   return {
-    label: [String(row.watershedName), `Target ${formatLoad(targetLb)} lb/yr`],
+    label: [String(row.watershedName), `${row.achievedPercent}% achieved`],
     values: [secureLb, Number(row.atRiskLb), Number(row.plannedLb)].map(
       (amountLb) => Math.round((amountLb / targetLb) * 1000) / 10,
     ),
-    totalText: `${row.achievedPercent}% achieved`,
+    totalText: `${Math.floor((expectedLb * 100) / targetLb)}%`,
     target: { reportType: 'target-progress', query: { watershedId: String(row.watershedId) } },
   };
 }
@@ -49,7 +50,7 @@ export function buildCreditChart(
 ): ChartDefinition {
   return {
     title: 'Credit by year',
-    description: `Pounds of ${pollutant.key} a year, at the end of each reporting year and today`,
+    description: `${pollutant.label}, lb/yr, at year end and today`,
     emptyMessage: 'Credit appears here once an installed BMP has a drainage area and a land use.',
     report: { reportType: 'load-credits', query: {} },
     series: [{ label: 'Credit', tone: 'info', fill: 'solid' }],
@@ -69,8 +70,8 @@ export function buildCreditChart(
 export function buildRepairChart({ repairs }: Dashboard, pollutant: Pollutant): ChartDefinition {
   const riskKey = getPollutantKey('creditAtRisk', pollutant);
   return {
-    title: 'Repairs that protect the most credit',
-    description: `Pounds of ${pollutant.key} a year that are lost if the BMP stops working`,
+    title: 'Repairs that matter most',
+    description: `${pollutant.label} credit at risk, lb/yr`,
     emptyMessage: 'No BMP with credit needs maintenance.',
     report: {
       reportType: 'maintenance-due',

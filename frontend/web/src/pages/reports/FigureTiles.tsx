@@ -39,7 +39,7 @@ export function FigureTiles({
   return (
     <ul aria-label="Key figures" className={clsx('mb-4 grid grid-cols-2 gap-3', className)}>
       {figures.map((figure) => (
-        <li key={figure.key} className="only:max-w-xs">
+        <li key={figure.key}>
           {figure.target ? (
             <Link
               to={getTargetPath(figure.target)}

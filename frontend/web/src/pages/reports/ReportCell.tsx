@@ -17,7 +17,7 @@ export function ReportCell({ report, row, column }: ReportCellProps): ReactEleme
   if (value === null) return <span className="text-secondary">{text}</span>;
   if (column.kind === 'status') return <StatusBadge status={String(value)} />;
   const target = getCellTarget(report, row, column.key);
-  if (!target) return <span className="line-clamp-3">{text}</span>;
+  if (!target) return <span className="line-clamp-6">{text}</span>;
   return (
     <Link to={getTargetPath(target)} className="link -m-2 p-2 underline">
       {text}

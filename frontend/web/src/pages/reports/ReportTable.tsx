@@ -34,12 +34,13 @@ function TotalsRow({ report }: { report: Report }): ReactNode {
   );
 }
 
-function createTableColumn(report: Report, column: ReportColumn): Column<ReportRow> {
+function createTableColumn(report: Report, column: ReportColumn, index: number): Column<ReportRow> {
   return {
     key: column.key,
     header: formatColumnHeader(column),
     isNumeric: isNumericColumn(column),
-    className: clsx(column.kind !== 'text' && 'whitespace-nowrap'),
+    className:
+      column.kind === 'text' ? clsx('min-w-32', index > 0 && 'text-caption') : 'whitespace-nowrap',
     render: (row) => <ReportCell report={report} row={row} column={column} />,
   };
 }
@@ -57,7 +58,9 @@ export function ReportTable({ report }: { report: Report }): ReactElement {
     <>
       <DataTable
         label="Report rows"
-        columns={listVisibleColumns(report).map((column) => createTableColumn(report, column))}
+        columns={listVisibleColumns(report).map((column, index) =>
+          createTableColumn(report, column, index),
+        )}
         rows={report.rows}
         getRowPath={getRowPath}
         sort={sort && { id: sort.key, desc: sort.isDescending }}
