@@ -27,10 +27,14 @@ async function openDueList() {
     status: 'active_construction',
     inspectionIntervalDays: 3,
   });
+  await office.createRecord('templates', {
+    name: 'Visit',
+    items: [{ key: 'inlet', text: 'Inlet clear' }],
+  });
   const phone = await startPhone(office, 'inspector');
   await phone.setOnline(false);
-  await pressInOrder('More', 'Due list');
-  return phone;
+  await press('Inspections');
+  return { office, phone };
 }
 
 function listEntryNames() {
@@ -62,7 +66,7 @@ it('orders by credit at risk', async () => {
 });
 
 it('orders by distance from the phone', async () => {
-  const phone = await openDueList();
+  const { phone } = await openDueList();
   phone.location.position = { latitude: 38, longitude: -78, accuracyMeters: 5 };
 
   await press('Distance');
@@ -72,7 +76,7 @@ it('orders by distance from the phone', async () => {
 });
 
 it('keeps the order of urgency when location access is denied', async () => {
-  const phone = await openDueList();
+  const { phone } = await openDueList();
   phone.location.permission = 'denied';
 
   await press('Distance');
@@ -81,8 +85,21 @@ it('keeps the order of urgency when location access is denied', async () => {
   expect(listEntryNames()).toEqual(['Small cell', 'Large cell', 'Near cell']);
 });
 
+it.each([
+  ['Inspect Large cell', ['Large cell']],
+  ['Inspect 3 BMPs at Oak Ridge', ['Small cell', 'Large cell', 'Near cell']],
+])('starts an inspection with "%s"', async (buttonName, expectedNames) => {
+  const { office, phone } = await openDueList();
+
+  await pressInOrder(buttonName, 'Start');
+  await phone.setOnline(true);
+
+  const [inspection] = await office.listRecords('inspections');
+  expect(inspection.inspectedBmps.map(({ name }) => name)).toEqual(expectedNames);
+});
+
 it('flags a BMP the day after it is due, with no write in between', async () => {
-  const phone = await openDueList();
+  const { phone } = await openDueList();
   expect(screen.getByText('Overdue 1')).toBeVisible();
 
   await phone.advanceTime(25 * MILLISECONDS_PER_HOUR);

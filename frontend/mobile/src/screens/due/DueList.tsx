@@ -2,7 +2,7 @@ import { DUE_ORDERS, DUE_STATES } from '@siltline/domain/due';
 import type { DueEntry, DueOrder, DueState } from '@siltline/domain/due';
 import { formatCount, formatEnumValue, groupDigits } from '@siltline/domain/text';
 import { useMemo, useState } from 'react';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import {
   AppText,
   Chip,
@@ -25,8 +25,7 @@ function groupBmpIdsByProject(entries: DueEntry[]): Map<string, string[]> {
   return idsByProjectId;
 }
 
-/** Fills its parent. `header` scrolls with the list. */
-export function DueList({ header }: { header?: ReactNode }): ReactElement {
+export function DueList(): ReactElement {
   const user = useCurrentUser();
   const { dueSoonDays } = useSettings();
   const hasAssignedProjects = useRecordsBy('projects', 'assignedInspectorId', user.id).length > 0;
@@ -91,7 +90,6 @@ export function DueList({ header }: { header?: ReactNode }): ReactElement {
       {...syncedList}
       header={
         <>
-          {header}
           <ChipGroup options={createEnumOptions(DUE_ORDERS)} value={order} onChange={changeOrder}>
             <AppText variant="label" color="secondary" className="self-center">
               By

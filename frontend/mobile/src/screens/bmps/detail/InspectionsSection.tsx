@@ -1,25 +1,8 @@
-import { formatDate, getLocalDate } from '@siltline/domain/dates';
-import type { Bmp, Inspection } from '@siltline/domain/schemas';
+import type { Bmp } from '@siltline/domain/schemas';
 import type { ReactElement } from 'react';
-import { AppText, ListRow, Notice, RowGroup, StatusBadge, joinDetails } from '../../../components';
-import { useOpenRecord } from '../../../navigation/use-open-record';
-import { useProjectHistory, useRecord, useRecordsBy, useSettings } from '../../../sync';
-
-function InspectionRow({ inspection }: { inspection: Inspection }): ReactElement {
-  const openRecord = useOpenRecord();
-  const { timeZone } = useSettings();
-  const checklist = useRecord('template-versions', inspection.templateVersionId);
-  const inspector = useRecord('users', inspection.inspectorId);
-  const outcome = inspection.status === 'draft' ? 'draft' : (inspection.result ?? 'no_access');
-  return (
-    <ListRow
-      title={formatDate(getLocalDate(inspection.date, timeZone))}
-      subtitle={joinDetails(checklist?.name, inspector?.displayName)}
-      badges={<StatusBadge status={outcome} />}
-      onPress={() => openRecord('inspections', inspection.id)}
-    />
-  );
-}
+import { AppText, Notice, SectionHeader } from '../../../components';
+import { useProjectHistory, useRecordsBy } from '../../../sync';
+import { InspectionCard } from '../../inspections/InspectionCard';
 
 export function InspectionsSection({ bmp }: { bmp: Bmp }): ReactElement {
   const { isLoading, errorMessage, reload } = useProjectHistory(bmp.projectId);
@@ -28,22 +11,22 @@ export function InspectionsSection({ bmp }: { bmp: Bmp }): ReactElement {
   );
   return (
     <>
-      <RowGroup title="Inspections">
-        {inspections.map((inspection) => (
-          <InspectionRow key={inspection.id} inspection={inspection} />
-        ))}
-        {inspections.length === 0 && (
-          <AppText color="secondary" className="px-[18px] py-3">
-            {isLoading ? 'Loading…' : 'No inspections yet'}
-          </AppText>
-        )}
-      </RowGroup>
-      {Boolean(errorMessage) && (
+      <SectionHeader title="Inspections" />
+      {inspections.map((inspection) => (
+        <InspectionCard key={inspection.id} inspection={inspection} />
+      ))}
+      {errorMessage ? (
         <Notice
           tone="neutral"
           message="Older inspections could not be loaded."
           action={{ label: 'Try again', onPress: reload }}
         />
+      ) : (
+        inspections.length === 0 && (
+          <AppText color="secondary" className="pl-1">
+            {isLoading ? 'Loading…' : 'No inspections yet'}
+          </AppText>
+        )
       )}
     </>
   );

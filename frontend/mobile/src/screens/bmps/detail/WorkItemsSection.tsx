@@ -1,41 +1,44 @@
-import { formatDate } from '@siltline/domain/dates';
 import { isWorkItemOpen } from '@siltline/domain/schemas';
 import type { Bmp } from '@siltline/domain/schemas';
+import { formatCount } from '@siltline/domain/text';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { Button, ListRow, RowGroup, StatusBadge } from '../../../components';
+import { AppText, Button, SectionHeader } from '../../../components';
 import { useAppNavigation } from '../../../navigation/param-list';
-import { useOpenRecord } from '../../../navigation/use-open-record';
 import { useRecordsBy } from '../../../sync';
+import { WorkItemCard } from '../../work-items/WorkItemCard';
 
 export function WorkItemsSection({ bmp }: { bmp: Bmp }): ReactElement {
   const navigation = useAppNavigation();
-  const openRecord = useOpenRecord();
-  const workItems = [...useRecordsBy('work-items', 'bmpId', bmp.id)].reverse();
-  const openFirst = [
-    ...workItems.filter(isWorkItemOpen),
-    ...workItems.filter((workItem) => !isWorkItemOpen(workItem)),
-  ];
+  const [showsFinished, setShowsFinished] = useState(false);
+  const workItems = useRecordsBy('work-items', 'bmpId', bmp.id);
+  const openItems = workItems.filter(isWorkItemOpen);
+  const finishedItems = workItems.filter((workItem) => !isWorkItemOpen(workItem)).reverse();
+  const initialValues = { projectId: bmp.projectId, bmpId: bmp.id };
   return (
-    <RowGroup title="Work items">
-      {openFirst.map(({ id, description, dueDate, status }) => (
-        <ListRow
-          key={id}
-          title={description}
-          subtitle={`Due ${formatDate(dueDate)}`}
-          badges={<StatusBadge status={status} />}
-          onPress={() => openRecord('work-items', id)}
-        />
-      ))}
-      <Button
-        variant="text"
-        icon="add-outline"
-        label="Add work item"
-        onPress={() =>
-          navigation.navigate('WorkItemForm', {
-            initialValues: { projectId: bmp.projectId, bmpId: bmp.id },
-          })
-        }
+    <>
+      <SectionHeader
+        title="Work items"
+        action={{
+          label: 'Add work item',
+          onPress: () => navigation.navigate('WorkItemForm', { initialValues }),
+        }}
       />
-    </RowGroup>
+      {openItems.length === 0 && (
+        <AppText color="secondary" className="mb-1 pl-1">
+          No open work items
+        </AppText>
+      )}
+      {[...openItems, ...(showsFinished ? finishedItems : [])].map((workItem) => (
+        <WorkItemCard key={workItem.id} workItem={workItem} />
+      ))}
+      {finishedItems.length > 0 && !showsFinished && (
+        <Button
+          variant="text"
+          label={`Show ${formatCount(finishedItems.length, 'finished work item')}`}
+          onPress={() => setShowsFinished(true)}
+        />
+      )}
+    </>
   );
 }
