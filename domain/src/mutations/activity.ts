@@ -1,11 +1,11 @@
 import { calculateAreaAcres } from '../geometry';
 import type { Geometry } from '../geometry';
 import type { RecordReader } from '../repository';
-import { createBaseRecord, getDefinition, listReferences, truncateText } from '../resources';
+import { createBaseRecord, getDefinition, listReferences } from '../resources';
 import type { RecordWrite, RuleContext } from '../resources';
 import { getFieldValue, isBlank } from '../schemas';
 import type { ActivityEntry, AnyRecord, ConflictNote, ResourceName } from '../schemas';
-import { formatCount, formatEnumValue, formatFieldName } from '../text';
+import { formatCount, formatEnumValue, formatFieldName, truncateText } from '../text';
 import type { Overwrite } from './merge';
 
 type Context = RuleContext<ResourceName>;

@@ -1,7 +1,8 @@
 import { createValidationError } from '../errors';
 import { complaintSchema, isComplaintClosed } from '../schemas';
+import { truncateText } from '../text';
 import type { ResourceDefinition } from './definition';
-import { ALL_STAFF, allowRoles, getPhotoDeletions, truncateText } from './shared-rules';
+import { ALL_STAFF, allowRoles, getPhotoDeletions } from './shared-rules';
 
 export const complaints: ResourceDefinition<'complaints'> = {
   label: 'complaint',

@@ -10,5 +10,4 @@ export {
   OFFICE_STAFF,
   createBaseRecord,
   createInUseError,
-  truncateText,
 } from './shared-rules';

@@ -1,7 +1,7 @@
 import { createForbiddenError, createRuleError } from '../errors';
 import { getResponseKey, inspectionSchema, wasEverSubmitted } from '../schemas';
 import type { ChecklistResponse, Inspection } from '../schemas';
-import { formatCount, formatEnumValue } from '../text';
+import { formatCount, formatEnumValue, truncateText } from '../text';
 import type { ResourceDefinition, WriteEnvironment } from './definition';
 import { checkPhotos, listPhotoIds } from './inspection-photos';
 import {
@@ -12,7 +12,7 @@ import {
   submitInspection,
 } from './inspection-transitions';
 import { getLastInspectionWrites } from './last-inspection';
-import { ALL_STAFF, allowRoles, getPhotoDeletions, truncateText } from './shared-rules';
+import { ALL_STAFF, allowRoles, getPhotoDeletions } from './shared-rules';
 
 export function canEditInspection(
   inspection: Pick<Inspection, 'inspectorId'>,

@@ -3,10 +3,10 @@ import { calculateAreaAcres } from '../geometry';
 import type { RecordReader } from '../repository';
 import { commentSchema, isBondHeld, isWorkItemOpen, projectSchema } from '../schemas';
 import type { RecordLink } from '../schemas';
-import { capitalizeText, formatCount } from '../text';
+import { capitalizeText, formatCount, truncateText } from '../text';
 import type { ResourceDefinition } from './definition';
 import { bonds } from './finance';
-import { ALL_STAFF, OFFICE_STAFF, allowRoles, truncateText } from './shared-rules';
+import { ALL_STAFF, OFFICE_STAFF, allowRoles } from './shared-rules';
 import { workItems } from './work-items';
 
 const OFFICE_ONLY_FIELDS = projectSchema.omit({ boundary: true, location: true }).keyof().options;

@@ -52,11 +52,3 @@ export async function getPhotoDeletions(
     record: { ...photo, updatedAt: now, deletedAt: now },
   }));
 }
-
-/** Shortens a long description to one line that can name its record. */
-export function truncateText(text: string, maxLength = 60): string {
-  const characters = [...text.replace(/\s+/g, ' ')];
-  return characters.length > maxLength
-    ? `${characters.slice(0, maxLength - 1).join('')}…`
-    : characters.join('');
-}

@@ -1,14 +1,9 @@
 import { createValidationError } from '../errors';
 import { isWorkItemOpen, workItemSchema } from '../schemas';
 import type { WorkItem } from '../schemas';
+import { truncateText } from '../text';
 import type { ResourceDefinition, RuleContext } from './definition';
-import {
-  ALL_STAFF,
-  allowRoles,
-  checkDueDate,
-  getPhotoDeletions,
-  truncateText,
-} from './shared-rules';
+import { ALL_STAFF, allowRoles, checkDueDate, getPhotoDeletions } from './shared-rules';
 
 async function checkSameProject(
   { projectId, bmpId, inspectionId }: WorkItem,

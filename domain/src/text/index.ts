@@ -66,3 +66,11 @@ export function formatFieldName(field: string): string {
       .replace('bmp', 'BMP')
   );
 }
+
+/** Shortens a long description to one line that can name its record. */
+export function truncateText(text: string, maxLength = 60): string {
+  const characters = [...text.replace(/\s+/g, ' ')];
+  return characters.length > maxLength
+    ? `${characters.slice(0, maxLength - 1).join('')}…`
+    : characters.join('');
+}

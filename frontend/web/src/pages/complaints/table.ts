@@ -1,5 +1,5 @@
-import { truncateText } from '@siltline/domain/resources';
 import { COMPLAINT_STATUSES } from '@siltline/domain/schemas';
+import { truncateText } from '@siltline/domain/text';
 import { IoMegaphoneOutline } from 'react-icons/io5';
 import {
   createDateColumn,

@@ -1,7 +1,6 @@
 import { findFileFormat } from '@siltline/domain/imports';
 import type { SourceOptions } from '@siltline/domain/imports';
-import { truncateText } from '@siltline/domain/resources';
-import { formatCount } from '@siltline/domain/text';
+import { formatCount, truncateText } from '@siltline/domain/text';
 import type { ReactElement } from 'react';
 import { Card, FieldFrame, Select } from '../../components';
 import type { ImportDraft } from './draft';

@@ -1,9 +1,9 @@
-import { truncateText } from '@siltline/domain/resources';
 import {
   OPEN_WORK_ITEM_STATUSES,
   WORK_ITEM_STATUSES,
   isWorkItemOpen,
 } from '@siltline/domain/schemas';
+import { truncateText } from '@siltline/domain/text';
 import { IoConstructOutline } from 'react-icons/io5';
 import {
   DateText,
