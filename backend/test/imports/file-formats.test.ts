@@ -30,6 +30,10 @@ describe('CSV files as people save them', () => {
     ['thousands separators', CLEAN_CSV.replace('1234.5', '"1,234.5"')],
     ['a title above semicolons', `BMP inventory\n\n${SEMICOLON_CSV}`],
     ['a title above decimal commas', `BMP inventory\n\n${SEMICOLON_CSV.replaceAll('.', ',')}`],
+    [
+      'a title above many decimal commas',
+      'BMPs, 2024\nDraft\n\nID;BMP name;Area;Y;X\nA;Peña’s “pond”;1234,5;38,9;-77,1\nB;Café swale;0,25;38,8;-77,2',
+    ],
     ['empty rows', `${CLEAN_CSV.replace('\nB', '\n\n  \nB')},,\n,,\n`],
     ['mixed line ends', CLEAN_CSV.replace('\n', '\r\n')],
     ['a line break in a header', CLEAN_CSV.replace('BMP name', '"bmp\r\nNAME "')],

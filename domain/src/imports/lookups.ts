@@ -41,7 +41,10 @@ export function createResolver(
   function findMatches(key: string): AnyRecord[] {
     const record = changeSet.repository.getRecord(resource, key);
     if (record && !record.deletedAt) return [record];
-    return indexes.find((index) => index.has(key))?.get(key) ?? [];
+    const keys = [key, key.replace(/\.$/, '')];
+    return (
+      keys.flatMap((variant) => indexes.map((index) => index.get(variant))).find(Boolean) ?? []
+    );
   }
 
   async function resolveText(text: string): Promise<CellResult> {

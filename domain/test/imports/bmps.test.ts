@@ -93,7 +93,7 @@ describe('imported BMPs', () => {
     const result = await importBmps(
       [
         { name: 'A', bmpTypeName: 'Green roof' },
-        { name: 'B', bmpTypeName: 'GREEN  ROOF' },
+        { name: 'B', bmpTypeName: 'GREEN  ROOF.' },
       ],
       { createMissing: ['bmpTypeName'] },
     );

@@ -20,6 +20,8 @@ describe('imported positions', () => {
   it.each([
     ['38.875', '-77.125'],
     ['38,875', '−77,125'],
+    ['38.875', '(77.125)'],
+    ['38.875', '77.125-'],
     [`38°52'30"N`, '77.125 W'],
   ])('reads %j and %j', async (latitude, longitude) => {
     expect((await importPosition(latitude, longitude)).location).toEqual({

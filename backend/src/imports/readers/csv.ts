@@ -13,6 +13,8 @@ import { decodeText } from './decode-text';
 /** Bounds the empty rows, which a spreadsheet may write down to its last one. */
 const MAX_SPREADSHEET_ROW_COUNT = 1_048_576;
 const DELIMITER_SAMPLE_LENGTH = 1_000_000;
+/** Leading lines of prose, which hold no delimiter but a comma before a space. */
+const TITLE_PATTERN = /^(?:(?:[^,;\t|\n]|, ){0,500}\n){1,50}/;
 /** Finds the signature of a renamed workbook or image. */
 const CONTROL_CHARACTER_PATTERN = /(?!\s)\p{Cc}/u;
 
@@ -29,8 +31,9 @@ export function readCsv(bytes: Buffer, options: SourceOptions): Sheet[] {
       'This file is named as CSV but does not hold text. Save it again as CSV.',
     );
   }
-  // Empty rows mislead Papa's delimiter detection, but the row numbers must count them.
-  const { delimiter } = Papa.parse(text.slice(0, DELIMITER_SAMPLE_LENGTH), {
+  // A title and empty rows mislead Papa's delimiter detection, but the row numbers must count them.
+  const sample = text.slice(0, DELIMITER_SAMPLE_LENGTH).replace(TITLE_PATTERN, '');
+  const { delimiter } = Papa.parse(sample, {
     delimiter: options.delimiter,
     preview: 1,
     skipEmptyLines: true,

@@ -5,6 +5,8 @@ import type { Cell, CellResult } from './text';
 
 type DecimalSeparator = NonNullable<Conventions['decimalSeparator']>;
 
+/** Matches (12.5) and 12.5-. */
+const ACCOUNTING_NEGATIVE_PATTERN = /^\((.+)\)$|^(.+)-$/;
 const NUMBER_FORMATS = {
   '.': {
     pattern: /^[+-]?(\d+|[1-9]\d{0,2}([, ']\d{3})+|(?=\.\d))(\.\d*)?(e[+-]?\d+)?$/,
@@ -19,7 +21,7 @@ const NUMBER_FORMATS = {
 /** Returns `null` unless `cell` is a finite number when written with `separator`. */
 export function parseDecimal(cell: Cell, separator: DecimalSeparator): number | null {
   if (typeof cell === 'number') return Number.isFinite(cell) ? cell : null;
-  const text = toMatchKey(cell).replace('−', '-');
+  const text = toMatchKey(cell).replace('−', '-').replace(ACCOUNTING_NEGATIVE_PATTERN, '-$1$2');
   const { pattern, grouping } = NUMBER_FORMATS[separator];
   const value = pattern.test(text) ? Number(text.replace(grouping, '').replace(',', '.')) : NaN;
   return Number.isFinite(value) ? value : null;
