@@ -33,14 +33,14 @@ function matchesFilters(view: object, filters: FakeRequest['query']): boolean {
   );
 }
 
-/** Pages and filters as the phone needs. Search and sorting, which the web app uses, are left out. */
+/** Pages and filters as the phone needs. It has no search, and `sort` only adds `totalCount`. */
 export function listRecords(
   actor: FakeActor,
   resource: ResourceName,
   query: FakeRequest['query'],
 ): ListResponse {
   const { log, repository } = actor.organization;
-  const { updatedSince, afterId, limit = '100', ...filters } = query;
+  const { updatedSince, afterId, sort, limit = '100', ...filters } = query;
 
   function isInRange({ id, updatedAt, deletedAt }: AnyRecord): boolean {
     if (!updatedSince) return !deletedAt;
@@ -53,5 +53,9 @@ export function listRecords(
     .sort(compareByUpdate)
     .map((record) => createView(actor, resource, record))
     .filter((view) => matchesFilters(view, filters));
-  return { items: items.slice(0, Number(limit)), hasMore: items.length > Number(limit) };
+  return {
+    items: items.slice(0, Number(limit)),
+    hasMore: items.length > Number(limit),
+    ...(sort && { totalCount: items.length }),
+  };
 }

@@ -43,6 +43,7 @@ function createRuleContext(
     eventTime,
     getEventDate: () => getLocalDate(eventTime, environment.timeZone),
     hasChanged: (field) => !previous || !dequal(previous[field], record[field]),
+    isSent: (field) => mutation.changes[field] !== undefined,
     // On Node 20, a literal that starts with a spread and then adds keys is several times slower.
     ...environment,
   };

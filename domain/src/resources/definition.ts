@@ -29,6 +29,8 @@ export interface RuleContext<Name extends ResourceName> extends WriteEnvironment
   getEventDate: () => CalendarDate;
   /** Always `true` on creation. */
   hasChanged: (field: FieldOf<Name>) => boolean;
+  /** Whether the mutation holds `field`, even with an unchanged value. */
+  isSent: (field: FieldOf<Name>) => boolean;
 }
 
 /** A list field whose entries merge one by one instead of the whole list being replaced. */

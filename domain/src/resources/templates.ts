@@ -14,11 +14,14 @@ export const templates: ResourceDefinition<'templates'> = {
   roles: allowRoles(ADMINISTRATORS),
   getDisplayName: (template) => template.name,
 
-  applyRules(template, { hasChanged }) {
-    if (!VERSIONED_FIELDS.some(hasChanged)) return template;
+  applyRules(template, { previous, hasChanged, isSent }) {
+    if (previous && !VERSIONED_FIELDS.some(hasChanged)) {
+      return { ...template, versionNote: previous.versionNote };
+    }
     const fieldErrors = findTemplateErrors(template);
     if (Object.keys(fieldErrors).length > 0) throw createValidationError(fieldErrors);
-    return { ...template, version: template.version + 1 };
+    const versionNote = isSent('versionNote') ? template.versionNote : '';
+    return { ...template, version: template.version + 1, versionNote };
   },
 
   getSideEffects(template, context) {

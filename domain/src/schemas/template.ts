@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { truncateText } from '../text';
 import type { BaseRecord } from './base';
 import {
   MAX_NAME_LENGTH,
@@ -12,6 +13,9 @@ import {
 } from './fields';
 
 export const MAX_TEMPLATE_ITEM_COUNT = 500;
+export const MAX_ITEM_TEXT_LENGTH = 1000;
+const MAX_TEMPLATE_SECTION_COUNT = 100;
+
 export const ANSWER_TYPES = ['pass_fail', 'number', 'choice', 'text'] as const;
 export type AnswerType = (typeof ANSWER_TYPES)[number];
 
@@ -33,7 +37,7 @@ export type ChecklistSection = z.output<typeof checklistSectionSchema>;
 
 export const checklistItemSchema = z.object({
   key: checklistKeySchema,
-  text: createRequiredTextSchema("Enter the item's text.", 1000),
+  text: createRequiredTextSchema("Enter the item's text.", MAX_ITEM_TEXT_LENGTH),
   requiresPhotoOnFail: z.boolean().default(false),
   /** Items without a section come before the first section. */
   sectionKey: checklistKeySchema.optional(),
@@ -68,14 +72,57 @@ export const checklistItemSchema = z.object({
 
 export type ChecklistItem = z.output<typeof checklistItemSchema>;
 
+/** Names an item or a section in a message. */
+export function quoteText(text: string): string {
+  return `"${truncateText(text, 100)}"`;
+}
+
+interface EntryListOptions {
+  /** Names an entry without a `nameField`, as in "Item 3". */
+  noun: string;
+  nameField: string;
+  maxCount: number;
+}
+
+/** A list whose errors name their entry. A list past `maxCount` is refused without being read. */
+function createEntryListSchema<Entry>(
+  listSchema: z.ZodArray<z.ZodType<Entry>>,
+  { noun, nameField, maxCount }: EntryListOptions,
+): z.ZodType<Entry[]> {
+  return z.preprocess((entries, context) => {
+    if (!Array.isArray(entries)) return entries;
+    if (entries.length > maxCount) {
+      context.addIssue(`A checklist can have at most ${maxCount} ${noun.toLowerCase()}s.`);
+      return entries;
+    }
+    entries.forEach((entry, index) => {
+      const text: unknown = entry?.[nameField];
+      const name =
+        typeof text === 'string' && text.trim() ? quoteText(text) : `${noun} ${index + 1}`;
+      for (const { path, message } of listSchema.element.safeParse(entry).error?.issues ?? []) {
+        context.addIssue({
+          code: 'custom',
+          path: [index, ...path],
+          message: `${name}: ${message}`,
+        });
+      }
+    });
+    return entries;
+  }, listSchema.max(maxCount));
+}
+
 /** The fields that a version freezes. */
 export const templateContentSchema = z.object({
   name: createRequiredTextSchema('Enter a checklist name.'),
-  sections: z.array(checklistSectionSchema).max(100, 'Add at most 100 sections.').default([]),
-  items: z
-    .array(checklistItemSchema, 'Add at least one item.')
-    .min(1, 'Add at least one item.')
-    .max(MAX_TEMPLATE_ITEM_COUNT, `A checklist can have at most ${MAX_TEMPLATE_ITEM_COUNT} items.`),
+  sections: createEntryListSchema(z.array(checklistSectionSchema, 'List the sections.'), {
+    noun: 'Section',
+    nameField: 'title',
+    maxCount: MAX_TEMPLATE_SECTION_COUNT,
+  }).default([]),
+  items: createEntryListSchema(
+    z.array(checklistItemSchema, 'Add at least one item.').min(1, 'Add at least one item.'),
+    { noun: 'Item', nameField: 'text', maxCount: MAX_TEMPLATE_ITEM_COUNT },
+  ),
   /** When not empty, the inspector must confirm it on submit. */
   certificationStatement: createOptionalTextSchema(MAX_TEXT_LENGTH),
 });

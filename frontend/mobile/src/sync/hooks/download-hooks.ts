@@ -16,7 +16,7 @@ interface Outcome<Value> {
 }
 
 /** Calls `download` again when the connection or `refreshKey` changes. */
-function useDownload<Value>(
+export function useDownload<Value>(
   download: (id: string) => Promise<Value>,
   id: string | null | undefined,
   refreshKey: unknown,
