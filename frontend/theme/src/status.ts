@@ -1,3 +1,4 @@
+import type { TemplateChange } from '@siltline/domain/templates';
 import { formatEnumValue } from '@siltline/domain/text';
 import type { Tone } from './colors';
 
@@ -50,4 +51,16 @@ const TONES_BY_STATUS = new Map(
 /** The label and badge tone of any status, decision, result or answer. */
 export function getStatusAppearance(status: string): { label: string; tone: Tone } {
   return { label: formatEnumValue(status), tone: TONES_BY_STATUS.get(status) ?? 'neutral' };
+}
+
+const TONES_BY_CHANGE: Record<TemplateChange['kind'], Tone> = {
+  added: 'success',
+  removed: 'error',
+  changed: 'warning',
+  moved: 'info',
+};
+
+/** The label and badge tone of a difference between two checklist versions. */
+export function getChangeAppearance(kind: TemplateChange['kind']): { label: string; tone: Tone } {
+  return { label: formatEnumValue(kind), tone: TONES_BY_CHANGE[kind] };
 }

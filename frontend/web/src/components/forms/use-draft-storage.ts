@@ -7,15 +7,18 @@ export interface DraftStorage<Draft> {
   clearDraft: () => void;
 }
 
-/** Keeps one user's unsaved input in this browser tab, through a reload, a crash or a sign-out. */
-export function useDraftStorage<Draft>(draftName: string): DraftStorage<Draft> {
+/** Keeps one user's unsaved input through a reload, a crash or a sign-out. By default, in this tab only. */
+export function useDraftStorage<Draft>(
+  draftName: string,
+  storage = sessionStorage,
+): DraftStorage<Draft> {
   const storageKey = `siltline.draft.${useSession().user.id}.${draftName}`;
   return useMemo(
     () => ({
-      readDraft: () => JSON.parse(sessionStorage.getItem(storageKey) ?? 'null') as Draft | null,
-      writeDraft: (draft) => sessionStorage.setItem(storageKey, JSON.stringify(draft)),
-      clearDraft: () => sessionStorage.removeItem(storageKey),
+      readDraft: () => JSON.parse(storage.getItem(storageKey) ?? 'null') as Draft | null,
+      writeDraft: (draft) => storage.setItem(storageKey, JSON.stringify(draft)),
+      clearDraft: () => storage.removeItem(storageKey),
     }),
-    [storageKey],
+    [storage, storageKey],
   );
 }

@@ -1,0 +1,136 @@
+import type { Template } from '@siltline/domain/schemas';
+import {
+  NO_CHANGES_MESSAGE,
+  compareTemplates,
+  describeSize,
+  listOutlineErrors,
+  summarizeChanges,
+} from '@siltline/domain/templates';
+import { useMemo, useState } from 'react';
+import type { ReactElement } from 'react';
+import { IoArrowUndoOutline } from 'react-icons/io5';
+import { useNavigate } from 'react-router';
+import {
+  Button,
+  Notice,
+  PageHeader,
+  RecordPage,
+  getRecordPath,
+  useToast,
+} from '../../../components';
+import { BmpTypesProvider, useBmpTypes } from '../BmpTypesProvider';
+import { EditorFormDialog } from '../forms/EditorFormDialog';
+import { PreviewLayout } from '../preview/PreviewLayout';
+import { DetailsCard } from './DetailsCard';
+import { EditorContext } from './editor-context';
+import type { Editor } from './editor-context';
+import { ErrorsDialog } from './ErrorsDialog';
+import { Outline } from './Outline';
+import { SaveDialog } from './SaveDialog';
+import { useTemplateDraft } from './use-template-draft';
+
+function TemplateEditor({ template }: { template: Template | null }): ReactElement {
+  const navigate = useNavigate();
+  const showToast = useToast();
+  const { draft, form, undoStack, dispatch, releaseDraft } = useTemplateDraft(template);
+  const [isSaving, setIsSaving] = useState(false);
+  const { content } = draft;
+  const changes = compareTemplates(draft.base, content, useBmpTypes());
+  const editor = useMemo<Editor>(
+    () => ({
+      content,
+      errors: listOutlineErrors(content),
+      setContent: (editedContent) => dispatch({ type: 'edit', content: editedContent }),
+      openForm: (newForm) => dispatch({ type: 'openForm', form: newForm }),
+    }),
+    [content, dispatch],
+  );
+
+  function requestSave(): void {
+    if (template && changes.length === 0) showToast(NO_CHANGES_MESSAGE, 'info');
+    else setIsSaving(true);
+  }
+
+  function closeEditor(templateId: string): void {
+    releaseDraft();
+    void navigate(getRecordPath('templates', templateId), { replace: true });
+  }
+
+  return (
+    <EditorContext value={editor}>
+      <PageHeader
+        title={template ? 'Edit checklist' : 'New checklist'}
+        backLink={
+          template
+            ? { label: template.name, path: getRecordPath('templates', template.id) }
+            : { label: 'Checklists', path: '/templates' }
+        }
+      />
+      <PreviewLayout title="Preview" content={content}>
+        {draft.warnings.map((warning) => (
+          <Notice key={warning} tone="warning">
+            {warning}
+          </Notice>
+        ))}
+        <DetailsCard />
+        <Outline />
+        <div className="sticky bottom-0 rounded-t-2xl bg-page pb-3">
+          <div className="flex items-center gap-2 rounded-2xl border bg-card py-3 pl-card pr-3 shadow-soft">
+            <div role="status" className="min-w-0 flex-1">
+              <p className="font-semibold">{describeSize(content)}</p>
+              <p className="text-caption text-secondary">
+                {template ? summarizeChanges(changes) : 'Not saved yet'}
+              </p>
+            </div>
+            <Button
+              icon={IoArrowUndoOutline}
+              disabled={undoStack.length === 0}
+              onClick={() => dispatch({ type: 'undo' })}
+            >
+              Undo
+            </Button>
+            <Button variant="primary" onClick={requestSave}>
+              Save
+            </Button>
+          </div>
+        </div>
+      </PreviewLayout>
+      {form && (
+        <EditorFormDialog
+          editorForm={form}
+          templateId={template?.id}
+          onClose={() => dispatch({ type: 'closeForm' })}
+        />
+      )}
+      {isSaving &&
+        (editor.errors.length > 0 ? (
+          <ErrorsDialog onClose={() => setIsSaving(false)} />
+        ) : (
+          <SaveDialog
+            template={template}
+            draft={draft}
+            onSaved={closeEditor}
+            onClose={() => setIsSaving(false)}
+          />
+        ))}
+    </EditorContext>
+  );
+}
+
+export function NewTemplatePage(): ReactElement {
+  return (
+    <BmpTypesProvider>
+      <TemplateEditor template={null} />
+    </BmpTypesProvider>
+  );
+}
+
+export function EditTemplatePage(): ReactElement {
+  return (
+    <BmpTypesProvider>
+      <RecordPage resource="templates">
+        {(template) => <TemplateEditor template={template} />}
+      </RecordPage>
+    </BmpTypesProvider>
+  );
+}

@@ -1,0 +1,46 @@
+import type { Template, TemplateVersion } from '@siltline/domain/schemas';
+import { findConflictNotice } from '@siltline/domain/templates';
+import type { ReactElement } from 'react';
+import { useSearchParams } from 'react-router';
+import { Card, Notice, QueryState, useAllRecords } from '../../../components';
+import { PreviewLayout } from '../preview/PreviewLayout';
+import { ComparisonCard } from './ComparisonCard';
+import { VersionTable } from './VersionTable';
+
+interface VersionHistoryProps {
+  template: Template;
+  /** Newest first. */
+  versions: TemplateVersion[];
+}
+
+/** `?version` selects the version that is previewed and compared. It defaults to the current one. */
+export function VersionHistory({ template, versions }: VersionHistoryProps): ReactElement | null {
+  const [searchParams] = useSearchParams();
+  const usersQuery = useAllRecords('users');
+  const entries = useAllRecords('activity-entries', { recordId: template.id }).data ?? [];
+  const conflictNotice = usersQuery.data && findConflictNotice(versions, entries, usersQuery.data);
+  const selectedVersion =
+    versions.find(({ version }) => String(version) === searchParams.get('version')) ?? versions[0];
+  if (!selectedVersion) return null;
+  return (
+    <PreviewLayout
+      title={`Preview of version ${selectedVersion.version}`}
+      content={selectedVersion}
+    >
+      {conflictNotice && <Notice tone="warning">{conflictNotice}</Notice>}
+      <Card title="History" isFlush>
+        <QueryState query={usersQuery}>
+          {(users) => (
+            <VersionTable
+              template={template}
+              versions={versions}
+              selectedVersion={selectedVersion}
+              users={users}
+            />
+          )}
+        </QueryState>
+      </Card>
+      <ComparisonCard versions={versions} version={selectedVersion} />
+    </PreviewLayout>
+  );
+}
