@@ -81,18 +81,16 @@ export function publishState(context: AccountContext): void {
   const state = store.getState();
   const settings = repository.getRecord('settings', state.settings.id) ?? state.settings;
   const { lastSyncedAt } = cache.getCheckpoint();
-  const work = summarizeUnsyncedWork(context);
+  const { unsyncedItems, ...workSummary } = summarizeUnsyncedWork(context);
   store.setState({
-    ...work,
-    unsyncedItems: dequal(state.unsyncedItems, work.unsyncedItems)
-      ? state.unsyncedItems
-      : work.unsyncedItems,
+    unsyncedItems: dequal(state.unsyncedItems, unsyncedItems) ? state.unsyncedItems : unsyncedItems,
     user: repository.getRecord('users', state.user.id) ?? state.user,
     settings,
     today: getLocalDate(dependencies.clock.getNow().toISOString(), settings.timeZone),
     isOnline: dependencies.connectivity.isOnline(),
     lastSyncedAt,
     hasCompletedFirstSync: lastSyncedAt !== null,
+    ...workSummary,
   });
 }
 

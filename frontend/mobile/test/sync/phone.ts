@@ -11,7 +11,7 @@ import { createSyncEngine } from '../../src/sync';
 const NEVER_SETTLES = () => new Promise<never>(() => {});
 
 /** The real engine on fake devices. `adapter` reaches the fake API or a real server. */
-export function createPhone(adapter, serverUrl = 'https://siltline.test') {
+export function createPhone(adapter, serverUrl = 'https://siltline.test', generateId = randomUUID) {
   const storage = createFakeStorage();
   const tokenStorage = createMemoryTokenStorage();
   const files = createFakeFiles();
@@ -44,7 +44,7 @@ export function createPhone(adapter, serverUrl = 'https://siltline.test') {
       connectivity,
       lifecycle,
       clock,
-      generateId: randomUUID,
+      generateId,
     });
   }
 
@@ -66,8 +66,8 @@ export function createPhone(adapter, serverUrl = 'https://siltline.test') {
     setFault(fault) {
       selectFault = typeof fault === 'function' ? fault : () => fault;
     },
-    async signIn({ email, password }) {
-      await phone.engine.signIn({ serverUrl, email, password });
+    async signIn({ email, password, invitationCode, displayName }: any) {
+      await phone.engine.signIn({ serverUrl, email, password, invitationCode, displayName });
       await phone.waitUntilIdle();
     },
     /** Kills the app without warning, and starts it again. */

@@ -20,9 +20,9 @@ export interface NewPhoto {
   lng?: number | null;
 }
 
-/** The OS selects the app that opens a file by its extension. */
+/** The OS selects the app that opens a file by its extension. Only a camera photo has no name. */
 function getStoredFileName(photoId: string, originalName = ''): string {
-  return photoId + (/\.[a-z\d]{1,8}$/i.exec(originalName)?.[0] ?? '.jpg');
+  return photoId + (/\.[a-z\d]{1,8}$/i.exec(originalName || '.jpg')?.[0] ?? '');
 }
 
 /** The record is queued last, so a queued photo always has its file. The caller holds the mutex. */

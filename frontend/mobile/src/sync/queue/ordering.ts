@@ -39,13 +39,21 @@ export function findCoalescingTarget(
   return overtakesRelatedMutation ? undefined : target;
 }
 
+function isMentionedEarlier(queue: MutationQueue, { id, sequence }: QueuedMutation): boolean {
+  return queue
+    .listPendingMutations()
+    .some((other) => other.sequence < sequence && listMentionedIds(other).includes(id));
+}
+
 /**
  * A mutation waits for the earlier mutations of its record, and for the creation of the records
  * that it uses. A corrected creation moves to the end of the queue, so a reference field also waits
- * for a later creation. A photo does not, because it may precede its parent.
+ * for a later creation. A photo does not, because it may precede its parent. A deletion waits for
+ * the earlier mutations that use its record, which the server would refuse afterwards.
  */
 export function isSendable(queue: MutationQueue, mutation: QueuedMutation): boolean {
   if (mutation.rejection || queue.listPendingMutations(mutation.id)[0] !== mutation) return false;
+  if (mutation.operation === 'delete') return !isMentionedEarlier(queue, mutation);
   const referencedIds = listReferences(mutation.resource).flatMap(([field]) =>
     getReferencedIds(mutation.changes, field),
   );

@@ -36,6 +36,19 @@ function splitIntoBatches(mutations: QueuedMutation[]): QueuedMutation[][] {
   return [mutations.slice(0, middleIndex), mutations.slice(middleIndex)].flatMap(splitIntoBatches);
 }
 
+/** Removes a damaged batch, which would otherwise stop every later sync. */
+async function readBatches(storage: AccountStorage): Promise<Map<string, QueuedMutation[]>> {
+  const batches = new Map<string, QueuedMutation[]>();
+  for (const [key, text] of await storage.readTexts(JOURNAL_PREFIX)) {
+    try {
+      batches.set(key, JSON.parse(text));
+    } catch {
+      await storage.removeValue(key);
+    }
+  }
+  return batches;
+}
+
 export function createJournal(storage: AccountStorage): Journal {
   let keys: string[] | undefined;
 
@@ -57,14 +70,14 @@ export function createJournal(storage: AccountStorage): Journal {
     },
 
     async readMutations() {
-      const batches = await storage.readValues<QueuedMutation[]>(JOURNAL_PREFIX);
+      const batches = await readBatches(storage);
       const mutations = sortKeys(batches.keys()).flatMap((key) => batches.get(key) ?? []);
       // A mutation that was replayed after a kill is listed twice. It keeps its first position.
       return [...new Map(mutations.map((mutation) => [mutation.mutationId, mutation])).values()];
     },
 
     async removeMutations(mutationIds) {
-      for (const [key, batch] of await storage.readValues<QueuedMutation[]>(JOURNAL_PREFIX)) {
+      for (const [key, batch] of await readBatches(storage)) {
         const keptMutations = batch.filter(({ mutationId }) => !mutationIds.has(mutationId));
         if (keptMutations.length < batch.length) await storage.writeCacheValue(key, keptMutations);
       }

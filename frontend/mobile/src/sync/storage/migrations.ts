@@ -16,17 +16,24 @@ export const FORMAT_VERSION = MIGRATIONS.length + 1;
 
 async function migrateValues(
   storage: KeyValueStorage,
-  { writeText, writeCacheText }: DeviceStorage,
+  deviceStorage: DeviceStorage,
   migrateValue: Migration,
 ): Promise<void> {
   for (const fullKey of await storage.getAllKeys()) {
     const key = fullKey === SESSION_KEY ? fullKey : removeAccountPrefix(fullKey);
-    const text = key && (await storage.getItem(fullKey));
-    if (!text) continue;
-    const value: unknown = JSON.parse(text);
-    const migratedValue = migrateValue(key, value);
-    const writeValue = key.startsWith(CACHE_PREFIX) ? writeCacheText : writeText;
-    if (migratedValue !== value) await writeValue(fullKey, JSON.stringify(migratedValue));
+    const isCache = key.startsWith(CACHE_PREFIX);
+    try {
+      const text = key && (await storage.getItem(fullKey));
+      if (!text) continue;
+      const value: unknown = JSON.parse(text);
+      const migratedValue = migrateValue(key, value);
+      const writeText = isCache ? deviceStorage.writeCacheText : deviceStorage.writeText;
+      if (migratedValue !== value) await writeText(fullKey, JSON.stringify(migratedValue));
+    } catch (error) {
+      if (!isCache) throw error;
+      // A damaged cache is pulled again, and must not keep the user from their unsent work.
+      await deviceStorage.dropCache();
+    }
   }
 }
 

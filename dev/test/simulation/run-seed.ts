@@ -1,0 +1,148 @@
+import assert from 'node:assert/strict';
+import { ACTIONS, resolveAttentionItem } from './actions';
+import { createDevice } from './device';
+import { listDeviceEvents } from './events';
+import { createLedger } from './ledger';
+import { createNetwork } from './network';
+import { connectOffice, createSite } from './office';
+import {
+  FULLY_CACHED_RESOURCES,
+  checkAttentionItem,
+  checkPhoneEqualsServer,
+  checkSyncStatus,
+} from './phone-invariants';
+import { createRandom } from './random';
+import { checkPhotoFiles, checkSaves, listRequiredPhotos } from './save-invariants';
+import { ActionAborted, createUser } from './user';
+
+/** Two users have two phones each, so that edits to one draft collide too. */
+const PHONE_ROLES = ['admin', 'admin', 'reviewer', 'inspector', 'inspector'];
+const RESOURCES = [...FULLY_CACHED_RESOURCES, 'inspections', 'photo-records', 'activity-entries'];
+const STEP_COUNT = 60;
+const MAX_MESSAGE_COUNT = 5000;
+const MAX_FINAL_ROUND_COUNT = 30;
+const HOUR_MS = 3_600_000;
+
+export const ZERO_COUNTS = {
+  saves: 0,
+  photos: 0,
+  conflictNotes: 0,
+  discards: 0,
+  networkFaults: 0,
+  kills: 0,
+  fullDisks: 0,
+  restores: 0,
+};
+
+async function runUserAction(simulation, device) {
+  const { random } = simulation;
+  const user = createUser(simulation, device);
+  const resolvesItem = user.listAttentionItems().length > 0 && random.getBoolean();
+  try {
+    await (resolvesItem ? resolveAttentionItem : random.pickItem(ACTIONS))(user, random);
+  } catch (error) {
+    if (!(error instanceof ActionAborted)) throw error;
+  }
+}
+
+async function runSteps(simulation, devices) {
+  const { random, network, ledger } = simulation;
+  const events = listDeviceEvents(simulation);
+  for (const device of devices) device.faultProbability = 0.2;
+  for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex += 1) {
+    const device = random.pickItem(devices);
+    await device.openApp();
+    if (random.getBoolean(0.4)) await random.pickItem(events)(device, simulation);
+    if (device.phone.account) await runUserAction(simulation, device);
+    checkSyncStatus(ledger, device);
+    device.phone.clock.advanceTime(random.pickItem([100, 100, 2000, 60_000]));
+    await network.deliverMessages(random.getIndex(8));
+  }
+}
+
+async function syncAllPhones({ network }, devices) {
+  for (const { phone } of devices) phone.clock.advanceTime(HOUR_MS);
+  await network.deliverMessages(MAX_MESSAGE_COUNT);
+}
+
+/** Ends every fault. Users then retry what needs attention once, and discard what still does. */
+async function settlePhones(simulation, devices) {
+  for (const device of devices) {
+    device.faultProbability = 0;
+    Object.assign(device.phone.storage, { capacity: Infinity, beforeWrite: undefined });
+    if (!device.phone.connectivity.isOnline()) device.phone.connectivity.setOnline(true);
+  }
+  await simulation.network.deliverMessages(MAX_MESSAGE_COUNT);
+  for (const device of devices) await device.openApp();
+  await syncAllPhones(simulation, devices);
+
+  for (let roundIndex = 0; ; roundIndex += 1) {
+    const unsyncedDevices = devices.filter(
+      ({ phone }) => phone.getState().unsyncedItems.length > 0,
+    );
+    if (unsyncedDevices.length === 0) return syncAllPhones(simulation, devices);
+    for (const device of unsyncedDevices) {
+      checkSyncStatus(simulation.ledger, device);
+      if (roundIndex === MAX_FINAL_ROUND_COUNT) {
+        const items = JSON.stringify(device.phone.getState().unsyncedItems);
+        assert.fail(`The queue of phone ${device.index} does not drain: ${items}`);
+      }
+      const user = createUser(simulation, device);
+      for (const item of user.listAttentionItems()) {
+        checkAttentionItem(simulation, item);
+        await (roundIndex === 0 ? user.retryItem(item) : user.discardItem(item));
+      }
+    }
+    await syncAllPhones(simulation, unsyncedDevices);
+  }
+}
+
+async function checkOutcome({ ledger, counts }, devices, office) {
+  const serverRecords = {};
+  for (const resource of RESOURCES) serverRecords[resource] = await office.listRecords(resource);
+  assert(ledger.serverErrors.length === 0, `The server failed on ${ledger.serverErrors}`);
+  checkSaves(ledger, serverRecords);
+  await checkPhotoFiles(ledger, office);
+  for (const device of devices) {
+    checkSyncStatus(ledger, device);
+    checkPhoneEqualsServer(device, serverRecords, { includesHistory: false });
+    // After a restart without a connection, the phone shows exactly what is on its disk.
+    device.phone.connectivity.setOnline(false);
+    await device.restartApp();
+    checkPhoneEqualsServer(device, serverRecords, { includesHistory: true });
+  }
+  counts.photos = listRequiredPhotos(ledger).length;
+  counts.conflictNotes = serverRecords['activity-entries'].filter(
+    ({ kind }) => kind === 'conflict',
+  ).length;
+}
+
+/**
+ * Runs five phones against `backend`, throws on a broken invariant, and returns what happened.
+ *
+ * @param addDefect Wraps each phone's adapter with a deliberate defect, to show that the invariants notice.
+ */
+export async function runSeed(seed, backend, addDefect = (adapter) => adapter) {
+  const random = createRandom(seed);
+  const ledger = createLedger();
+  const simulation = {
+    backend,
+    addDefect,
+    random,
+    ledger,
+    network: createNetwork(random),
+    counts: { ...ZERO_COUNTS },
+    hasRestores: Boolean(backend.createBackup) && seed % 3 === 0,
+  };
+  const adapter = ledger.observeAdapter(backend.adapter);
+  const office = await connectOffice({ ...backend, adapter }, random.generateId);
+  await createSite(office);
+  const devices = PHONE_ROLES.map((role, index) => createDevice(simulation, role, index));
+  for (const device of devices) await device.openApp();
+  await simulation.network.deliverMessages(MAX_MESSAGE_COUNT);
+
+  await runSteps(simulation, devices);
+  await settlePhones(simulation, devices);
+  await checkOutcome(simulation, devices, office);
+  return simulation.counts;
+}
