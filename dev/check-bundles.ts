@@ -29,6 +29,10 @@ function checkBundle(platform: string, bundlePath: string): void {
   if (devPaths.length > 0) {
     throw new Error(`The ${platform} bundle contains files from dev/:\n${devPaths.join('\n')}`);
   }
+  // A misconfigured NativeWind only warns, and then ships an app without styles.
+  if (!readFileSync(bundlePath, 'utf8').includes('--color-card')) {
+    throw new Error(`The ${platform} bundle does not contain the compiled Tailwind styles.`);
+  }
   const sizeMb = (statSync(bundlePath).size / 1e6).toFixed(1);
   console.log(`${platform}: ${sourcePaths.length} modules, ${sizeMb} MB, nothing from dev/`);
 }

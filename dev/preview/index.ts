@@ -25,8 +25,9 @@ interface Connection {
 
 async function createConnection(query: URLSearchParams): Promise<Connection> {
   const login = Object.values(TEST_LOGINS).find(({ role }) => role === query.get('role'));
-  const serverUrl = query.get('server');
-  if (serverUrl) return { serverUrl, adapter: getAdapter('xhr'), credentials: login };
+  if (query.has('server')) {
+    return { serverUrl: `${location.origin}/api`, adapter: getAdapter('xhr'), credentials: login };
+  }
 
   const api = query.has('empty') ? createFakeApi() : await createSampleApi(renderJpeg);
   Object.assign(window, { api });

@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { PALETTES, listColorTokens } from '@siltline/theme';
 import type { Palette } from '@siltline/theme';
+// @ts-expect-error The type declaration of nativewind/preset is empty.
 import nativewindPreset from 'nativewind/preset';
 import type { Config } from 'tailwindcss';
 import plugin from 'tailwindcss/plugin';

@@ -1,10 +1,12 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import { AppText } from './AppText';
+import { Icon } from './Icon';
 
 /** The selected tab scrolls to this distance from the left edge, which reveals both neighbors. */
 const SELECTED_TAB_OFFSET = 110;
+const TRAILING_PADDING = 16;
 
 interface TabStripProps<Label extends string> {
   labels: readonly Label[];
@@ -20,6 +22,10 @@ export function TabStrip<Label extends string>({
 }: TabStripProps<Label>): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   const offsetsByLabel = useRef(new Map<Label, number>());
+  const [viewportWidth, setViewportWidth] = useState(0);
+  const [contentWidth, setContentWidth] = useState(0);
+  const [isAtEnd, setIsAtEnd] = useState(false);
+  const maxOffset = contentWidth - viewportWidth;
 
   function selectTab(label: Label): void {
     const offset = offsetsByLabel.current.get(label) ?? 0;
@@ -36,6 +42,12 @@ export function TabStrip<Label extends string>({
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="px-1"
+        onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
+        onContentSizeChange={(width) => setContentWidth(width)}
+        onScroll={({ nativeEvent }) =>
+          setIsAtEnd(nativeEvent.contentOffset.x >= maxOffset - TRAILING_PADDING)
+        }
+        scrollEventThrottle={16}
       >
         {labels.map((label) => (
           <Pressable
@@ -52,6 +64,14 @@ export function TabStrip<Label extends string>({
           </Pressable>
         ))}
       </ScrollView>
+      {maxOffset > TRAILING_PADDING && !isAtEnd && (
+        <View
+          pointerEvents="none"
+          className="absolute bottom-0 right-0 top-0 justify-center bg-card px-1"
+        >
+          <Icon name="chevron-forward-outline" size={16} />
+        </View>
+      )}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import type { FileStorage } from '../sync/dependencies';
 
-const DOWNLOAD_DIRECTORY_NAME = 'downloads';
+export const DOWNLOAD_DIRECTORY_NAME = 'downloads';
 
 export const fileStorage: FileStorage = {
   async moveToDocuments(sourceUri, relativePath) {

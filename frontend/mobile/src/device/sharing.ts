@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
+import { DOWNLOAD_DIRECTORY_NAME } from './file-storage';
 import type { Sharing } from './types';
 
 /** A file name has at most 255 bytes, and a UTF-16 code unit takes up to three. */
@@ -8,7 +9,8 @@ const MAX_FILE_NAME_LENGTH = 80;
 
 /** `fileName` may be user input, so it must not act as a path. */
 function getSharedFile(fileName: string): File {
-  const directory = new Directory(Paths.cache, 'shared');
+  // Below the downloads, so that dropping an account's cache also deletes these copies.
+  const directory = new Directory(Paths.cache, DOWNLOAD_DIRECTORY_NAME, 'shared');
   directory.create({ idempotent: true });
   return new File(
     directory,

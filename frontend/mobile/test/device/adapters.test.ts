@@ -38,7 +38,7 @@ describe('sharing', () => {
     await sharing.shareContent({ fileName, content: 'text' });
 
     const [uri] = jest.mocked(shareAsync).mock.lastCall!;
-    expect(decodeURI(uri)).toBe(`${Paths.cache.uri}shared/${expectedName}`);
+    expect(decodeURI(uri)).toBe(`${Paths.cache.uri}downloads/shared/${expectedName}`);
     expect(await new File(uri).text()).toBe('text');
   });
 });

@@ -75,15 +75,20 @@ export function RecordPicker<Name extends ResourceName>(
     onCreate?.(query.trim());
   }
 
+  const action = onCreate && { label: `New ${definition.label}`, onPress: createRecord };
   return (
     <ModalSheet title={props.title} onClose={onClose}>
       <ListScreen
         items={records}
         getKey={(record) => record.id}
         renderItem={renderRecord}
-        empty={{ icon: 'file-tray-outline', title: `No ${definition.label}s to choose from` }}
+        empty={{
+          icon: 'file-tray-outline',
+          title: `No ${definition.label}s to choose from`,
+          action,
+        }}
         search={{ placeholder: `Search ${definition.label}s`, value: query, onChange: setQuery }}
-        action={onCreate && { label: `New ${definition.label}`, onPress: createRecord }}
+        action={action}
         footer={isMultiple && <Button label="Done" onPress={onClose} />}
       />
     </ModalSheet>

@@ -18,6 +18,8 @@ import { useOpenRecord } from '../../navigation/use-open-record';
 import { useAccount, useRecords } from '../../sync';
 import { useProjectLink } from './use-project-link';
 
+const PAGE_SIZE = 25;
+
 /** A link can also change on a screen opened from this one, so the list reloads on focus. */
 function useLinkedProjects(contact: Contact): Project[] {
   const { reader } = useAccount();
@@ -40,6 +42,7 @@ export function ContactProjects({ contact }: { contact: Contact }): ReactElement
   const projects = useLinkedProjects(contact);
   const { linkContact, unlinkContact } = useProjectLink();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   return (
     <RowGroup title="Linked projects">
       {projects.length === 0 && (
@@ -47,7 +50,7 @@ export function ContactProjects({ contact }: { contact: Contact }): ReactElement
           Not linked to any project.
         </AppText>
       )}
-      {projects.map((project) => (
+      {projects.slice(0, visibleCount).map((project) => (
         <View key={project.id} className="flex-row items-center pr-1">
           <View className="flex-1">
             <ListRow
@@ -66,6 +69,13 @@ export function ContactProjects({ contact }: { contact: Contact }): ReactElement
           )}
         </View>
       ))}
+      {projects.length > visibleCount && (
+        <Button
+          variant="text"
+          label="Show more projects"
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
       <Button
         variant="text"
         icon="link-outline"

@@ -11,16 +11,16 @@ import {
 } from '../../components';
 import type { ScreenProps } from '../../navigation/param-list';
 import { ChargeTypeField } from './ChargeTypeField';
+import { useHasEnteredValue } from './use-has-entered-value';
 
 export function BondFormScreen({ route }: ScreenProps<'BondForm'>): ReactElement {
   const form = useRecordForm('bonds', route.params);
-  const [status, releasedDate] = useWatch({
-    control: form.control,
-    name: ['status', 'releasedDate'],
-  });
-  // The rules refuse a changed date on a held bond, so the field stays until it is cleared.
-  const hasReleasedDate =
-    status !== 'held' || (releasedDate !== null && releasedDate !== form.record?.releasedDate);
+  const status = useWatch({ control: form.control, name: 'status' });
+  const hasReleasedDate = useHasEnteredValue(form, 'releasedDate') || status !== 'held';
+  const hasReleasedAmount =
+    useHasEnteredValue(form, 'releasedAmount') ||
+    status === 'partially_released' ||
+    status === 'called';
   return (
     <RecordFormScreen form={form}>
       <Card>
@@ -28,7 +28,7 @@ export function BondFormScreen({ route }: ScreenProps<'BondForm'>): ReactElement
         <MoneyField name="amount" label="Amount" />
         <DateField name="postedDate" label="Posted on" />
         <EnumField name="status" label="Status" values={BOND_STATUSES} />
-        {(status === 'partially_released' || status === 'called') && (
+        {hasReleasedAmount && (
           <MoneyField name="releasedAmount" label="Released so far" isOptional />
         )}
         {hasReleasedDate && (

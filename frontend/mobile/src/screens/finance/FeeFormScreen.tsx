@@ -11,13 +11,12 @@ import {
 } from '../../components';
 import type { ScreenProps } from '../../navigation/param-list';
 import { ChargeTypeField } from './ChargeTypeField';
+import { useHasEnteredValue } from './use-has-entered-value';
 
 export function FeeFormScreen({ route }: ScreenProps<'FeeForm'>): ReactElement {
   const form = useRecordForm('fees', route.params);
-  const [status, paidDate] = useWatch({ control: form.control, name: ['status', 'paidDate'] });
-  // The rules refuse a changed date on an unpaid fee, so the field stays until it is cleared.
-  const hasPaidDate =
-    status === 'paid' || (paidDate !== null && paidDate !== form.record?.paidDate);
+  const status = useWatch({ control: form.control, name: 'status' });
+  const hasPaidDate = useHasEnteredValue(form, 'paidDate') || status === 'paid';
   return (
     <RecordFormScreen form={form}>
       <Card>
