@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Database } from '@siltline/backend/database/database';
-import { ReportsService } from '@siltline/backend/reports/reports.service';
+import { fileReport } from '@siltline/backend/reports/file-report';
 import { getTimestamp } from '@siltline/domain/dates';
 import { snapshotRequestSchema } from '@siltline/domain/reports';
 import type { SampleTown } from './index';
@@ -25,7 +25,8 @@ export async function fileAnnualReport(town: SampleTown, database: Database): Pr
   await database.runWriteTransaction(organizationId, (transaction) =>
     transaction.saveRecords(writes, null),
   );
-  await new ReportsService(database).fileReport(
+  await fileReport(
+    database,
     { organizationId, sessionId: randomUUID(), user, settings, today: filingDate },
     request,
   );

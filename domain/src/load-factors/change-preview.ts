@@ -1,9 +1,15 @@
 import { z } from 'zod';
-import { calculateCredits, createDrainageNetwork, sumAmounts } from '../credits';
-import type { CreditInputs, PollutantTotals } from '../credits';
+import {
+  calculateCredits,
+  createDrainageNetwork,
+  isInService,
+  mapPollutants,
+  sumAmounts,
+} from '../credits';
+import type { CreditInputs, PollutantAmounts, PollutantTotals } from '../credits';
 import { selectConnectedBmps } from '../bmps';
 import type { CalendarDate } from '../dates';
-import { POLLUTANTS, createLoadFactors, roundExactLoad } from '../loads';
+import { POLLUTANTS, calculateLoadLb, createLoadFactors, roundExactLoad } from '../loads';
 import type { LoadFactors, Pollutant } from '../loads';
 import { countDaysUntilDue } from '../maintenance';
 import type { MaintenanceInputs } from '../maintenance';
@@ -77,6 +83,24 @@ function applyChange(
   };
 }
 
+/** Outside a series a credit equals the load, so only the series are held in memory as a network. */
+function* generateCredits(
+  bmps: readonly PreviewBmp[],
+  factors: LoadFactors,
+  today: CalendarDate,
+): Generator<PollutantAmounts> {
+  const downstreamIds = new Set(bmps.map((bmp) => bmp.downstreamBmpId));
+  const seriesBmps: PreviewBmp[] = [];
+  for (const bmp of bmps) {
+    if (bmp.downstreamBmpId || downstreamIds.has(bmp.id)) {
+      seriesBmps.push(bmp);
+    } else if (isInService(bmp, today)) {
+      yield mapPollutants((pollutant) => calculateLoadLb(bmp, pollutant, factors));
+    }
+  }
+  yield* calculateCredits(createDrainageNetwork(seriesBmps, factors), today).values();
+}
+
 export function previewFactorChange(
   inputs: PreviewInputs,
   change: FactorChange,
@@ -86,7 +110,7 @@ export function previewFactorChange(
   const { factors: changedFactors, affectedBmps } = applyChange(inputs, change);
 
   const sumCredits = (group: readonly PreviewBmp[], factors: LoadFactors): PollutantTotals =>
-    sumAmounts(calculateCredits(createDrainageNetwork(group, factors), today).values());
+    sumAmounts(generateCredits(group, factors, today));
   const countOverdue = (factors: LoadFactors): number =>
     affectedBmps.filter((bmp) => (countDaysUntilDue(bmp, factors, today) ?? 0) < 0).length;
 

@@ -26,7 +26,6 @@ export function createPollutantColumns<Field extends string>(
   return POLLUTANTS.map((pollutant) => ({
     key: getField(pollutant),
     header: `${pollutant.label}, ${unit}`,
-    className: 'whitespace-nowrap',
     isNumeric: true,
     render: (record) => formatQuantity(record[getField(pollutant)]),
   }));
