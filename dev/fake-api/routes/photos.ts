@@ -20,10 +20,10 @@ export const PHOTO_ROUTES: FakeRoute[] = [
       if (!photo) throw createNotFoundError('photo');
       await checkPhotoAccess(photo, { user, reader });
       const url = getPhotoUrl(id);
-      if (!photo.url) {
+      if (!organization.photoFiles.has(id))
         organization.photoFiles.set(id, { bytes, contentType: file.type });
+      if (!photo.url)
         organization.saveRecord('photo-records', { ...photo, url, contentType: file.type });
-      }
       return { url };
     },
   },

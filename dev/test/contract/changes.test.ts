@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createPhone } from '../../../frontend/mobile/test/sync/phone';
 import { BACKENDS, createBmp, createInspectionValues, expectRefusal } from './backends';
 
@@ -28,6 +29,23 @@ describe.each(BACKENDS)('changes on $name', ({ createOrganization }) => {
 
     expect(new Set(changes.inspections)).toEqual(new Set([latest, ownDraft]));
     expect(changes['activity-entries']).toBeUndefined();
+  });
+
+  it('names the mutations and files that it does not have', async () => {
+    const { admin, project } = await createOrganization();
+    const deletion = { resource: 'projects', operation: 'delete', id: project.id };
+    await admin.sendMutation({ ...deletion, mutationId: 'applied' });
+    const values = { parentType: 'complaint', parentId: randomUUID() };
+    const uploaded = await admin.createRecord('photo-records', values);
+    const withoutFile = await admin.createRecord('photo-records', values);
+    await admin.uploadPhoto(uploaded.id, new File(['content'], 'photo.jpg'));
+
+    const missingWork = await admin.findMissingWork({
+      mutationIds: ['applied', 'unknown'],
+      photoIds: [uploaded.id, withoutFile.id],
+    });
+
+    expect(missingWork).toEqual({ mutationIds: ['unknown'], photoIds: [withoutFile.id] });
   });
 
   it('refuses a pull and a write with a cursor from before a restore', async () => {

@@ -4,7 +4,7 @@ import { createTestOrganization } from '../../testing/organization';
 
 const FAKE_SERVER_TIME = new Date('2026-06-15T14:00:00Z');
 
-/** Each function creates an organization with one user of each role. */
+/** A new organization with one user of each role. Its small pages make pulls take several requests. */
 export async function createFakeBackend() {
   const getNow = () => FAKE_SERVER_TIME;
   const api = createFakeApi({ getNow });
@@ -22,8 +22,12 @@ export async function createFakeBackend() {
   return { adapter: api.adapter, serverUrl: 'https://siltline.test', logins, getNow, createBackup };
 }
 
-export async function createServerBackend(server) {
-  const logins = await createTestOrganization(server);
+export function connectToServer(server, logins) {
   const getNow = () => new Date();
   return { adapter: axios.getAdapter('http'), serverUrl: server.url, logins, getNow };
+}
+
+/** A new organization with one user of each role. */
+export async function createServerBackend(server) {
+  return connectToServer(server, await createTestOrganization(server));
 }

@@ -54,6 +54,21 @@ describe('history', () => {
     expect(listIds(phone, 'inspections')).toEqual([id]);
   });
 
+  it("shows later changes to a colleague's draft that an administrator has edited", async () => {
+    const { server, project, draftValues, admin, inspector, createSignedInPhone } =
+      await createAgency();
+    const { id } = await server.createRecord('inspections', draftValues, inspector);
+    const phone = await createSignedInPhone(admin);
+    await phone.account.loadProjectHistory(project.id);
+    await phone.account.updateRecord('inspections', id, { weather: 'Dry' });
+    await phone.account.syncNow();
+    await server.updateRecord('inspections', id, { weather: 'Rain' });
+
+    await phone.account.loadProjectHistory(project.id);
+
+    expect(phone.getRecord('inspections', id).weather).toBe('Rain');
+  });
+
   it('is not needed to link a work item to an older inspection', async () => {
     const { phone, server, project, older } = await createAgencyWithHistory();
     const values = {

@@ -70,6 +70,29 @@ describe('photos', () => {
     expect(phone.getSyncState(inspection.id)).toBe('synced');
   });
 
+  it('tries a failed photo again by itself after 15 minutes', async () => {
+    const { phone, inspection } = await createDraftWithPhoto();
+    await exhaustRetries(phone);
+
+    await phone.advanceTime(15 * 60_000);
+
+    expect(phone.getSyncState(inspection.id)).toBe('synced');
+  });
+
+  it.each([
+    ['Grading plan.v2.PDF', '.PDF'],
+    ['../plan', ''],
+    ['', '.jpg'],
+  ])('stores the file "%s" with the extension "%s"', async (fileName, expectedExtension) => {
+    const { phone } = await createAgencyWithPhone('reviewer');
+    const sourceUri = phone.files.addFile(BYTES, '');
+    const values = { parentType: 'plan', parentId: randomUUID(), sourceUri, fileName };
+
+    const { id } = await phone.account.addPhoto(values);
+
+    expect(phone.files.listDocumentPaths()).toEqual([`photos/${id}${expectedExtension}`]);
+  });
+
   it('deletes a failed photo that is discarded', async () => {
     const { phone, server, photo } = await createDraftWithPhoto();
     await exhaustRetries(phone);

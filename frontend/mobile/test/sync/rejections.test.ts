@@ -162,3 +162,36 @@ describe('a submitted inspection whose BMP was deleted meanwhile', () => {
     expect(phone.files.listDocumentPaths()).toEqual([]);
   });
 });
+
+describe('answers behind a rejected answer', () => {
+  async function rejectAnswerWithPhoto() {
+    const agency = await createAgencyWithPhone();
+    const { phone, draftValues } = agency;
+    const { id } = await phone.account.createRecord('inspections', draftValues);
+    const photo = await phone.addPhoto('inspection', id);
+    await phone.saveAnswer(id, 'item-0', 'fail', { photoIds: [photo.id] });
+    phone.setFault((requestLine) => (requestLine.startsWith('PATCH') ? 'timeout' : null));
+    await phone.account.syncNow();
+    await phone.saveAnswer(id, 'item-1', 'pass');
+    await phone.account.deleteRecord('photo-records', photo.id);
+    phone.setFault((requestLine) => (requestLine.startsWith('PATCH') ? 'forbidden' : null));
+    await phone.account.syncNow();
+    phone.setFault(null);
+    return { ...agency, id };
+  }
+
+  it('are all listed in the item that needs attention', async () => {
+    const { phone } = await rejectAnswerWithPhoto();
+
+    expect(phone.getState().unsyncedItems[0].changes.responses).toHaveLength(2);
+  });
+
+  it('can be retried although a photo that one of them lists was deleted later', async () => {
+    const { phone, id } = await rejectAnswerWithPhoto();
+
+    await phone.account.retryRecord(id);
+    await phone.account.syncNow();
+
+    expect(phone.getState().unsyncedItems).toEqual([]);
+  });
+});

@@ -114,6 +114,107 @@ describe('after the server is restored from a backup', () => {
     expect(phone.getState().unsyncedItems).toEqual([]);
   });
 
+  it('offers a lost deletion', async () => {
+    const { phone, organization, bmp } = await createAgencyWithPhone();
+    const restoreBackup = organization.createBackup();
+    await phone.account.deleteRecord('bmps', bmp.id);
+    await phone.account.syncNow();
+    restoreBackup();
+
+    await phone.account.syncNow();
+
+    expect(phone.getState().unsyncedItems).toMatchObject([{ id: bmp.id, operation: 'delete' }]);
+  });
+
+  it('does not offer an edit that the backup has and that someone has since replaced', async () => {
+    const { phone, server, organization, bmp } = await createAgencyWithPhone();
+    await phone.account.updateRecord('bmps', bmp.id, { name: 'From the phone' });
+    await phone.account.syncNow();
+    organization.createBackup()();
+    await server.updateRecord('bmps', bmp.id, { name: 'From the office' });
+
+    await phone.account.syncNow();
+
+    expect(phone.getState().unsyncedItems).toEqual([]);
+  });
+
+  it('does not offer discarded work again after the next restore', async () => {
+    const { phone, organization, inspection } = await loseInspection();
+    await phone.account.syncNow();
+    await phone.account.discardRecord(inspection.id);
+    organization.createBackup()();
+
+    await phone.account.syncNow();
+
+    expect(phone.getState().unsyncedItems).toEqual([]);
+  });
+
+  it('holds back a queued answer until its lost photo is sent again', async () => {
+    const { phone, organization, draftValues } = await createAgencyWithPhone();
+    const { id } = await phone.account.createRecord('inspections', draftValues);
+    await phone.account.syncNow();
+    const restoreBackup = organization.createBackup();
+    const photo = await phone.addPhoto('inspection', id);
+    await phone.account.syncNow();
+    restoreBackup();
+    await phone.saveAnswer(id, 'item-0', 'fail', { photoIds: [photo.id] });
+
+    await phone.account.syncNow();
+
+    expect(phone.getState().unsyncedItems).toMatchObject([
+      { id: photo.id, error: { code: 'lost_in_restore' } },
+      { id, error: null },
+    ]);
+  });
+
+  it('recovers more than 2 MB of work that one sync had sent', async () => {
+    const { phone, organization, project } = await createAgencyWithPhone();
+    const restoreBackup = organization.createBackup();
+    // JSON escapes each of these characters as six.
+    const values = { projectId: project.id, text: '\u0001'.repeat(5000) };
+    for (let index = 0; index < 80; index += 1)
+      await phone.account.createRecord('comments', values);
+    await phone.account.syncNow();
+    restoreBackup();
+
+    await phone.account.syncNow();
+
+    expect(phone.getState().attentionCount).toBe(80);
+  });
+
+  it('recovers over a connection that never delivers every page in one run', async () => {
+    const { phone, organization } = await loseInspection();
+    organization.changesPageSize = 1;
+    phone.setFault(() => (phone.requests.length % 4 === 0 ? 'timeout' : null));
+
+    for (let minute = 0; minute < 20; minute += 1) await phone.advanceTime(60_000);
+
+    expect(phone.getState().attentionCount).toBe(2);
+  });
+
+  it('uploads a file again when the server has only its record', async () => {
+    const { phone, organization, draftValues } = await createAgencyWithPhone();
+    const { id } = await phone.account.createRecord('inspections', draftValues);
+    const photo = await phone.addPhoto('inspection', id);
+    await phone.account.syncNow();
+    organization.photoFiles.clear();
+    organization.createBackup()();
+
+    await phone.account.syncNow();
+
+    expect(organization.photoFiles.has(photo.id)).toBe(true);
+  });
+
+  it('syncs again although its journal is damaged', async () => {
+    const { phone } = await loseInspection();
+    const journalKey = [...phone.storage.values.keys()].find((key) => key.includes('/journal/'));
+    phone.storage.values.set(journalKey, '[{"seq');
+
+    await phone.account.syncNow();
+
+    expect(phone.getState()).toMatchObject({ attentionCount: 2, errorMessage: null });
+  });
+
   it('still sends the queue', async () => {
     const { phone, server } = await loseInspection();
     const { id } = await phone.account.createRecord('contacts', { name: 'Queued' });

@@ -97,6 +97,19 @@ describe('sessions', () => {
     expect(server.listRecords('contacts')).toHaveLength(1);
   });
 
+  it("drops a deactivated user's uploaded photos and keeps the unsent ones", async () => {
+    const { phone, server, inspector, draftValues } = await createAgencyWithPhone();
+    const { id } = await phone.account.createRecord('inspections', draftValues);
+    await phone.addPhoto('inspection', id);
+    await phone.account.syncNow();
+    const unsentPhoto = await phone.addPhoto('inspection', id);
+    await server.updateRecord('users', inspector.id, { active: false });
+
+    await phone.account.syncNow();
+
+    expect(phone.files.listDocumentPaths()).toEqual([`photos/${unsentPhoto.id}.jpg`]);
+  });
+
   it('drops the cache of a user who was deactivated while signed out', async () => {
     const { phone, server, inspector } = await createAgencyWithPhone();
     await phone.engine.signOut();

@@ -98,6 +98,42 @@ describe('a full disk', () => {
     expect(phone.account.repository.listRecords('contacts')).toHaveLength(1);
   });
 
+  it('still sends the queue when new tokens cannot be stored, and stays signed in', async () => {
+    const { phone, api, server } = await createAgencyWithPhone();
+    const { setTokens } = phone.tokenStorage;
+    phone.tokenStorage.setTokens = () => Promise.reject(new Error('The disk is full'));
+
+    for (const name of ['Noor', 'Omar']) {
+      await phone.account.createRecord('contacts', { name });
+      api.accounts.expireAccessTokens();
+      await phone.account.syncNow();
+    }
+    expect(server.listRecords('contacts')).toHaveLength(2);
+
+    phone.tokenStorage.setTokens = setTokens;
+    await phone.restartApp();
+    await phone.waitUntilIdle();
+    expect(phone.engine.store.getState().status).toBe('signed_in');
+  });
+
+  it('does not keep a record that was deleted between its upload and the new first pull', async () => {
+    const { api, server, inspector } = await createAgency();
+    const phone = createPhone(async (config) => {
+      const [contact] = server.listRecords('contacts');
+      if (contact) await server.deleteRecord('contacts', contact.id);
+      return api.adapter(config);
+    });
+    await phone.signIn(inspector);
+    phone.storage.capacity = getStoredLength(phone);
+    await phone.account.createRecord('contacts', { name: 'Noor' });
+
+    await phone.restartApp();
+    await phone.waitUntilIdle();
+
+    expect(phone.account.repository.listRecords('contacts')).toEqual([]);
+    expect(phone.getState().unsyncedItems).toEqual([]);
+  });
+
   it('writes the cache again when there is space', async () => {
     const { phone, project } = await createAgencyWithPhone();
     phone.storage.capacity = 0;
@@ -122,6 +158,17 @@ describe('stored values', () => {
 
     await phone.signIn(admin);
     expect(phone.account.getDraft('template')).toEqual({ name: 'Unfinished' });
+  });
+
+  it('refuses a draft that Android could not read back, so the account still opens', async () => {
+    const { phone } = await createAgencyWithPhone();
+
+    await expect(phone.account.saveDraft('template', 'x'.repeat(2_200_000))).rejects.toThrow(
+      '2 MB',
+    );
+
+    await phone.restartApp();
+    expect(phone.engine.store.getState().status).toBe('signed_in');
   });
 
   it('keeps a result that is larger than one storage value', async () => {
