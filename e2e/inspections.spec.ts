@@ -36,6 +36,7 @@ async function submitInspection(api, today) {
     inspectionId: id,
     description: 'Repair the fence',
     dueDate: today,
+    assigneeContactId: (await api.createRecord('contacts', { name: 'Olga Owner' })).id,
   });
   return api.updateRecord('inspections', id, {
     status: 'submitted',
@@ -60,7 +61,7 @@ test('shows an inspection as it was asked and answered', async ({ page, api, tod
     /Silt fence is intact.*Torn by the gate.*Fail.*Sediment depth.*3\.5 in.*Pass/,
   );
   await expect(page.getByRole('heading', { name: 'Site visit, version 1' })).toBeVisible();
-  await expect(page.getByRole('link', { name: 'Repair the fence' })).toBeVisible();
+  await expect(page.getByRole('row', { name: 'Repair the fence' })).toContainText('Olga Owner');
   await expect(page.getByText('Certified by José Muñoz, certificate ESC-42')).toBeVisible();
   await expectAccessible(page);
 

@@ -119,11 +119,15 @@ async function drawSummary(pdf: Pdf, document: InspectionDocument): Promise<void
 
 async function drawChecklist(pdf: Pdf, document: InspectionDocument): Promise<void> {
   for (const group of document.groups) {
+    const title = getGroupTitle(group);
     for (const [index, question] of group.questions.entries()) {
       const cells = createQuestionRow(question);
       const photoIds = question.response?.photoIds ?? [];
       const photoHeight = photoIds.length > 0 ? PHOTO_ROW_HEIGHT : 0;
-      if (index === 0) drawHeading(pdf, getGroupTitle(group), measureRow(pdf, cells) + photoHeight);
+      const height = measureRow(pdf, cells) + photoHeight;
+      // Only the heading says which BMP an answer is for, so each page repeats it.
+      if (index === 0) drawHeading(pdf, title, height);
+      else if (pdf.y + height > pdf.page.maxY()) drawHeading(pdf, `${title} (continued)`, height);
       drawRow(pdf, cells, photoHeight);
       await drawPhotos(pdf, photoIds, document);
     }

@@ -1,4 +1,4 @@
-import { formatTimestamp } from '@siltline/domain/dates';
+import { describePhoto } from '@siltline/domain/checklists';
 import { getPhotoUrl } from '@siltline/domain/schemas';
 import type { PhotoRecord } from '@siltline/domain/schemas';
 import { useState } from 'react';
@@ -44,12 +44,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
           />
         </div>
         <div className="mt-4 flex items-center gap-2 text-secondary">
-          <p className="mr-auto">
-            {formatTimestamp(photo.takenAt, timeZone)}
-            {photo.lat !== null &&
-              photo.lng !== null &&
-              ` · ${photo.lat.toFixed(5)}, ${photo.lng.toFixed(5)}`}
-          </p>
+          <p className="mr-auto">{describePhoto(photo, timeZone).join(' · ')}</p>
           {photos.length > 1 && (
             <>
               <IconButton

@@ -14,7 +14,12 @@ interface WorkItemsCardProps {
 
 /** Hidden while the inspection has raised none. */
 export function WorkItemsCard({ inspectionId, content }: WorkItemsCardProps): ReactNode {
-  const query = useRecordList('work-items', { inspectionId, limit: MAX_ROW_COUNT });
+  // Only a sorted list comes with `names`.
+  const query = useRecordList('work-items', {
+    inspectionId,
+    sort: 'createdAt',
+    limit: MAX_ROW_COUNT,
+  });
   const workItems = listSubmissionWorkItems(content, query.data?.items ?? []);
   if (workItems.length === 0 && !query.isError) return null;
   return (

@@ -11,7 +11,7 @@ export interface ChecklistScroller {
   scrollToGroup(groupKey: string): void;
   /** @param field The question's key in `FieldErrors`. */
   scrollToQuestion(field: string): void;
-  /** Continues from the current question, and goes to the end once all are answered. */
+  /** Continues from the current question, and goes to the footer once all are answered. */
   scrollToNextUnanswered(): void;
   setCurrentKey(responseKey: string): void;
 }
@@ -43,12 +43,19 @@ export function useChecklistScroller(
       AccessibilityInfo.announceForAccessibility(row.question.item.text);
     }
 
-    function scrollToEnd(): void {
-      listRef.current?.scrollToEnd({ animated: true });
+    async function scrollToFooter(): Promise<void> {
+      const list = listRef.current;
+      const lastIndex = rowsRef.current.length - 1;
+      if (!list) return;
+      // The height of the rows is an estimate until the last ones have been mounted.
+      if (list.computeVisibleIndices().endIndex < lastIndex)
+        await list.scrollToIndex({ index: lastIndex });
+      const offset = list.getFirstItemOffset() + list.getChildContainerDimensions().height;
+      list.scrollToOffset({ offset, animated: true });
     }
 
     return {
-      scrollToEnd,
+      scrollToEnd: () => listRef.current?.scrollToEnd({ animated: true }),
       scrollToTop: () => listRef.current?.scrollToTop({ animated: true }),
       scrollToGroup: (groupKey) =>
         scrollToRow((row) => row.type === 'group_start' && row.group.groupKey === groupKey),
@@ -63,7 +70,7 @@ export function useChecklistScroller(
         );
         const next = findNextUnanswered(questions, currentKeyRef.current);
         if (next) scrollToRow((row) => row.type === 'question' && row.question === next);
-        else scrollToEnd();
+        else void scrollToFooter();
       },
       setCurrentKey(responseKey) {
         currentKeyRef.current = responseKey;
