@@ -37,12 +37,14 @@ export async function loadRepository(
   store: RecordStore,
   { options, definition }: ImportPlan,
 ): Promise<MemoryRepository> {
-  const resources = new Set([
-    options.resource,
-    ...definition.fields.flatMap(({ lookup }) => lookup?.resource ?? []),
-  ]);
+  const lookupTargets = definition.fields.flatMap(({ lookup }) =>
+    lookup && lookup.resource !== options.resource
+      ? { resource: lookup.resource, fields: ['id', 'deletedAt', ...lookup.keyFields] }
+      : [],
+  );
   const selections = [
-    ...[...resources].map((resource) => ({ resource })),
+    { resource: options.resource },
+    ...lookupTargets,
     ...(RULE_INPUTS[options.resource]?.(store.organizationId) ?? []),
   ];
   const repository = createMemoryRepository();
