@@ -11,7 +11,7 @@ const MAX_FILE_NAME_LENGTH = 80;
 function getSharedFile(fileName: string): File {
   // Below the downloads, so that dropping an account's cache also deletes these copies.
   const directory = new Directory(Paths.cache, DOWNLOAD_DIRECTORY_NAME, 'shared');
-  directory.create({ idempotent: true });
+  directory.create({ intermediates: true, idempotent: true });
   return new File(
     directory,
     fileName.slice(-MAX_FILE_NAME_LENGTH).replace(/[^\p{L}\p{N} ._()-]|^\./gu, '_'),
