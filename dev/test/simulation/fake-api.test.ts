@@ -51,6 +51,6 @@ describe('five phones on the fake API', () => {
     ['conflicts leave no note', omitBaseValues, /without a conflict note/],
     ['an upload loses a byte', truncateUploads, /damaged file/],
   ])('fail when %s', async (_name, addDefect, expectedMessage) => {
-    expect(await findFirstFailure(createFakeBackend, addDefect)).toMatch(expectedMessage);
+    expect(await findFirstFailure(createFakeBackend, { addDefect })).toMatch(expectedMessage);
   });
 });

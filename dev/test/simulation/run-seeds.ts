@@ -22,9 +22,9 @@ export function listSeeds(count, firstSeed = 1) {
   return Array.from({ length: count }, (_, index) => firstSeed + index);
 }
 
-/** Returns `null` when all of the first 30 seeds pass. */
-export async function findFirstFailure(createBackend, addDefect?) {
-  for (const seed of listSeeds(30)) {
+/** Returns `null` when 30 seeds pass. */
+export async function findFirstFailure(createBackend, { addDefect, firstSeed }: any) {
+  for (const seed of listSeeds(30, firstSeed)) {
     const { failures } = await runSeeds([seed], createBackend, { addDefect });
     if (failures.length > 0) return failures[0];
   }

@@ -14,13 +14,17 @@ afterAll(() => server.stop());
 const createBackend = () => createServerBackend(server);
 const runStatement = (text) => withConnection(server.databaseUrl, (client) => client.query(text));
 
-/** Breaks the unchanged server from inside its database. */
-async function findFailureWithTrigger(event, assignment) {
+/**
+ * Breaks the unchanged server from inside its database.
+ *
+ * @param firstSeed A seed determines its record ids, so it can run only once in a database.
+ */
+async function findFailureWithTrigger(event, assignment, firstSeed) {
   await runStatement(`
     CREATE FUNCTION add_defect() RETURNS trigger LANGUAGE plpgsql
       AS $$ BEGIN ${assignment}; RETURN NEW; END $$;
     CREATE TRIGGER defect BEFORE ${event} FOR EACH ROW EXECUTE FUNCTION add_defect()`);
-  return findFirstFailure(createBackend).finally(() =>
+  return findFirstFailure(createBackend, { firstSeed }).finally(() =>
     runStatement('DROP FUNCTION add_defect CASCADE'),
   );
 }
@@ -36,6 +40,7 @@ describe('five phones on the server', () => {
     const failure = await findFailureWithTrigger(
       'INSERT ON applied_mutations',
       'NEW.mutation_id = gen_random_uuid()',
+      100,
     );
 
     expect(failure).toMatch(/Applied/);
@@ -45,6 +50,7 @@ describe('five phones on the server', () => {
     const failure = await findFailureWithTrigger(
       'UPDATE ON bmps',
       "NEW.updated_at = OLD.updated_at + interval '1 millisecond'",
+      200,
     );
 
     expect(failure).toMatch(/differs from the server/);

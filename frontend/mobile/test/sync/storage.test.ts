@@ -116,7 +116,7 @@ describe('a full disk', () => {
     expect(phone.engine.store.getState().status).toBe('signed_in');
   });
 
-  it('does not keep a record that was deleted between its upload and the new first pull', async () => {
+  it('learns of the deletion of a record that it sent without a cache', async () => {
     const { api, server, inspector } = await createAgency();
     const phone = createPhone(async (config) => {
       const [contact] = server.listRecords('contacts');

@@ -30,6 +30,16 @@ async function moveAcknowledgedToJournal(context: AccountContext): Promise<void>
 }
 
 /**
+ * Pulls one page, for its cursor. Without a cursor the phone would learn neither of a restore nor
+ * of the deletion of a record that it has sent.
+ */
+export async function pullFirstPage(context: AccountContext): Promise<void> {
+  const page = await context.api.getChanges(null);
+  await requeueLostWork(context);
+  refreshRecords(context, applyChangePage(context.cache, page));
+}
+
+/**
  * Brings the cache up to date, and then moves the acknowledged mutations to the journal.
  *
  * @throws DomainError `cursor_expired` when the server was restored from a backup.
@@ -44,8 +54,6 @@ export async function pullChanges(context: AccountContext): Promise<void> {
     pageCount += 1;
     if (page.hasMore && pageCount % PAGES_PER_FLUSH === 0) await cache.flush();
   });
-  // A first pull reports neither a restore nor a deletion, so it confirms nothing sent before it.
-  if (cache.getCheckpoint().lastSyncedAt === null) await requeueLostWork(context);
 
   if (hasHistory) evictHistory(context);
   cache.updateCheckpoint({ lastSyncedAt: dependencies.clock.getNow().toISOString() });

@@ -2,7 +2,7 @@ import { hasErrorCode } from '@siltline/api-client';
 import type { AccountContext } from '../account-context';
 import { reconcileUploads } from '../photos/upload-cleanup';
 import type { Uploader } from '../photos/uploader';
-import { pullChanges } from './pull';
+import { pullChanges, pullFirstPage } from './pull';
 import type { Pusher } from './push';
 import type { Recovery } from './restore';
 
@@ -18,13 +18,11 @@ async function exchangeChanges(
   context: AccountContext,
   { pusher, uploader, shouldStopUploads }: CycleOptions,
 ): Promise<void> {
+  if (context.cache.getCheckpoint().cursor === null) await pullFirstPage(context);
   let hasMore = true;
   while (hasMore) {
-    const isFirstPull = context.cache.getCheckpoint().lastSyncedAt === null;
     ({ hasMore } = await pusher.pushMutations());
     await pullChanges(context);
-    // A first pull makes the acknowledged mutations pending again.
-    hasMore ||= isFirstPull && context.queue.listMutations().length > 0;
   }
   await reconcileUploads(context);
   if ((await uploader.uploadFiles(shouldStopUploads)) === 0) return;
