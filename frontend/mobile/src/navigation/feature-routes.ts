@@ -26,6 +26,6 @@ export interface MenuEntry {
 
 /** What each `screens/<feature>/routes.ts` exports. */
 export interface FeatureRoutes<Params> {
-  screens: { [Name in keyof Params & RouteName]?: ScreenDefinition<Name> };
+  screens: { [Name in keyof Params & RouteName]: ScreenDefinition<Name> };
   menuEntries: MenuEntry[];
 }

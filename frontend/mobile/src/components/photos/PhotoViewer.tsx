@@ -1,4 +1,4 @@
-import { formatTimestamp } from '@siltline/domain/dates';
+import { describePhoto } from '@siltline/domain/checklists';
 import type { PhotoRecord } from '@siltline/domain/schemas';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
@@ -76,12 +76,7 @@ function PhotoPage({ photo, onStep, onRemove }: PhotoPageProps): ReactElement {
       <View className="flex-1">{renderContent()}</View>
       <BottomBar>
         <AppText variant="caption" color="secondary" className="text-center">
-          {joinDetails(
-            formatTimestamp(photo.takenAt, timeZone),
-            photo.lat !== null &&
-              photo.lng !== null &&
-              `${photo.lat.toFixed(5)}, ${photo.lng.toFixed(5)}`,
-          )}
+          {joinDetails(...describePhoto(photo, timeZone))}
         </AppText>
         <View className="flex-row justify-around">
           {onStep && (
