@@ -72,8 +72,8 @@ export function getMaintenanceState(
 
 export function createBmpView(bmp: Bmp, context: MaintenanceContext): BmpView {
   return {
-    ...bmp,
     recordedStatus: bmp.status,
+    ...bmp,
     ...getMaintenanceState(bmp, context),
     ...estimateLoads(bmp, context.factors),
   };

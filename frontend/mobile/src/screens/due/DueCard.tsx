@@ -1,3 +1,4 @@
+import { MAX_VISIT_BMP_COUNT } from '@siltline/domain/checklists';
 import { formatDistance } from '@siltline/domain/due';
 import type { DueEntry } from '@siltline/domain/due';
 import { formatLoad } from '@siltline/domain/loads';
@@ -30,6 +31,8 @@ export function DueCard({
   const openRecord = useOpenRecord();
   const inspector = useRecord('users', entry.inspectorId);
   const isSite = entry.kind === 'site';
+  const canInspectTogether =
+    projectBmpIds.length > 1 && projectBmpIds.length <= MAX_VISIT_BMP_COUNT;
   const startInspection = (bmpIds: string[]): void =>
     navigation.navigate('InspectionStart', { projectId, bmpIds });
 
@@ -56,7 +59,7 @@ export function DueCard({
           />
         )}
         <View className="flex-row flex-wrap gap-2">
-          {!isSite && projectBmpIds.length > 1 && (
+          {!isSite && canInspectTogether && (
             <Button
               variant="text"
               label={`All ${projectBmpIds.length} due here`}
