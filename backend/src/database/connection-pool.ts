@@ -19,9 +19,11 @@ export function createPool(connectionString: string, poolSize: number): Pool {
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idleTimeoutMillis: IDLE_TIMEOUT_MS,
     keepAlive: true,
+    // Statements that a transaction starts together share one round trip.
+    pipeline: true,
     application_name: 'siltline',
     // JIT compilation takes longer than these queries run. Prisma sends a `Date` as zoneless UTC.
-    options: '-c jit=off -c timezone=UTC',
+    options: '-c jit=off -c timezone=UTC -c datestyle=ISO',
   })
     .on('error', ignoreConnectionError)
     .on('connect', (connection) => connection.on('error', ignoreConnectionError));

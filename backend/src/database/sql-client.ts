@@ -1,3 +1,4 @@
+import { TypeOverrides, types as defaultTypes } from 'pg';
 import type { Pool, PoolClient, QueryResult } from 'pg';
 import { sql } from './sql';
 import type { Sql } from './sql';
@@ -17,6 +18,11 @@ function getStatementName(text: string): string {
   return name;
 }
 
+const types = new TypeOverrides();
+types.setTypeParser(defaultTypes.builtins.DATE, String);
+types.setTypeParser(defaultTypes.builtins.INT8, Number);
+types.setTypeParser(defaultTypes.builtins.NUMERIC, Number);
+
 /** Runs SQL on a pool, or on the connection of a transaction. */
 export class SqlClient {
   constructor(private readonly connection: Pool | PoolClient) {}
@@ -35,13 +41,13 @@ export class SqlClient {
     return result?.rows ?? [];
   }
 
-  /** For large text and for cursors. The driver converts the values, so select no dates. */
+  /** For large results and cursors. Dates and numbers arrive as in `queryRows`, timestamps as `Date`. */
   async queryRawRows<Row>(query: Sql, options?: StatementOptions): Promise<Row[]> {
     return (await this.sendStatement(query, options)).rows as Row[];
   }
 
   private sendStatement({ text, values }: Sql, options?: StatementOptions): Promise<QueryResult> {
     const name = options?.isPrepared ? getStatementName(text) : undefined;
-    return this.connection.query({ name, text, values });
+    return this.connection.query({ name, text, values, types });
   }
 }

@@ -7,15 +7,14 @@ import {
   formatCsvHeader,
   getReportFileName,
 } from '@siltline/domain/reports';
-import type { Report, ReportHeader, ReportRow, ReportType } from '@siltline/domain/reports';
+import type { ReportType } from '@siltline/domain/reports';
 import type { Settings } from '@siltline/domain/schemas';
 import { z } from 'zod';
 import { CSV_CONTENT_TYPE, formatCsv, formatCsvRows } from '../csv/format-csv';
 import { PDF_CONTENT_TYPE } from '../pdf/render-pdf';
 import { renderAnnualSummaryPdf } from './annual-summary-pdf';
-import type { BatchedPage } from './queries/sql-table';
-
-export type BatchedReport = ReportHeader & BatchedPage;
+import { collectRows } from './run-report';
+import type { BatchedReport } from './run-report';
 
 export const formatSchema = z.object({
   format: z.enum(['json', 'csv', 'pdf'], 'Choose the format json, csv or pdf.').default('json'),
@@ -28,12 +27,6 @@ export function parseFormat(reportType: ReportType, query: unknown): ReportForma
     throw createValidationError({ format: 'This report has no PDF. Choose json or csv.' });
   }
   return format;
-}
-
-export async function collectRows({ rowBatches, ...header }: BatchedReport): Promise<Report> {
-  const batches: ReportRow[][] = [];
-  for await (const rows of rowBatches) batches.push(rows);
-  return { ...header, rows: batches.flat() };
 }
 
 /** Encodes one batch at a time: as objects, 400,000 rows take several times their size as bytes. */

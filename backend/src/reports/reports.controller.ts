@@ -14,6 +14,7 @@ import type { Dashboard, ReportSnapshot } from '@siltline/domain/reports';
 import type { Actor } from '../auth/actor';
 import { CurrentActor, Roles } from '../auth/decorators';
 import { ApiZodBody, ApiZodQuery } from '../http/openapi-decorators';
+import { DashboardService } from './dashboard.service';
 import { formatSchema } from './report-encoding';
 import { ReportsService } from './reports.service';
 
@@ -22,7 +23,10 @@ const outputSchema = rowSelectionSchema.extend(formatSchema.shape);
 @ApiTags('reports')
 @Controller()
 export class ReportsController {
-  constructor(private readonly reports: ReportsService) {}
+  constructor(
+    private readonly reports: ReportsService,
+    private readonly dashboard: DashboardService,
+  ) {}
 
   @Get('reports/:reportType')
   @ApiOperation({ summary: 'Run a report' })
@@ -39,7 +43,7 @@ export class ReportsController {
   @Get('dashboard')
   @ApiOperation({ summary: "Read today's headline figures and chart data" })
   getDashboard(@CurrentActor() actor: Actor): Promise<Dashboard> {
-    return this.reports.getDashboard(actor);
+    return this.dashboard.getDashboard(actor);
   }
 
   @Post('report-snapshots')

@@ -142,4 +142,14 @@ describe('GET /dashboard', () => {
       [0, 0, 1],
     ]);
   });
+
+  it('reflects a write at once', async () => {
+    const { inspector, createBmp } = await createAgency();
+    const getCredit = async () => (await inspector.get('/dashboard')).body.totals.creditSedimentLb;
+    expect(await getCredit()).toBe(0);
+
+    await createBmp('Garden');
+
+    expect(await getCredit()).toBe(1360);
+  });
 });

@@ -1,7 +1,7 @@
 /** What a screen shows of a report, and where its figures, cells and rows lead. */
 import { groupItems } from './calculations/aggregate';
 import { REPORTS, getReportView } from './catalog';
-import type { RecordTarget, ReportTarget, ReportView } from './catalog';
+import type { RecordTarget, ReportFigure, ReportTarget, ReportView } from './catalog';
 import { formatCell } from './format';
 import type { Report, ReportColumn, ReportQuery, ReportRow } from './types';
 
@@ -35,16 +35,26 @@ function inheritParameters({ parameters }: Report, target: ReportTarget): Report
   return { reportType: target.reportType, query: Object.fromEntries(entries) };
 }
 
+function getFigureTarget(
+  report: Report,
+  { key, where, target }: ReportFigure,
+): ReportTarget | null {
+  const { reportType, parameters, snapshot } = report;
+  if (!where) return target ? inheritParameters(report, target) : null;
+  if (snapshot) return { reportType, query: { subset: key }, snapshotId: snapshot.id };
+  return inheritParameters(report, {
+    reportType,
+    query: { groupBy: parameters.groupBy, subset: key },
+  });
+}
+
 export function listFigures(report: Report): FigureDisplay[] {
-  const { figures, groupBy } = getView(report);
-  return figures
-    .filter((figure) => !figure.isHidden && figure.key in report.totals)
+  return getView(report)
+    .figures.filter((figure) => !figure.isHidden && figure.key in report.totals)
     .map((figure) => {
-      const { key, label, unit, where } = figure;
-      const query = { groupBy, subset: key };
-      const target = where ? { reportType: report.reportType, query } : figure.target;
+      const { key, label, unit } = figure;
       const text = formatCell(figure, report.totals);
-      return { key, label, unit, text, target: target ? inheritParameters(report, target) : null };
+      return { key, label, unit, text, target: getFigureTarget(report, figure) };
     });
 }
 

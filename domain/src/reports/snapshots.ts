@@ -1,6 +1,6 @@
 import { z } from 'zod';
+import { OFFICE_STAFF } from '../resources';
 import { createRequiredTextSchema, idSchema } from '../schemas';
-import type { Role } from '../schemas';
 import { REPORTS } from './catalog';
 import { reportParametersSchema } from './query';
 import { REPORT_TYPES } from './types';
@@ -19,12 +19,12 @@ export const snapshotRequestSchema = snapshotNameSchema.extend({
 
 export type SnapshotRequest = z.output<typeof snapshotRequestSchema>;
 
-export const FILING_ROLES: readonly Role[] = ['admin', 'reviewer'];
+export const FILING_ROLES = OFFICE_STAFF;
 
 export const FILING_NOTICE =
   'A filed report keeps all its rows and inputs as they are now. It cannot be changed or deleted.';
 
-export const FILED_NOTICE = "These figures never change. Their links open today's records.";
+export const FILED_NOTICE = "These figures never change. Links in the rows open today's records.";
 
 /** The snapshots that `load-changes` can compare with, as the options of a select. */
 export function listBaselineOptions(

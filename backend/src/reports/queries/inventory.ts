@@ -6,19 +6,18 @@ import { buildOwnerCondition } from './scope';
 
 /** Reads every BMP, because a series can cross any filter. */
 export async function readBmpInventory(store: RecordStore): Promise<BmpInventory> {
-  // Plain rows take half the time of one JSON array. `to_json` keeps a date from becoming a `Date`.
   const bmps = await store.client.queryRawRows<InventoryBmp>(sql`
     SELECT bmp.id, bmp.name, bmp.status, bmp.ownership,
            bmp.project_id AS "projectId", project.name AS "projectName",
            project.assigned_inspector_id AS "inspectorId",
            bmp.bmp_type_id AS "bmpTypeId", bmp.watershed_id AS "watershedId",
-           to_json(bmp.install_date) AS "installDate",
-           to_json(bmp.removed_date) AS "removedDate",
+           bmp.install_date AS "installDate",
+           bmp.removed_date AS "removedDate",
            bmp.drainage_acres AS "drainageAcres", bmp.land_use AS "landUse",
            bmp.additional_land_uses AS "additionalLandUses",
            bmp.downstream_bmp_id AS "downstreamBmpId",
            bmp.maintenance_interval_days AS "maintenanceIntervalDays",
-           to_json(bmp.last_inspected_date) AS "lastInspectedDate",
+           bmp.last_inspected_date AS "lastInspectedDate",
            bmp.location IS NOT NULL AS "hasLocation",
            coalesce(open_work.item_count, 0) AS "openWorkItemCount"
     FROM bmps bmp

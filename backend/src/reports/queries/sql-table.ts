@@ -42,16 +42,15 @@ function buildSortTerm(view: ReportView, sort: string | undefined): Sql {
 async function* readRowBatches({ client }: RecordStore, query: Sql): AsyncGenerator<ReportRow[]> {
   // Without this setting, a cursor is planned for its first tenth of the rows.
   await client.executeStatement(sql`SET LOCAL cursor_tuple_fraction = 1`);
-  await client.executeStatement(sql`DECLARE report_cursor NO SCROLL CURSOR FOR
-    SELECT row_to_json(page_row) AS cells FROM (${query}) page_row`);
-  const fetchBatch = (): Promise<{ cells: ReportRow }[]> =>
+  await client.executeStatement(sql`DECLARE report_cursor NO SCROLL CURSOR FOR ${query}`);
+  const fetchBatch = (): Promise<ReportRow[]> =>
     client.queryRawRows(raw(`FETCH ${ROW_BATCH_SIZE} FROM report_cursor`));
   let batch = await fetchBatch();
   while (batch.length > 0) {
     // PostgreSQL prepares the next batch while the caller encodes this one.
     const nextBatch = batch.length === ROW_BATCH_SIZE ? fetchBatch() : [];
     try {
-      yield batch.map(({ cells }) => cells);
+      yield batch;
     } finally {
       batch = await nextBatch;
     }

@@ -125,8 +125,12 @@ export function calculateInspectionWorkload(
       : schedules.map(createScheduleRow);
     return inspectorRows.map((row): ReportRow => ({ inspectorId, inspectorName, ...row }));
   });
-  const getSortKey = (row: ReportRow): string => `${row.month ?? row.dueDate} ${row.inspectorName}`;
-  rows.sort((first, second) => getSortKey(first).localeCompare(getSortKey(second)));
+  const dateKey = isByMonth ? 'month' : 'dueDate';
+  rows.sort(
+    (first, second) =>
+      String(first[dateKey]).localeCompare(String(second[dateKey])) ||
+      String(first.inspectorName).localeCompare(String(second.inspectorName)),
+  );
 
   const notes = [
     'Assumes that overdue inspections are done today, and each later one on its due date.',

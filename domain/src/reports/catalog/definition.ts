@@ -12,6 +12,8 @@ export interface RecordTarget {
 export interface ReportTarget {
   reportType: ReportType;
   query: ReportQuery;
+  /** Opens the report as it was filed. */
+  snapshotId?: string;
 }
 
 /** A headline value, read from `totals`. */

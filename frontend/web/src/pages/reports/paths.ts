@@ -9,7 +9,9 @@ export function getTargetPath(target: ReportTarget | RecordTarget): string {
     return target.opensForm ? `${path}?edit=${target.id}` : path;
   }
   const search = new URLSearchParams(Object.entries(omitBlankValues(target.query)));
-  return `/reports/${target.reportType}?${search}`;
+  const { reportType, snapshotId } = target;
+  const path = snapshotId ? getFiledReportPath(snapshotId) : `/reports/${reportType}`;
+  return `${path}?${search}`;
 }
 
 export function getFiledReportPath(snapshotId: string): string {

@@ -1,0 +1,32 @@
+import { Injectable } from '@nestjs/common';
+import { calculateDashboard } from '@siltline/domain/reports';
+import type { Dashboard } from '@siltline/domain/reports';
+import type { Actor } from '../auth/actor';
+import { readClock } from '../changes/clock';
+import { Database } from '../database/database';
+import { readDashboardInputs } from './queries/dashboard';
+
+/** Every user lands on the dashboard, so its result is reused until the next write or the next day. */
+@Injectable()
+export class DashboardService {
+  private readonly resultsByOrganizationId = new Map<
+    string,
+    { version: string; dashboard: Dashboard }
+  >();
+
+  constructor(private readonly database: Database) {}
+
+  getDashboard(actor: Actor): Promise<Dashboard> {
+    const { organizationId, settings, today } = actor;
+    return this.database.runReadTransaction(organizationId, async (store) => {
+      const now = new Date().toISOString();
+      const version = JSON.stringify([await readClock(store), settings.updatedAt, today]);
+      const cached = this.resultsByOrganizationId.get(organizationId);
+      if (cached?.version === version) return { ...cached.dashboard, generatedAt: now };
+
+      const dashboard = calculateDashboard(await readDashboardInputs(store, actor), settings, now);
+      this.resultsByOrganizationId.set(organizationId, { version, dashboard });
+      return dashboard;
+    });
+  }
+}

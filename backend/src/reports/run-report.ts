@@ -1,0 +1,49 @@
+import { REPORTS, getReportView, readRecordFilterNames } from '@siltline/domain/reports';
+import type {
+  Report,
+  ReportFilters,
+  ReportHeader,
+  ReportRow,
+  ReportType,
+  RowSelection,
+} from '@siltline/domain/reports';
+import { addBaselineDefaults } from './queries/load-changes';
+import type { ReportScope } from './queries/scope';
+import { getSnapshot } from './queries/snapshots';
+import type { BatchedPage } from './queries/sql-table';
+import { readReportPage } from './report-sources';
+
+export type BatchedReport = ReportHeader & BatchedPage;
+
+async function readFilterNames({ store, parameters }: ReportScope): Promise<ReportFilters> {
+  const names = await readRecordFilterNames(store, parameters);
+  if (!parameters.snapshotId) return names;
+  return { ...names, snapshotId: (await getSnapshot(store, parameters.snapshotId)).name };
+}
+
+export async function runReport(
+  reportType: ReportType,
+  requestScope: ReportScope,
+  selection: RowSelection,
+  view = getReportView(reportType, requestScope.parameters.groupBy),
+): Promise<BatchedReport> {
+  const hasBaseline = REPORTS[reportType].filters.includes('snapshotId');
+  const parameters = hasBaseline
+    ? await addBaselineDefaults(requestScope)
+    : requestScope.parameters;
+  const scope = { ...requestScope, parameters };
+  return {
+    reportType,
+    parameters,
+    filterNames: await readFilterNames(scope),
+    generatedAt: new Date().toISOString(),
+    columns: view.columns,
+    ...(await readReportPage(reportType, scope, selection, view)),
+  };
+}
+
+export async function collectRows({ rowBatches, ...header }: BatchedReport): Promise<Report> {
+  const batches: ReportRow[][] = [];
+  for await (const rows of rowBatches) batches.push(rows);
+  return { ...header, rows: batches.flat() };
+}
