@@ -129,6 +129,21 @@ describe('needs attention', () => {
     expect(screen.queryByText(/Elm Court|needs attention/)).toBeNull();
   });
 
+  it('retries all refused changes at once', async () => {
+    const phone = await createProjectOffline();
+    await pressInOrder('Contacts', 'Add contact');
+    await enterText('Name', 'Maria Soto');
+    await press('Save');
+    phone.setFault((requestLine) => (requestLine.startsWith('POST') ? 'forbidden' : null));
+    await phone.setOnline(true);
+
+    phone.setFault(() => null);
+    await pressInOrder('2 changes need attention', 'Retry all');
+
+    expect(await office.listRecords('projects')).toHaveLength(1);
+    expect(await office.listRecords('contacts')).toHaveLength(1);
+  });
+
   it('retries a photo whose upload kept failing', async () => {
     const phone = await startPhone(office, 'inspector');
     phone.setFault((requestLine) => (requestLine === 'POST /photos' ? 'server_error' : null));

@@ -1,6 +1,6 @@
 import { formatTimestamp } from '@siltline/domain/dates';
 import type { ReactElement } from 'react';
-import { Button, ListCard, ListScreen, Notice } from '../../components';
+import { Button, ListCard, ListScreen, Notice, showErrorToast } from '../../components';
 import { useAccount, useSettings, useSyncStatus, useUnsyncedItems } from '../../sync';
 import { summarizeSyncStatus } from './sync-summary';
 import { UnsyncedItemCard } from './UnsyncedItemCard';
@@ -8,12 +8,18 @@ import { UnsyncedItemCard } from './UnsyncedItemCard';
 const OFFLINE_MESSAGE = 'You are offline. Siltline syncs when the connection is back.';
 
 export function SyncStatusScreen(): ReactElement {
-  const { syncNow } = useAccount();
+  const { syncNow, retryRecord } = useAccount();
   const { timeZone } = useSettings();
   const status = useSyncStatus();
   const items = useUnsyncedItems();
   const { text, icon } = summarizeSyncStatus(status);
   const warning = status.isOnline ? status.errorMessage : OFFLINE_MESSAGE;
+  const failedItems = items.filter((item) => item.error);
+
+  async function retryFailedItems(): Promise<void> {
+    await Promise.all(failedItems.map(({ id }) => retryRecord(id))).catch(showErrorToast);
+  }
+
   return (
     <ListScreen
       header={
@@ -25,9 +31,17 @@ export function SyncStatusScreen(): ReactElement {
           }
         >
           {warning !== null && <Notice tone="warning" message={warning} />}
+          {failedItems.length > 1 && (
+            <Button
+              variant="secondary"
+              icon="refresh-outline"
+              label="Retry all"
+              onPress={retryFailedItems}
+            />
+          )}
         </ListCard>
       }
-      items={[...items.filter((item) => item.error), ...items.filter((item) => !item.error)]}
+      items={[...failedItems, ...items.filter((item) => !item.error)]}
       getKey={(item) => item.id}
       renderItem={(item) => <UnsyncedItemCard item={item} />}
       empty={{
