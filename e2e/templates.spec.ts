@@ -79,7 +79,7 @@ test('builds a checklist and previews it', async ({ page, api }) => {
   await preview.getByLabel('Measurement').fill('4');
   await expect(preview).toContainText('Cleanout is planned');
   await expectAccessible(page);
-  await saveEditor(page, { 'Checklist name': 'Ponds' });
+  await saveEditor(page, { Name: 'Ponds' });
 
   const [template] = await api.listAllRecords('templates');
   expect(template).toMatchObject({

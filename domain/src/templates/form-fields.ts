@@ -9,7 +9,7 @@ import { ANSWER_TYPE_LABELS } from './wording';
 
 /** The props of the editor's form fields, so that both apps and the comparison use the same words. */
 export const TEMPLATE_FIELDS = {
-  name: { name: 'name', label: 'Checklist name' },
+  name: { name: 'name', label: 'Name' },
   certificationStatement: {
     name: 'certificationStatement',
     label: 'Certification statement',

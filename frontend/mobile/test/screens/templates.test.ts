@@ -232,7 +232,7 @@ describe('a checklist', () => {
       text: Buffer.from(bytes).toString(),
     };
     await pressInOrder('Import', 'Save');
-    await enterText('Checklist name', 'County form');
+    await enterText('Name', 'County form');
     await press('Save checklist');
 
     expect((await office.listRecords('templates'))[1]).toMatchObject({
