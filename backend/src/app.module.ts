@@ -8,7 +8,6 @@ import { ContactsModule } from './contacts/contacts.module';
 import { DatabaseModule } from './database/database.module';
 import { ExportsModule } from './exports/exports.module';
 import { HealthModule } from './health/health.module';
-import { createLoggerOptions } from './http/logging';
 import { ImportsModule } from './imports/imports.module';
 import { InspectionPdfModule } from './inspection-pdf/inspection-pdf.module';
 import { MaintenanceModule } from './maintenance/maintenance.module';
@@ -22,7 +21,7 @@ import { UsersModule } from './users/users.module';
 
 @Module({
   imports: [
-    LoggerModule.forRoot(createLoggerOptions()),
+    LoggerModule.forRoot({ forRoutes: ['{*path}'], useExisting: true }),
     DatabaseModule,
     HealthModule,
     AuthModule,

@@ -95,6 +95,19 @@ describe('invitations', () => {
     expect((await signIn({ email: admin.email, password: admin.password })).status).toBe(200);
   });
 
+  it.each([{ role: 'reviewer' }, { active: false }])(
+    'revokes earlier codes when an administrator is set to %j',
+    async (changes) => {
+      await admin.updateRecord('users', reviewer.user.id, { role: 'admin' });
+      const keptInvitation = await inviteUser(reviewer, admin.email);
+
+      await admin.updateRecord('users', reviewer.user.id, changes);
+
+      expect((await signIn(keptInvitation)).body.code).toBe('invalid_invitation');
+      expect((await signIn(await inviteUser(admin))).status).toBe(200);
+    },
+  );
+
   it('lets only administrators invite', async () => {
     expect((await reviewer.post('/invitations', { email: createEmail() })).status).toBe(403);
   });
@@ -187,6 +200,21 @@ describe('sessions', () => {
 
     expect((await reviewer.create('projects', { name: 'Mill', permitNo: '1' })).status).toBe(403);
   });
+
+  it.each([
+    [{ role: 'reviewer' }, 401],
+    [{ active: false }, 403],
+  ])(
+    'refuses the download link of an administrator who is set to %j',
+    async (changes, expectedStatus) => {
+      await admin.updateRecord('users', reviewer.user.id, { role: 'admin' });
+      const { url } = (await reviewer.post('/exports/archive/links')).body;
+
+      await admin.updateRecord('users', reviewer.user.id, changes);
+
+      expect((await createAnonymousClient().get(url)).status).toBe(expectedStatus);
+    },
+  );
 
   it('stores no token or code in readable form', async () => {
     const { email, invitationCode } = await inviteUser(admin);

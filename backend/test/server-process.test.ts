@@ -10,6 +10,7 @@ import { PhotoStorage } from '../src/photos/photo-storage';
 import { createAnonymousClient, createOrganization, queryDatabase } from './harness';
 import { createJpeg } from './record-fixtures';
 
+const WAIT_TIMEOUT_MS = 20_000;
 const SERVER_CONNECTIONS =
   "pg_stat_activity WHERE datname = current_database() AND application_name = 'siltline'";
 
@@ -28,7 +29,29 @@ afterAll(async () => {
 });
 
 async function waitUntil(isSatisfied) {
-  while (!(await isSatisfied())) await setTimeout(10);
+  const signal = AbortSignal.timeout(WAIT_TIMEOUT_MS);
+  while (!(await isSatisfied())) await setTimeout(10, null, { signal });
+}
+
+async function waitForLogEntry({ headers }) {
+  const findLine = () =>
+    server
+      .getOutput()
+      .split('\n')
+      .find((line) => line.includes(headers['x-request-id']));
+  await waitUntil(findLine);
+  return JSON.parse(findLine());
+}
+
+function setConnectionsAllowed(isAllowed) {
+  const databaseName = new URL(server.databaseUrl).pathname.slice(1);
+  return withConnection(getDatabaseUrl('postgres'), async (client) => {
+    await client.query(`ALTER DATABASE ${databaseName} ALLOW_CONNECTIONS ${isAllowed}`);
+    await client.query(
+      'SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = $1',
+      [databaseName],
+    );
+  });
 }
 
 /** Calls `interrupt` while a write waits for the clock row, and returns the write's response. */
@@ -77,13 +100,37 @@ it('serves a precompressed asset, and 404 for a missing one', async () => {
   expect((await client.get('/app/assets/old.js')).status).toBe(404);
 });
 
-it('logs a request with its id and without secrets', async () => {
-  const response = await admin.get('/projects', { search: 'private-text' });
+it('logs no password, token, code or query', async () => {
+  const anonymous = createAnonymousClient(server);
+  const credentials = { email: 'noor@example.com', password: 'a new passphrase' };
+  const { invitationCode } = (await admin.post('/invitations', credentials)).body;
+  const session = await anonymous.post('/auth/session').send({ ...credentials, invitationCode });
+  const { accessToken, refreshToken } = session.body;
+  await anonymous.post('/auth/refresh').send({ refreshToken }).expect(200);
+  await anonymous.post('/auth/session').type('json').send(`{"password":${credentials.password}`);
+  const linkUrl = (await admin.post('/exports/archive/links')).body.url;
+  await anonymous.get(linkUrl).responseType('blob').expect(200);
 
-  await waitUntil(() => server.getOutput().includes(response.headers['x-request-id']));
-  for (const secret of [admin.password, admin.accessToken, admin.refreshToken, 'private-text']) {
+  await waitForLogEntry(await admin.get('/projects', { search: 'private-text' }));
+
+  const tokens = [accessToken, refreshToken, admin.accessToken, linkUrl.split('=')[1]];
+  for (const secret of [...tokens, credentials.password, invitationCode, 'private-text']) {
     expect(server.getOutput()).not.toContain(secret);
   }
+});
+
+it('logs a request with its path, status and user', async () => {
+  expect(await waitForLogEntry(await admin.get('/projects'))).toMatchObject({
+    req: { method: 'GET', path: '/projects' },
+    res: { statusCode: 200 },
+    userId: admin.user.id,
+  });
+});
+
+it('logs a request whose JSON is refused', async () => {
+  const response = await admin.post('/contacts').type('json').send('{');
+
+  expect(await waitForLogEntry(response)).toMatchObject({ res: { statusCode: 400 } });
 });
 
 it('leaves no file behind after a refused upload', async () => {
@@ -98,8 +145,22 @@ it('recovers from connections that drop during a write, and saves none of that w
   );
   const contact = await admin.createRecord('contacts', { name: 'Saved' });
 
-  expect(response.status).toBe(500);
+  expect(response.status).toBe(503);
   expect(await admin.listRecords('contacts')).toEqual([contact]);
+});
+
+it('answers 503 while the database is unavailable, and recovers', async () => {
+  await setConnectionsAllowed(false);
+  const responses = [
+    await admin.get('/health'),
+    await admin.get('/projects'),
+    await admin.post('/auth/session', { email: admin.email, password: admin.password }),
+    await admin.post('/auth/refresh', { refreshToken: admin.refreshToken }),
+  ];
+  await setConnectionsAllowed(true);
+
+  expect(responses.map(({ status }) => status)).toEqual([503, 503, 503, 503]);
+  expect((await admin.get('/projects')).status).toBe(200);
 });
 
 it('finishes a write in progress before it exits on SIGTERM', async () => {

@@ -2,8 +2,8 @@ import { Catch, HttpException, HttpStatus, Logger } from '@nestjs/common';
 import type { ArgumentsHost, ExceptionFilter } from '@nestjs/common';
 import { DomainError } from '@siltline/domain/errors';
 import type { Response } from 'express';
-
-export const MAX_JSON_MEGABYTES = 2;
+import { isDatabaseOutage } from './database-outage';
+import { MAX_JSON_MEGABYTES } from './json-body';
 
 /** The fields of an `http-errors` error, which Express middleware throws. */
 interface MiddlewareError extends Error {
@@ -25,6 +25,9 @@ function toDomainError(error: Error): DomainError {
   // A middleware's own message may contain a file path.
   if (status === 404) return createStatusError(404, 'This address does not exist.');
   if (status < 500) return createStatusError(status, 'The request could not be read.');
+  if (isDatabaseOutage(error)) {
+    return createStatusError(503, 'The database is not available. Try again in a moment.');
+  }
   return createStatusError(500, 'Something went wrong on the server. Try again.');
 }
 

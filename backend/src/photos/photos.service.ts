@@ -5,11 +5,11 @@ import { createNotFoundError, createRuleError } from '@siltline/domain/errors';
 import { checkPhotoAccess } from '@siltline/domain/resources';
 import { getPhotoUrl } from '@siltline/domain/schemas';
 import { fileTypeFromFile } from 'file-type';
-import sharp from 'sharp';
 import type { Actor } from '../auth/actor';
 import { Database } from '../database/database';
 import { requireRecord } from '../records/require-record';
 import { PhotoStorage } from './photo-storage';
+import { resizeImage } from './resize-image';
 
 const THUMBNAIL_SIZE_PIXELS = 480;
 // Raster images and PDF. The type comes from the file's bytes, and SVG is never detected.
@@ -61,15 +61,7 @@ export class PhotosService {
   async createThumbnail(actor: Actor, id: string): Promise<StreamableFile> {
     const { filePath, type } = await this.requireFile(actor, id);
     if (!type.startsWith('image/')) refuseThumbnail();
-    const thumbnail = await sharp(filePath, { autoOrient: true })
-      .resize(THUMBNAIL_SIZE_PIXELS, THUMBNAIL_SIZE_PIXELS, {
-        fit: 'inside',
-        withoutEnlargement: true,
-      })
-      .flatten({ background: 'white' })
-      .jpeg()
-      .toBuffer()
-      .catch(refuseThumbnail);
+    const thumbnail = await resizeImage(filePath, THUMBNAIL_SIZE_PIXELS).catch(refuseThumbnail);
     return new StreamableFile(thumbnail, { type: 'image/jpeg' });
   }
 

@@ -1,11 +1,12 @@
 import { randomInt } from 'node:crypto';
 import type { Timestamp } from '@siltline/domain/dates';
 import { DomainError } from '@siltline/domain/errors';
-import { addDays } from 'date-fns';
+import { addDays, subDays } from 'date-fns';
 import { createInvalidInvitationError } from '../auth/auth-errors';
 import { hashPassword, replacePassword } from '../auth/passwords';
 import { hashSecret } from '../auth/secrets';
 import type { Database } from '../database/database';
+import type { RecordStore } from '../database/record-store';
 import { sql } from '../database/sql';
 import { createUser } from './create-user';
 
@@ -47,6 +48,18 @@ export async function createInvitation(
   return { invitationCode, expiresAt };
 }
 
+/** Whether an administrator was demoted or deactivated, and could regain access with a kept code. */
+async function wasAdministratorRemovedSince(store: RecordStore, time: Date): Promise<boolean> {
+  const changes = await store.queryRows(
+    sql`SELECT history.id FROM users JOIN record_history history ON history.record_id = users.id
+        WHERE users.organization_id = ${store.organizationId}::uuid AND history.resource = 'users'
+          AND history.changed_at > ${time.toISOString()}::timestamptz
+          AND (previous_values ->> 'role' = 'admin'
+            OR (previous_values ->> 'active' = 'true' AND users.role = 'admin'))`,
+  );
+  return changes.length > 0;
+}
+
 /** Consumes the code, and creates the user or resets the password of an existing one. */
 export async function acceptInvitation(
   database: Database,
@@ -62,6 +75,10 @@ export async function acceptInvitation(
 
   return database.runWriteTransaction(organizationId, async (transaction) => {
     const { client } = transaction.store;
+    const issuedAt = subDays(invitation.expiresAt, INVITATION_LIFETIME_DAYS);
+    if (await wasAdministratorRemovedSince(transaction.store, issuedAt)) {
+      throw createInvalidInvitationError();
+    }
     const deletion = sql`DELETE FROM invitations WHERE code_hash = ${codeHash}`;
     if ((await client.executeStatement(deletion)) === 0) throw createInvalidInvitationError();
 
