@@ -101,6 +101,20 @@ test('reports a conflict, also for a draft restored after a reload', async ({
   await expect(page.getByRole('main').getByRole('listitem')).toContainText(note);
 });
 
+test('keeps the input through the error page', async ({ page }) => {
+  await fillNewProject(page);
+  page.on('dialog', (dialog) => dialog.accept());
+  await page.route('**/ProjectsPage-*.js', (route) => route.abort());
+  await page.reload();
+  await expect(page.getByText('This page could not be shown')).toBeVisible();
+
+  await page.unrouteAll();
+  await clickButton(page, 'Reload');
+  await clickButton(page, 'New project');
+
+  await expect(page.getByLabel('Project name')).toHaveValue('Oak Run');
+});
+
 test('keeps the input when the discard question is declined', async ({ page }) => {
   await fillNewProject(page);
 
