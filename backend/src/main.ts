@@ -3,6 +3,7 @@ import { Logger } from 'nestjs-pino';
 import { Configuration } from './configuration';
 import { createApp } from './create-app';
 import { applyMigrations } from './database/migrations';
+import { limitHeapGrowth } from './heap-growth';
 import { runProgram } from './run-program';
 
 async function checkStorageDirectory(storageDirectory: string): Promise<void> {
@@ -17,6 +18,7 @@ async function checkStorageDirectory(storageDirectory: string): Promise<void> {
 }
 
 async function startServer(): Promise<void> {
+  limitHeapGrowth();
   const configuration = new Configuration(process.env);
   await checkStorageDirectory(configuration.storageDirectory);
   await applyMigrations(configuration.databaseUrl);

@@ -41,7 +41,9 @@ it('never replaces an uploaded file', async () => {
 });
 
 it('names the stored file by its id, whatever its own name is', async () => {
-  await reviewer.uploadFile(photo.id, await createJpeg(), 'site plan (final).jpg');
+  await reviewer.uploadFile(photo.id, await createJpeg(), {
+    filepath: '../../site plan (final).html',
+  });
 
   const paths = await readdir(`${getSharedServer().storageDirectory}/${organizationId}`, {
     recursive: true,

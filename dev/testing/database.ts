@@ -18,9 +18,10 @@ async function runServerStatement(statement: string): Promise<void> {
   await withConnection(getDatabaseUrl('postgres'), (client) => client.query(statement));
 }
 
-export async function createEmptyDatabase(): Promise<TestDatabase> {
+/** `optionsSql` holds options of `CREATE DATABASE`, such as a locale. */
+export async function createEmptyDatabase(optionsSql = ''): Promise<TestDatabase> {
   const name = `siltline_test_${randomBytes(6).toString('hex')}`;
-  await runServerStatement(`CREATE DATABASE ${name}`);
+  await runServerStatement(`CREATE DATABASE ${name} ${optionsSql}`);
   return {
     url: getDatabaseUrl(name),
     drop: () => runServerStatement(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`),

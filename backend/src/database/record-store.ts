@@ -1,5 +1,6 @@
 import type { RecordReader } from '@siltline/domain/repository';
 import type { FieldOf, RecordOf, ResourceName } from '@siltline/domain/schemas';
+import { normalizeText } from '@siltline/domain/text';
 import { buildSelectList, getColumnName, getTableName } from './record-tables';
 import type { ColumnCatalog, RecordColumn } from './record-tables';
 import { sql } from './sql';
@@ -96,16 +97,20 @@ export class RecordStore implements RecordReader {
     );
   }
 
-  findByText<Name extends ResourceName>(
+  async findByText<Name extends ResourceName>(
     resource: Name,
     field: FieldOf<Name>,
     text: string,
   ): Promise<RecordOf<Name>[]> {
-    return this.findRecords(
-      resource,
-      sql`lower(${getColumnName(field)}) = lower(${text.trim()})`,
-      PREPARED,
-    );
+    const column = getColumnName(field);
+    const normalizedText = normalizeText(text);
+    const indexedMatch = sql`lower(${column}) IN (lower(${text.trim()}), ${normalizedText})`;
+    // Outside ASCII, `lower` depends on the database's locale, so `normalizeText` decides.
+    const condition = /\P{ASCII}/u.test(text)
+      ? sql`${indexedMatch} OR ${column} ~ '[^[:ascii:]]'`
+      : indexedMatch;
+    const candidates = await this.findRecords(resource, condition, PREPARED);
+    return candidates.filter((record) => normalizeText(String(record[field])) === normalizedText);
   }
 
   /** Those of `ids` that any record of `resource` has, including deleted and foreign ones. */

@@ -26,6 +26,8 @@ export function createSecurityHeaders(): RequestHandler {
 /** A sync page has several megabytes, for which a higher level costs more time than it saves. */
 export function createFastCompression(): RequestHandler {
   return compression({
+    // A smaller response arrives in one round trip anyway.
+    threshold: '8kb',
     level: constants.Z_BEST_SPEED,
     brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
   });

@@ -40,7 +40,9 @@ const FILTER_VALUE_SCHEMAS: Record<string, z.ZodType> = {
 };
 
 function buildFilter(context: ReadContext, field: string, filterValue: unknown): Sql {
-  const viewField = findViewField(context, field);
+  // `projectId` also selects by a contact's `projectIds`.
+  const viewField =
+    findViewField(context, field) ?? findViewField(context, field.replace(/Id$/, 'Ids'));
   const valueSchema = viewField && FILTER_VALUE_SCHEMAS[viewField.type];
   if (!valueSchema) {
     throw createValidationError({ [field]: `${context.resource} has no filter "${field}".` });

@@ -5,6 +5,7 @@ import type { ResourceName } from '../schemas';
 import type { FieldValues, Mutation } from './mutation';
 
 const BASE_FIELDS = ['id', 'createdAt', 'createdBy', 'updatedAt', 'deletedAt'];
+const PHONE_ONLY_FIELDS = ['syncState', 'localPath'];
 
 /** A misspelled field is refused. A server-owned one is ignored, so a record can be sent back whole. */
 function checkFieldNames(resource: ResourceName, fields: string[]): void {
@@ -14,7 +15,8 @@ function checkFieldNames(resource: ResourceName, fields: string[]): void {
       !Object.hasOwn(schema.shape, field) &&
       !Object.hasOwn(serverFields, field) &&
       !derivedFields.includes(field) &&
-      !BASE_FIELDS.includes(field),
+      !BASE_FIELDS.includes(field) &&
+      !PHONE_ONLY_FIELDS.includes(field),
   );
   if (unknownField !== undefined) {
     throw createValidationError({

@@ -18,7 +18,10 @@ export async function checkPhotos(
 ): Promise<void> {
   if (photoIds.length === 0) return;
   const photos = await reader.findByReference('photo-records', 'parentId', inspection.id);
-  const unknownId = photoIds.find((photoId) => !photos.some(({ id }) => id === photoId));
+  const unknownId = photoIds.find(
+    (photoId) =>
+      !photos.some(({ id, parentType }) => id === photoId && parentType === 'inspection'),
+  );
   if (!unknownId) return;
   const response = inspection.responses.find((candidate) => candidate.photoIds.includes(unknownId));
   throw createValidationError({

@@ -82,6 +82,19 @@ export async function getInspectedBmps(
   return inspectedBmps;
 }
 
+/** Refusing these would block the draft, because no screen shows the answers of a deleted BMP. */
+export async function dropResponsesOfUnknownBmps(
+  { responses, bmpIds }: Inspection,
+  reader: RecordReader,
+): Promise<Inspection['responses']> {
+  const unknownIds = new Set<string>();
+  for (const id of new Set(responses.map(({ bmpId }) => bmpId))) {
+    if (id && !bmpIds.includes(id) && !(await reader.getRecord('bmps', id))) unknownIds.add(id);
+  }
+  if (unknownIds.size === 0) return responses;
+  return responses.filter(({ bmpId }) => !bmpId || !unknownIds.has(bmpId));
+}
+
 export async function submitInspection(
   inspection: Inspection,
   { reader, user, now, eventTime }: Context,

@@ -6,6 +6,7 @@ import type { ResourceDefinition, WriteEnvironment } from './definition';
 import { checkPhotos, listPhotoIds } from './inspection-photos';
 import {
   checkDraftUpdate,
+  dropResponsesOfUnknownBmps,
   getInspectedBmps,
   reopenInspection,
   startInspection,
@@ -78,7 +79,11 @@ export const inspections: ResourceDefinition<'inspections'> = {
     if (previous) checkDraftUpdate(input, context);
 
     const draft = previous ? input : await startInspection(input, context);
-    const inspection = { ...draft, inspectedBmps: await getInspectedBmps(draft, reader) };
+    const inspection = {
+      ...draft,
+      inspectedBmps: await getInspectedBmps(draft, reader),
+      responses: await dropResponsesOfUnknownBmps(draft, reader),
+    };
     if (inspection.status === 'submitted') return submitInspection(inspection, context);
 
     const knownPhotoIds = new Set(previous ? listPhotoIds(previous) : []);

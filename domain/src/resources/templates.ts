@@ -1,11 +1,24 @@
 import { z } from 'zod';
 import { createValidationError } from '../errors';
-import { templateContentSchema, templateSchema } from '../schemas';
+import type { RecordReader } from '../repository';
+import { quoteText, templateContentSchema, templateSchema } from '../schemas';
+import type { TemplateContent } from '../schemas';
 import { findTemplateErrors, getTemplateContent } from '../templates';
 import type { ResourceDefinition } from './definition';
 import { ADMINISTRATORS, allowRoles, createBaseRecord } from './shared-rules';
 
 const VERSIONED_FIELDS = templateContentSchema.keyof().options;
+
+async function checkBmpTypes({ sections }: TemplateContent, reader: RecordReader): Promise<void> {
+  for (const [index, { title, bmpTypeIds = [] }] of sections.entries()) {
+    for (const id of bmpTypeIds) {
+      if (await reader.getRecord('bmp-types', id)) continue;
+      throw createValidationError({
+        [`sections.${index}.bmpTypeIds`]: `${quoteText(title)}: One of its BMP types does not exist, or it was deleted. Choose its types again.`,
+      });
+    }
+  }
+}
 
 export const templates: ResourceDefinition<'templates'> = {
   label: 'checklist',
@@ -14,12 +27,13 @@ export const templates: ResourceDefinition<'templates'> = {
   roles: allowRoles(ADMINISTRATORS),
   getDisplayName: (template) => template.name,
 
-  applyRules(template, { previous, hasChanged, isSent }) {
+  async applyRules(template, { reader, previous, hasChanged, isSent }) {
     if (previous && !VERSIONED_FIELDS.some(hasChanged)) {
       return { ...template, versionNote: previous.versionNote };
     }
     const fieldErrors = findTemplateErrors(template);
     if (Object.keys(fieldErrors).length > 0) throw createValidationError(fieldErrors);
+    await checkBmpTypes(template, reader);
     const versionNote = isSent('versionNote') ? template.versionNote : '';
     return { ...template, version: template.version + 1, versionNote };
   },

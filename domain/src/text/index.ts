@@ -1,6 +1,7 @@
 /** The form in which permit numbers, names and land uses are compared. */
 export function normalizeText(text: string): string {
-  return text.trim().toLowerCase();
+  // `toLowerCase` alone gives these two letters forms that PostgreSQL's unique indexes do not.
+  return text.trim().replaceAll('İ', 'i').toLowerCase().replaceAll('ς', 'σ');
 }
 
 /** Groups thousands without `Intl`, which is slow on Hermes. `decimalText` has no exponent. */
