@@ -1,6 +1,6 @@
 import { describePhoto } from '@siltline/domain/checklists';
 import type { PhotoRecord } from '@siltline/domain/schemas';
-import sharp from 'sharp';
+import { resizeImage } from '../photos/resize-image';
 import { PDF_COLORS, reserveHeight } from '../pdf/render-pdf';
 import type { Pdf } from '../pdf/render-pdf';
 import { setTextStyle } from './draw-text';
@@ -19,16 +19,6 @@ const MAX_SIZE_PIXELS = 1000;
 
 export const PHOTO_ROW_HEIGHT = FRAME.height + FRAME.captionHeight;
 
-/** Returns `null` when the file is missing or is not a decodable image. */
-function encodeJpeg(filePath: string): Promise<Buffer | null> {
-  return sharp(filePath, { autoOrient: true })
-    .resize(MAX_SIZE_PIXELS, MAX_SIZE_PIXELS, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
-    .jpeg()
-    .toBuffer()
-    .catch(() => null);
-}
-
 async function drawPhoto(
   pdf: Pdf,
   photo: PhotoRecord,
@@ -37,7 +27,9 @@ async function drawPhoto(
 ): Promise<void> {
   const { width, height } = FRAME;
   const isImage = photo.contentType?.startsWith('image/');
-  const jpeg = isImage ? await encodeJpeg(source.getFilePath(photo.id)) : null;
+  const filePath = source.getFilePath(photo.id);
+  // One missing or undecodable file must not prevent printing the rest.
+  const jpeg = isImage ? await resizeImage(filePath, MAX_SIZE_PIXELS).catch(() => null) : null;
   pdf.rect(x, y, width, height).fill(PDF_COLORS.fill);
   setTextStyle(pdf, 'caption');
   if (jpeg) {
