@@ -1,5 +1,6 @@
 import { PrismaPg } from '@prisma/adapter-pg';
 import type { Timestamp } from '@siltline/domain/dates';
+import { Semaphore } from 'async-mutex';
 import type { Pool } from 'pg';
 import { PrismaClient } from '../generated/prisma/client';
 import { createPool, runTransaction } from './connection-pool';
@@ -9,6 +10,12 @@ import type { ColumnCatalog } from './record-tables';
 import { formatTimestampSql, sql } from './sql';
 import { PREPARED, SqlClient } from './sql-client';
 import { WriteTransaction } from './write-transaction';
+
+/**
+ * For each organization: one holds the clock row and one waits for it. More would all wake at every
+ * commit, and during an import would take the connections that other organizations need.
+ */
+const MAX_WRITE_TRANSACTION_COUNT = 2;
 
 /** Locks the clock row until the transaction ends, and returns a time later than its last value. */
 async function advanceClock(client: SqlClient, organizationId: string): Promise<Timestamp> {
@@ -30,6 +37,7 @@ export class Database {
    * directly because Prisma's cost for each query would be spent holding the clock row.
    */
   readonly prisma: PrismaClient;
+  private readonly semaphoresByOrganizationId = new Map<string, Semaphore>();
 
   constructor(
     private readonly readPool: Pool,
@@ -66,11 +74,17 @@ export class Database {
     organizationId: string,
     callback: (transaction: WriteTransaction) => Promise<Result>,
   ): Promise<Result> {
-    return runTransaction(this.writePool, 'READ COMMITTED', async (client) => {
-      const now = await advanceClock(client, organizationId);
-      const store = new RecordStore(client, this.catalog, organizationId);
-      return callback(new WriteTransaction(store, now));
-    });
+    const semaphore =
+      this.semaphoresByOrganizationId.get(organizationId) ??
+      new Semaphore(MAX_WRITE_TRANSACTION_COUNT);
+    this.semaphoresByOrganizationId.set(organizationId, semaphore);
+    return semaphore.runExclusive(() =>
+      runTransaction(this.writePool, 'READ COMMITTED', async (client) => {
+        const now = await advanceClock(client, organizationId);
+        const store = new RecordStore(client, this.catalog, organizationId);
+        return callback(new WriteTransaction(store, now));
+      }),
+    );
   }
 
   async close(): Promise<void> {

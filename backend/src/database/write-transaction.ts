@@ -29,19 +29,28 @@ export class WriteTransaction {
 
   /** Inserts or replaces whole records with `updatedAt` set to `now`, and stores their history. */
   async saveRecords(writes: Iterable<RecordWrite>, userId: string | null): Promise<void> {
+    const saves = [...groupByResource(writes)].flatMap(([resource, recordsById]) =>
+      Array.from(splitIntoBatches([...recordsById.values()], UPSERT_BATCH_SIZE), (batch) =>
+        this.saveBatch(resource, batch, userId),
+      ),
+    );
+    await Promise.all(saves);
+  }
+
+  private async saveBatch(
+    resource: ResourceName,
+    batch: AnyRecord[],
+    userId: string | null,
+  ): Promise<void> {
     const { store, now } = this;
-    for (const [resource, recordsById] of groupByResource(writes)) {
-      for (const batch of splitIntoBatches([...recordsById.values()], UPSERT_BATCH_SIZE)) {
-        const records = batch.map((record) => ({ ...record, updatedAt: now }));
-        const savedCount = await store.client.executeStatement(
-          buildUpsertStatement(store, { resource, records, userId, now }),
-          // A cached plan would outlive the table size that it was made for during a bulk save.
-          { isPrepared: recordsById.size <= MAX_PREPARED_RECORD_COUNT },
-        );
-        if (savedCount !== records.length) {
-          throw new Error(`An id in ${resource} is not in organization ${store.organizationId}`);
-        }
-      }
+    const records = batch.map((record) => ({ ...record, updatedAt: now }));
+    const savedCount = await store.client.executeStatement(
+      buildUpsertStatement(store, { resource, records, userId, now }),
+      // A cached plan would outlive the table size that it was made for during a bulk save.
+      { isPrepared: records.length <= MAX_PREPARED_RECORD_COUNT },
+    );
+    if (savedCount !== records.length) {
+      throw new Error(`An id in ${resource} is not in organization ${store.organizationId}`);
     }
   }
 }

@@ -11,7 +11,7 @@ import { sql } from '../database/sql';
 import { PREPARED } from '../database/sql-client';
 import { createWriteEnvironment } from '../database/write-transaction';
 import type { WriteTransaction } from '../database/write-transaction';
-import { createCachingReader } from './caching-reader';
+import { createCachingReader, prefetchRecords } from './caching-reader';
 import { createView } from './views';
 
 /** A deletion needs no `mutationId`, because repeating it is harmless. */
@@ -44,13 +44,17 @@ async function saveMutation(
   mutation: MutationRequest,
 ): Promise<Pick<MutationResult, 'record' | 'conflictNotes'>> {
   const { resource, id } = mutation;
-  const isReplay = !(await claimMutationId(transaction.store, mutation));
-  const currentRecord = await transaction.store.getRecordIncludingDeleted(resource, id);
-  if (isReplay && currentRecord) return { record: currentRecord, conflictNotes: [] };
+  const reader = createCachingReader(transaction.store);
+  const [isNewMutation, currentRecord] = await Promise.all([
+    claimMutationId(transaction.store, mutation),
+    transaction.store.getRecordIncludingDeleted(resource, id),
+    prefetchRecords(reader, mutation),
+  ]);
+  if (!isNewMutation && currentRecord) return { record: currentRecord, conflictNotes: [] };
 
   const result = await evaluateMutation(currentRecord, mutation, {
     ...createWriteEnvironment(transaction, actor),
-    reader: createCachingReader(transaction.store),
+    reader,
   });
   if (result.isChanged) {
     const write = { resource, record: result.record } as RecordWrite;

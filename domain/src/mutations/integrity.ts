@@ -7,7 +7,8 @@ import { formatFieldName } from '../text';
 
 /** The ids in a reference field, whether it holds none, one or a list. */
 export function getReferencedIds(record: object | null, field: string): string[] {
-  return [(record && getFieldValue(record, field)) ?? []].flat() as string[];
+  const value = (record && getFieldValue(record, field)) ?? [];
+  return Array.isArray(value) ? value : [value as string];
 }
 
 /** Checks that each id that `record` adds to a reference field names an existing record. */
