@@ -76,6 +76,40 @@ describe('POST /imports', () => {
     expect(body).toMatchObject({ createdCount: 1101, rowWarnings: [] });
   });
 
+  it('links to a stored BMP by name, unless stored links would close a cycle', async () => {
+    const { admin, createBmp } = await createImportOrganization();
+    const outfall = await createBmp({ name: 'Outfall', externalId: 'A' });
+    const swale = await createBmp({ name: 'Swale', downstreamBmpId: outfall.id });
+    const roof = await createBmp({ name: 'Green  roof', downstreamBmpId: swale.id });
+
+    const { body } = await postFile(admin, 'ID,Next\nA,green roof\nB,green roof.', {
+      columnMappings: { externalId: 'ID', downstreamBmpId: 'Next' },
+    });
+
+    expect(body.rowWarnings).toMatchObject([
+      { rowNumber: 2, message: expect.stringContaining('Outfall → Green  roof → Swale → Outfall') },
+    ]);
+    expect(await admin.listRecords('bmps', { externalId: 'B' })).toMatchObject([
+      { downstreamBmpId: roof.id },
+    ]);
+  });
+
+  it('renames the land use of BMPs when a file renames their loading rate', async () => {
+    const { admin, createBmp } = await createImportOrganization();
+    await createBmp({ name: 'Pond', drainageAcres: 2, landUse: 'Residential' });
+    const [rate] = await admin.listRecords('loading-rates');
+
+    await postFile(admin, `Key,Use\n${rate.id},Housing`, {
+      resource: 'loading-rates',
+      columnMappings: { id: 'Key', landUse: 'Use' },
+      defaultValues: {},
+    });
+
+    expect(await admin.listRecords('bmps')).toMatchObject([
+      { landUse: 'Housing', loadSedimentLb: 1360 },
+    ]);
+  });
+
   it('flags a BMP by its imported inspection date, unless a later inspection exists', async () => {
     const { admin, project, createBmp } = await createImportOrganization();
     const inspectedBmp = await createBmp({ name: 'B', externalId: 'B', status: 'installed' });

@@ -41,11 +41,11 @@ export async function evaluateImport(
   environment: ImportEnvironment,
   onProgress?: (completedRowCount: number) => Promise<void>,
 ): Promise<{ result: ImportResult; writes: ImportWrite[] }> {
+  const { linkField } = plan;
   const { resource } = plan.options;
   const changeSet = createChangeSet(repository, environment);
   const importer = createRowImporter(plan, changeSet);
   const areaField = plan.columns.find(({ field }) => field.kind === 'area')?.field;
-  const linkField = plan.definition.fields.find(({ lookup }) => lookup?.resource === resource);
 
   const acceptedRows: AcceptedRow[] = [];
   const rowErrors: RowProblem[] = [];

@@ -7,6 +7,7 @@ export type { ImportEnvironment, ImportWrite } from './change-set';
 export * from './definitions';
 export * from './evaluate-import';
 export * from './file-formats';
+export * from './key-filter';
 export * from './options';
 export * from './plan';
 export * from './result';

@@ -5,7 +5,7 @@ import { cleanText, quoteCell, toMatchKey } from './cells/text';
 import type { CellResult } from './cells/text';
 import type { ChangeSet } from './change-set';
 import type { Lookup } from './definitions';
-import { indexRecords } from './record-index';
+import { indexRecords, listKeyVariants } from './record-index';
 
 export interface Resolver {
   /** Turns the text that names a record into the value that refers to it. */
@@ -41,7 +41,7 @@ export function createResolver(
   function findMatches(key: string): AnyRecord[] {
     const record = changeSet.repository.getRecord(resource, key);
     if (record && !record.deletedAt) return [record];
-    const keys = [key, key.replace(/\.$/, '')];
+    const keys = listKeyVariants(key);
     return (
       keys.flatMap((variant) => indexes.map((index) => index.get(variant))).find(Boolean) ?? []
     );

@@ -42,11 +42,11 @@ function findStructureError(row: SourceRow, { headers, rows, sheet }: Table): st
   return isTotalsRow ? 'This row holds totals, not a record.' : undefined;
 }
 
-/** Replaces `latitude` and `longitude` with `location`, unless a shape has already set it. */
-function combineCoordinates(row: ParsedRow): void {
-  const { latitude, longitude, ...values } = row.values;
-  const { warnings } = row;
-  row.values = values;
+/** Sets `location` from the coordinates, unless a shape has already set it. */
+function applyCoordinates(
+  { values, warnings }: ParsedRow,
+  { latitude, longitude }: FieldValues,
+): void {
   if (values.location || warnings.latitude || warnings.longitude) return;
 
   if (typeof latitude === 'number' && typeof longitude === 'number') {
@@ -75,15 +75,17 @@ export function createRowParser(
     const structureError = findStructureError(sourceRow, table);
     if (structureError) return { ...row, errors: { row: structureError } };
 
+    const coordinates: FieldValues = {};
     for (const { column, cache } of cachedColumns) {
       const cell = getCell(sourceRow, column);
       const result = cache.get(cell) ?? parseCell(cell, column.field, context);
       if (cache.size < MAX_CACHED_CELL_COUNT) cache.set(cell, result);
       const field = getRecordField(column.field);
-      row.values[field] = result.value;
+      const values = column.field.kind === 'coordinate' ? coordinates : row.values;
+      values[field] = result.value;
       addCellProblems(row, field, result);
     }
-    combineCoordinates(row);
+    applyCoordinates(row, coordinates);
     return row;
   };
 }

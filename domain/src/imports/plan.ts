@@ -23,6 +23,8 @@ export interface ImportPlan {
   /** Keyed by stored field. */
   defaultValues: FieldValues;
   creatableFields: ImportField[];
+  /** The field that refers to another record of the imported resource. */
+  linkField: ImportField | undefined;
   today: CalendarDate;
   parseRow: (row: SourceRow) => ParsedRow;
 }
@@ -34,6 +36,7 @@ export function planImport(
   { today, timeZone }: DateContext,
 ): ImportPlan {
   const { resource } = options;
+  const definition = getImportDefinition(resource);
   const mappedHeaders = Object.entries(options.columnMappings)
     .filter(([name]) => getImportField(resource, name, 'columnMappings'))
     .map(([, header]) => header);
@@ -53,7 +56,7 @@ export function planImport(
     .filter(([, value]) => !isBlank(value));
   return {
     options,
-    definition: getImportDefinition(resource),
+    definition,
     table,
     columns,
     conventions,
@@ -61,6 +64,7 @@ export function planImport(
     creatableFields: options.createMissing.map((name) =>
       getImportField(resource, name, 'createMissing'),
     ),
+    linkField: definition.fields.find(({ lookup }) => lookup?.resource === resource),
     today,
     parseRow: createRowParser(table, columns, { ...conventions, areaUnit, today, timeZone }),
   };

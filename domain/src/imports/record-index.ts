@@ -9,6 +9,11 @@ export function getRecordKey(record: object, fields: string[]): string {
   return fields.map((field) => toMatchKey(String(getFieldValue(record, field) ?? ''))).join('\n');
 }
 
+/** A cell that refers to a record may end with a period. */
+export function listKeyVariants(key: string): string[] {
+  return [key, key.replace(/\.$/, '')];
+}
+
 export function indexRecords(records: readonly AnyRecord[], fields: string[]): RecordIndex {
   const index: RecordIndex = new Map();
   for (const record of records) {

@@ -32,6 +32,7 @@ export interface Table {
 /** The number of leading rows that are searched for the header. */
 export const HEADER_SEARCH_ROW_COUNT = 50;
 export const MAX_COLUMN_COUNT = 1000;
+export const MAX_CELL_COUNT = 10_000_000;
 
 export function createFileError(message: string): DomainError {
   return createValidationError({ file: message });
@@ -45,6 +46,17 @@ export function createRowLimitError(): DomainError {
 export function checkColumnCount(columnCount: number): void {
   if (columnCount <= MAX_COLUMN_COUNT) return;
   throw createFileError(`An import can have at most ${formatCount(MAX_COLUMN_COUNT, 'column')}.`);
+}
+
+export function createCellLimitError(): DomainError {
+  const limit = formatCount(MAX_CELL_COUNT, 'cell');
+  return createFileError(
+    `An import can have at most ${limit}. Remove unused columns and rows, or split the file.`,
+  );
+}
+
+export function checkCellCount(cellCount: number): void {
+  if (cellCount > MAX_CELL_COUNT) throw createCellLimitError();
 }
 
 function createHeaders(cells: Cell[]): string[] {
