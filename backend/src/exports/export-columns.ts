@@ -28,6 +28,10 @@ export interface ExportColumn {
 /** Other nested values, such as checklist answers, fit no cell. The archive holds them. */
 const EXPORTED_JSON_FIELDS = ['location', 'boundary', 'additionalLandUses'];
 
+export function isExported({ field, type }: Pick<RecordColumn, 'field' | 'type'>): boolean {
+  return type !== 'jsonb' || EXPORTED_JSON_FIELDS.includes(field);
+}
+
 function getLocation(record: object): Geometry | null {
   return getFieldValue(record, 'location') as Geometry | null;
 }
@@ -95,7 +99,7 @@ export function listExportColumns(
 
   return [...ownFields, ...trailingFields].flatMap((field) => {
     const type = typesByField.get(field) ?? '';
-    if (type === 'jsonb' && !EXPORTED_JSON_FIELDS.includes(field)) return [];
+    if (!isExported({ field, type })) return [];
     if (field === 'location') return createLocationColumns(resource === 'bmps');
     if (type.startsWith('uuid') && field !== 'id') return createReferenceColumns(field);
 

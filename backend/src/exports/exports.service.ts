@@ -6,7 +6,7 @@ import { formatCsv, formatCsvRows } from '../csv/format-csv';
 import { Database } from '../database/database';
 import { sql } from '../database/sql';
 import { RecordListService } from '../records/record-list.service';
-import { listExportColumns } from './export-columns';
+import { isExported, listExportColumns } from './export-columns';
 import type { ExportBatch, ExportColumn } from './export-columns';
 
 /**
@@ -81,6 +81,7 @@ export class ExportsService {
       actor,
       resource,
       listQuery,
+      store.catalog[resource].filter(isExported),
     )) {
       const projects = await store.listFields(
         'projects',

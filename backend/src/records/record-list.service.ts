@@ -6,6 +6,7 @@ import type { Actor } from '../auth/actor';
 import { splitIntoBatches } from '../database/batches';
 import { Database } from '../database/database';
 import { buildSelectList, getTableName } from '../database/record-tables';
+import type { RecordColumn } from '../database/record-tables';
 import { sql } from '../database/sql';
 import type { Sql } from '../database/sql';
 import { loadDisplayNames } from './display-names';
@@ -14,7 +15,7 @@ import type { ParsedListQuery } from './list-query';
 import { createViews } from './views';
 import type { ReadContext } from './views';
 
-const STREAM_BATCH_SIZE = 2000;
+const STREAM_BATCH_SIZE = 500;
 
 export interface RecordBatch<Name extends ResourceName> {
   items: ViewOf<Name>[];
@@ -25,9 +26,10 @@ export interface RecordBatch<Name extends ResourceName> {
 function selectRecords<Name extends ResourceName>(
   { store, resource }: ReadContext<Name>,
   idArray: Sql,
+  columns: RecordColumn[] = store.catalog[resource],
 ): Promise<RecordOf<Name>[]> {
   return store.queryRows(
-    sql`SELECT ${buildSelectList(store.catalog[resource])}
+    sql`SELECT ${buildSelectList(columns)}
         FROM unnest(${idArray}) WITH ORDINALITY AS page(id, index)
         JOIN ${getTableName(resource)} record USING (id) ORDER BY page.index`,
   );
@@ -71,18 +73,23 @@ export class RecordListService {
     return { ...page, totalCount, names: await loadDisplayNames(context.store, page.items) };
   }
 
-  /** Yields every match, ignoring `limit` and `offset`. It holds no connection between batches. */
+  /**
+   * Yields `columns` of every match, ignoring `limit` and `offset`. It holds no connection between
+   * batches.
+   */
   async *streamRecords<Name extends ResourceName>(
     { organizationId, today }: Actor,
     resource: Name,
     rawQuery: unknown,
+    columns: RecordColumn[],
   ): AsyncGenerator<RecordBatch<Name>> {
     const query = parseInput(listQuerySchema, rawQuery);
     const store = this.database.getRecordStore(organizationId);
     const context = { store, resource, today };
-    const rows = await store.queryRows<{ id: string }>(buildIdQuery(context, query));
+    const rows = await store.client.queryRawRows<{ id: string }>(buildIdQuery(context, query));
     for (const batch of splitIntoBatches(rows, STREAM_BATCH_SIZE)) {
-      const records = await selectRecords(context, sql`${batch.map((row) => row.id)}::uuid[]`);
+      const idArray = sql`${batch.map((row) => row.id)}::uuid[]`;
+      const records = await selectRecords(context, idArray, columns);
       const items = await createViews(context, records);
       yield { items, names: await loadDisplayNames(store, items) };
     }
