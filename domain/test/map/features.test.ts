@@ -75,6 +75,18 @@ describe('selectViewport', () => {
     expect(clusters.reduce((sum, cluster) => sum + cluster.recordCount, 0)).toBe(3600);
   });
 
+  it('leads from the overview of a large map to each BMP at one position', () => {
+    const index = createClusterIndex(
+      createBmpPlacements(Array(20_000).fill(getGridPosition(0, 0))),
+    );
+
+    const [cluster] = index.selectViewport(TOWN_BOUNDS, 10).clusters;
+    const [expandedCluster] = index.selectViewport(TOWN_BOUNDS, cluster.expansionZoom).clusters;
+
+    expect(cluster.recordCount).toBe(20_000);
+    expect(new Set(expandedCluster.ids).size).toBe(20_000);
+  });
+
   it('returns only what is in view', () => {
     const bounds: Bounds = [...getGridPosition(0.5, -0.5), ...getGridPosition(1.5, 0.5)];
 
