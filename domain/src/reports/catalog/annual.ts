@@ -1,6 +1,13 @@
+import { POLLUTANTS } from '../../loads/pollutants';
 import type { ResourceName } from '../../schemas';
 import { ANNUAL_MEASURES } from './annual-measures';
-import { BMP_COLUMNS, PROJECT_COLUMN, createPollutantColumns } from './columns';
+import {
+  BMP_COLUMNS,
+  PROJECT_COLUMN,
+  createLoadColumn,
+  createPollutantColumns,
+  getPollutantKey,
+} from './columns';
 import { createCountFigure, createRecordGetter } from './definition';
 import type { ReportDefinition } from './definition';
 
@@ -94,10 +101,10 @@ export const loadChanges: ReportDefinition = {
         { key: 'bmpCount', label: 'BMPs affected', kind: 'count' },
         ...CHANGE_COLUMNS,
       ],
-      figures: [
-        ...createPollutantColumns('filed', ' as filed'),
-        ...createPollutantColumns('current', ' now'),
-      ],
+      figures: POLLUTANTS.flatMap((pollutant) => [
+        createLoadColumn(getPollutantKey('filed', pollutant), `${pollutant.label} as filed`),
+        createLoadColumn(getPollutantKey('current', pollutant), `${pollutant.label} now`),
+      ]),
       totalsLabel: 'Change since filing',
       getDrillDown: ({ cause }, columnKey) =>
         columnKey === 'bmpCount'

@@ -23,7 +23,7 @@ function FigureTile({ figure, isSelected, onOpen }: FigureTileProps): ReactEleme
       aria-label={`${label}: ${text} ${unit ?? ''}`.trim()}
       aria-selected={isSelected}
       onPress={() => target && onOpen(target)}
-      className={`grow basis-[45%] justify-between rounded-2xl border px-3.5 py-2.5 ${isSelected ? 'border-primary bg-primary-tint' : 'border-card bg-card'} ${target ? 'active:bg-primary-tint' : ''}`}
+      className={`grow basis-[45%] justify-between rounded-2xl border py-2.5 pl-3 pr-2 ${isSelected ? 'border-primary bg-primary-tint' : 'border-card bg-card'} ${target ? 'active:bg-primary-tint' : ''}`}
       style={CARD_SHADOW}
     >
       <View className="flex-row gap-1">

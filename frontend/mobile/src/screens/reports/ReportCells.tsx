@@ -19,25 +19,32 @@ function ReportCell({ column, row, target }: ReportCellProps): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const isText = column.kind === 'text';
   const gridWidth = width / fontScale < THREE_COLUMN_MIN_WIDTH ? 'w-1/2' : 'w-1/3';
-  const label = formatColumnHeader(column);
   const text = formatCell(column, row);
+  const unit = text === '1' ? column.unit?.replace(/s$/, '') : column.unit;
   return (
     <Pressable
       role={target ? 'button' : undefined}
-      aria-label={`${label}: ${text}`}
+      aria-label={`${formatColumnHeader(column)}: ${text}`}
       onPress={() => target && openTarget(target)}
-      className={`justify-end rounded-xl px-1.5 py-1 ${isText ? 'w-full' : gridWidth} ${target ? 'min-h-12 active:bg-primary-tint' : ''}`}
+      className={`rounded-xl py-1 pl-1.5 ${isText ? 'grow basis-3/5' : gridWidth} ${target ? 'min-h-12 active:bg-primary-tint' : ''}`}
     >
       <AppText variant="caption" color="secondary">
-        {label}
+        {column.label}
       </AppText>
-      <AppText
-        variant={isText ? 'detail' : 'label'}
-        color={target ? 'primary' : 'default'}
-        className={target ? 'underline' : ''}
-      >
-        {text}
-      </AppText>
+      <View className="flex-row flex-wrap items-baseline gap-x-1">
+        <AppText
+          variant={isText ? 'detail' : 'label'}
+          color={target ? 'primary' : 'default'}
+          className={target ? 'underline' : ''}
+        >
+          {text}
+        </AppText>
+        {unit && row[column.key] !== null && (
+          <AppText variant="caption" color="secondary">
+            {unit}
+          </AppText>
+        )}
+      </View>
     </Pressable>
   );
 }
