@@ -3,11 +3,16 @@ import { createFakeBackend } from './backends';
 import { findFirstFailure, listSeeds, runSeeds } from './run-seeds';
 
 /** As if the server did not remember mutation ids. */
-const forgetMutationIds = (adapter) => (config) => {
-  if (config.method !== 'patch') return adapter(config);
-  const data = JSON.stringify({ ...JSON.parse(config.data), mutationId: randomUUID() });
-  return adapter({ ...config, data });
-};
+function forgetMutationIds(adapter) {
+  const sentBodies = new Set();
+  return (config) => {
+    const isReplay = config.method === 'patch' && sentBodies.has(config.data);
+    sentBodies.add(config.data);
+    if (!isReplay) return adapter(config);
+    const data = JSON.stringify({ ...JSON.parse(config.data), mutationId: randomUUID() });
+    return adapter({ ...config, data });
+  };
+}
 
 /** As if the server read a page's cursor later than its records. */
 const delayCursor = (adapter) => async (config) => {

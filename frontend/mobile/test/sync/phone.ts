@@ -10,6 +10,12 @@ import { createSyncEngine } from '../../src/sync';
 
 const NEVER_SETTLES = () => new Promise<never>(() => {});
 
+function waitForChange(store) {
+  return new Promise((resolve) => {
+    const unsubscribe = store.subscribe(() => resolve(unsubscribe()));
+  });
+}
+
 /** The real engine on fake devices. `adapter` reaches the fake API or a real server. */
 export function createPhone(adapter, serverUrl = 'https://siltline.test', generateId = randomUUID) {
   const storage = createFakeStorage();
@@ -89,7 +95,8 @@ export function createPhone(adapter, serverUrl = 'https://siltline.test', genera
       });
     },
     async waitUntilIdle() {
-      while (phone.account?.store.getState().isSyncing) await new Promise(setImmediate);
+      const store = phone.account?.store;
+      while (store?.getState().isSyncing) await waitForChange(store);
     },
     async advanceTime(durationMs) {
       clock.advanceTime(durationMs);

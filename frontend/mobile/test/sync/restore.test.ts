@@ -215,6 +215,23 @@ describe('after the server is restored from a backup', () => {
     expect(phone.getState()).toMatchObject({ attentionCount: 2, errorMessage: null });
   });
 
+  it('notices the restore before it sends anything, also without a cursor', async () => {
+    const { phone, server, organization, bmp } = await createAgencyWithPhone();
+    const restoreBackup = organization.createBackup();
+    await phone.account.updateRecord('bmps', bmp.id, { name: 'Earlier' });
+    await phone.account.syncNow();
+    await phone.account.updateRecord('bmps', bmp.id, { name: 'Later' });
+    const { values } = phone.storage;
+    values.delete([...values.keys()].find((key) => key.endsWith('/checkpoint')));
+    restoreBackup();
+
+    await phone.restartApp();
+    await phone.waitUntilIdle();
+
+    expect(phone.getSyncState(bmp.id)).toBe('needs_attention');
+    expect(server.getRecord('bmps', bmp.id).name).toBe('Cell A');
+  });
+
   it('still sends the queue', async () => {
     const { phone, server } = await loseInspection();
     const { id } = await phone.account.createRecord('contacts', { name: 'Queued' });
