@@ -61,6 +61,7 @@ export function createFakeDevices({
     lifecycle: createFakeLifecycle(),
     clock: createFakeClock(),
     generateId: () => generateUuid(),
+    decimalSeparator: '.',
     camera: createFakeCamera(files),
     documentPicker: createFakeDocumentPicker(files),
     location: createFakeLocation(),

@@ -7,6 +7,8 @@ import type { SyncDependencies } from './sync/dependencies';
 export interface AppDependencies extends SyncDependencies {
   /** The server address that the build presets, or the empty string. */
   defaultServerUrl: string;
+  /** Of the phone's region. The iOS decimal keypad offers no other separator. */
+  decimalSeparator: string;
   camera: Camera;
   documentPicker: DocumentPicker;
   location: LocationProvider;

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
+import { getLocales } from 'expo-localization';
 import { v4 as generateUuid } from 'uuid';
 import type { AppDependencies } from '../dependencies';
 import { camera } from './camera';
@@ -25,6 +26,7 @@ export function createDeviceDependencies(): AppDependencies {
     lifecycle,
     clock: systemClock,
     generateId: () => generateUuid(),
+    decimalSeparator: getLocales()[0].decimalSeparator ?? '.',
     camera,
     documentPicker,
     location,

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { TextInput as NativeTextInput, View } from 'react-native';
 import type { TextInputProps as NativeTextInputProps } from 'react-native';
 import { TextInput as PaperTextInput } from 'react-native-paper';
+import { useDependencies } from '../../dependencies';
 import { usePalette } from '../../theme/use-palette';
 import { AppText } from '../AppText';
 import { InputFrame } from './InputFrame';
@@ -45,6 +46,7 @@ export function TextInput(props: TextInputProps): ReactElement {
     secureTextEntry,
     ...inputProps
   } = props;
+  const { decimalSeparator } = useDependencies();
   const palette = usePalette();
   const [isRevealed, setIsRevealed] = useState(false);
   const revealButton = (
@@ -55,6 +57,12 @@ export function TextInput(props: TextInputProps): ReactElement {
       onPress={() => setIsRevealed(!isRevealed)}
     />
   );
+
+  /** The schemas read only a decimal point. Text that has one, such as "1,250.00", is kept. */
+  function changeText(text: string): void {
+    const needsPoint = inputProps.keyboardType === 'decimal-pad' && !text.includes('.');
+    onChange(needsPoint ? text.replace(decimalSeparator, '.') : text);
+  }
 
   // Paper's own affixes are hidden while the input is empty, which is when the unit matters most.
   function renderNativeInput(nativeProps: NativeTextInputProps): ReactElement {
@@ -82,7 +90,7 @@ export function TextInput(props: TextInputProps): ReactElement {
         mode="outlined"
         accessibilityLabel={label}
         accessibilityHint={error ?? unit}
-        onChangeText={onChange}
+        onChangeText={changeText}
         editable={!disabled}
         error={Boolean(error)}
         secureTextEntry={secureTextEntry && !isRevealed}
