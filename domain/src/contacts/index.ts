@@ -1,2 +1,3 @@
 export * from './duplicates';
 export * from './phone-url';
+export * from './initials';

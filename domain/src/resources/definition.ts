@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import type { CalendarDate, Timestamp } from '../dates';
 import type { RecordReader } from '../repository';
-import type { FieldOf, RecordLink, RecordOf, ResourceName, Role, User, ViewOf } from '../schemas';
+import type { FieldOf, RecordOf, ResourceName, Role, User, ViewOf } from '../schemas';
 
 export type Operation = 'create' | 'update' | 'delete';
 
@@ -84,6 +84,3 @@ export interface ResourceDefinition<Name extends ResourceName> {
   /** Throws when `record` cannot be deleted. `references` to it are checked separately. */
   checkDeletion?(record: RecordOf<Name>, context: RuleContext<Name>): Promise<void> | void;
 }
-
-/** The `details` of a 409 `record_in_use` error, and of a refusal to close a project. */
-export type BlockingRecordDetails = { records: RecordLink[] };

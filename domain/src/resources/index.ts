@@ -1,3 +1,4 @@
+export * from './blocking-records';
 export { findLinkedProjects } from './contacts';
 export * from './definition';
 export { listPhotoIds } from './inspection-photos';

@@ -1,6 +1,4 @@
-import { DomainError } from '@siltline/domain/errors';
 import { getDefinition } from '@siltline/domain/resources';
-import type { BlockingRecordDetails } from '@siltline/domain/resources';
 import type { RecordLink } from '@siltline/domain/schemas';
 import { capitalizeText } from '@siltline/domain/text';
 import type { ReactElement } from 'react';
@@ -9,12 +7,6 @@ import { useOpenRecord } from '../navigation/use-open-record';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { ListRow } from './ListRow';
-
-/** The records that `error` names as the cause of a refusal. */
-export function listBlockingRecords(error: unknown): RecordLink[] {
-  if (!(error instanceof DomainError)) return [];
-  return (error.body.details as BlockingRecordDetails | undefined)?.records ?? [];
-}
 
 interface BlockingRecordsDialogProps {
   title: string;

@@ -1,11 +1,11 @@
-import { getDefinition } from '@siltline/domain/resources';
+import { getDefinition, listBlockingRecords } from '@siltline/domain/resources';
 import type { RecordLink, ResourceName } from '@siltline/domain/schemas';
 import { capitalizeText } from '@siltline/domain/text';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '../navigation/param-list';
 import { useAccount, useRecord } from '../sync';
-import { BlockingRecordsDialog, listBlockingRecords } from './BlockingRecordsDialog';
+import { BlockingRecordsDialog } from './BlockingRecordsDialog';
 import { Button } from './Button';
 import { useConfirm } from './ConfirmProvider';
 import { showErrorToast, showToast } from './ToastHost';

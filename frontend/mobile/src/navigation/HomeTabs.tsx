@@ -1,9 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType, ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components';
 import type { IconName } from '../components';
-import { useInterruptedScreenRecovery } from '../components/photos/capture-recovery';
 import { ContactsTabScreen } from '../screens/contacts/ContactsTabScreen';
 import { InspectionsTabScreen } from '../screens/inspections/InspectionsTabScreen';
 import { MapTabScreen } from '../screens/map/MapTabScreen';
@@ -28,7 +28,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 export function HomeTabs(): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  useInterruptedScreenRecovery();
+  const tabWidth = useWindowDimensions().width / TABS.length;
   return (
     <Tab.Navigator
       screenLayout={renderScreenLayout}
@@ -36,7 +36,9 @@ export function HomeTabs(): ReactElement {
         headerTitleAlign: 'left',
         headerTitleStyle: { fontSize: 22, fontWeight: '700' },
         tabBarInactiveTintColor: palette.secondaryText,
-        tabBarLabelStyle: { fontSize: 11 },
+        tabBarLabelPosition: 'below-icon',
+        // At 360 dp the longest label fits only when it extends into the tab's padding.
+        tabBarLabelStyle: { fontSize: 11, minWidth: tabWidth },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
     >

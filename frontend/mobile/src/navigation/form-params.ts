@@ -8,6 +8,4 @@ export type FormParams = {
   newId?: string;
   /** Values that the form starts with, on top of the record's or the schema's defaults. */
   initialValues?: FieldValues;
-  /** Restored user input. Unlike `initialValues`, it counts as unsaved changes. */
-  draftValues?: FieldValues;
 };

@@ -42,6 +42,15 @@ async function openComplaintForm() {
   return { phone, getComplaint: () => office.getRecord('complaints', id) };
 }
 
+it('reopens a half-drawn boundary after a restart', async () => {
+  const { phone } = await openBoundaryEditor();
+  await tapMap([100, 100], [200, 100]);
+
+  await phone.restartApp();
+
+  expect(screen.getByText('2 vertices')).toBeVisible();
+});
+
 describe.each(API_KINDS)('with the %s', (apiKind) => {
   it('acceptance check 4: a boundary of four vertices appears on the Map with its acreage', async () => {
     const { getProject } = await openBoundaryEditor(apiKind);

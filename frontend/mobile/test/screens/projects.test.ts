@@ -90,6 +90,21 @@ describe('a record form', () => {
     });
   });
 
+  it.each([
+    [',', '1,250', 1.25],
+    ['.', '1,250', 1250],
+    [',', '1,250.5', 1250.5],
+  ])('with the decimal separator "%s" reads %s as %d', async (decimalSeparator, text, expected) => {
+    const phone = await openSection('Overview');
+    phone.decimalSeparator = decimalSeparator;
+
+    await press('Edit');
+    await enterText('Disturbed area', text);
+    await press('Save');
+
+    expect((await office.getRecord('projects', projectId)).disturbedAcres).toBe(expected);
+  });
+
   it('asks before discarding typed text', async () => {
     await openSection('Edit');
     await enterText('Address', '12 Mill Road');
@@ -166,6 +181,67 @@ describe('a record form', () => {
     const [contact] = await office.listRecords('contacts');
     expect(contact.name).toBe('Maria Soto');
     expect((await office.getRecord('projects', projectId)).ownerContactId).toBe(contact.id);
+  });
+});
+
+describe('an unsaved form', () => {
+  async function enterAddress() {
+    const phone = await openSection('Edit');
+    await enterText('Address', '12 Mill');
+    await enterText('Address', '12 Mill Road');
+    return phone;
+  }
+
+  it('reopens with its text after each restart', async () => {
+    const phone = await enterAddress();
+
+    await phone.restartApp();
+    await phone.restartApp();
+
+    expect(screen.getByText('Your unsaved changes were restored.')).toBeVisible();
+    expect(screen.getByLabelText('Address')).toHaveDisplayValue('12 Mill Road');
+  });
+
+  it('reopens after a forced sign-out', async () => {
+    const phone = await enterAddress();
+    phone.setFault(() => 'unauthorized');
+    await phone.syncNow();
+    phone.setFault(() => null);
+
+    await enterText('Password', office.logins.reviewer.password);
+    await press('Sign in');
+
+    expect(screen.getByLabelText('Address')).toHaveDisplayValue('12 Mill Road');
+  });
+
+  it('merges with the edits that a colleague made before the restart', async () => {
+    const phone = await enterAddress();
+    await office.updateRecord('projects', projectId, { address: '9 Elm Court', disturbedAcres: 4 });
+    await phone.syncNow();
+
+    await phone.restartApp();
+    await press('Save');
+
+    expect(await office.getRecord('projects', projectId)).toMatchObject({
+      address: '12 Mill Road',
+      disturbedAcres: 4,
+    });
+    expect(await office.listRecords('activity-entries')).toContainEqual(
+      expect.objectContaining({ kind: 'conflict' }),
+    );
+  });
+
+  it.each([
+    ['saved', () => press('Save')],
+    ['discarded', () => pressBack().then(() => press('Discard'))],
+    ['cleared', () => enterText('Address', '')],
+  ])('stays closed once it was %s', async (_outcome, finishForm) => {
+    const phone = await enterAddress();
+
+    await finishForm();
+    await phone.restartApp();
+
+    expect(screen.queryByLabelText('Address')).toBeNull();
   });
 });
 
@@ -306,6 +382,27 @@ describe('photos in a form', () => {
       { parentId: complaint.id },
       { parentId: complaint.id },
     ]);
+  });
+
+  it('closes without a question while nothing was entered', async () => {
+    await openSection('Complaints');
+    await press('Add complaint');
+
+    await pressBack();
+
+    expect(screen.queryByLabelText('Description')).toBeNull();
+  });
+
+  it('deletes the photo of a form that is discarded after a restart', async () => {
+    const phone = await openSection('Complaints');
+    await pressInOrder('Add complaint', 'Take photo');
+    await phone.restartApp();
+    expect(screen.getByLabelText('Photo 1')).toBeVisible();
+
+    await pressBack();
+    await press('Discard');
+
+    expect(await office.listRecords('photo-records')).toEqual([]);
   });
 
   it('deletes the photos of a discarded form', async () => {

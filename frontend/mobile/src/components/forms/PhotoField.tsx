@@ -1,7 +1,5 @@
-import { getChangedValues } from '@siltline/domain/mutations';
 import type { PhotoParentType, PhotoRecord, ResourceName } from '@siltline/domain/schemas';
 import type { ReactElement } from 'react';
-import type { FormParams } from '../../navigation/form-params';
 import { useRecordsBy } from '../../sync';
 import { InputFrame } from '../inputs/InputFrame';
 import type { InputFrameProps } from '../inputs/InputFrame';
@@ -18,7 +16,7 @@ interface PhotoChanges {
 const FIELD_NAME = 'photoChanges';
 const NO_CHANGES: PhotoChanges = { addedIds: [], removedIds: [] };
 
-type PhotoForm = Pick<RecordForm<ResourceName>, 'recordId' | 'getValues' | 'formState'>;
+type PhotoForm = Pick<RecordForm<ResourceName>, 'recordId' | 'getValues'>;
 
 export function getPhotoChanges(form: PhotoForm): PhotoChanges {
   return form.getValues(FIELD_NAME) ?? NO_CHANGES;
@@ -50,11 +48,6 @@ export function PhotoField({
   );
   const photos = useRecordsBy('photo-records', 'parentId', form.recordId);
 
-  function getRecoveryParams(): FormParams {
-    const { changes } = getChangedValues(form.formState.defaultValues ?? {}, form.getValues());
-    return { newId: form.recordId, draftValues: changes };
-  }
-
   function recordChange(list: keyof PhotoChanges, { id }: PhotoRecord): void {
     const changes = getPhotoChanges(form);
     onChange({ ...changes, [list]: [...changes[list], id] });
@@ -68,7 +61,6 @@ export function PhotoField({
         photoIds={photos.map(({ id }) => id).filter((id) => !value.removedIds.includes(id))}
         allowsFiles={allowsFiles}
         isReadOnly={frameProps.disabled}
-        getRecoveryParams={getRecoveryParams}
         onAdd={(photo) => {
           recordChange('addedIds', photo);
           onAdd?.(photo);

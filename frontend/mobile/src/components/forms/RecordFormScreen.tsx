@@ -1,5 +1,5 @@
 import type { FieldValues } from '@siltline/domain/mutations';
-import { getDefinition } from '@siltline/domain/resources';
+import { getDefinition, listBlockingRecords } from '@siltline/domain/resources';
 import type { RecordLink, RecordOf, ResourceName } from '@siltline/domain/schemas';
 import { capitalizeText } from '@siltline/domain/text';
 import { useState } from 'react';
@@ -7,7 +7,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useAppNavigation } from '../../navigation/param-list';
 import { getErrorMessage, useAccount, useRejection } from '../../sync';
-import { BlockingRecordsDialog, listBlockingRecords } from '../BlockingRecordsDialog';
+import { BlockingRecordsDialog } from '../BlockingRecordsDialog';
 import { DeleteButton } from '../DeleteButton';
 import { Notice } from '../Notice';
 import { MissingRecordState } from '../ScreenStates';
@@ -79,6 +79,7 @@ export function RecordFormScreen<Name extends ResourceName>(
   if (!isNew && !form.record) return <MissingRecordState label={label} />;
   return (
     <FormScreen form={form} isReadOnly={isReadOnly} onSubmit={saveForm}>
+      {form.isDraftRestored && isDirty && <Notice message="Your unsaved changes were restored." />}
       {rejection && (
         <Notice tone="error" title="The server refused this change" message={rejection.message} />
       )}

@@ -5,7 +5,7 @@ import { useDependencies } from '../../dependencies';
 import type { DevicePosition, PickedFile } from '../../device/types';
 import { useAccount } from '../../sync';
 import { showErrorToast, showToast } from '../ToastHost';
-import { useRecoverableCamera } from './capture-recovery';
+import { useRecoverableCamera } from './use-recoverable-camera';
 
 export interface PhotoCaptureOptions {
   parentType: PhotoParentType;
@@ -13,8 +13,6 @@ export interface PhotoCaptureOptions {
   parentId: string;
   /** Required when a screen has several cameras, so that a recovered photo reaches the right one. */
   captureKey?: string;
-  /** Route params that restore unsaved input if the app is killed while the camera is open. */
-  getRecoveryParams?: () => object;
   /** Called for each photo in turn, after its file and record are on disk. */
   onAdd?: (photo: PhotoRecord) => Promise<unknown> | void;
 }
@@ -32,18 +30,15 @@ export function usePhotoCapture({
   parentType,
   parentId,
   captureKey = parentId,
-  getRecoveryParams,
   onAdd,
 }: PhotoCaptureOptions): PhotoCapture {
   const { camera, documentPicker, location } = useDependencies();
   const account = useAccount();
   const [isBusy, setIsBusy] = useState(false);
   const [isCameraDenied, setIsCameraDenied] = useState(false);
-  const openCamera = useRecoverableCamera({
-    captureKey,
-    getRecoveryParams,
-    onRecover: (getPhoto) => runTask(async () => attachCameraPhoto(await getPhoto())),
-  });
+  const openCamera = useRecoverableCamera(captureKey, (getPhoto) =>
+    runTask(async () => attachCameraPhoto(await getPhoto())),
+  );
 
   async function runTask(task: () => Promise<void>): Promise<void> {
     setIsBusy(true);

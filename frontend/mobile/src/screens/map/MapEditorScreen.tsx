@@ -1,11 +1,13 @@
 import type { Geometry } from '@siltline/domain/geometry';
 import { createDrawing, reduceDrawing } from '@siltline/domain/map';
+import type { Drawing } from '@siltline/domain/map';
 import type { Project } from '@siltline/domain/schemas';
-import { useReducer, useState } from 'react';
+import { useEffect, useReducer, useState } from 'react';
 import type { ReactElement } from 'react';
 import { MissingRecordState, showErrorToast, showToast, useDiscardGuard } from '../../components';
 import { useAppNavigation } from '../../navigation/param-list';
 import type { ScreenProps } from '../../navigation/param-list';
+import { useRecoveryParam } from '../../navigation/route-recovery';
 import { useAccount, useRecord } from '../../sync';
 import { GeometryEditor } from './GeometryEditor';
 
@@ -14,12 +16,18 @@ function BoundaryEditor({ project }: { project: Project }): ReactElement {
   const account = useAccount();
   // The boundary as it was opened, so that the server notes a colleague's edit in the meantime.
   const [baseValues] = useState({ boundary: project.boundary });
-  const [drawing, dispatch] = useReducer(reduceDrawing, project.boundary, (boundary) =>
-    createDrawing(boundary, 'area'),
-  );
+  const [recoveredShape, storeShape] = useRecoveryParam<Drawing['shape']>('unsavedShape');
+  const [drawing, dispatch] = useReducer(reduceDrawing, project.boundary, (boundary) => {
+    const savedDrawing = createDrawing(boundary, 'area');
+    return recoveredShape
+      ? { ...savedDrawing, shape: recoveredShape, history: [savedDrawing.shape] }
+      : savedDrawing;
+  });
   const [isSaving, setIsSaving] = useState(false);
   const hasChanges = drawing.history.length > 0;
   const disableDiscardGuard = useDiscardGuard(hasChanges);
+  const unsavedShape = hasChanges ? drawing.shape : null;
+  useEffect(() => void storeShape(unsavedShape), [storeShape, unsavedShape]);
 
   async function saveBoundary(boundary: Geometry | null): Promise<void> {
     if (!hasChanges) return navigation.goBack();

@@ -1,10 +1,10 @@
+import { listBlockingRecords } from '@siltline/domain/resources';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import {
   BlockingRecordsDialog,
   Button,
   getErrorMessage,
-  listBlockingRecords,
   showToast,
   useConfirm,
 } from '../../components';

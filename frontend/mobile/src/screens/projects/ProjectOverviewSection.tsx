@@ -1,4 +1,5 @@
 import { formatDate } from '@siltline/domain/dates';
+import { getSiteIntervalDays } from '@siltline/domain/maintenance';
 import { formatCount } from '@siltline/domain/text';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -20,7 +21,7 @@ import { useCanEditProject } from './ProjectFormScreen';
 export function ProjectOverviewSection({ projectId }: { projectId: string }): ReactElement | null {
   const openRecord = useOpenRecord();
   const canEdit = useCanEditProject();
-  const { defaultSiteIntervalDays } = useSettings();
+  const settings = useSettings();
   const project = useRecord('projects', projectId);
   const owner = useRecord('contacts', project?.ownerContactId ?? null);
   const inspector = useRecord('users', project?.assignedInspectorId ?? null);
@@ -60,7 +61,7 @@ export function ProjectOverviewSection({ projectId }: { projectId: string }): Re
         <DetailRow label="Assigned inspector" value={inspector?.displayName} />
         <DetailRow
           label="Inspect every"
-          value={formatCount(project.inspectionIntervalDays ?? defaultSiteIntervalDays, 'day')}
+          value={formatCount(getSiteIntervalDays(project, settings), 'day')}
         />
         <DetailRow
           label="Last inspected"

@@ -1,9 +1,10 @@
 import { DomainError } from '@siltline/domain/errors';
+import { listBlockingRecords } from '@siltline/domain/resources';
 import clsx from 'clsx';
 import { useEffect, useRef, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { getBlockingRecords, getErrorMessage } from '../data/errors';
+import { getErrorMessage } from '../data/errors';
 import { RecordLinkList } from '../records/RecordLinkList';
 import { Button } from '../ui/Button';
 import type { ButtonStyleProps } from '../ui/Button';
@@ -34,7 +35,7 @@ interface FormProps {
 export function Form({ form, className, children }: FormProps): ReactElement {
   const formRef = useRef<HTMLFormElement>(null);
   const [message, setMessage] = useState('');
-  const blockingRecords = getBlockingRecords(form.submitError);
+  const blockingRecords = listBlockingRecords(form.submitError);
 
   useEffect(
     () => setMessage(getFormLevelMessage(form.submitError, formRef.current)),

@@ -1,6 +1,7 @@
+import { listBlockingRecords } from '@siltline/domain/resources';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
-import { getBlockingRecords, getErrorMessage } from '../data/errors';
+import { getErrorMessage } from '../data/errors';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { Notice } from '../ui/Notice';
@@ -46,7 +47,7 @@ export function ConfirmActionDialog({
       }
     >
       {action.isError ? <Notice tone="error">{getErrorMessage(action.error)}</Notice> : children}
-      <RecordLinkList records={getBlockingRecords(action.error)} />
+      <RecordLinkList records={listBlockingRecords(action.error)} />
     </Dialog>
   );
 }
