@@ -4,10 +4,13 @@ import type { SessionResponse } from '@siltline/domain/api';
 export const SIGNED_OUT_STATE = { cookies: [], origins: [] };
 
 /** The browser storage that the web app holds after a sign-in. */
-export function createStorageState({ accessToken, refreshToken, user }: SessionResponse) {
+export function createStorageState(
+  { accessToken, refreshToken, user }: SessionResponse,
+  origin = getSharedServer().url,
+) {
   const localStorage = [
     { name: 'siltline.tokens', value: JSON.stringify({ accessToken, refreshToken }) },
     { name: 'siltline.userId', value: user.id },
   ];
-  return { cookies: [], origins: [{ origin: getSharedServer().url, localStorage }] };
+  return { cookies: [], origins: [{ origin, localStorage }] };
 }
