@@ -3,8 +3,8 @@
  * plain JavaScript, so that the sources and the production build start the same file.
  */
 import { parentPort, workerData } from 'node:worker_threads';
-import { unzipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/node';
+import { findExceededLimit } from './workbook-size.mjs';
 
 /** The library returns the zoneless date of a cell as a UTC `Date`. */
 function convertCell(cell) {
@@ -12,19 +12,12 @@ function convertCell(cell) {
   return typeof cell === 'number' ? cell : String(cell ?? '');
 }
 
-function sumUncompressedBytes(bytes) {
-  let byteCount = 0;
-  unzipSync(bytes, {
-    filter({ originalSize }) {
-      byteCount += originalSize;
-      return false;
-    },
-  });
-  return byteCount;
-}
-
-async function readWorkbook({ bytes, maxUncompressedBytes }) {
-  if (sumUncompressedBytes(bytes) > maxUncompressedBytes) return { exceededLimit: true };
+async function readWorkbook({ bytes, limits }) {
+  const exceededLimit = await findExceededLimit(
+    Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length),
+    limits,
+  );
+  if (exceededLimit) return { exceededLimit };
   const sheets = (await readExcelFile(bytes)).map(({ sheet, data }) => ({
     name: sheet,
     rows: data.flatMap((cells, index) =>

@@ -35,6 +35,15 @@ export type SourceOptions = z.output<typeof sourceOptionsSchema>;
 
 const mappedValueSchema = z.union([z.string(), z.number(), z.null()]);
 
+const defaultValueSchema: z.ZodType = z.union(
+  [
+    mappedValueSchema.optional(),
+    z.array(z.union([z.string(), z.object({ landUse: z.unknown(), acres: z.unknown() })])),
+    z.object({ type: z.string(), coordinates: z.unknown() }),
+  ],
+  'Enter text, a number, a list or a GeoJSON geometry.',
+);
+
 export const importOptionsSchema = z.strictObject({
   ...sourceOptionsSchema.shape,
   ...conventionsSchema.shape,
@@ -44,7 +53,7 @@ export const importOptionsSchema = z.strictObject({
       (mappings) => Object.keys(mappings).length > 0,
       'Match at least one column to a field.',
     ),
-  defaultValues: z.record(z.string(), z.unknown()).default({}),
+  defaultValues: z.record(z.string(), defaultValueSchema).default({}),
   valueMappings: z.record(z.string(), z.record(z.string(), mappedValueSchema)).default({}),
   areaUnit: z.enum(AREA_UNITS, 'Choose acres, square_feet or hectares.').optional(),
   /** The fields whose unmatched values become new records, such as `bmpTypeName`. */

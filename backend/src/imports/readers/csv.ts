@@ -1,6 +1,8 @@
 import {
   HEADER_SEARCH_ROW_COUNT,
   MAX_IMPORT_ROW_COUNT,
+  checkCellCount,
+  checkColumnCount,
   createFileError,
   createRowLimitError,
 } from '@siltline/domain/imports';
@@ -8,11 +10,12 @@ import type { Sheet, SourceOptions, SourceRow } from '@siltline/domain/imports';
 import { isBlank } from '@siltline/domain/schemas';
 import { formatCount } from '@siltline/domain/text';
 import Papa from 'papaparse';
+import { countBytes } from '../../http/count-bytes';
 import { decodeText } from './decode-text';
 
 /** Bounds the empty rows, which a spreadsheet may write down to its last one. */
 const MAX_SPREADSHEET_ROW_COUNT = 1_048_576;
-const DELIMITER_SAMPLE_LENGTH = 1_000_000;
+const SAMPLE_BYTE_COUNT = 1_000_000;
 /** Leading lines of prose, which hold no delimiter but a comma before a space. */
 const TITLE_PATTERN = /^(?:(?:[^,;\t|\n]|, ){0,500}\n){1,50}/;
 /** Finds the signature of a renamed workbook or image. */
@@ -24,24 +27,29 @@ function describeQuoteError(cells: string[]): string {
   return `This row has a quotation mark without its pair${effect}. Correct it in the original file.`;
 }
 
+function decodeLines(bytes: Buffer): string {
+  return decodeText(bytes).replace(/\r\n?/g, '\n');
+}
+
 export function readCsv(bytes: Buffer, options: SourceOptions): Sheet[] {
-  const text = decodeText(bytes).replace(/\r\n?/g, '\n');
-  if (CONTROL_CHARACTER_PATTERN.test(text.slice(0, 16))) {
+  const sample = decodeLines(bytes.subarray(0, SAMPLE_BYTE_COUNT));
+  if (CONTROL_CHARACTER_PATTERN.test(sample.slice(0, 16))) {
     throw createFileError(
       'This file is named as CSV but does not hold text. Save it again as CSV.',
     );
   }
   // A title and empty rows mislead Papa's delimiter detection, but the row numbers must count them.
-  const sample = text.slice(0, DELIMITER_SAMPLE_LENGTH).replace(TITLE_PATTERN, '');
-  const { delimiter } = Papa.parse(sample, {
+  const { delimiter } = Papa.parse(sample.replace(TITLE_PATTERN, ''), {
     delimiter: options.delimiter,
     preview: 1,
     skipEmptyLines: true,
   }).meta;
+  if (countBytes(bytes, '\n') > MAX_SPREADSHEET_ROW_COUNT) throw createRowLimitError();
+  checkCellCount(countBytes(bytes, delimiter));
 
   const rows: SourceRow[] = [];
   let rowNumber = 0;
-  Papa.parse<string[]>(text, {
+  Papa.parse<string[]>(decodeLines(bytes), {
     delimiter,
     fastMode: false,
     step({ data: cells, errors }) {
@@ -52,6 +60,7 @@ export function readCsv(bytes: Buffer, options: SourceOptions): Sheet[] {
       ) {
         throw createRowLimitError();
       }
+      checkColumnCount(cells.length);
       if (errors.length > 0) rows.push({ rowNumber, cells, error: describeQuoteError(cells) });
       else if (!cells.every(isBlank)) rows.push({ rowNumber, cells });
     },

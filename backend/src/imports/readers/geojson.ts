@@ -1,12 +1,18 @@
 import {
   MAX_IMPORT_ROW_COUNT,
+  checkCellCount,
   checkColumnCount,
   createFileError,
   createRowLimitError,
 } from '@siltline/domain/imports';
 import type { Cell, Sheet, SourceRow } from '@siltline/domain/imports';
+import { formatCount } from '@siltline/domain/text';
 import { z } from 'zod';
+import { countBytes } from '../../http/count-bytes';
 import { decodeText } from './decode-text';
+
+/** JSON objects and arrays. 50 MB of vertices with six decimals are about 2,200,000 arrays. */
+const MAX_CONTAINER_COUNT = 2_500_000;
 
 const featureSchema = z.object({
   type: z.literal('Feature'),
@@ -21,6 +27,17 @@ const featuresSchema = z.union([
   featureSchema.transform((feature) => [feature]),
 ]);
 
+function checkJsonSize(bytes: Buffer): void {
+  if (countBytes(bytes, '{') + countBytes(bytes, '[') > MAX_CONTAINER_COUNT) {
+    const featureLimit = formatCount(MAX_IMPORT_ROW_COUNT, 'feature');
+    const vertexLimit = formatCount(MAX_CONTAINER_COUNT, 'vertex', 'vertices');
+    throw createFileError(
+      `A layer can have at most ${featureLimit} and about ${vertexLimit}. Split this file into smaller ones.`,
+    );
+  }
+  checkCellCount(countBytes(bytes, ','));
+}
+
 function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
@@ -31,11 +48,17 @@ function parseJson(text: string): unknown {
 
 function convertValue(value: unknown): Cell {
   if (value == null) return '';
-  return typeof value === 'string' || typeof value === 'number' ? value : JSON.stringify(value);
+  if (typeof value === 'string' || typeof value === 'number') return value;
+  try {
+    return JSON.stringify(value);
+  } catch {
+    throw createFileError('This file is nested too deeply. Export the layer again as GeoJSON.');
+  }
 }
 
 /** Reads a layer as its attribute table, with one more column for the geometry. */
 export function readGeoJson(bytes: Buffer): Sheet[] {
+  checkJsonSize(bytes);
   const { data: entries } = featuresSchema.safeParse(parseJson(decodeText(bytes)));
   if (!entries)
     throw createFileError(
@@ -46,6 +69,7 @@ export function readGeoJson(bytes: Buffer): Sheet[] {
   const features = entries.map((entry) => featureSchema.safeParse(entry).data);
   const names = [...new Set(features.flatMap((feature) => Object.keys(feature?.properties ?? {})))];
   checkColumnCount(names.length);
+  checkCellCount(names.length * features.length);
   const rows = features.map((feature, index): SourceRow => ({
     rowNumber: index + 1,
     cells: [...names.map((name) => feature?.properties?.[name]), feature?.geometry].map(

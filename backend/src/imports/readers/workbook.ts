@@ -2,12 +2,24 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { Worker } from 'node:worker_threads';
 import type { DomainError } from '@siltline/domain/errors';
-import { createFileError } from '@siltline/domain/imports';
+import {
+  HEADER_SEARCH_ROW_COUNT,
+  MAX_CELL_COUNT,
+  MAX_IMPORT_ROW_COUNT,
+  createCellLimitError,
+  createFileError,
+  createRowLimitError,
+} from '@siltline/domain/imports';
 import type { Sheet } from '@siltline/domain/imports';
 import { BACKEND_DIRECTORY } from '../../paths';
 
 const MAX_UNCOMPRESSED_MEGABYTES = 150;
 const MAX_WORKER_HEAP_MEGABYTES = 400;
+const LIMITS = {
+  maxByteCount: MAX_UNCOMPRESSED_MEGABYTES * 1024 * 1024,
+  maxRowCount: MAX_IMPORT_ROW_COUNT + HEADER_SEARCH_ROW_COUNT,
+  maxCellCount: MAX_CELL_COUNT,
+};
 
 function createTooLargeError(): DomainError {
   return createFileError(
@@ -18,7 +30,7 @@ function createTooLargeError(): DomainError {
 /** A worker thread keeps the event loop free, and contains a workbook that exhausts the heap. */
 export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
   const worker = new Worker(path.join(BACKEND_DIRECTORY, 'workers', 'read-workbook.mjs'), {
-    workerData: { bytes, maxUncompressedBytes: MAX_UNCOMPRESSED_MEGABYTES * 1024 * 1024 },
+    workerData: { bytes, limits: LIMITS },
     resourceLimits: { maxOldGenerationSizeMb: MAX_WORKER_HEAP_MEGABYTES },
     execArgv: [],
   });
@@ -32,6 +44,8 @@ export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
     },
   );
   await worker.terminate();
-  if (exceededLimit) throw createTooLargeError();
+  if (exceededLimit === 'rows') throw createRowLimitError();
+  if (exceededLimit === 'cells') throw createCellLimitError();
+  if (exceededLimit === 'size') throw createTooLargeError();
   return sheets;
 }
