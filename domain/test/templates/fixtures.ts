@@ -73,3 +73,10 @@ export function submitForm(content, form, values = {}) {
 export function editRow(content, title, values) {
   return submitForm(content, createRowForm(getRow(content, title)), values);
 }
+
+/** Stores the BMP types that `CONTENT` refers to. */
+export function addBmpTypes(repository) {
+  for (const bmpType of [POND, SWALE]) {
+    repository.putRecord('bmp-types', { ...bmpType, deletedAt: null });
+  }
+}

@@ -15,7 +15,7 @@ import {
   removeRow,
 } from '../../src/templates';
 import { createTestOrganization } from '../organization';
-import { CONTENT, POND, submitForm } from './fixtures';
+import { CONTENT, POND, SWALE, addBmpTypes, submitForm } from './fixtures';
 
 const FORM_VALUES = [
   { text: 'Reworded', title: 'Retitled' },
@@ -28,7 +28,7 @@ const FORM_VALUES = [
       { label: 'Clear', fails: true, originalLabel: 'Clear' },
     ],
   },
-  { allowsNotApplicable: false, requiresPhotoOnFail: true, bmpTypeIds: [randomUUID()] },
+  { allowsNotApplicable: false, requiresPhotoOnFail: true, bmpTypeIds: [SWALE.id] },
   { condition: { itemKey: 'permit', equals: 'fail' } },
 ];
 
@@ -58,7 +58,7 @@ const stepArbitrary = fc.record({
 });
 
 async function createInspection(organization, status) {
-  organization.repository.putRecord('bmp-types', { ...POND, deletedAt: null });
+  addBmpTypes(organization.repository);
   const { id: templateId } = await organization.createRecord('templates', CONTENT);
   const { id: projectId } = await organization.createProject();
   const { id: bmpId } = await organization.createRecord('bmps', {

@@ -7,11 +7,12 @@ import {
   sortVersionsNewestFirst,
 } from '../../src/templates';
 import { createTestOrganization } from '../organization';
-import { CONTENT, editRow, getRow } from './fixtures';
+import { CONTENT, addBmpTypes, editRow, getRow } from './fixtures';
 
 async function createTemplate() {
   const organization = createTestOrganization();
   const { repository } = organization;
+  addBmpTypes(repository);
   const { id } = await organization.createRecord('templates', { ...CONTENT, versionNote: 'First' });
   let day = 20;
   const listVersions = () => sortVersionsNewestFirst(repository.listRecords('template-versions'));
