@@ -92,6 +92,36 @@ it('prints who submitted and certified it, with accents', async () => {
   expect(text).toMatch(new RegExp(`Submitted .+ [AP]M by ${inspector.user.displayName}`));
 });
 
+it('prints the names as they were at submission, after each is changed twice', async () => {
+  const { admin, inspector, project, submitDraft, requestPdf } = await createDraft();
+  const [settings] = (await admin.get('/settings')).body.items;
+  await submitDraft();
+  for (const name of ['Interim', 'Latest']) {
+    await admin.updateRecord('projects', project.id, { name, permitNo: `${name}-1` });
+    await admin.updateRecord('users', inspector.user.id, { displayName: name });
+    await admin.updateRecord('settings', settings.id, { organizationName: name });
+  }
+
+  const text = await readText(requestPdf());
+
+  expect(text).toContain('Oak Ridge Now filed as Latest, permit Latest-1');
+  expect(text).toContain(`Inspector ${inspector.user.displayName}`);
+  expect(text).toContain(`${settings.organizationName} Inspection SW-24-001`);
+});
+
+it('prints a character that the font lacks as its code point', async () => {
+  const { submitDraft, requestPdf } = await createDraft();
+  await submitDraft({ attendees: 'Wei\t王 👍' });
+
+  expect(await readText(requestPdf())).toContain('Wei [U+738B] [U+1F44D]');
+});
+
+it('lists the failed items before the checklist', async () => {
+  const { requestPdf } = await createDraft();
+
+  expect(await readText(requestPdf())).toContain('Failed items • Sediment depth Checklist');
+});
+
 it('prints its work items', async () => {
   const { inspector, id, project, requestPdf } = await createDraft();
   await inspector.createRecord('work-items', {

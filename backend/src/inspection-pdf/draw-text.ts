@@ -1,4 +1,5 @@
-import { PDF_COLORS, PDF_FONTS, drawRule, getContentWidth, reserveHeight } from '../pdf/render-pdf';
+import { PDF_FONTS, escapeMissingGlyphs } from '../pdf/fonts';
+import { PDF_COLORS, drawRule, getContentWidth, reserveHeight } from '../pdf/render-pdf';
 import type { Pdf } from '../pdf/render-pdf';
 
 const { regular, bold } = PDF_FONTS;
@@ -45,19 +46,21 @@ function getTextOptions(pdf: Pdf, { widthFraction, align }: Cell): PDFKit.Mixins
   };
 }
 
+function listPrintedParagraphs({ paragraphs }: Cell): [style: TextStyle, text: string][] {
+  return paragraphs.flatMap(([style, text]) => (text ? [[style, escapeMissingGlyphs(text)]] : []));
+}
+
 function measureCell(pdf: Pdf, cell: Cell): number {
   let height = 0;
-  for (const [style, text] of cell.paragraphs) {
-    if (text)
-      height +=
-        setTextStyle(pdf, style).heightOfString(text, getTextOptions(pdf, cell)) + PARAGRAPH_GAP;
+  for (const [style, text] of listPrintedParagraphs(cell)) {
+    height +=
+      setTextStyle(pdf, style).heightOfString(text, getTextOptions(pdf, cell)) + PARAGRAPH_GAP;
   }
   return height;
 }
 
 function drawCell(pdf: Pdf, cell: Cell, x: number): void {
-  for (const [style, text] of cell.paragraphs) {
-    if (!text) continue;
+  for (const [style, text] of listPrintedParagraphs(cell)) {
     setTextStyle(pdf, style).text(text, x, pdf.y, getTextOptions(pdf, cell));
     pdf.y += PARAGRAPH_GAP;
   }

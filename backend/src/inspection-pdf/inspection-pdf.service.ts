@@ -19,18 +19,17 @@ export class InspectionPdfService {
     id: string,
     submissionNumber?: number,
   ): Promise<StreamableFile> {
-    const { organizationName, timeZone } = settings;
+    const { timeZone } = settings;
     const inspection = await this.database.runReadTransaction(organizationId, (store) =>
-      loadPrintedInspection(store, { id, submissionNumber, timeZone }),
+      loadPrintedInspection(store, { id, submissionNumber, settings }),
     );
     const pdf = await renderInspectionPdf({
       ...inspection,
       inspectionId: id,
-      organizationName,
       printedAt: new Date().toISOString(),
       getFilePath: (photoId) => this.photoStorage.getFilePath(organizationId, photoId),
     });
-    const { permitNo } = inspection.project;
+    const { permitNo } = inspection.currentProject;
     const fileName = getPdfFileName(inspection.content, { permitNo, timeZone, submissionNumber });
     return new StreamableFile(pdf, {
       type: PDF_CONTENT_TYPE,

@@ -10,19 +10,23 @@ import type {
   PhotoRecord,
   PreviousSubmission,
   Project,
+  Settings,
   TemplateVersion,
   WorkItem,
 } from '@siltline/domain/schemas';
 import type { RecordStore } from '../database/record-store';
 import { loadDisplayNames } from '../records/display-names';
 import { requireRecord } from '../records/require-record';
+import { rewindRecords } from './rewind-records';
 
-/** Everything that one PDF shows, except the photo files. */
+/** Everything that one PDF shows, except the photo files. Names are those at submission. */
 export interface PrintedInspection extends RecordContext {
   content: Inspection | PreviousSubmission;
   /** The submissions that came before `content`. */
   earlierSubmissions: PreviousSubmission[];
+  organizationName: string;
   project: Project;
+  currentProject: Project;
   template: TemplateVersion;
   groups: QuestionGroup[];
   photos: PhotoRecord[];
@@ -33,21 +37,28 @@ export interface PrintedInspection extends RecordContext {
 
 export async function loadPrintedInspection(
   store: RecordStore,
-  options: { id: string; submissionNumber?: number; timeZone: string },
+  options: { id: string; submissionNumber?: number; settings: Settings },
 ): Promise<PrintedInspection> {
-  const { id, submissionNumber, timeZone } = options;
+  const { id, submissionNumber, settings } = options;
   const inspection = await requireRecord(store, 'inspections', id);
   const content = findSubmission(inspection, submissionNumber);
   if (!content) throw createNotFoundError('submission');
 
   const template = await requireRecord(store, 'template-versions', content.templateVersionId);
   const workItems = await store.findByReference('work-items', 'inspectionId', inspection.id);
+  const currentProject = await requireRecord(store, 'projects', content.projectId);
+  const currentUsers = await store.listFields('users', ['id', 'displayName']);
+  const { submittedAt } = content;
+  const [project] = await rewindRecords(store, 'projects', [currentProject], submittedAt);
+  const [agency] = await rewindRecords(store, 'settings', [settings], submittedAt);
   return {
-    timeZone,
-    users: await store.listFields('users', ['id', 'displayName']),
+    timeZone: settings.timeZone,
+    organizationName: agency!.organizationName,
+    users: await rewindRecords(store, 'users', currentUsers, submittedAt),
     content,
     earlierSubmissions: inspection.previousSubmissions.slice(0, (submissionNumber ?? Infinity) - 1),
-    project: await requireRecord(store, 'projects', content.projectId),
+    project: project!,
+    currentProject,
     template,
     groups: buildVisitGroups(template, content),
     photos: await store.findByReference('photo-records', 'parentId', inspection.id),

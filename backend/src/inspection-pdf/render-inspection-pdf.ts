@@ -1,94 +1,54 @@
 import {
   calculateProgress,
   describeCertification,
-  describeCriteria,
   describeInspectedBmps,
   describeProgress,
   describeReopening,
-  describeValue,
-  getAnswerStatus,
   getGroupTitle,
   getInspectionOutcome,
+  listFailures,
   listInspectionDetails,
   listQuestions,
   listRecordWarnings,
 } from '@siltline/domain/checklists';
-import type { InspectionDetail, Question } from '@siltline/domain/checklists';
 import { formatDate, formatTimestamp, getLocalDate } from '@siltline/domain/dates';
 import type { Timestamp } from '@siltline/domain/dates';
-import type { WorkItem } from '@siltline/domain/schemas';
-import { formatEnumValue } from '@siltline/domain/text';
 import { renderPdf } from '../pdf/render-pdf';
 import type { Pdf } from '../pdf/render-pdf';
 import { PHOTO_ROW_HEIGHT, drawPhotos } from './draw-photos';
 import type { PhotoSource } from './draw-photos';
 import { drawHeading, drawParagraphs, drawRow, drawTable, measureRow } from './draw-text';
-import type { Cell, Paragraph } from './draw-text';
 import type { PrintedInspection } from './load-printed-inspection';
+import {
+  createDetailRow,
+  createFullRow,
+  createQuestionRow,
+  createStatusRow,
+  createWorkItemRow,
+} from './rows';
 
 interface InspectionDocument extends PrintedInspection, PhotoSource {
   inspectionId: string;
-  organizationName: string;
   printedAt: Timestamp;
 }
 
 const DETAIL_COLUMN_COUNT = 3;
 
-function createFullRow(...paragraphs: Paragraph[]): Cell[] {
-  return [{ widthFraction: 1, paragraphs }];
-}
-
-function createStatusRow(status: string | null, ...paragraphs: Paragraph[]): Cell[] {
-  const statusStyle = status === 'fail' || status === 'non_compliant' ? 'alert' : 'strong';
-  return [
-    { widthFraction: 0.82, paragraphs },
-    {
-      widthFraction: 0.18,
-      align: 'right',
-      paragraphs: [[statusStyle, status && formatEnumValue(status)]],
-    },
-  ];
-}
-
-function createDetailRow(details: InspectionDetail[]): Cell[] {
-  return details.map(({ label, value }) => ({
-    widthFraction: 1 / details.length,
-    paragraphs: [
-      ['caption', label],
-      ['body', value || '—'],
-    ],
-  }));
-}
-
-function createQuestionRow(question: Question): Cell[] {
-  const { item, response } = question;
-  return createStatusRow(
-    getAnswerStatus(question),
-    ['body', item.text],
-    ['caption', describeCriteria(item)],
-    ['caption', item.guidance],
-    ['strong', describeValue(question)],
-    ['body', response?.note && `Note: ${response.note}`],
-  );
-}
-
-function createWorkItemRow(workItem: WorkItem, namesById: Record<string, string>): Cell[] {
-  const { bmpId, assigneeContactId } = workItem;
-  const details = [
-    `Due ${formatDate(workItem.dueDate)}`,
-    bmpId && namesById[bmpId],
-    assigneeContactId && `Assigned to ${namesById[assigneeContactId]}`,
-  ];
-  return createStatusRow(
-    workItem.status,
-    ['body', workItem.description],
-    ['caption', details.filter(Boolean).join(' · ')],
-  );
+/** Lets a reader find the project after it was renamed or renumbered. */
+function describeRenaming({ project, currentProject }: InspectionDocument): string | null {
+  const { name, permitNo } = currentProject;
+  if (name === project.name && permitNo === project.permitNo) return null;
+  return `Now filed as ${name}, permit ${permitNo}`;
 }
 
 async function drawSummary(pdf: Pdf, document: InspectionDocument): Promise<void> {
   const { content, project, template, groups } = document;
-  drawParagraphs(pdf, ['heading', 'Inspection report'], ['title', project.name]);
+  drawParagraphs(
+    pdf,
+    ['heading', 'Inspection report'],
+    ['title', project.name],
+    ['caption', describeRenaming(document)],
+  );
   for (const warning of listRecordWarnings(content, document))
     drawParagraphs(pdf, ['alert', warning]);
   pdf.y += 8;
@@ -110,9 +70,17 @@ async function drawSummary(pdf: Pdf, document: InspectionDocument): Promise<void
   for (let index = 0; index < details.length; index += DETAIL_COLUMN_COUNT) {
     drawRow(pdf, createDetailRow(details.slice(index, index + DETAIL_COLUMN_COUNT)));
   }
-  const bmpNames = describeInspectedBmps(content);
-  if (bmpNames) drawRow(pdf, createDetailRow([{ label: 'BMPs', value: bmpNames }]));
-  if (content.notes) drawRow(pdf, createDetailRow([{ label: 'Notes', value: content.notes }]));
+  const failures = listFailures(groups).map(({ item, bmp }) =>
+    bmp ? `• ${item.text} (${bmp.name})` : `• ${item.text}`,
+  );
+  const fullWidthDetails = [
+    { label: 'BMPs', value: describeInspectedBmps(content) },
+    { label: 'Failed items', value: failures.join('\n') },
+    { label: 'Notes', value: content.notes },
+  ];
+  for (const detail of fullWidthDetails) {
+    if (detail.value) drawRow(pdf, createDetailRow([detail]));
+  }
   if (content.overviewPhotoIds.length > 0) drawHeading(pdf, 'Overview photos', PHOTO_ROW_HEIGHT);
   await drawPhotos(pdf, content.overviewPhotoIds, document);
 }

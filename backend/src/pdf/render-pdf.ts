@@ -1,5 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import PdfDocument from 'pdfkit';
+import { PDF_FONTS, escapeMissingGlyphs } from './fonts';
 
 export type Pdf = PDFKit.PDFDocument;
 
@@ -12,12 +13,6 @@ export interface PageFrame {
 }
 
 export const PDF_CONTENT_TYPE = 'application/pdf';
-
-/** The standard PDF fonts cover only Western European letters. */
-export const PDF_FONTS = {
-  regular: require.resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf'),
-  bold: require.resolve('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf'),
-};
 
 export const PDF_COLORS = {
   text: '#1E293B',
@@ -59,7 +54,10 @@ function drawFrameLine(pdf: Pdf, y: number, leftText: string, rightText: string)
   });
 }
 
-function drawPageFrames(pdf: Pdf, { title, organizationName, footerText }: PageFrame): void {
+function drawPageFrames(pdf: Pdf, frame: PageFrame): void {
+  const title = escapeMissingGlyphs(frame.title);
+  const organizationName = escapeMissingGlyphs(frame.organizationName);
+  const footerText = escapeMissingGlyphs(frame.footerText);
   const pageCount = pdf.bufferedPageRange().count;
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex += 1) {
     pdf.switchToPage(pageIndex);

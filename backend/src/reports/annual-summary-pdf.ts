@@ -10,27 +10,29 @@ import {
 } from '@siltline/domain/reports';
 import type { Report } from '@siltline/domain/reports';
 import type { Settings } from '@siltline/domain/schemas';
-import {
-  PDF_COLORS,
-  PDF_FONTS,
-  drawRule,
-  getContentWidth,
-  renderPdf,
-  reserveHeight,
-} from '../pdf/render-pdf';
+import { PDF_FONTS, escapeMissingGlyphs } from '../pdf/fonts';
+import { PDF_COLORS, drawRule, getContentWidth, renderPdf, reserveHeight } from '../pdf/render-pdf';
 import type { Pdf } from '../pdf/render-pdf';
 
 const ROW_HEIGHT = 21;
 
 function drawTitle(pdf: Pdf, report: Report, settings: Settings): void {
   pdf.font(PDF_FONTS.bold).fontSize(20).text('Stormwater program annual summary');
-  pdf.moveDown(0.3).font(PDF_FONTS.regular).fontSize(12).text(settings.organizationName);
+  pdf
+    .moveDown(0.3)
+    .font(PDF_FONTS.regular)
+    .fontSize(12)
+    .text(escapeMissingGlyphs(settings.organizationName));
   const details = [
     describeReportRange(report, settings.timeZone),
     ...listAppliedFilters(report).map(({ text }) => text),
     ...(report.snapshot ? [`Filed as "${report.snapshot.name}"`] : []),
   ];
-  pdf.moveDown(0.2).fontSize(10).fillColor(PDF_COLORS.secondaryText).text(details.join('\n'));
+  pdf
+    .moveDown(0.2)
+    .fontSize(10)
+    .fillColor(PDF_COLORS.secondaryText)
+    .text(escapeMissingGlyphs(details.join('\n')));
 }
 
 function drawHeading(pdf: Pdf, heading: string, followingRowCount: number): void {
