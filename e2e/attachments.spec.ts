@@ -66,6 +66,33 @@ test.describe('on a finished work item', () => {
   });
 });
 
+test('attaches the files that were dropped in the form of a new plan', async ({ page, api }) => {
+  await page.goto(`/app/projects/${(await api.createProject()).id}/plans`);
+  await clickButton(page, 'New plan submittal');
+
+  await dropPhotos(page, ['a.png', 'b.png', 'c.png']);
+  await clickButton(page, 'Remove b.png');
+  await expectAccessible(page);
+  await clickButton(page, 'Save');
+
+  await expect(page.getByRole('button', { name: /^View [ac].png/ })).toHaveCount(2);
+  const [submittal] = await api.listAllRecords('submittals');
+  expect(submittal.attachmentUrls).toHaveLength(2);
+});
+
+test('keeps the photos of a new complaint through a refused save', async ({ page }) => {
+  await page.goto('/app/complaints');
+  await clickButton(page, 'New complaint');
+  await dropPhotos(page, ['mud.png']);
+  await clickButton(page, 'Save');
+  await expect(page.getByRole('alert')).toBeVisible();
+
+  await page.getByLabel('Description').fill('Mud on Mill Road');
+  await clickButton(page, 'Save');
+
+  await expect(page.getByRole('button', { name: 'View mud.png' })).toBeVisible();
+});
+
 test('keeps attachmentUrls equal to the files of a plan', async ({ page, api, today }) => {
   const project = await api.createProject();
   const submittal = await api.createRecord('submittals', {

@@ -6,6 +6,7 @@ export * from './data/search';
 export * from './data/use-action';
 export * from './data/use-record-mutations';
 export * from './files/Attachments';
+export * from './files/AttachmentsField';
 export * from './files/DownloadButton';
 export * from './files/Dropzone';
 export * from './files/PhotoGallery';

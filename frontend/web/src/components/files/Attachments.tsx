@@ -1,4 +1,4 @@
-import { MAX_UPLOAD_BYTES, getPhotoUrl } from '@siltline/domain/schemas';
+import { getPhotoUrl } from '@siltline/domain/schemas';
 import type { PhotoRecord } from '@siltline/domain/schemas';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
@@ -9,21 +9,10 @@ import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Spinner } from '../ui/Spinner';
 import { QueryState } from '../ui/States';
-import { Dropzone } from './Dropzone';
+import { AttachmentDropzone } from './AttachmentDropzone';
 import { PhotoGallery } from './PhotoGallery';
 import { useUploads } from './use-uploads';
 import type { UploadOptions } from './use-uploads';
-
-const SIZE_LIMIT_TEXT = `up to ${MAX_UPLOAD_BYTES / 1024 ** 2} MB each`;
-const PLAN_FILE_OPTIONS = {
-  label: 'Attach files',
-  hint: `PDFs, drawings or photos, ${SIZE_LIMIT_TEXT}.`,
-};
-const PHOTO_OPTIONS = {
-  label: 'Attach photos',
-  hint: `JPEG, PNG or WebP photos, ${SIZE_LIMIT_TEXT}.`,
-  accept: { 'image/jpeg': [], 'image/png': [], 'image/webp': [] },
-};
 
 interface AttachmentsProps extends UploadOptions {
   isReadOnly?: boolean;
@@ -85,11 +74,7 @@ export function Attachments({
         ),
       )}
       {!isReadOnly && (
-        <Dropzone
-          {...(uploadOptions.parentType === 'plan' ? PLAN_FILE_OPTIONS : PHOTO_OPTIONS)}
-          maxSize={MAX_UPLOAD_BYTES}
-          onFiles={addFiles}
-        />
+        <AttachmentDropzone parentType={uploadOptions.parentType} onFiles={addFiles} />
       )}
       {photoToRemove && (
         <ConfirmActionDialog

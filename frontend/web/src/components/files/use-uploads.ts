@@ -1,10 +1,11 @@
 import type { PhotoParentType } from '@siltline/domain/schemas';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { v4 as generateId } from 'uuid';
 import { useApiClient } from '../../session/authentication';
 import { getErrorMessage } from '../data/errors';
 import { useInvalidateQueries, useRecordMutations } from '../data/use-record-mutations';
 import { useUnsavedChangesGuard } from '../forms/UnsavedChangesProvider';
+import { usePendingFiles } from './use-pending-files';
 
 export interface Upload {
   photoId: string;
@@ -35,6 +36,10 @@ export function useUploads({ parentType, parentId, onUploaded }: UploadOptions):
   const uploads = Object.values(uploadsById);
   useUnsavedChangesGuard(uploads.length > 0, () => uploads.forEach(discardUpload));
 
+  const { dequeueFiles } = usePendingFiles();
+  const addPendingFiles = useEffectEvent(() => addFiles(dequeueFiles(parentId)));
+  useEffect(() => addPendingFiles(), []);
+
   function putUpload(upload: Upload): void {
     setUploadsById((current) => ({ ...current, [upload.photoId]: upload }));
   }
@@ -56,16 +61,15 @@ export function useUploads({ parentType, parentId, onUploaded }: UploadOptions):
     }
   }
 
+  function addFiles(files: File[]): void {
+    for (const file of files) void runUpload({ photoId: generateId(), file });
+  }
+
   async function discardUpload({ photoId }: Upload): Promise<void> {
     // The record may not exist. One that outlives a failed deletion is listed as not uploaded.
     await deleteRecord(photoId).catch(() => null);
     removeUpload(photoId);
   }
 
-  return {
-    uploads,
-    addFiles: (files) => files.forEach((file) => runUpload({ photoId: generateId(), file })),
-    runUpload,
-    discardUpload,
-  };
+  return { uploads, addFiles, runUpload, discardUpload };
 }

@@ -9,6 +9,7 @@ import { useLocation } from 'react-router';
 import { v4 as generateId } from 'uuid';
 import { z } from 'zod';
 import { useRecordMutations } from '../data/use-record-mutations';
+import { PENDING_FILES_FIELD, usePendingFiles } from '../files/use-pending-files';
 import { useToast } from '../ui/ToastProvider';
 import { useUnsavedChangesGuard } from './UnsavedChangesProvider';
 import { useDraftStorage } from './use-draft-storage';
@@ -59,6 +60,7 @@ export function useRecordForm<Name extends ResourceName>(
   const schema = pickSchema(resource, fields);
   const showToast = useToast();
   const { createRecord, updateRecord } = useRecordMutations(resource);
+  const { enqueueFiles } = usePendingFiles();
   const { pathname } = useLocation();
   const { readDraft, writeDraft, clearDraft } = useDraftStorage<RecordDraft>(
     [resource, record?.id ?? pathname, ...(fields ?? [])].join('.'),
@@ -69,7 +71,7 @@ export function useRecordForm<Name extends ResourceName>(
     recordId: record?.id ?? restoredDraft?.recordId ?? generateId(),
     values: record
       ? { ...getFormValues(schema, toStoredRecord(resource, record)), ...restoredDraft?.baseValues }
-      : { ...getFormValues(schema), ...initialValues },
+      : { ...getFormValues(schema), [PENDING_FILES_FIELD]: [], ...initialValues },
   }));
 
   const form = useSchemaForm(schema, {
@@ -94,7 +96,8 @@ export function useRecordForm<Name extends ResourceName>(
     () =>
       subscribe({
         formState: { values: true, isDirty: true },
-        callback({ values, isDirty }) {
+        // A `File` has no JSON form, so the draft omits it.
+        callback({ values: { [PENDING_FILES_FIELD]: _files, ...values }, isDirty }) {
           if (isDirty)
             writeDraft({ recordId: base.recordId, ...getChangedValues(base.values, values) });
           else clearDraft();
@@ -108,6 +111,7 @@ export function useRecordForm<Name extends ResourceName>(
     const savedRecord = record
       ? await updateRecord(record, values, base.values)
       : await createRecord(values, base.recordId);
+    enqueueFiles(savedRecord.id, form.methods.getValues(PENDING_FILES_FIELD));
     const nextBase = record
       ? { ...base, values: getFormValues(schema, toStoredRecord(resource, savedRecord)) }
       : { ...base, recordId: generateId() };

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { RecordFormButton, useSession } from '../../components';
+import { AttachmentsField, RecordFormButton, useSession } from '../../components';
 import { ComplaintFields } from './ComplaintFields';
 
 export function NewComplaintButton({ projectId }: { projectId: string | null }): ReactElement {
@@ -12,6 +12,7 @@ export function NewComplaintButton({ projectId }: { projectId: string | null }):
       opensSavedRecord
     >
       <ComplaintFields />
+      <AttachmentsField parentType="complaint" />
     </RecordFormButton>
   );
 }

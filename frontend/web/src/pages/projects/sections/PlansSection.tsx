@@ -2,7 +2,13 @@ import { getNextRevision } from '@siltline/domain/projects';
 import type { Project } from '@siltline/domain/schemas';
 import type { ReactElement } from 'react';
 import { IoDocumentTextOutline } from 'react-icons/io5';
-import { RecordFormButton, RecordTable, useAllRecords, useSession } from '../../../components';
+import {
+  AttachmentsField,
+  RecordFormButton,
+  RecordTable,
+  useAllRecords,
+  useSession,
+} from '../../../components';
 import { SUBMITTAL_COLUMNS } from '../../submittals/columns';
 import { SubmittalFields } from '../../submittals/SubmittalFields';
 
@@ -36,9 +42,7 @@ export function PlansSection({ project }: { project: Project }): ReactElement {
             opensSavedRecord
           >
             <SubmittalFields />
-            <p className="text-caption text-secondary">
-              You can attach the plan files after saving.
-            </p>
+            <AttachmentsField parentType="plan" />
           </RecordFormButton>
         )
       }
