@@ -23,13 +23,30 @@
     @apply aria-[invalid=true]:border-danger aria-[invalid=true]:outline-danger;
   }
 
-  /* A fixed position lets a menu extend past a scrolling dialog, above a map's controls. */
   .anchored-menu {
-    @apply fixed z-[1100] my-1 rounded-xl border bg-card p-1 shadow-xl;
-    top: anchor(bottom);
-    left: anchor(left);
-    width: anchor-size(width);
-    position-try-fallbacks: flip-block;
+    @apply z-[1100] my-1 rounded-xl border bg-card p-1 shadow-xl;
+  }
+
+  /* A fixed position lets a menu extend past a scrolling dialog, above a map's controls. */
+  @supports (position-anchor: --menu) {
+    .anchored-menu {
+      position: fixed;
+      top: anchor(bottom);
+      left: anchor(left);
+      width: anchor-size(width);
+      position-try-fallbacks: flip-block;
+    }
+  }
+
+  @supports not (position-anchor: --menu) {
+    .anchored-menu {
+      @apply absolute inset-x-0 top-full;
+    }
+
+    /* A dialog would clip a floating menu, so it grows around it. */
+    dialog .anchored-menu {
+      @apply static shadow-none;
+    }
   }
 
   .data-table {
