@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { clickButton, fillFields, getDialog } from './support/forms';
 
@@ -40,6 +41,20 @@ test('links and unlinks a project', async ({ page, api }) => {
   await clickButton(page.getByRole('row', { name: 'Mill Creek' }), 'Unlink');
 
   await expect(page.getByText('No linked projects')).toBeVisible();
+});
+
+test("exports a project's owner and linked contacts", async ({ page, api }) => {
+  const owner = await api.createRecord('contacts', { name: 'Dana Ruiz' });
+  const project = await api.createProject({ ownerContactId: owner.id });
+  await api.createRecord('contacts', { name: 'Amir Ruiz', projectIds: [project.id] });
+  await api.createRecord('contacts', { name: 'Unlinked Ruiz' });
+  await page.goto(`/app/projects/${project.id}/contacts`);
+
+  const download = page.waitForEvent('download');
+  await clickButton(page, 'Export CSV');
+
+  const csv = await readFile(await (await download).path(), 'utf8');
+  expect(csv.match(/\w+ Ruiz/g)).toEqual(['Amir Ruiz', 'Dana Ruiz']);
 });
 
 test('refuses to delete a linked contact and lists its projects', async ({ page, api }) => {

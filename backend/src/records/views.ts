@@ -20,23 +20,35 @@ export interface ViewField {
 
 /** How the API's form of a resource differs from its stored form. */
 interface ViewDefinition<Name extends ResourceName> {
-  createViews(
+  createViews?(
     store: RecordStore,
     records: RecordOf<Name>[],
     today: CalendarDate,
   ): Promise<ViewOf<Name>[]>;
-  /** The derived text fields that a list can filter and sort by. */
-  buildTextFields(organizationId: string, today: CalendarDate): Map<string, Sql>;
+  /** The derived fields that a list can filter and sort by. */
+  buildFields(
+    organizationId: string,
+    today: CalendarDate,
+  ): Map<string, Omit<ViewField, 'isNullable'>>;
 }
+
+const CONTACT_PROJECT_IDS = sql`(record.project_ids || ARRAY(
+  SELECT id FROM projects
+  WHERE organization_id = record.organization_id AND owner_contact_id = record.id
+    AND deleted_at IS NULL))`;
 
 const VIEW_DEFINITIONS: { [Name in ResourceName]?: ViewDefinition<Name> } = {
   bmps: {
     createViews: createBmpViews,
-    buildTextFields: (organizationId, today) =>
+    buildFields: (organizationId, today) =>
       new Map([
-        ['status', buildBmpStatusSql(organizationId, today)],
-        ['recordedStatus', sql`record.status`],
+        ['status', { type: 'text', expression: buildBmpStatusSql(organizationId, today) }],
+        ['recordedStatus', { type: 'text', expression: sql`record.status` }],
       ]),
+  },
+  contacts: {
+    buildFields: () =>
+      new Map([['ownedOrLinkedProjectIds', { type: 'uuid[]', expression: CONTACT_PROJECT_IDS }]]),
   },
 };
 
@@ -45,7 +57,7 @@ export async function createViews<Name extends ResourceName>(
   records: RecordOf<Name>[],
 ): Promise<ViewOf<Name>[]> {
   const definition: ViewDefinition<Name> | undefined = VIEW_DEFINITIONS[resource];
-  return definition?.createViews(store, records, today) ?? (records as unknown as ViewOf<Name>[]);
+  return definition?.createViews?.(store, records, today) ?? (records as unknown as ViewOf<Name>[]);
 }
 
 export async function createView<Name extends ResourceName>(
@@ -61,9 +73,9 @@ export function findViewField(
   { store, resource, today }: ReadContext,
   field: string,
 ): ViewField | undefined {
-  const derivedFields = VIEW_DEFINITIONS[resource]?.buildTextFields(store.organizationId, today);
-  const expression = derivedFields?.get(field);
-  if (expression) return { expression, type: 'text', isNullable: false };
+  const derivedFields = VIEW_DEFINITIONS[resource]?.buildFields(store.organizationId, today);
+  const derivedField = derivedFields?.get(field);
+  if (derivedField) return { ...derivedField, isNullable: false };
   const column = store.findColumn(resource, field);
   return column && { ...column, expression: raw(`record.${column.name}`) };
 }

@@ -7,6 +7,7 @@ import {
   DataTable,
   DialogButton,
   EmptyState,
+  ExportButton,
   QueryState,
   createStatusColumn,
   getRecordPath,
@@ -18,6 +19,7 @@ import { LinkContactDialog } from './LinkContactDialog';
 
 export function LinkedProjectsCard({ contact }: { contact: Contact }): ReactElement {
   const projects = useApiQuery<ListResponse<'projects'>>(`/contacts/${contact.id}/projects`);
+  const projectIds = projects.data?.items.map(({ id }) => id) ?? [];
   const columns: Column<Project>[] = [
     { key: 'name', header: 'Project' },
     { key: 'permitNo', header: 'Permit' },
@@ -35,9 +37,18 @@ export function LinkedProjectsCard({ contact }: { contact: Contact }): ReactElem
       isFlush
       title="Linked projects"
       actions={
-        <DialogButton label="Link to a project" icon={IoLinkOutline} size="small">
-          {(closeDialog) => <LinkContactDialog contactId={contact.id} onClose={closeDialog} />}
-        </DialogButton>
+        <>
+          {projectIds.length > 0 && (
+            <ExportButton
+              resource="projects"
+              query={{ id: projectIds.join(), sort: 'name' }}
+              size="small"
+            />
+          )}
+          <DialogButton label="Link to a project" icon={IoLinkOutline} size="small">
+            {(closeDialog) => <LinkContactDialog contactId={contact.id} onClose={closeDialog} />}
+          </DialogButton>
+        </>
       }
     >
       <QueryState query={projects}>

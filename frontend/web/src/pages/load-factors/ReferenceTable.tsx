@@ -2,12 +2,14 @@ import { POLLUTANTS, formatQuantity } from '@siltline/domain/loads';
 import type { Pollutant } from '@siltline/domain/loads';
 import { getDefinition } from '@siltline/domain/resources';
 import type { ResourceName, ViewOf } from '@siltline/domain/schemas';
+import { formatCount } from '@siltline/domain/text';
 import type { ComponentType, ReactElement } from 'react';
 import {
   Card,
   DataTable,
   DeleteRecordButton,
   EmptyState,
+  ExportButton,
   QueryState,
   getRecordName,
   useAllRecords,
@@ -45,6 +47,7 @@ export function ReferenceTable<Name extends ResourceName>({
   emptyState,
   FormButton,
 }: ReferenceTableProps<Name>): ReactElement {
+  const { label } = getDefinition(resource);
   const query = useAllRecords(resource);
   const canWrite = useCanWrite(resource, 'update');
   const actionsColumn: Column<ViewOf<Name>> = {
@@ -66,13 +69,19 @@ export function ReferenceTable<Name extends ResourceName>({
           records.length === 0 ? (
             <EmptyState {...emptyState} />
           ) : (
-            <DataTable
-              label={`${getDefinition(resource).label}s`}
-              columns={canWrite ? [...columns, actionsColumn] : columns}
-              rows={records.toSorted((first, second) =>
-                getRecordName(resource, first).localeCompare(getRecordName(resource, second)),
-              )}
-            />
+            <>
+              <DataTable
+                label={`${label}s`}
+                columns={canWrite ? [...columns, actionsColumn] : columns}
+                rows={records.toSorted((first, second) =>
+                  getRecordName(resource, first).localeCompare(getRecordName(resource, second)),
+                )}
+              />
+              <div className="flex h-14 items-center justify-between border-t px-card text-caption text-secondary print:hidden">
+                {formatCount(records.length, label)}
+                <ExportButton resource={resource} size="small" />
+              </div>
+            </>
           )
         }
       </QueryState>
