@@ -68,11 +68,13 @@ export function ProjectFinanceSection({ projectId }: { projectId: string }): Rea
   return (
     <Screen footer={canCreate && <AddButtons projectId={projectId} />}>
       {fees.length + bonds.length === 0 ? (
-        <EmptyState
-          icon="cash-outline"
-          title="No fees or bonds yet"
-          message="What the applicant owes and has posted appears here."
-        />
+        <View>
+          <EmptyState
+            icon="cash-outline"
+            title="No fees or bonds yet"
+            message="What the applicant owes and has posted appears here."
+          />
+        </View>
       ) : (
         <Card>
           <TotalRows label="Fees" totals={calculateFeeTotals(fees)} />

@@ -1,14 +1,17 @@
+import { OFFICE_STAFF } from '@siltline/domain/resources';
 import { POLLUTANTS, formatDrainageAcres, formatLoad } from '@siltline/domain/loads';
 import { BMP_STATUSES } from '@siltline/domain/schemas';
 import type { BmpView } from '@siltline/domain/schemas';
 import type { ReactElement } from 'react';
 import { IoWaterOutline } from 'react-icons/io5';
 import {
+  ButtonLink,
   RecordTable,
   StatusBadge,
   createEnumOptions,
   createReferenceColumn,
   useAllRecords,
+  useSession,
 } from '../../components';
 import type { Column, RecordTableProps } from '../../components';
 import { NameCell } from '../load-factors/NameCell';
@@ -53,6 +56,7 @@ const COLUMNS: Column<BmpView>[] = [
 export function BmpTable(
   props: Pick<RecordTableProps<'bmps'>, 'query' | 'actions' | 'title' | 'description'>,
 ): ReactElement {
+  const canImport = OFFICE_STAFF.includes(useSession().user.role);
   const bmpTypes = useAllRecords('bmp-types').data;
   const watersheds = useAllRecords('watersheds').data;
   const statusFilter = {
@@ -75,6 +79,7 @@ export function BmpTable(
         icon: IoWaterOutline,
         title: 'No BMPs yet',
         description: 'Add the ponds, swales and other practices that treat runoff.',
+        action: canImport && <ButtonLink to="/imports">Import an inventory</ButtonLink>,
       }}
       {...props}
     />

@@ -7,7 +7,8 @@ import type { ReactElement } from 'react';
 import { Card, Notice } from '../../components';
 
 const FOLLOW_UPS: Partial<Record<ResourceName, string>> = {
-  'bmp-types': 'Loads stay unknown until removal efficiencies are entered.',
+  'bmp-types':
+    'Loads stay unknown until removal efficiencies are entered, and a BMP is not flagged as overdue until it or its type has a maintenance interval.',
   'loading-rates': 'Loads stay unknown until pounds per acre are entered.',
 };
 

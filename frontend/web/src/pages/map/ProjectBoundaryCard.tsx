@@ -16,7 +16,7 @@ export function ProjectBoundaryCard({ project }: { project: Project }): ReactEle
     initialBoundary: Geometry | null,
   ): Promise<void> {
     await updateRecord(project, { boundary }, { boundary: initialBoundary });
-    showToast(boundary ? 'Boundary saved' : 'Boundary removed');
+    showToast(boundary ? 'Boundary saved.' : 'Boundary removed.');
   }
 
   const editButton = (

@@ -1,6 +1,7 @@
 import { buildActivityFeed } from '@siltline/domain/projects';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { Button, EmptyState, LoadingState, Notice, Screen } from '../../../components';
 import { useProjectHistory, useRecordsBy } from '../../../sync';
@@ -55,7 +56,7 @@ export function ProjectActivitySection({ projectId }: { projectId: string }): Re
       {items.slice(-visibleCount).map((item) => (
         <ActivityItem key={item.id} item={item} />
       ))}
-      {items.length === 0 && renderEmptyFeed()}
+      {items.length === 0 && <View>{renderEmptyFeed()}</View>}
     </Screen>
   );
 }
