@@ -48,6 +48,7 @@ export * from './ui/Avatar';
 export * from './ui/Badge';
 export * from './ui/Button';
 export * from './ui/Card';
+export * from './ui/Checkbox';
 export * from './ui/Combobox';
 export * from './ui/ConfirmProvider';
 export * from './ui/DateText';

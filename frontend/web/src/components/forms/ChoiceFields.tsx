@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
+import { Checkbox } from '../ui/Checkbox';
 import { Select, createEnumOptions } from '../ui/Select';
 import type { SelectOption } from '../ui/Select';
 import { FieldFrame } from './FieldFrame';
@@ -49,18 +50,11 @@ export function EnumField({ values, ...props }: EnumFieldProps): ReactElement {
 
 export function CheckboxField({ name, label, hint, className }: FieldProps): ReactElement {
   const { field, fieldState } = useController({ name });
-  const { value, ...inputProps } = field;
   return (
     <div data-field={name} className={className}>
-      <label className="flex w-fit items-start gap-2 py-0.5 font-medium">
-        <input
-          type="checkbox"
-          {...inputProps}
-          checked={Boolean(value)}
-          className="mt-0.5 size-4 shrink-0 accent-primary"
-        />
+      <Checkbox ref={field.ref} isChecked={Boolean(field.value)} onChange={field.onChange}>
         {label}
-      </label>
+      </Checkbox>
       {hint && <p className="ml-6 text-caption text-secondary">{hint}</p>}
       {fieldState.error && (
         <p role="alert" className="ml-6 text-caption font-medium text-danger">

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import {
   Card,
+  Checkbox,
   FieldFrame,
   RecordFormDialog,
   RecordPicker,
@@ -11,7 +12,6 @@ import {
   TextField,
   createEnumOptions,
 } from '../../components';
-import { Checkbox } from './Checkbox';
 import { setEntry } from './draft';
 import type { DraftProps } from './draft';
 

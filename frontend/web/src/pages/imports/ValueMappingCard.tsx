@@ -3,8 +3,14 @@ import type { ColumnSummary, ImportField, Lookup } from '@siltline/domain/import
 import { getDefinition } from '@siltline/domain/resources';
 import { getFieldValue } from '@siltline/domain/schemas';
 import type { ReactElement } from 'react';
-import { Card, QueryState, createEnumOptions, useAllRecords, useCanWrite } from '../../components';
-import { Checkbox } from './Checkbox';
+import {
+  Card,
+  Checkbox,
+  QueryState,
+  createEnumOptions,
+  useAllRecords,
+  useCanWrite,
+} from '../../components';
 import type { DraftProps } from './draft';
 import { ValueMappingTable } from './ValueMappingTable';
 

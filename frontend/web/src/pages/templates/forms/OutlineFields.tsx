@@ -5,8 +5,14 @@ import {
 } from '@siltline/domain/templates';
 import type { ReactElement } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
-import { Button, CheckboxField, SelectField, TextAreaField, TextField } from '../../../components';
-import { Checkbox } from '../../imports/Checkbox';
+import {
+  Checkbox,
+  Button,
+  CheckboxField,
+  SelectField,
+  TextAreaField,
+  TextField,
+} from '../../../components';
 import { useBmpTypes } from '../BmpTypesProvider';
 import { useEditor } from '../editor/editor-context';
 
