@@ -63,6 +63,15 @@ describe('GET /due-list', () => {
     expect(body).toMatchObject({ items: [{ name: 'Pond' }], totalCount: 2, hasMore: true });
   });
 
+  it('exports every page as CSV, in the requested order', async () => {
+    const { text } = await inspector.get('/due-list/csv', { order: 'credit_at_risk', limit: 1 });
+
+    expect(text.trim().split('\r\n').slice(1)).toEqual([
+      expect.stringMatching(/,Pond,Needs repair,1 open work item,,,3168,,$/),
+      expect.stringContaining(',Cell,Overdue,'),
+    ]);
+  });
+
   it('includes the last day that counts as due soon, and a BMP that is about to be removed', async () => {
     const { admin: client } = await createOrganization();
     const { projectId, bmpTypeId } = await createParentRecords(client);

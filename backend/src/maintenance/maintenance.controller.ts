@@ -1,4 +1,14 @@
-import { Body, Controller, Get, HttpCode, HttpStatus, Param, Post, Query } from '@nestjs/common';
+import {
+  Body,
+  Controller,
+  Get,
+  HttpCode,
+  HttpStatus,
+  Param,
+  Post,
+  Query,
+  StreamableFile,
+} from '@nestjs/common';
 import { ApiOperation, ApiTags } from '@nestjs/swagger';
 import type { CreditExplanation } from '@siltline/domain/bmps';
 import type { DuePage } from '@siltline/domain/due';
@@ -9,6 +19,7 @@ import { ADMINISTRATORS } from '@siltline/domain/resources';
 import { idSchema } from '@siltline/domain/schemas';
 import type { Actor } from '../auth/actor';
 import { CurrentActor, Roles } from '../auth/decorators';
+import { CSV_CONTENT_TYPE } from '../csv/format-csv';
 import { ApiZodBody, ApiZodQuery } from '../http/openapi-decorators';
 import { dueRequestSchema } from './due-query';
 import { MaintenanceService } from './maintenance.service';
@@ -23,6 +34,14 @@ export class MaintenanceController {
   @ApiZodQuery(dueRequestSchema)
   getDueList(@CurrentActor() actor: Actor, @Query() query: unknown): Promise<DuePage> {
     return this.maintenanceService.getDueList(actor, parseInput(dueRequestSchema, query));
+  }
+
+  @Get('due-list/csv')
+  @ApiOperation({ summary: 'Download every page of the due list' })
+  @ApiZodQuery(dueRequestSchema)
+  async getDueCsv(@CurrentActor() actor: Actor, @Query() query: unknown): Promise<StreamableFile> {
+    const csv = await this.maintenanceService.getDueCsv(actor, parseInput(dueRequestSchema, query));
+    return new StreamableFile(Buffer.from(csv), { type: CSV_CONTENT_TYPE });
   }
 
   @Get('bmps/:id/credit')

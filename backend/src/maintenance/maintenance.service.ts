@@ -11,6 +11,7 @@ import type { FactorChange, FactorChangePreview } from '@siltline/domain/load-fa
 import type { Actor } from '../auth/actor';
 import { Database } from '../database/database';
 import type { RecordStore } from '../database/record-store';
+import { formatDueCsv } from './due-csv';
 import type { DueRequest } from './due-query';
 import { BMP_INPUT_FIELDS, readDueInputs, readLoadFactors, readSeries } from './queries';
 
@@ -38,6 +39,12 @@ export class MaintenanceService {
       const inputs = await readDueInputs(store, actor, origin !== undefined);
       return buildDueList(inputs, { ...query, origin });
     });
+  }
+
+  async getDueCsv(actor: Actor, request: DueRequest): Promise<string> {
+    const { items } = await this.getDueList(actor, { ...request, offset: 0, limit: Infinity });
+    const users = await this.database.getRecordStore(actor.organizationId).listRecords('users');
+    return formatDueCsv(items, users);
   }
 
   async getBmpCredit({ organizationId, today }: Actor, bmpId: string): Promise<CreditExplanation> {

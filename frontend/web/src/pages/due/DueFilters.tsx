@@ -1,7 +1,7 @@
 import { DUE_ORDERS } from '@siltline/domain/due';
 import type { User } from '@siltline/domain/schemas';
 import { formatEnumValue } from '@siltline/domain/text';
-import type { ChangeEvent, ComponentProps, ReactElement } from 'react';
+import type { ChangeEvent, ComponentProps, ReactElement, ReactNode } from 'react';
 import { RecordPicker, Select, useSession } from '../../components';
 
 const ORDER_OPTIONS = DUE_ORDERS.map((value) => ({ value, label: formatEnumValue(`by_${value}`) }));
@@ -15,9 +15,11 @@ interface DueFiltersProps {
   values: Record<string, string>;
   users: User[];
   onChange: (changes: Record<string, string>) => void;
+  /** Actions after the filters. */
+  children: ReactNode;
 }
 
-export function DueFilters({ values, users, onChange }: DueFiltersProps): ReactElement {
+export function DueFilters({ values, users, onChange, children }: DueFiltersProps): ReactElement {
   const { user } = useSession();
   const inspectorOptions = [
     { value: user.id, label: 'Mine' },
@@ -62,6 +64,7 @@ export function DueFilters({ values, users, onChange }: DueFiltersProps): ReactE
           />
         </div>
       )}
+      {children}
     </div>
   );
 }

@@ -6,6 +6,7 @@ import { IoCheckmarkDoneOutline } from 'react-icons/io5';
 import {
   Button,
   Card,
+  DownloadButton,
   EmptyState,
   PageHeader,
   Pagination,
@@ -31,14 +32,10 @@ export function DueListPage(): ReactElement {
     originProjectId: '',
   });
   const isAwaitingOrigin = values.order === 'distance' && !values.originProjectId;
+  const criteria = { ...values, order: isAwaitingOrigin ? 'urgency' : values.order };
   const query = useApiQuery<DuePage>(
     '/due-list',
-    {
-      ...values,
-      order: isAwaitingOrigin ? 'urgency' : values.order,
-      limit: PAGE_SIZE,
-      offset: (pageNumber - 1) * PAGE_SIZE,
-    },
+    { ...criteria, limit: PAGE_SIZE, offset: (pageNumber - 1) * PAGE_SIZE },
     { keepsPreviousData: true },
   );
   const isNarrowed = pageNumber > 1 || Object.keys(NO_FILTERS).some((name) => values[name]);
@@ -64,7 +61,11 @@ export function DueListPage(): ReactElement {
         onChange={(state) => setValues({ state })}
       />
       <Card isFlush className="min-h-96">
-        <DueFilters values={values} users={users} onChange={setValues} />
+        <DueFilters values={values} users={users} onChange={setValues}>
+          <DownloadButton path="/due-list/csv" params={criteria} fileName="due-list.csv">
+            Export CSV
+          </DownloadButton>
+        </DueFilters>
         <div aria-busy={query.isPlaceholderData} className="border-t">
           <QueryState query={query}>
             {({ items, totalCount }) =>
