@@ -1,5 +1,5 @@
 import { selectConnectedBmps } from '../bmps';
-import { calculateCreditsAtRisk, createDrainageNetwork, mapPollutants } from '../credits';
+import { calculateCreditsAtRisk, createCreditModel, isInService, mapPollutants } from '../credits';
 import type { Position } from '../geometry';
 import { POLLUTANTS, roundLoadLb } from '../loads';
 import { findDueEntries } from './entries';
@@ -63,9 +63,16 @@ function addCreditsAtRisk(entries: DueEntry[], { bmps, factors, today }: DueInpu
     bmps,
     entries.map(({ id }) => id),
   );
-  const risksByBmpId = calculateCreditsAtRisk(createDrainageNetwork(connectedBmps, factors), today);
+  const { seriesNetwork, standaloneBmps, calculateLoads } = createCreditModel(
+    connectedBmps,
+    factors,
+  );
+  const seriesRisksById = calculateCreditsAtRisk(seriesNetwork, today);
+  const standaloneBmpsById = new Map(standaloneBmps.map((bmp) => [bmp.id, bmp]));
   return entries.map((entry) => {
-    const riskLb = risksByBmpId.get(entry.id);
+    const bmp = standaloneBmpsById.get(entry.id);
+    const riskLb =
+      bmp && isInService(bmp, today) ? calculateLoads(bmp) : seriesRisksById.get(entry.id);
     return riskLb
       ? { ...entry, creditAtRiskLb: mapPollutants(({ key }) => roundLoadLb(riskLb[key])) }
       : entry;

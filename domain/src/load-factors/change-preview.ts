@@ -1,15 +1,9 @@
 import { z } from 'zod';
-import {
-  calculateCredits,
-  createDrainageNetwork,
-  isInService,
-  mapPollutants,
-  sumAmounts,
-} from '../credits';
+import { calculateCredits, createCreditModel, isInService, sumAmounts } from '../credits';
 import type { CreditInputs, PollutantAmounts, PollutantTotals } from '../credits';
 import { selectConnectedBmps } from '../bmps';
 import type { CalendarDate } from '../dates';
-import { POLLUTANTS, calculateLoadLb, createLoadFactors, roundExactLoad } from '../loads';
+import { POLLUTANTS, createLoadFactors, roundExactLoad } from '../loads';
 import type { LoadFactors, Pollutant } from '../loads';
 import { countDaysUntilDue } from '../maintenance';
 import type { MaintenanceInputs } from '../maintenance';
@@ -83,22 +77,14 @@ function applyChange(
   };
 }
 
-/** Outside a series a credit equals the load, so only the series are held in memory as a network. */
 function* generateCredits(
   bmps: readonly PreviewBmp[],
   factors: LoadFactors,
   today: CalendarDate,
 ): Generator<PollutantAmounts> {
-  const downstreamIds = new Set(bmps.map((bmp) => bmp.downstreamBmpId));
-  const seriesBmps: PreviewBmp[] = [];
-  for (const bmp of bmps) {
-    if (bmp.downstreamBmpId || downstreamIds.has(bmp.id)) {
-      seriesBmps.push(bmp);
-    } else if (isInService(bmp, today)) {
-      yield mapPollutants((pollutant) => calculateLoadLb(bmp, pollutant, factors));
-    }
-  }
-  yield* calculateCredits(createDrainageNetwork(seriesBmps, factors), today).values();
+  const { standaloneBmps, seriesNetwork, calculateLoads } = createCreditModel(bmps, factors);
+  for (const bmp of standaloneBmps) if (isInService(bmp, today)) yield calculateLoads(bmp);
+  yield* calculateCredits(seriesNetwork, today).values();
 }
 
 export function previewFactorChange(
