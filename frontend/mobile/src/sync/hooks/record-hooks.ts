@@ -24,7 +24,8 @@ export function useRecords<Name extends ResourceName>(resource: Name): readonly 
 }
 
 function compareByCreation(first: BaseRecord, second: BaseRecord): number {
-  return first.createdAt + first.id < second.createdAt + second.id ? -1 : 1;
+  const field = first.createdAt === second.createdAt ? 'id' : 'createdAt';
+  return first[field] < second[field] ? -1 : 1;
 }
 
 /** The records whose `field` equals or includes `value`, oldest first. */

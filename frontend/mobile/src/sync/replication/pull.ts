@@ -6,9 +6,6 @@ import { applyChangePage, readChangePages } from './change-pages';
 import { evictHistory, isOwnDraft } from './history';
 import { requeueLostWork } from './lost-work';
 
-/** A first sync that is interrupted resumes from its last flush. */
-const PAGES_PER_FLUSH = 3;
-
 function mayAddHistory({ store }: AccountContext, { changes }: ChangesResponse): boolean {
   const { user } = store.getState();
   return Boolean(changes.inspections?.some((inspection) => !isOwnDraft(inspection, user)));
@@ -46,13 +43,13 @@ export async function pullFirstPage(context: AccountContext): Promise<void> {
  */
 export async function pullChanges(context: AccountContext): Promise<void> {
   const { api, cache, dependencies } = context;
-  let pageCount = 0;
   let hasHistory = false;
   await readChangePages(api, cache.getCheckpoint().cursor, async (page) => {
+    // An interrupted pull resumes from this flush. Awaiting the disk also lets the request for the
+    // next page leave before this page occupies the thread.
+    if (page.hasMore) await cache.flush();
     refreshRecords(context, applyChangePage(cache, page));
     hasHistory ||= mayAddHistory(context, page);
-    pageCount += 1;
-    if (page.hasMore && pageCount % PAGES_PER_FLUSH === 0) await cache.flush();
   });
 
   if (hasHistory) evictHistory(context);

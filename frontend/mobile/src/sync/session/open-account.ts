@@ -16,6 +16,7 @@ import { loadProjectHistory } from '../replication/history';
 import { createScheduler } from '../replication/scheduler';
 import { createAccountStorage } from '../storage/account-storage';
 import type { AccountStorage } from '../storage/account-storage';
+import { startBackgroundParsing } from '../storage/background-parsing';
 import type { DeviceStorage } from '../storage/device-storage';
 import { createJournal } from '../storage/journal';
 import { getAccountPrefix } from '../storage/keys';
@@ -96,6 +97,7 @@ export async function openAccount(options: AccountOptions): Promise<AccountHandl
   const context = await loadContext(options, storage, api);
   const storedValues = await loadStoredValues(storage);
   const scheduler = createScheduler(context);
+  const stopParsing = startBackgroundParsing(context.cache, dependencies.clock);
   const unsubscribe = deviceStorage.subscribeToFullDisk(context.uploads.removeFinishedUploads);
 
   return {
@@ -118,6 +120,7 @@ export async function openAccount(options: AccountOptions): Promise<AccountHandl
     async close() {
       tokenStorage.close();
       scheduler.stop();
+      stopParsing();
       unsubscribe();
       await context.runExclusive(storage.close);
     },

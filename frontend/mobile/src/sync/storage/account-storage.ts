@@ -23,6 +23,9 @@ export interface AccountStorage extends Pick<
 /** Android writes a larger value but cannot read it, and the account would then not open. */
 const MAX_VALUE_BYTES = 2_000_000;
 
+/** The native side holds a copy of every value of one read, and a cache can have hundreds of megabytes. */
+const KEYS_PER_READ = 100;
+
 function serializeWithinLimit(value: unknown): string {
   const text = JSON.stringify(value);
   if (new TextEncoder().encode(text).length <= MAX_VALUE_BYTES) return text;
@@ -53,7 +56,11 @@ export function createAccountStorage(
 
   async function readTexts(prefix: string): Promise<[string, string][]> {
     const keys = await listKeys(prefix);
-    const entries = keys.length > 0 ? await storage.multiGet(keys.map(getFullKey)) : [];
+    const entries = [];
+    for (let index = 0; index < keys.length; index += KEYS_PER_READ) {
+      const fullKeys = keys.slice(index, index + KEYS_PER_READ).map(getFullKey);
+      entries.push(...(await storage.multiGet(fullKeys)));
+    }
     return entries.flatMap(([key, text]) =>
       text === null ? [] : [[key.slice(accountPrefix.length), text]],
     );

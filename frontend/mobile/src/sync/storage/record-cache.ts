@@ -23,6 +23,8 @@ export interface RecordCache {
   putTransientRecord(resource: ResourceName, record: AnyRecord): void;
   /** Removes a record from disk. It stays readable until the app ends. */
   evictRecord(resource: ResourceName, record: AnyRecord): void;
+  /** Parses one shard before its first use. Returns `false` when none was left. */
+  parseNextShard(): boolean;
   /** Whether a shard could not be parsed, so that everything must be pulled again. */
   isCorrupt(): boolean;
   getCheckpoint(): Checkpoint;
@@ -37,7 +39,7 @@ interface Table {
   stored: ShardedTable;
   transient: Map<string, AnyRecord>;
   /** Shards are parsed on first use, so the first screen does not wait for thousands of inspections. */
-  unparsedShards: Map<number, string>;
+  unparsedShards: { shardIndex: number; text: string }[];
 }
 
 interface CacheContent {
@@ -48,7 +50,7 @@ interface CacheContent {
 function createEmptyContent(): CacheContent {
   const entries = RESOURCE_NAMES.map((resource) => [
     resource,
-    { stored: createShardedTable(), transient: new Map(), unparsedShards: new Map() },
+    { stored: createShardedTable(), transient: new Map(), unparsedShards: [] },
   ]);
   return { tables: Object.fromEntries(entries), checkpoint: { cursor: null, lastSyncedAt: null } };
 }
@@ -59,7 +61,7 @@ async function readContent(storage: AccountStorage): Promise<CacheContent> {
   const { tables } = createEmptyContent();
   for (const [key, text] of await storage.readTexts(SHARD_PREFIX)) {
     const [resource, shardIndex] = key.slice(SHARD_PREFIX.length).split('/');
-    tables[resource as ResourceName].unparsedShards.set(Number(shardIndex), text);
+    tables[resource as ResourceName].unparsedShards.push({ shardIndex: Number(shardIndex), text });
   }
   return { tables, checkpoint };
 }
@@ -71,16 +73,18 @@ export async function loadRecordCache(storage: AccountStorage): Promise<RecordCa
   let savedGeneration = checkpoint.cursor === null ? null : storage.getCacheGeneration();
   let isCorrupt = false;
 
+  function parseShard({ stored, unparsedShards }: Table): void {
+    const { shardIndex, text } = unparsedShards.shift()!;
+    try {
+      stored.loadShard(shardIndex, JSON.parse(text));
+    } catch {
+      isCorrupt = true;
+    }
+  }
+
   function getTable(resource: ResourceName): Table {
     const table = tables[resource];
-    for (const [shardIndex, text] of table.unparsedShards) {
-      table.unparsedShards.delete(shardIndex);
-      try {
-        table.stored.loadShard(shardIndex, JSON.parse(text));
-      } catch {
-        isCorrupt = true;
-      }
-    }
+    while (table.unparsedShards.length > 0) parseShard(table);
     return table;
   }
 
@@ -118,6 +122,12 @@ export async function loadRecordCache(storage: AccountStorage): Promise<RecordCa
       const { stored, transient } = getTable(resource);
       if (stored.getRecord(record.id)) putRecord(resource, record);
       else transient.set(record.id, selectNewerRecord(resource, record));
+    },
+
+    parseNextShard() {
+      const table = Object.values(tables).find(({ unparsedShards }) => unparsedShards.length > 0);
+      if (table) parseShard(table);
+      return table !== undefined;
     },
 
     isCorrupt: () => isCorrupt,
