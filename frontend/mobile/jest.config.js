@@ -5,7 +5,6 @@ const UNCOMPILED_PACKAGE_PREFIXES = [
   'standard-navigation',
   'expo',
   '@expo',
-  '@formatjs',
   'uuid',
   'supercluster',
   'kdbush',

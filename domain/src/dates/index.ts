@@ -9,10 +9,20 @@ export type Timestamp = string;
 
 const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 
+/** Returns minutes east of UTC, or `NaN` for an unknown `timeZone`. */
+export type OffsetLookup = (timeZone: string, instant: Date) => number;
+
+let getOffsetMinutes: OffsetLookup = tzOffset;
+
+/** Replaces the default, which uses `Intl`. For the entry point of a runtime whose `Intl` is incomplete. */
+export function setOffsetLookup(lookup: OffsetLookup): void {
+  getOffsetMinutes = lookup;
+}
+
 /** Returns the wall-clock time of `instant` in `timeZone` as `YYYY-MM-DDTHH:mm`. */
 export function getLocalDateTime(instant: Timestamp, timeZone: string): string {
   const date = new Date(instant);
-  const offsetMs = tzOffset(timeZone, date) * millisecondsInMinute;
+  const offsetMs = getOffsetMinutes(timeZone, date) * millisecondsInMinute;
   return new Date(date.getTime() + offsetMs).toISOString().slice(0, 16);
 }
 
@@ -24,7 +34,7 @@ export function getLocalDate(instant: Timestamp, timeZone: string): CalendarDate
 export function getTimestamp(date: CalendarDate, time: string, timeZone: string): Timestamp {
   const wallClockMs = Date.parse(`${date}T${time}:00Z`);
   const applyOffset = (instantMs: number): number =>
-    wallClockMs - tzOffset(timeZone, new Date(instantMs)) * millisecondsInMinute;
+    wallClockMs - getOffsetMinutes(timeZone, new Date(instantMs)) * millisecondsInMinute;
   // The second pass corrects the offset when a daylight saving change lies in between.
   return new Date(applyOffset(applyOffset(wallClockMs))).toISOString();
 }
@@ -56,5 +66,5 @@ export function formatTimestamp(instant: Timestamp, timeZone: string): string {
 /** Accepts IANA names only: PostgreSQL reads an offset such as "+05:00" with the opposite sign. */
 export function isTimeZone(name: string): boolean {
   if (name !== 'UTC' && !/^[A-Za-z]+\/[A-Za-z_/-]+$/.test(name)) return false;
-  return !Number.isNaN(tzOffset(name, new Date(0)));
+  return !Number.isNaN(getOffsetMinutes(name, new Date(0)));
 }
