@@ -2,7 +2,7 @@ import { formatCount } from '@siltline/domain/text';
 import type { ReactElement } from 'react';
 import { Pressable, Text } from 'react-native';
 import { useAppNavigation } from '../navigation/param-list';
-import { useSyncStatus } from '../sync';
+import { useAccountState } from '../sync';
 import { usePalette } from '../theme/use-palette';
 import { Icon } from './Icon';
 
@@ -10,7 +10,8 @@ import { Icon } from './Icon';
 export function SyncBanner(): ReactElement | null {
   const navigation = useAppNavigation();
   const { tones } = usePalette();
-  const { isOnline, attentionCount } = useSyncStatus();
+  const isOnline = useAccountState((state) => state.isOnline);
+  const attentionCount = useAccountState((state) => state.attentionCount);
   const needsAttention = attentionCount > 0;
   if (isOnline && !needsAttention) return null;
 

@@ -1,4 +1,4 @@
-import { useAccount, useSyncStatus } from '../sync';
+import { useAccount, useFirstSyncStatus } from '../sync';
 import type { EmptyStateProps } from './ScreenStates';
 
 interface SyncedListProps {
@@ -10,7 +10,7 @@ interface SyncedListProps {
 /** `ListScreen` props that sync on a pull, and show `empty` only after the first sync has finished. */
 export function useSyncedList(empty: EmptyStateProps): SyncedListProps {
   const { syncNow } = useAccount();
-  const { hasCompletedFirstSync, isSyncing, errorMessage } = useSyncStatus();
+  const { isComplete, isRunning, errorMessage } = useFirstSyncStatus();
   const notDownloadedState: EmptyStateProps = {
     icon: 'cloud-download-outline',
     title: 'Your records are not on this phone yet',
@@ -18,8 +18,8 @@ export function useSyncedList(empty: EmptyStateProps): SyncedListProps {
     action: { label: 'Try again', onPress: syncNow },
   };
   return {
-    empty: hasCompletedFirstSync ? empty : notDownloadedState,
-    isLoading: !hasCompletedFirstSync && isSyncing,
+    empty: isComplete ? empty : notDownloadedState,
+    isLoading: isRunning,
     onRefresh: syncNow,
   };
 }

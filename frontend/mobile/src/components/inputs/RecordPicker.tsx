@@ -45,8 +45,12 @@ export function RecordPicker<Name extends ResourceName>(
   const palette = usePalette();
   const definition = getDefinition(resource);
   const [query, setQuery] = useState('');
-  const matches = useRecordSearch(resource, useRecords(resource), query);
-  const records = useMemo(() => (filter ? matches.filter(filter) : matches), [matches, filter]);
+  const allRecords = useRecords(resource);
+  const choices = useMemo(
+    () => (filter ? allRecords.filter(filter) : allRecords),
+    [allRecords, filter],
+  );
+  const records = useRecordSearch(resource, choices, query);
 
   function renderRecord(record: RecordOf<Name>): ReactElement {
     const isSelected = selectedIds.includes(record.id);

@@ -1,5 +1,6 @@
 import { formatDrainageAcres, formatLoad } from '@siltline/domain/loads';
 import type { Bmp } from '@siltline/domain/schemas';
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { AppText, ListCard, StatusBadge, SyncBadge, joinDetails } from '../../components';
 import { useOpenRecord } from '../../navigation/use-open-record';
@@ -7,7 +8,7 @@ import { useRecord } from '../../sync';
 import { PollutantFigures } from '../load-factors/PollutantFigures';
 import { useBmpView } from './use-bmp-view';
 
-export function BmpCard({ bmp }: { bmp: Bmp }): ReactElement {
+export const BmpCard = memo(function BmpCard({ bmp }: { bmp: Bmp }): ReactElement {
   const openRecord = useOpenRecord();
   const bmpType = useRecord('bmp-types', bmp.bmpTypeId);
   const view = useBmpView(bmp);
@@ -34,4 +35,4 @@ export function BmpCard({ bmp }: { bmp: Bmp }): ReactElement {
       />
     </ListCard>
   );
-}
+});

@@ -2,6 +2,7 @@ import { buildDueList } from '@siltline/domain/due';
 import type { DuePage, DueQuery } from '@siltline/domain/due';
 import { countOpenWorkItemsByBmpId } from '@siltline/domain/maintenance';
 import { useMemo } from 'react';
+import { useFocusedValue } from '../../navigation/use-focused-value';
 import { useRecords, useSettings, useToday } from '../../sync';
 import { useLoadFactors } from '../load-factors/use-load-factors';
 
@@ -12,7 +13,7 @@ export function useDueList({ order, inspectorId, kind, state, origin }: DueQuery
   const factors = useLoadFactors();
   const settings = useSettings();
   const today = useToday();
-  const inputs = useMemo(
+  const latestInputs = useMemo(
     () => ({
       bmps,
       projects,
@@ -23,6 +24,7 @@ export function useDueList({ order, inspectorId, kind, state, origin }: DueQuery
     }),
     [bmps, projects, workItems, factors, settings, today],
   );
+  const inputs = useFocusedValue(latestInputs);
   return useMemo(
     () => buildDueList(inputs, { order, inspectorId, kind, state, origin }),
     [inputs, order, inspectorId, kind, state, origin],

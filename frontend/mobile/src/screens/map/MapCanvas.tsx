@@ -8,7 +8,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components';
 import { useDependencies } from '../../dependencies';
 import type { BaseMap, MapViewProps } from '../../device/map/types';
-import { useSettings, useSyncStatus } from '../../sync';
+import { useSettings, useAccountState } from '../../sync';
 
 /** Past the zooms of the bundled tiles, whatever the platform has cached is better than nothing. */
 function selectBaseMap(isOnline: boolean, tileUrlTemplate: string | null, zoom: number): BaseMap {
@@ -29,7 +29,7 @@ export function MapCanvas({
   const { MapView } = useDependencies();
   const isFocused = useIsFocused();
   const [zoom, setZoom] = useState(Infinity);
-  const { isOnline } = useSyncStatus();
+  const isOnline = useAccountState((state) => state.isOnline);
   const baseMap = selectBaseMap(isOnline, useSettings().tileUrlTemplate, zoom);
 
   function reportViewport(viewport: Viewport): void {

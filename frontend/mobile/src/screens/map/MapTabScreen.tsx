@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { LoadingState } from '../../components';
-import { useSyncStatus } from '../../sync';
+import { useFirstSyncStatus } from '../../sync';
 import { OrganizationMap } from './OrganizationMap';
 import { useMapRecords, usePlacementSet } from './use-map-records';
 
@@ -13,8 +13,7 @@ function IndexedMap(): ReactElement {
 }
 
 export function MapTabScreen(): ReactElement {
-  const { hasCompletedFirstSync, isSyncing } = useSyncStatus();
-  return isSyncing && !hasCompletedFirstSync ? (
+  return useFirstSyncStatus().isRunning ? (
     <LoadingState message="Downloading your agency's records…" />
   ) : (
     <IndexedMap />

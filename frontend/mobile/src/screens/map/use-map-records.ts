@@ -5,11 +5,10 @@ import {
   listPlacements,
 } from '@siltline/domain/map';
 import type { MapRecords, PlacementSet } from '@siltline/domain/map';
-import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
+import { useFocusedValue } from '../../navigation/use-focused-value';
 import { useRecords, useToday } from '../../sync';
 
-/** Follows the store only while the screen is focused, so that saves elsewhere cost nothing. */
 export function useMapRecords(): MapRecords {
   const projects = useRecords('projects');
   const bmps = useRecords('bmps');
@@ -21,11 +20,7 @@ export function useMapRecords(): MapRecords {
     () => ({ projects, bmps, complaints, bmpTypes, workItems, today }),
     [projects, bmps, complaints, bmpTypes, workItems, today],
   );
-
-  const isFocused = useIsFocused();
-  const [records, setRecords] = useState(latestRecords);
-  if (isFocused && records !== latestRecords) setRecords(latestRecords);
-  return records;
+  return useFocusedValue(latestRecords);
 }
 
 /** Keeps its indexes until a record is added, moved or removed. */

@@ -1,9 +1,14 @@
 import type { Project } from '@siltline/domain/schemas';
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { ListCard, StatusBadge, SyncBadge, getRecordSubtitle } from '../../components';
 import { useOpenRecord } from '../../navigation/use-open-record';
 
-export function ProjectCard({ project }: { project: Project }): ReactElement {
+export const ProjectCard = memo(function ProjectCard({
+  project,
+}: {
+  project: Project;
+}): ReactElement {
   const openRecord = useOpenRecord();
   return (
     <ListCard
@@ -18,4 +23,4 @@ export function ProjectCard({ project }: { project: Project }): ReactElement {
       onPress={() => openRecord('projects', project.id)}
     />
   );
-}
+});

@@ -1,6 +1,6 @@
 import { PROJECT_STATUSES } from '@siltline/domain/schemas';
 import type { ProjectStatus } from '@siltline/domain/schemas';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import {
   Chip,
@@ -49,6 +49,21 @@ export function ProjectsTabScreen(): ReactElement {
         },
   );
 
+  // A keystroke in the search does not render the chips again.
+  const filterChips = useMemo(
+    () => (
+      <ChipGroup options={STATUS_OPTIONS} value={status} onChange={setStatus}>
+        <Chip
+          label="Assigned to me"
+          icon="person-outline"
+          isSelected={isAssignedOnly}
+          onPress={() => setIsAssignedOnly(!isAssignedOnly)}
+        />
+      </ChipGroup>
+    ),
+    [status, isAssignedOnly],
+  );
+
   return (
     <ListScreen
       {...listProps}
@@ -60,18 +75,7 @@ export function ProjectsTabScreen(): ReactElement {
         setupSteps.some((step) => !step.isComplete) && <SetupCard steps={setupSteps} />
       }
       search={{ placeholder: 'Search name or permit', value: query, onChange: setQuery }}
-      filters={
-        hasProjects && (
-          <ChipGroup options={STATUS_OPTIONS} value={status} onChange={setStatus}>
-            <Chip
-              label="Assigned to me"
-              icon="person-outline"
-              isSelected={isAssignedOnly}
-              onPress={() => setIsAssignedOnly(!isAssignedOnly)}
-            />
-          </ChipGroup>
-        )
-      }
+      filters={hasProjects && filterChips}
       action={canCreate ? { label: 'Add project', onPress: openForm } : undefined}
     />
   );

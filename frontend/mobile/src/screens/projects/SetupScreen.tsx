@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Badge, ListCard, Screen } from '../../components';
 import { useAppNavigation } from '../../navigation/param-list';
 import type { AppNavigation } from '../../navigation/param-list';
-import { useCurrentUser, useRecords, useSyncStatus } from '../../sync';
+import { useCurrentUser, useRecords, useFirstSyncStatus } from '../../sync';
 
 const STEP_OPENERS: Record<SetupResource, (navigation: AppNavigation) => void> = {
   'bmp-types': (navigation) => navigation.navigate('BmpTypes'),
@@ -17,7 +17,7 @@ const STEP_OPENERS: Record<SetupResource, (navigation: AppNavigation) => void> =
 /** Empty for anyone but an administrator, and until the first sync has shown what exists. */
 export function useSetupSteps(): SetupStep[] {
   const { role } = useCurrentUser();
-  const { hasCompletedFirstSync } = useSyncStatus();
+  const firstSync = useFirstSyncStatus();
   const recordsByResource = {
     'bmp-types': useRecords('bmp-types'),
     'loading-rates': useRecords('loading-rates'),
@@ -25,7 +25,7 @@ export function useSetupSteps(): SetupStep[] {
     projects: useRecords('projects'),
     users: useRecords('users'),
   };
-  if (role !== 'admin' || !hasCompletedFirstSync) return [];
+  if (role !== 'admin' || !firstSync.isComplete) return [];
   return listSetupSteps((resource) => recordsByResource[resource].length);
 }
 

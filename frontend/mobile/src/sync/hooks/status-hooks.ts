@@ -14,6 +14,23 @@ export function useSyncStatus(): SyncStatus {
   return useAccountState(useShallow(selectSyncStatus));
 }
 
+interface FirstSyncStatus {
+  isComplete: boolean;
+  isRunning: boolean;
+  errorMessage: string | null;
+}
+
+function selectFirstSyncStatus(state: AccountState): FirstSyncStatus {
+  return state.hasCompletedFirstSync
+    ? { isComplete: true, isRunning: false, errorMessage: null }
+    : { isComplete: false, isRunning: state.isSyncing, errorMessage: state.errorMessage };
+}
+
+/** Unlike `useSyncStatus`, it does not render a mounted screen again with each later save or sync. */
+export function useFirstSyncStatus(): FirstSyncStatus {
+  return useAccountState(useShallow(selectFirstSyncStatus));
+}
+
 /** A record is synced only when all its photos are on the server too. */
 export function useSyncState(id: string): SyncState {
   return useAccountState((state) => state.syncStatesById.get(id) ?? 'synced');
