@@ -4,6 +4,7 @@ import {
   createOffice,
   enterText,
   press,
+  pressBack,
   pressInOrder,
   screen,
   startPhone,
@@ -108,6 +109,22 @@ describe('reports', () => {
     await phone.setOnline(true);
 
     expect(screen.getByText('Rain garden')).toBeVisible();
+  });
+
+  it('recalculates an open report once a queued change is sent', async () => {
+    const phone = await startPhone((await createOfficeWithBmps()).office);
+    phone.setFault((requestLine) => (requestLine.startsWith('PATCH') ? 'server_error' : null));
+    await pressInOrder('More', 'BMP types', 'Bioretention');
+    await enterText('Sediment removal', '50');
+    await pressInOrder('Save', 'Save change');
+    await pressBack();
+    await press('Reports');
+    expect(screen.getByText(/without 1 unsent change/)).toBeVisible();
+
+    phone.setFault(() => null);
+    await phone.syncNow();
+
+    expect(screen.getByLabelText('Sediment credit: 800.0 lb/yr')).toBeVisible();
   });
 
   it('refuses a start after the end at its field', async () => {

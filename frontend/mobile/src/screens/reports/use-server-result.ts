@@ -1,7 +1,7 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { ConnectionError } from '@siltline/api-client';
 import type { ReportQuery } from '@siltline/domain/reports';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { getErrorMessage, useAccount, useAccountState, useApiClient } from '../../sync';
 
 interface SavedResult<Value> {
@@ -21,11 +21,16 @@ export interface ServerResult<Value> extends ResultState<Value> {
   reload: () => Promise<void>;
 }
 
-/** Reads `path` whenever the screen gains focus or the connection changes, and keeps its last result. */
+/**
+ * Reads `path` whenever the screen gains focus, the connection changes or the last queued change is
+ * sent, and keeps its last result.
+ */
 export function useServerResult<Value>(path: string, query: ReportQuery = {}): ServerResult<Value> {
   const apiClient = useApiClient();
   const { loadCachedResult, saveCachedResult } = useAccount();
   const isOnline = useAccountState((account) => account.isOnline);
+  const hasUnsentChanges = useAccountState((account) => account.pendingCount > 0);
+  const isFocused = useIsFocused();
   const [state, setState] = useState<ResultState<Value>>({ result: null, status: 'loading' });
   const requestCount = useRef(0);
   const queryText = JSON.stringify(query);
@@ -54,6 +59,8 @@ export function useServerResult<Value>(path: string, query: ReportQuery = {}): S
     }
   }, [apiClient, isOnline, loadCachedResult, path, queryText, saveCachedResult]);
 
-  useFocusEffect(useCallback(() => void reload(), [reload]));
+  useEffect(() => {
+    if (isFocused) void reload();
+  }, [isFocused, hasUnsentChanges, reload]);
   return { ...state, reload };
 }
