@@ -7,16 +7,18 @@ import {
   isInService,
   sumAmounts,
 } from '../src/credits';
+import { toDecimal } from '../src/loads';
 import { FACTORS, bmpsArbitrary, consistentBmpsArbitrary, createBmp } from './drainage-fixtures';
 
 const DATE = '2026-06-15';
 
+const toNumber = (amount) => toDecimal(amount).toNumber();
 const createNetwork = (bmps) => createDrainageNetwork(bmps, FACTORS);
 const getCredits = (bmps) => calculateCredits(createNetwork(bmps), DATE);
 const getTotals = (bmps) => sumAmounts(getCredits(bmps).values());
-const getSedimentTotal = (bmps) => getTotals(bmps).totalLb.sediment.toNumber();
+const getSedimentTotal = (bmps) => toNumber(getTotals(bmps).totalLb.sediment);
 const getSedimentAtRisk = (bmps, id) =>
-  calculateCreditsAtRisk(createNetwork(bmps), DATE).get(id).sediment.toNumber();
+  toNumber(calculateCreditsAtRisk(createNetwork(bmps), DATE).get(id).sediment);
 
 function createSeries(pondAcres, bioretentionFields = {}) {
   return [
@@ -53,7 +55,7 @@ describe('calculateCredits', () => {
       createBmp(`bmp-${index}`, { drainageAcres: 0.05 }),
     );
 
-    expect(getTotals(bmps).totalLb.phosphorus.toString()).toBe('48');
+    expect(toDecimal(getTotals(bmps).totalLb.phosphorus).toString()).toBe('48');
   });
 
   it('subtracts a credit that lies upstream of a removed BMP', () => {
@@ -67,11 +69,11 @@ describe('calculateCredits', () => {
   it('keeps the downstream credit known when the upstream credit is unknown', () => {
     const { totalLb, unknownCount } = getTotals(createSeries(10, { landUse: null }));
 
-    expect([totalLb.sediment.toNumber(), unknownCount]).toEqual([4800, 1]);
+    expect([toNumber(totalLb.sediment), unknownCount]).toEqual([4800, 1]);
   });
 
   it('gives no negative credit when the upstream credit exceeds the generated load', () => {
-    expect(getCredits(createSeries(1)).get('pond').sediment.toNumber()).toBe(0);
+    expect(getCredits(createSeries(1)).get('pond').sediment).toBe(0n);
   });
 
   it('credits the BMPs of a cycle as if they were not linked', () => {
@@ -117,7 +119,7 @@ describe('credit at risk', () => {
 
     const riskLb = calculateGroupCreditAtRisk(createNetwork(createSeries(10)), DATE, bmpIds);
 
-    expect(riskLb.sediment.toNumber()).toBe(5344);
+    expect(toNumber(riskLb.sediment)).toBe(5344);
   });
 
   it('equals the fall in a recalculated total, also in an inconsistent network', () => {

@@ -4,6 +4,7 @@ import type { Dashboard } from '@siltline/domain/reports';
 import type { Actor } from '../auth/actor';
 import { readClock } from '../changes/clock';
 import { Database } from '../database/database';
+import { BmpInventoryCache } from './inventory-cache';
 import { readDashboardInputs } from './queries/dashboard';
 
 /** Every user lands on the dashboard, so its result is reused until the next write or the next day. */
@@ -14,7 +15,10 @@ export class DashboardService {
     { version: string; dashboard: Dashboard }
   >();
 
-  constructor(private readonly database: Database) {}
+  constructor(
+    private readonly database: Database,
+    private readonly inventoryCache: BmpInventoryCache,
+  ) {}
 
   getDashboard(actor: Actor): Promise<Dashboard> {
     const { organizationId, settings, today } = actor;
@@ -24,7 +28,8 @@ export class DashboardService {
       const cached = this.resultsByOrganizationId.get(organizationId);
       if (cached?.version === version) return { ...cached.dashboard, generatedAt: now };
 
-      const dashboard = calculateDashboard(await readDashboardInputs(store, actor), settings, now);
+      const inputs = await readDashboardInputs(store, actor, this.inventoryCache);
+      const dashboard = calculateDashboard(inputs, settings, now);
       this.resultsByOrganizationId.set(organizationId, { version, dashboard });
       return dashboard;
     });

@@ -18,7 +18,6 @@ import { buildFees, readBonds } from './queries/finance';
 import { buildChecklistFindings } from './queries/findings';
 import { readIncompleteRecords } from './queries/incomplete-records';
 import { buildInspectionLog } from './queries/inspections';
-import { readBmpInventory } from './queries/inventory';
 import { readLoadChanges } from './queries/load-changes';
 import type { ReportScope } from './queries/scope';
 import { readInspectedSites, readWorkloadInputs } from './queries/sites';
@@ -28,7 +27,7 @@ import type { BatchedPage, SqlTable } from './queries/sql-table';
 type ReportSource = (scope: ReportScope) => SqlTable | Promise<ReportData>;
 
 function createInventorySource(calculateReport: typeof calculateBmpLoads): ReportSource {
-  return async (scope) => calculateReport(await readBmpInventory(scope.store), scope);
+  return async (scope) => calculateReport(await scope.readInventory(), scope);
 }
 
 const REPORT_SOURCES: Record<ReportType, ReportSource> = {
@@ -52,11 +51,7 @@ const REPORT_SOURCES: Record<ReportType, ReportSource> = {
       readReportPage(reportType, { ...scope, parameters: { ...scope.parameters, groupBy } }, {}),
     ),
   'missing-data': async (scope) =>
-    calculateMissingData(
-      await readBmpInventory(scope.store),
-      await readIncompleteRecords(scope),
-      scope,
-    ),
+    calculateMissingData(await scope.readInventory(), await readIncompleteRecords(scope), scope),
   'load-changes': readLoadChanges,
 };
 

@@ -11,6 +11,8 @@ import type { Actor } from '../auth/actor';
 import { splitIntoBatches } from '../database/batches';
 import { Database } from '../database/database';
 import { fileReport } from './file-report';
+import { BmpInventoryCache } from './inventory-cache';
+import { createReportScope } from './queries/scope';
 import { getSnapshot, listSnapshots, readSnapshotContent } from './queries/snapshots';
 import { ROW_BATCH_SIZE } from './queries/sql-table';
 import { encodeReport, parseFormat } from './report-encoding';
@@ -18,20 +20,24 @@ import { runReport } from './run-report';
 
 @Injectable()
 export class ReportsService {
-  constructor(private readonly database: Database) {}
+  constructor(
+    private readonly database: Database,
+    private readonly inventoryCache: BmpInventoryCache,
+  ) {}
 
   getReport(actor: Actor, reportType: ReportType, query: unknown): Promise<StreamableFile> {
     const context = parseReportContext(reportType, query, actor.settings, actor.today);
     const selection = parseRowSelection(reportType, context.parameters.groupBy, query);
     const format = parseFormat(reportType, query);
     return this.database.runReadTransaction(actor.organizationId, async (store) => {
-      const report = await runReport(reportType, { ...context, store }, selection);
+      const scope = createReportScope(context, store, this.inventoryCache);
+      const report = await runReport(reportType, scope, selection);
       return encodeReport(report, format, actor.settings);
     });
   }
 
   fileReport(actor: Actor, request: SnapshotRequest): Promise<ReportSnapshot> {
-    return fileReport(this.database, actor, request);
+    return fileReport(this.database, actor, request, this.inventoryCache);
   }
 
   listSnapshots(actor: Actor): Promise<ReportSnapshot[]> {

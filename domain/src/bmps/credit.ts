@@ -1,15 +1,16 @@
-import {
-  ZERO,
-  calculateCreditsAtRisk,
-  createDrainageNetwork,
-  isInService,
-  routeLoads,
-} from '../credits';
-import type { ByPollutant, CreditInputs, DrainageNode } from '../credits';
-import type Big from 'big.js';
+import Big from 'big.js';
+import { calculateCreditsAtRisk, createDrainageNetwork, isInService, routeLoads } from '../credits';
+import type { CreditInputs, DrainageNode, KnownAmounts } from '../credits';
 import { formatDate } from '../dates';
 import type { CalendarDate } from '../dates';
-import { POLLUTANTS, formatDrainageAcres, formatLoad, formatQuantity, roundLoadLb } from '../loads';
+import {
+  POLLUTANTS,
+  formatDrainageAcres,
+  formatLoad,
+  formatQuantity,
+  roundLoadLb,
+  toDecimal,
+} from '../loads';
 import type { LoadFactors, Pollutant } from '../loads';
 import { isRemovedBy } from '../maintenance';
 import type { Bmp } from '../schemas';
@@ -42,17 +43,17 @@ export const CREDIT_AT_RISK_DEFINITION =
 
 function describeSeriesFormula(
   node: DrainageNode,
-  upstreamLb: ByPollutant<Big>,
+  upstreamLb: KnownAmounts,
   { key }: Pollutant,
 ): string | null {
   const generatedLb = node.generatedLb[key];
   const removalFraction = node.removalFraction[key];
-  if (!generatedLb || !removalFraction) return null;
+  if (generatedLb === null || removalFraction === null) return null;
   const generated = `${formatLoad(roundLoadLb(generatedLb))} generated`;
   const removed = `${formatLoad(roundLoadLb(upstreamLb[key]))} removed upstream`;
-  return upstreamLb[key].gt(generatedLb)
+  return upstreamLb[key] > generatedLb
     ? `${removed} leaves nothing of ${generated}`
-    : `(${generated} − ${removed}) × ${formatQuantity(removalFraction.times(100))}%`;
+    : `(${generated} − ${removed}) × ${formatQuantity(toDecimal(removalFraction * 100n))}%`;
 }
 
 function summarizeCredit(
@@ -74,7 +75,10 @@ function findAreaWarning(
   { drainageAcres }: CreditInputs,
   upstreamBmps: CreditInputs[],
 ): string | null {
-  const upstreamAcres = upstreamBmps.reduce((sum, bmp) => sum.plus(bmp.drainageAcres ?? 0), ZERO);
+  const upstreamAcres = upstreamBmps.reduce(
+    (sum, bmp) => sum.plus(bmp.drainageAcres ?? 0),
+    new Big(0),
+  );
   if (drainageAcres === null || upstreamAcres.lte(drainageAcres)) return null;
   return (
     `The BMPs upstream drain ${formatDrainageAcres(upstreamAcres)}, more than this BMP's ` +

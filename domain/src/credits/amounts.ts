@@ -1,47 +1,41 @@
-import Big from 'big.js';
-import { POLLUTANTS } from '../loads/pollutants';
-import type { Pollutant } from '../loads/pollutants';
+import { mapPollutants } from '../loads';
+import type { ByPollutant, FixedPoint, PollutantAmounts } from '../loads';
 
-export type ByPollutant<Value> = Record<Pollutant['key'], Value>;
+export { mapPollutants };
+export type { ByPollutant, PollutantAmounts };
 
-/** Exact lb/yr of each pollutant. `null` means unknown. */
-export type PollutantAmounts = ByPollutant<Big | null>;
+export type KnownAmounts = ByPollutant<FixedPoint>;
 
 export interface PollutantTotals {
-  totalLb: ByPollutant<Big>;
+  totalLb: KnownAmounts;
   itemCount: number;
   /** How many of the summed items have an unknown amount, which `totalLb` leaves out. */
   unknownCount: number;
 }
 
-export const ZERO = new Big(0);
-export const NO_CREDIT: ByPollutant<Big> = { sediment: ZERO, nitrogen: ZERO, phosphorus: ZERO };
+export const NO_CREDIT: KnownAmounts = { sediment: 0n, nitrogen: 0n, phosphorus: 0n };
 
-export function mapPollutants<Value>(
-  getValue: (pollutant: Pollutant) => Value,
-): ByPollutant<Value> {
+export function hasUnknownAmount({ sediment, nitrogen, phosphorus }: PollutantAmounts): boolean {
+  return sediment === null || nitrogen === null || phosphorus === null;
+}
+
+/** Leaves out the unknown ones of `amounts`. */
+export function addKnownAmounts(sum: KnownAmounts, amounts: PollutantAmounts): KnownAmounts {
   return {
-    sediment: getValue(POLLUTANTS[0]),
-    nitrogen: getValue(POLLUTANTS[1]),
-    phosphorus: getValue(POLLUTANTS[2]),
+    sediment: sum.sediment + (amounts.sediment ?? 0n),
+    nitrogen: sum.nitrogen + (amounts.nitrogen ?? 0n),
+    phosphorus: sum.phosphorus + (amounts.phosphorus ?? 0n),
   };
 }
 
-export function hasUnknownAmount(amounts: PollutantAmounts): boolean {
-  return POLLUTANTS.some(({ key }) => amounts[key] === null);
-}
-
 export function createTotals(): PollutantTotals {
-  return { totalLb: { ...NO_CREDIT }, itemCount: 0, unknownCount: 0 };
+  return { totalLb: NO_CREDIT, itemCount: 0, unknownCount: 0 };
 }
 
 export function addToTotals(totals: PollutantTotals, amounts: PollutantAmounts): void {
   totals.itemCount += 1;
   if (hasUnknownAmount(amounts)) totals.unknownCount += 1;
-  for (const { key } of POLLUTANTS) {
-    const amountLb = amounts[key];
-    if (amountLb) totals.totalLb[key] = totals.totalLb[key].plus(amountLb);
-  }
+  totals.totalLb = addKnownAmounts(totals.totalLb, amounts);
 }
 
 export function sumAmounts(items: Iterable<PollutantAmounts>): PollutantTotals {
@@ -50,9 +44,16 @@ export function sumAmounts(items: Iterable<PollutantAmounts>): PollutantTotals {
   return totals;
 }
 
-export function subtractAmounts(
-  minuend: ByPollutant<Big>,
-  subtrahend: ByPollutant<Big>,
-): ByPollutant<Big> {
-  return mapPollutants(({ key }) => minuend[key].minus(subtrahend[key]));
+export function mergeTotals(parts: readonly PollutantTotals[]): PollutantTotals {
+  const totals = createTotals();
+  for (const { totalLb, itemCount, unknownCount } of parts) {
+    totals.totalLb = addKnownAmounts(totals.totalLb, totalLb);
+    totals.itemCount += itemCount;
+    totals.unknownCount += unknownCount;
+  }
+  return totals;
+}
+
+export function subtractAmounts(minuend: KnownAmounts, subtrahend: KnownAmounts): KnownAmounts {
+  return mapPollutants(({ key }) => minuend[key] - subtrahend[key]);
 }

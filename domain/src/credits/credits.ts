@@ -1,19 +1,16 @@
-import Big from 'big.js';
 import type { CalendarDate } from '../dates';
+import { multiplyFixedPoint } from '../loads';
 import { isRemovedBy } from '../maintenance/flags';
 import type { Bmp } from '../schemas';
-import { ZERO, mapPollutants } from './amounts';
-import type { ByPollutant, PollutantAmounts } from './amounts';
+import { NO_CREDIT, addKnownAmounts, mapPollutants } from './amounts';
+import type { KnownAmounts, PollutantAmounts } from './amounts';
 import type { DrainageNetwork, DrainageNode, RoutingInputs } from './network';
-
-/** Each BMP in a series adds digits, so a long series would take quadratic time without a limit. */
-export const MAX_CREDIT_DECIMAL_PLACES = 40;
 
 export interface RoutedLoads {
   /** Holds the working BMPs only. */
   creditsByBmpId: Map<string, PollutantAmounts>;
   /** The sum of all credits upstream. Holds only nodes with a working BMP upstream. */
-  upstreamCreditsByNode: Map<DrainageNode<RoutingInputs>, ByPollutant<Big>>;
+  upstreamCreditsByNode: Map<DrainageNode<RoutingInputs>, KnownAmounts>;
 }
 
 export function isInService(
@@ -25,14 +22,14 @@ export function isInService(
 
 function calculateSeriesCredit(
   node: DrainageNode<RoutingInputs>,
-  upstreamLb: ByPollutant<Big>,
+  upstreamLb: KnownAmounts,
 ): PollutantAmounts {
   return mapPollutants(({ key }) => {
-    const inflowLb = node.generatedLb[key]?.minus(upstreamLb[key]);
+    const generatedLb = node.generatedLb[key];
     const fraction = node.removalFraction[key];
-    if (!inflowLb || !fraction) return null;
-    if (inflowLb.lte(ZERO)) return ZERO;
-    return inflowLb.times(fraction).round(MAX_CREDIT_DECIMAL_PLACES, Big.roundDown);
+    if (generatedLb === null || fraction === null) return null;
+    const inflowLb = generatedLb - upstreamLb[key];
+    return inflowLb > 0n ? multiplyFixedPoint(inflowLb, fraction) : 0n;
   });
 }
 
@@ -46,14 +43,8 @@ export function routeLoads<Inputs extends RoutingInputs>(
 
   function addUpstreamCredit(node: DrainageNode<Inputs> | null, creditLb: PollutantAmounts): void {
     if (!node) return;
-    const sumLb = upstreamCreditsByNode.get(node);
-    upstreamCreditsByNode.set(
-      node,
-      mapPollutants(({ key }) => {
-        const amountLb = creditLb[key] ?? ZERO;
-        return sumLb ? sumLb[key].plus(amountLb) : amountLb;
-      }),
-    );
+    const sumLb = upstreamCreditsByNode.get(node) ?? NO_CREDIT;
+    upstreamCreditsByNode.set(node, addKnownAmounts(sumLb, creditLb));
   }
 
   for (const node of network) {

@@ -1,33 +1,18 @@
-import Big from 'big.js';
-import { calculateGeneratedLb } from '../loads/estimate';
-import type { LoadFactors, LoadInputs } from '../loads/estimate';
-import type { Bmp, BmpType } from '../schemas';
-import { mapPollutants } from './amounts';
-import type { PollutantAmounts } from './amounts';
+import { calculateExactLoads } from '../loads';
+import type { ExactLoads, LoadFactors, LoadInputs } from '../loads';
+import type { Bmp } from '../schemas';
 
 export type RoutingInputs = LoadInputs & Pick<Bmp, 'id' | 'downstreamBmpId'>;
 export type CreditInputs = RoutingInputs & Pick<Bmp, 'status' | 'installDate' | 'removedDate'>;
 
-export interface DrainageNode<Inputs extends RoutingInputs = CreditInputs> {
+export interface DrainageNode<Inputs extends RoutingInputs = CreditInputs> extends ExactLoads {
   bmp: Inputs;
   downstream: DrainageNode<Inputs> | null;
-  generatedLb: PollutantAmounts;
-  /** From 0 to 1. */
-  removalFraction: PollutantAmounts;
-  /** The credit when nothing upstream removes any load. */
-  loadLb: PollutantAmounts;
 }
 
 /** Every BMP, each one before the BMP that it drains into. */
 export type DrainageNetwork<Inputs extends RoutingInputs = CreditInputs> =
   readonly DrainageNode<Inputs>[];
-
-function getRemovalFractions(bmpType?: BmpType): PollutantAmounts {
-  return mapPollutants(({ removalField }) => {
-    const percent = bmpType?.[removalField];
-    return percent == null ? null : new Big(percent).times(0.01);
-  });
-}
 
 /** Kahn's topological sort. */
 function sortUpstreamFirst<Inputs extends RoutingInputs>(
@@ -59,17 +44,9 @@ export function createDrainageNetwork<Inputs extends RoutingInputs>(
   bmps: readonly Inputs[],
   factors: LoadFactors,
 ): DrainageNetwork<Inputs> {
-  const fractionsByTypeId = new Map(
-    [...factors.bmpTypesById].map(([id, bmpType]) => [id, getRemovalFractions(bmpType)]),
-  );
   const nodesById = new Map<string | null, DrainageNode<Inputs>>();
   for (const bmp of bmps) {
-    const removalFraction = fractionsByTypeId.get(bmp.bmpTypeId) ?? getRemovalFractions();
-    const generatedLb = mapPollutants((pollutant) => calculateGeneratedLb(bmp, pollutant, factors));
-    const loadLb = mapPollutants(({ key }) => {
-      const fraction = removalFraction[key];
-      return fraction && (generatedLb[key]?.times(fraction) ?? null);
-    });
+    const { generatedLb, removalFraction, loadLb } = calculateExactLoads(bmp, factors);
     nodesById.set(bmp.id, { bmp, downstream: null, generatedLb, removalFraction, loadLb });
   }
   const nodes = [...nodesById.values()];

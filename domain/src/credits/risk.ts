@@ -1,9 +1,9 @@
-import Big from 'big.js';
 import type { CalendarDate } from '../dates';
-import type { Pollutant } from '../loads/pollutants';
-import { ZERO, mapPollutants, subtractAmounts, sumAmounts } from './amounts';
-import type { ByPollutant, PollutantAmounts } from './amounts';
-import { MAX_CREDIT_DECIMAL_PLACES, calculateCredits, isInService, routeLoads } from './credits';
+import { ONE, multiplyFixedPoint } from '../loads';
+import type { FixedPoint, Pollutant } from '../loads';
+import { mapPollutants, subtractAmounts, sumAmounts } from './amounts';
+import type { KnownAmounts, PollutantAmounts } from './amounts';
+import { calculateCredits, isInService, routeLoads } from './credits';
 import type { RoutedLoads } from './credits';
 import type { DrainageNetwork, DrainageNode } from './network';
 
@@ -12,11 +12,10 @@ import type { DrainageNetwork, DrainageNode } from './network';
  * the next clamped BMP: one whose upstream credits exceed the load that its area generates.
  */
 interface FlowPath {
-  remainingFraction: Big;
-  clampedBmp: { excessLb: Big; removalFraction: Big; outflowPath: FlowPath } | null;
+  remainingFraction: FixedPoint;
+  clampedBmp: { excessLb: FixedPoint; removalFraction: FixedPoint; outflowPath: FlowPath } | null;
 }
 
-const ONE = new Big(1);
 const OUTFALL_PATH: FlowPath = { remainingFraction: ONE, clampedBmp: null };
 
 function traceFlowPaths(
@@ -27,33 +26,32 @@ function traceFlowPaths(
   const paths = new Map<DrainageNode | null, FlowPath>();
   for (const node of [...network].reverse()) {
     const upstreamLb = upstreamCreditsByNode.get(node)?.[key];
-    if (!upstreamLb) continue;
+    if (upstreamLb === undefined) continue;
     const outflowPath = paths.get(node.downstream) ?? OUTFALL_PATH;
     const generatedLb = node.generatedLb[key];
     const removalFraction = node.removalFraction[key];
-    if (!generatedLb || !removalFraction || !creditsByBmpId.has(node.bmp.id)) {
+    if (generatedLb === null || removalFraction === null || !creditsByBmpId.has(node.bmp.id)) {
       paths.set(node, outflowPath);
-    } else if (upstreamLb.gt(generatedLb)) {
-      const clampedBmp = { excessLb: upstreamLb.minus(generatedLb), removalFraction, outflowPath };
+    } else if (upstreamLb > generatedLb) {
+      const clampedBmp = { excessLb: upstreamLb - generatedLb, removalFraction, outflowPath };
       paths.set(node, { remainingFraction: ONE, clampedBmp });
     } else {
-      const remainingFraction = ONE.minus(removalFraction)
-        .times(outflowPath.remainingFraction)
-        .round(MAX_CREDIT_DECIMAL_PLACES);
+      const remainingFraction = multiplyFixedPoint(
+        ONE - removalFraction,
+        outflowPath.remainingFraction,
+      );
       paths.set(node, { remainingFraction, clampedBmp: outflowPath.clampedBmp });
     }
   }
   return paths;
 }
 
-function calculateDischargeLb(extraLoadLb: Big, path: FlowPath): Big {
-  let loadLb = extraLoadLb.times(path.remainingFraction);
-  for (let bmp = path.clampedBmp; bmp && loadLb.gt(ZERO); bmp = bmp.outflowPath.clampedBmp) {
-    const treatableLb = loadLb.gt(bmp.excessLb) ? loadLb.minus(bmp.excessLb) : ZERO;
-    loadLb = loadLb
-      .minus(treatableLb.times(bmp.removalFraction))
-      .times(bmp.outflowPath.remainingFraction)
-      .round(MAX_CREDIT_DECIMAL_PLACES);
+function calculateDischargeLb(extraLoadLb: FixedPoint, path: FlowPath): FixedPoint {
+  let loadLb = multiplyFixedPoint(extraLoadLb, path.remainingFraction);
+  for (let bmp = path.clampedBmp; bmp && loadLb > 0n; bmp = bmp.outflowPath.clampedBmp) {
+    const treatableLb = loadLb > bmp.excessLb ? loadLb - bmp.excessLb : 0n;
+    const outflowLb = loadLb - multiplyFixedPoint(treatableLb, bmp.removalFraction);
+    loadLb = multiplyFixedPoint(outflowLb, bmp.outflowPath.remainingFraction);
   }
   return loadLb;
 }
@@ -75,7 +73,7 @@ export function calculateCreditsAtRisk(
     const riskLb = mapPollutants(({ key }) => {
       const extraLoadLb = creditLb[key];
       const path = paths[key].get(downstream) ?? OUTFALL_PATH;
-      return extraLoadLb && calculateDischargeLb(extraLoadLb, path);
+      return extraLoadLb === null ? null : calculateDischargeLb(extraLoadLb, path);
     });
     risksByBmpId.set(bmp.id, riskLb);
   }
@@ -87,7 +85,7 @@ export function calculateGroupCreditAtRisk(
   network: DrainageNetwork,
   date: CalendarDate,
   bmpIds: ReadonlySet<string>,
-): ByPollutant<Big> {
+): KnownAmounts {
   const { creditsByBmpId } = routeLoads(
     network,
     (bmp) => isInService(bmp, date) && !bmpIds.has(bmp.id),

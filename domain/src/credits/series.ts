@@ -2,10 +2,8 @@
  * Most BMPs are in no series, and their credit is their load. Calculating those one at a time, and
  * keeping a network of the others only, bounds the memory that a large inventory needs.
  */
-import Big from 'big.js';
-import { calculateLoadLb } from '../loads/estimate';
-import type { LoadFactors, LoadInputs } from '../loads/estimate';
-import { mapPollutants } from './amounts';
+import { calculateExactLoads } from '../loads';
+import type { LoadFactors, LoadInputs } from '../loads';
 import type { PollutantAmounts } from './amounts';
 import { createDrainageNetwork } from './network';
 import type { DrainageNetwork, RoutingInputs } from './network';
@@ -19,24 +17,6 @@ export interface CreditModel<Inputs extends RoutingInputs> {
   calculateLoads: LoadCalculator;
 }
 
-/** Loads are proportional to area, so those of one acre are kept for each type and land use. */
-export function createLoadCalculator(factors: LoadFactors): LoadCalculator {
-  const calculateLoads: LoadCalculator = (bmp) =>
-    mapPollutants((pollutant) => calculateLoadLb(bmp, pollutant, factors));
-  const loadsPerAcre = new Map<string, PollutantAmounts>();
-  return (bmp) => {
-    if (bmp.drainageAcres === null || bmp.additionalLandUses.length > 0) return calculateLoads(bmp);
-    const cacheKey = `${bmp.bmpTypeId} ${bmp.landUse ?? ''}`;
-    let acreLb = loadsPerAcre.get(cacheKey);
-    if (!acreLb) {
-      acreLb = calculateLoads({ ...bmp, drainageAcres: 1 });
-      loadsPerAcre.set(cacheKey, acreLb);
-    }
-    const acres = new Big(bmp.drainageAcres);
-    return mapPollutants(({ key }) => acreLb[key]?.times(acres) ?? null);
-  };
-}
-
 export function createCreditModel<Inputs extends RoutingInputs>(
   bmps: readonly Inputs[],
   factors: LoadFactors,
@@ -47,6 +27,6 @@ export function createCreditModel<Inputs extends RoutingInputs>(
   return {
     seriesNetwork: createDrainageNetwork(bmps.filter(isInSeries), factors),
     standaloneBmps: bmps.filter((bmp) => !isInSeries(bmp)),
-    calculateLoads: createLoadCalculator(factors),
+    calculateLoads: (bmp) => calculateExactLoads(bmp, factors).loadLb,
   };
 }

@@ -3,7 +3,7 @@ import { calculateCredits, createCreditModel, isInService, sumAmounts } from '..
 import type { CreditInputs, PollutantAmounts, PollutantTotals } from '../credits';
 import { selectConnectedBmps } from '../bmps';
 import type { CalendarDate } from '../dates';
-import { POLLUTANTS, createLoadFactors, roundExactLoad } from '../loads';
+import { POLLUTANTS, createLoadFactors, roundLoadLb, subtractRoundedLoads } from '../loads';
 import type { LoadFactors, Pollutant } from '../loads';
 import { countDaysUntilDue } from '../maintenance';
 import type { MaintenanceInputs } from '../maintenance';
@@ -116,13 +116,13 @@ export function previewFactorChange(
   return {
     affectedBmpCount: affectedBmps.length,
     totals: POLLUTANTS.map(({ key, label }) => {
-      const beforeLb = roundExactLoad(before.totalLb[key].plus(others.totalLb[key]));
-      const afterLb = roundExactLoad(after.totalLb[key].plus(others.totalLb[key]));
+      const beforeLb = before.totalLb[key] + others.totalLb[key];
+      const afterLb = after.totalLb[key] + others.totalLb[key];
       return {
         label,
-        beforeLb: beforeLb.toNumber(),
-        afterLb: afterLb.toNumber(),
-        changeLb: afterLb.minus(beforeLb).toNumber(),
+        beforeLb: roundLoadLb(beforeLb),
+        afterLb: roundLoadLb(afterLb),
+        changeLb: roundLoadLb(subtractRoundedLoads(afterLb, beforeLb)),
       };
     }),
     unknownCountChange: after.unknownCount - before.unknownCount,

@@ -1,8 +1,10 @@
 import Big from 'big.js';
 import type { BaseRecord, Bmp, BmpType, BmpView, LoadingRate } from '../schemas';
 import { groupDigits, normalizeText } from '../text';
-import { POLLUTANTS } from './pollutants';
-import type { Pollutant } from './pollutants';
+import { createRounder, multiplyFixedPoint, toFixedPoint } from './fixed-point';
+import type { FixedPoint } from './fixed-point';
+import { mapPollutants } from './pollutants';
+import type { Pollutant, PollutantAmounts } from './pollutants';
 
 export type DrainageArea = Pick<Bmp, 'drainageAcres' | 'landUse' | 'additionalLandUses'>;
 export type LoadInputs = DrainageArea & Pick<Bmp, 'bmpTypeId'>;
@@ -13,20 +15,35 @@ export interface LoadFactors {
   bmpTypesById: ReadonlyMap<string, BmpType>;
   /** Keyed by `normalizeText(landUse)`. */
   ratesByLandUse: ReadonlyMap<string, RateValues>;
-  /** The same rates as decimals, parsed once. */
-  exactRatesByLandUse: ReadonlyMap<string, ExactRates>;
+  /** The same rates in lb/ac/yr, converted once. */
+  exactRatesByLandUse: ReadonlyMap<string, PollutantAmounts>;
+  removalFractionsByTypeId: ReadonlyMap<string, PollutantAmounts>;
+}
+
+/** An amount is `null` when one of its inputs is unknown. */
+export interface ExactLoads {
+  /** What the drainage area generates. */
+  generatedLb: PollutantAmounts;
+  /** From 0 to 1. */
+  removalFraction: PollutantAmounts;
+  /** What the BMP removes on its own. */
+  loadLb: PollutantAmounts;
 }
 
 type RateValues = Omit<LoadingRate, keyof BaseRecord>;
-type ExactRates = Record<Pollutant['rateField'], Big | null>;
 
-function parseRates({ sedimentLbAcYr, nLbAcYr, pLbAcYr }: RateValues): ExactRates {
-  const parseRate = (rate: number | null): Big | null => (rate == null ? null : new Big(rate));
-  return {
-    sedimentLbAcYr: parseRate(sedimentLbAcYr),
-    nLbAcYr: parseRate(nLbAcYr),
-    pLbAcYr: parseRate(pLbAcYr),
-  };
+const UNKNOWN_AMOUNTS: PollutantAmounts = mapPollutants(() => null);
+
+function parseRates(rate: RateValues): PollutantAmounts {
+  return mapPollutants(({ rateField }) =>
+    rate[rateField] == null ? null : toFixedPoint(rate[rateField]),
+  );
+}
+
+function parseRemovalFractions(bmpType: BmpType): PollutantAmounts {
+  return mapPollutants(({ removalField }) =>
+    bmpType[removalField] == null ? null : toFixedPoint(bmpType[removalField]) / 100n,
+  );
 }
 
 export function createLoadFactors(
@@ -38,6 +55,9 @@ export function createLoadFactors(
     ratesByLandUse: new Map(loadingRates.map((rate) => [normalizeText(rate.landUse), rate])),
     exactRatesByLandUse: new Map(
       loadingRates.map((rate) => [normalizeText(rate.landUse), parseRates(rate)]),
+    ),
+    removalFractionsByTypeId: new Map(
+      bmpTypes.map((bmpType) => [bmpType.id, parseRemovalFractions(bmpType)]),
     ),
   };
 }
@@ -61,50 +81,47 @@ export function splitDrainageArea(area: DrainageArea): { landUse: string | null;
     : parts;
 }
 
-/** The exact lb/yr that the drainage area generates, or `null` when an input is unknown. */
-export function calculateGeneratedLb(
-  area: DrainageArea,
-  pollutant: Pollutant,
-  factors: LoadFactors,
-): Big | null {
-  let generatedLb: Big | null = null;
-  for (const { landUse, acres } of splitDrainageArea(area)) {
-    const rate = factors.exactRatesByLandUse.get(normalizeText(landUse ?? ''))?.[
-      pollutant.rateField
-    ];
-    if (rate == null) return null;
-    const partLb = acres.times(rate);
-    generatedLb = generatedLb ? partLb.plus(generatedLb) : partLb;
-  }
-  return generatedLb;
+function multiplyAmounts(first: FixedPoint | null, second: FixedPoint | null): FixedPoint | null {
+  return first === null || second === null ? null : multiplyFixedPoint(first, second);
 }
 
-/** The exact lb/yr that the BMP removes on its own, or `null` when an input is unknown. */
-export function calculateLoadLb(
-  bmp: LoadInputs,
-  pollutant: Pollutant,
-  factors: LoadFactors,
-): Big | null {
-  const removalPercent = factors.bmpTypesById.get(bmp.bmpTypeId)?.[pollutant.removalField];
-  if (removalPercent == null) return null;
-  return calculateGeneratedLb(bmp, pollutant, factors)?.times(removalPercent).times(0.01) ?? null;
+function addAmounts(first: FixedPoint | null, second: FixedPoint | null): FixedPoint | null {
+  return first === null || second === null ? null : first + second;
+}
+
+function calculateGeneratedLb(area: DrainageArea, factors: LoadFactors): PollutantAmounts {
+  const parts = splitDrainageArea(area).map(({ landUse, acres }) => {
+    const rates = factors.exactRatesByLandUse.get(normalizeText(landUse ?? '')) ?? UNKNOWN_AMOUNTS;
+    const exactAcres = toFixedPoint(acres);
+    return mapPollutants(({ key }) => multiplyAmounts(exactAcres, rates[key]));
+  });
+  if (parts.length === 0) return UNKNOWN_AMOUNTS;
+  return parts.reduce((sum, part) => mapPollutants(({ key }) => addAmounts(sum[key], part[key])));
+}
+
+export function calculateExactLoads(bmp: LoadInputs, factors: LoadFactors): ExactLoads {
+  const generatedLb = calculateGeneratedLb(bmp, factors);
+  const removalFraction = factors.removalFractionsByTypeId.get(bmp.bmpTypeId) ?? UNKNOWN_AMOUNTS;
+  const loadLb = mapPollutants(({ key }) =>
+    multiplyAmounts(generatedLb[key], removalFraction[key]),
+  );
+  return { generatedLb, removalFraction, loadLb };
 }
 
 /** Rounds half up to 0.1 lb/yr. */
-export function roundExactLoad(loadLb: Big): Big {
-  return loadLb.round(1, Big.roundHalfUp);
-}
+export const roundLoadLb = createRounder(1);
 
-export function roundLoadLb(loadLb: Big | null): number | null {
-  return loadLb && roundExactLoad(loadLb).toNumber();
+/** The difference of two totals as they are displayed, so that the displayed figures add up. */
+export function subtractRoundedLoads(totalLb: FixedPoint, earlierLb: FixedPoint): FixedPoint {
+  return toFixedPoint(roundLoadLb(totalLb)) - toFixedPoint(roundLoadLb(earlierLb));
 }
 
 export function estimateLoads(bmp: LoadInputs, factors: LoadFactors): BmpLoads {
-  const [sediment, nitrogen, phosphorus] = POLLUTANTS;
+  const { sediment, nitrogen, phosphorus } = calculateExactLoads(bmp, factors).loadLb;
   return {
-    loadSedimentLb: roundLoadLb(calculateLoadLb(bmp, sediment, factors)),
-    loadNLb: roundLoadLb(calculateLoadLb(bmp, nitrogen, factors)),
-    loadPLb: roundLoadLb(calculateLoadLb(bmp, phosphorus, factors)),
+    loadSedimentLb: roundLoadLb(sediment),
+    loadNLb: roundLoadLb(nitrogen),
+    loadPLb: roundLoadLb(phosphorus),
   };
 }
 

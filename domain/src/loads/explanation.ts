@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { formatList, normalizeText } from '../text';
-import { calculateLoadLb, formatQuantity, roundLoadLb, splitDrainageArea } from './estimate';
+import { calculateExactLoads, formatQuantity, roundLoadLb, splitDrainageArea } from './estimate';
 import type { LoadFactors, LoadInputs } from './estimate';
 import { POLLUTANTS } from './pollutants';
 import type { Pollutant } from './pollutants';
@@ -67,12 +67,13 @@ export function listMissingLoadInputs(bmp: LoadInputs, factors: LoadFactors): st
 }
 
 export function explainLoads(bmp: LoadInputs, factors: LoadFactors): LoadExplanation {
+  const exactLoads = calculateExactLoads(bmp, factors);
   const lines = POLLUTANTS.map((pollutant): LoadLine => {
-    const loadLb = calculateLoadLb(bmp, pollutant, factors);
+    const loadLb = exactLoads.loadLb[pollutant.key];
     return {
       label: pollutant.label,
       loadLb: roundLoadLb(loadLb),
-      formula: loadLb && describeFormula(bmp, pollutant, factors),
+      formula: loadLb === null ? null : describeFormula(bmp, pollutant, factors),
     };
   });
   return { lines, missingInputs: listMissingLoadInputs(bmp, factors) };

@@ -1,3 +1,4 @@
 export * from './estimate';
 export * from './explanation';
+export * from './fixed-point';
 export * from './pollutants';

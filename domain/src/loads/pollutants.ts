@@ -1,3 +1,5 @@
+import type { FixedPoint } from './fixed-point';
+
 /** The three pollutants, with the record fields that hold each one's inputs and results. */
 export const POLLUTANTS = [
   {
@@ -27,3 +29,17 @@ export const POLLUTANTS = [
 ] as const;
 
 export type Pollutant = (typeof POLLUTANTS)[number];
+export type ByPollutant<Value> = Record<Pollutant['key'], Value>;
+
+/** An exact amount of each pollutant, usually in lb/yr. `null` means unknown. */
+export type PollutantAmounts = ByPollutant<FixedPoint | null>;
+
+export function mapPollutants<Value>(
+  getValue: (pollutant: Pollutant) => Value,
+): ByPollutant<Value> {
+  return {
+    sediment: getValue(POLLUTANTS[0]),
+    nitrogen: getValue(POLLUTANTS[1]),
+    phosphorus: getValue(POLLUTANTS[2]),
+  };
+}

@@ -4,7 +4,7 @@ export * from './calculations/bonds';
 export * from './calculations/dashboard';
 export * from './calculations/inspection-frequency';
 export * from './calculations/inspection-workload';
-export { describeUnknownLoads } from './calculations/inventory';
+export { compareBmps, describeUnknownLoads, getInventoryFactors } from './calculations/inventory';
 export type { BmpInventory, InventoryBmp } from './calculations/inventory';
 export * from './calculations/load-changes';
 export { calculateLoadCredits } from './calculations/load-credits';

@@ -4,12 +4,13 @@ import { OPEN_WORK_ITEM_STATUSES } from '@siltline/domain/schemas';
 import type { Actor } from '../../auth/actor';
 import type { RecordStore } from '../../database/record-store';
 import { sql } from '../../database/sql';
-import { readBmpInventory } from './inventory';
+import type { BmpInventoryCache } from '../inventory-cache';
 import { buildLocalDate, buildOwnerCondition, buildTimestampCondition } from './scope';
 
 export async function readDashboardInputs(
   store: RecordStore,
   { settings: { timeZone }, today }: Actor,
+  inventoryCache: BmpInventoryCache,
 ): Promise<DashboardInputs> {
   const openComplaints = await store.listFields(
     'complaints',
@@ -17,7 +18,7 @@ export async function readDashboardInputs(
     sql`record.resolved_date IS NULL AND record.received_date <= ${today}::date`,
   );
   return {
-    inventory: await readBmpInventory(store),
+    inventory: await inventoryCache.readInventory(store),
     sites: await store.listFields(
       'projects',
       ['status', 'statusHistory', 'inspectionIntervalDays', 'lastInspectedDate'],

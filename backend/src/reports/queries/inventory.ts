@@ -1,12 +1,35 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { Timestamp } from '@siltline/domain/dates';
+import { countOpenWorkItemsByBmpId } from '@siltline/domain/maintenance';
+import { compareBmps } from '@siltline/domain/reports';
 import type { BmpInventory, InventoryBmp } from '@siltline/domain/reports';
 import { OPEN_WORK_ITEM_STATUSES } from '@siltline/domain/schemas';
 import type { RecordStore } from '../../database/record-store';
 import { sql } from '../../database/sql';
+import type { Sql } from '../../database/sql';
 import { buildOwnerCondition } from './scope';
 
-/** Reads every BMP, because a series can cross any filter. */
-export async function readBmpInventory(store: RecordStore): Promise<BmpInventory> {
-  const bmps = await store.client.queryRawRows<InventoryBmp>(sql`
+/** An inventory that includes every write up to `time`, and no later one. */
+export interface InventoryVersion {
+  time: Timestamp;
+  inventory: BmpInventory;
+}
+
+/** Includes deleted BMPs, and those whose project changed. */
+async function readChangedBmpIds(store: RecordStore, since: Timestamp): Promise<Set<string>> {
+  const isOwned = sql`organization_id = ${store.organizationId}::uuid`;
+  const isChanged = sql`${isOwned} AND updated_at > ${since}::timestamptz`;
+  const rows = await store.queryRows<{ id: string }>(sql`
+    SELECT id FROM bmps WHERE ${isChanged}
+    UNION ALL
+    SELECT id FROM bmps
+    WHERE ${isOwned} AND project_id = ANY(ARRAY(SELECT id FROM projects WHERE ${isChanged}))`);
+  return new Set(rows.map(({ id }) => id));
+}
+
+/** Leaves `openWorkItemCount` at 0. */
+function readBmps(store: RecordStore, condition: Sql): Promise<InventoryBmp[]> {
+  return store.queryRows(sql`
     SELECT bmp.id, bmp.name, bmp.status, bmp.ownership,
            bmp.project_id AS "projectId", project.name AS "projectName",
            project.assigned_inspector_id AS "inspectorId",
@@ -19,22 +42,49 @@ export async function readBmpInventory(store: RecordStore): Promise<BmpInventory
            bmp.maintenance_interval_days AS "maintenanceIntervalDays",
            bmp.last_inspected_date AS "lastInspectedDate",
            bmp.location IS NOT NULL AS "hasLocation",
-           coalesce(open_work.item_count, 0) AS "openWorkItemCount"
+           0 AS "openWorkItemCount"
     FROM bmps bmp
     JOIN projects project ON project.id = bmp.project_id
-    LEFT JOIN (
-      SELECT bmp_id, count(*)::int AS item_count FROM work_items work_item
-      WHERE ${buildOwnerCondition('work_item', store)}
-        AND status = ANY(${OPEN_WORK_ITEM_STATUSES}::text[])
-      GROUP BY bmp_id
-    ) open_work ON open_work.bmp_id = bmp.id
-    WHERE ${buildOwnerCondition('bmp', store)}
-    ORDER BY project.name, bmp.name, bmp.id`);
-  const watersheds = await store.listRecords('watersheds');
+    WHERE ${buildOwnerCondition('bmp', store)} AND ${condition}`);
+}
+
+async function refreshBmps(
+  store: RecordStore,
+  { time, inventory }: InventoryVersion,
+): Promise<InventoryBmp[]> {
+  const changedIds = await readChangedBmpIds(store, time);
+  const changedBmps = await readBmps(store, sql`bmp.id = ANY(${[...changedIds]}::uuid[])`);
+  return inventory.bmps.filter(({ id }) => !changedIds.has(id)).concat(changedBmps);
+}
+
+function reuseIfEqual<Value>(value: Value, previousValue: Value = value): Value {
+  return isDeepStrictEqual(value, previousValue) ? previousValue : value;
+}
+
+/**
+ * Returns every BMP, because a series can cross any filter. Whatever is unchanged since `previous`
+ * stays the same object, so that its loads are not calculated again.
+ */
+export async function readBmpInventory(
+  store: RecordStore,
+  previous?: InventoryVersion,
+): Promise<BmpInventory> {
+  const isOpen = sql`record.status = ANY(${OPEN_WORK_ITEM_STATUSES}::text[])`;
+  const [bmps, openWorkItems, bmpTypes, loadingRates, watersheds] = await Promise.all([
+    previous ? refreshBmps(store, previous) : readBmps(store, sql`TRUE`),
+    store.listFields('work-items', ['bmpId', 'status'], isOpen),
+    store.listRecords('bmp-types'),
+    store.listRecords('loading-rates'),
+    store.listRecords('watersheds'),
+  ]);
+  const openWorkItemCounts = countOpenWorkItemsByBmpId(openWorkItems);
   return {
-    bmps,
-    bmpTypes: await store.listRecords('bmp-types'),
-    loadingRates: await store.listRecords('loading-rates'),
+    bmps: bmps.sort(compareBmps).map((bmp) => {
+      const openWorkItemCount = openWorkItemCounts.get(bmp.id) ?? 0;
+      return openWorkItemCount === bmp.openWorkItemCount ? bmp : { ...bmp, openWorkItemCount };
+    }),
+    bmpTypes: reuseIfEqual(bmpTypes, previous?.inventory.bmpTypes),
+    loadingRates: reuseIfEqual(loadingRates, previous?.inventory.loadingRates),
     watersheds: watersheds.sort((first, second) => first.name.localeCompare(second.name)),
   };
 }

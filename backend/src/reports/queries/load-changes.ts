@@ -2,9 +2,8 @@ import { createValidationError } from '@siltline/domain/errors';
 import { calculateLoadChanges } from '@siltline/domain/reports';
 import type { ReportData, ReportParameters } from '@siltline/domain/reports';
 import { sql } from '../../database/sql';
-import { readBmpInventory } from './inventory';
 import type { ReportScope } from './scope';
-import { getSnapshot, listSnapshots, readSnapshotContent } from './snapshots';
+import { getSnapshot, listSnapshots } from './snapshots';
 
 /** Defaults to the newest snapshot that has loads, and to the filters that it was filed with. */
 export async function addBaselineDefaults({
@@ -27,10 +26,10 @@ export async function readLoadChanges(scope: ReportScope): Promise<ReportData> {
     return { rows: [], totals: {}, notes: [note] };
   }
   const snapshot = await getSnapshot(store, parameters.snapshotId);
-  const inventory = await readSnapshotContent(store, snapshot.id, 'inputs');
+  const inventory = await scope.readFiledInventory(snapshot.id);
   if (!inventory) {
     throw createValidationError({ snapshotId: 'Choose a filed report that includes loads.' });
   }
   const filed = { inventory, date: snapshot.parameters.endDate };
-  return calculateLoadChanges(filed, await readBmpInventory(store), scope);
+  return calculateLoadChanges(filed, await scope.readInventory(), scope);
 }

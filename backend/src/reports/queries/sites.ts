@@ -2,7 +2,6 @@ import { getTimestamp } from '@siltline/domain/dates';
 import type { InspectedSite, Site, WorkloadInputs } from '@siltline/domain/reports';
 import { sql } from '../../database/sql';
 import type { Sql } from '../../database/sql';
-import { readBmpInventory } from './inventory';
 import {
   buildIdCondition,
   buildLocalDate,
@@ -52,7 +51,7 @@ export async function readWorkloadInputs(scope: ReportScope): Promise<WorkloadIn
   const { store, today } = scope;
   const users = await store.listFields('users', ['id', 'displayName']);
   return {
-    inventory: await readBmpInventory(store),
+    inventory: await scope.readInventory(),
     sites: await store.queryRows<Site>(sql`${buildSiteQuery(scope, today)} ORDER BY name, id`),
     userNamesById: new Map(users.map(({ id, displayName }) => [id, displayName])),
   };

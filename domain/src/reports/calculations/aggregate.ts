@@ -1,4 +1,4 @@
-import { ZERO } from '../../credits';
+import Big from 'big.js';
 import type { ReportRow } from '../types';
 
 /** `Map.groupBy`, which Node 20 lacks. */
@@ -16,10 +16,14 @@ export function groupItems<Item, Key>(
   return groups;
 }
 
+export function sumCounts<Item>(items: readonly Item[], getCount: (item: Item) => number): number {
+  return items.reduce((sum, item) => sum + getCount(item), 0);
+}
+
 /** Exact decimal sums, which skip empty cells. */
 export function sumColumns(rows: readonly ReportRow[], keys: readonly string[]): ReportRow {
   const sumColumn = (key: string): number =>
-    rows.reduce((sum, row) => sum.plus(Number(row[key] ?? 0)), ZERO).toNumber();
+    rows.reduce((sum, row) => sum.plus(Number(row[key] ?? 0)), new Big(0)).toNumber();
   return Object.fromEntries(keys.map((key) => [key, sumColumn(key)]));
 }
 

@@ -1,23 +1,28 @@
+import Big from 'big.js';
 import {
-  ZERO,
   addToTotals,
-  createLoadCalculator,
   createTotals,
   hasUnknownAmount,
   isInService,
+  mergeTotals,
 } from '../../credits';
-import type { PollutantAmounts } from '../../credits';
+import type { PollutantAmounts, PollutantTotals } from '../../credits';
 import { POLLUTANTS, formatLoad, roundLoadLb } from '../../loads';
 import { getMaintenanceState } from '../../maintenance';
-import { formatList } from '../../text';
+import { formatCount, formatList } from '../../text';
 import type { DateRange, ReportContext, ReportData, ReportRow } from '../types';
-import {
-  createCellWriter,
-  describeUnknownLoads,
-  getInventoryFactors,
-  matchesFilters,
-} from './inventory';
+import { createCellWriter, describeUnknownLoads, matchesFilters } from './inventory';
 import type { BmpInventory, InventoryBmp } from './inventory';
+import { createPartitionMapper, mergeInInventoryOrder } from './partitions';
+import type { Partition } from './partitions';
+
+interface PartitionLoads {
+  rowsByBmp: Map<InventoryBmp, ReportRow>;
+  inService: PollutantTotals;
+  planned: PollutantTotals;
+  totalAcres: Big;
+  hasSeries: boolean;
+}
 
 const addLoadCells = createCellWriter('load');
 const addPlannedCells = createCellWriter('planned');
@@ -34,22 +39,19 @@ function describePlannedLoads(totalLb: PollutantAmounts): string {
   return `Planned BMPs are not in the totals. They would remove ${formatList(parts)}.`;
 }
 
-export function calculateBmpLoads(
-  inventory: BmpInventory,
+function calculatePartitionLoads(
+  { network, factors }: Partition,
   { parameters, today }: ReportContext,
-): ReportData {
-  const factors = getInventoryFactors(inventory);
-  const calculateLoads = createLoadCalculator(factors);
-  const rows: ReportRow[] = [];
+): PartitionLoads {
+  const rowsByBmp = new Map<InventoryBmp, ReportRow>();
   const inService = createTotals();
   const planned = createTotals();
-  let totalAcres = ZERO;
+  let totalAcres = new Big(0);
   let hasSeries = false;
 
-  for (const bmp of inventory.bmps) {
+  for (const { bmp, loadLb } of network) {
     if (!matchesFilters(bmp, parameters) || !isListed(bmp, parameters)) continue;
     const { openWorkItemCount } = bmp;
-    const loadLb = calculateLoads(bmp);
     const row = {
       bmpId: bmp.id,
       bmpName: bmp.name,
@@ -63,17 +65,38 @@ export function calculateBmpLoads(
       isPlanned: bmp.status === 'planned',
       isUnknown: hasUnknownAmount(loadLb),
     };
-    rows.push(addLoadCells(row, loadLb));
+    rowsByBmp.set(bmp, addLoadCells(row, loadLb));
     if (row.isPlanned) addToTotals(planned, loadLb);
     if (!row.isInService) continue;
     addToTotals(inService, loadLb);
-    totalAcres = totalAcres.plus(bmp.drainageAcres ?? ZERO);
+    totalAcres = totalAcres.plus(bmp.drainageAcres ?? 0);
     hasSeries ||= bmp.downstreamBmpId !== null;
   }
+  return { rowsByBmp, inService, planned, totalAcres, hasSeries };
+}
+
+const mapPartitions = createPartitionMapper(calculatePartitionLoads);
+
+export function calculateBmpLoads(
+  inventory: BmpInventory,
+  { parameters, settings, today }: ReportContext,
+): ReportData {
+  const parts = mapPartitions(inventory, { parameters, settings, today });
+  const rows = mergeInInventoryOrder(
+    inventory,
+    parts.map((part) => part.rowsByBmp),
+  );
+  const inService = mergeTotals(parts.map((part) => part.inService));
+  const planned = mergeTotals(parts.map((part) => part.planned));
+  const totalAcres = parts.reduce((sum, part) => sum.plus(part.totalAcres), new Big(0));
 
   const notes = describeUnknownLoads(inService.unknownCount);
   if (planned.itemCount > planned.unknownCount) notes.push(describePlannedLoads(planned.totalLb));
-  if (hasSeries) {
+  if (planned.unknownCount > 0) {
+    const bmpCount = formatCount(planned.unknownCount, 'BMP');
+    notes.push(`The planned totals leave out the unknown loads of ${bmpCount}.`);
+  }
+  if (parts.some((part) => part.hasSeries)) {
     notes.push(
       'Some BMPs drain into others, so their loads overlap. Load credits counts each pound once.',
     );

@@ -9,6 +9,7 @@ import type { ChangeCause } from '../catalog/annual';
 import type { ReportFilters } from '../types';
 import { matchesFilters } from './inventory';
 import type { BmpInventory, InventoryBmp, LoadFactorRecords } from './inventory';
+import { memoizeByReference } from './memoize';
 
 export interface DatedInventory {
   inventory: BmpInventory;
@@ -28,32 +29,44 @@ export interface Stage extends LoadFactorRecords {
   bmps: readonly StageBmp[];
 }
 
-/** Replaces land use names with the ids of `rates`, so that a rename is not seen as a change. */
-function createStage(
-  { inventory, date }: DatedInventory,
-  rates: readonly LoadingRate[],
-  filters: ReportFilters,
-): Stage {
+export type Stages = Record<'filed' | ChangeCause, Stage>;
+type RateIdLookup = (landUse: string) => string;
+
+const listLandUses = memoizeByReference(({ bmps }: BmpInventory) => {
+  const parts = [...bmps, ...bmps.flatMap((bmp) => bmp.additionalLandUses)];
+  return [...new Set(parts.map(({ landUse }) => landUse ?? ''))];
+});
+
+/** Stages name a land use by the id of its rate, so that a rename is not seen as a change. */
+function createRateIdLookup(rates: readonly LoadingRate[]): RateIdLookup {
   const rateIds = new Map(rates.map((rate) => [normalizeText(rate.landUse), rate.id]));
-  const getRateId = (landUse: string): string => rateIds.get(normalizeText(landUse)) ?? landUse;
-  return {
-    bmpTypes: inventory.bmpTypes,
-    loadingRates: inventory.loadingRates.map((rate) => ({ ...rate, landUse: rate.id })),
-    bmps: inventory.bmps.map((bmp) => ({
-      id: bmp.id,
-      source: bmp,
-      isWorking: isInService(bmp, date),
-      isCounted: isInService(bmp, date) && matchesFilters(bmp, filters),
-      bmpTypeId: bmp.bmpTypeId,
-      downstreamBmpId: bmp.downstreamBmpId,
-      drainageAcres: bmp.drainageAcres,
-      landUse: bmp.landUse && getRateId(bmp.landUse),
-      additionalLandUses: bmp.additionalLandUses.map(({ landUse, acres }) => ({
-        landUse: getRateId(landUse),
-        acres,
-      })),
+  return (landUse) => rateIds.get(normalizeText(landUse)) ?? landUse;
+}
+
+function createStageRates(rates: readonly LoadingRate[]): LoadingRate[] {
+  return rates.map((rate) => ({ ...rate, landUse: rate.id }));
+}
+
+function createStageBmps(
+  bmps: readonly InventoryBmp[],
+  date: CalendarDate,
+  getRateId: RateIdLookup,
+  filters: ReportFilters,
+): StageBmp[] {
+  return bmps.map((bmp) => ({
+    id: bmp.id,
+    source: bmp,
+    isWorking: isInService(bmp, date),
+    isCounted: isInService(bmp, date) && matchesFilters(bmp, filters),
+    bmpTypeId: bmp.bmpTypeId,
+    downstreamBmpId: bmp.downstreamBmpId,
+    drainageAcres: bmp.drainageAcres,
+    landUse: bmp.landUse && getRateId(bmp.landUse),
+    additionalLandUses: bmp.additionalLandUses.map(({ landUse, acres }) => ({
+      landUse: getRateId(landUse),
+      acres,
     })),
-  };
+  }));
 }
 
 function listNewRecords<Item extends { id: string }>(
@@ -64,39 +77,23 @@ function listNewRecords<Item extends { id: string }>(
   return items.filter(({ id }) => !earlierIds.has(id));
 }
 
-/** Rates and types that no filed BMP uses arrive with the new BMPs that need them. */
-function addNewRecords(stage: Stage, current: Stage): Stage {
-  const isUnused = ({ id }: LoadingRate): boolean =>
-    !stage.bmps.some((bmp) => [bmp, ...bmp.additionalLandUses].some((part) => part.landUse === id));
-  const newRates = listNewRecords(current.loadingRates, stage.loadingRates).filter(isUnused);
-  return {
-    ...stage,
-    bmps: [...stage.bmps, ...listNewRecords(current.bmps, stage.bmps)],
-    bmpTypes: [...stage.bmpTypes, ...listNewRecords(current.bmpTypes, stage.bmpTypes)],
-    loadingRates: [...stage.loadingRates, ...newRates],
-  };
-}
+function applyBmpChanges(
+  filed: StageBmp[],
+  current: StageBmp[],
+): Record<'removed' | 'added' | 'resized' | 'rerouted' | 'retyped', StageBmp[]> {
+  const currentBmps = new Map(current.map((bmp) => [bmp.id, bmp]));
 
-export function buildChangeStages(
-  filedInventory: DatedInventory,
-  currentInventory: DatedInventory,
-  filters: ReportFilters,
-): Record<'filed' | ChangeCause, Stage> {
-  const filedRates = filedInventory.inventory.loadingRates;
-  const currentRates = currentInventory.inventory.loadingRates;
-  const knownRates = [...listNewRecords(currentRates, filedRates), ...filedRates];
-  const filed = createStage(filedInventory, knownRates, filters);
-  const current = createStage(currentInventory, currentRates, filters);
-  const currentBmps = new Map(current.bmps.map((bmp) => [bmp.id, bmp]));
-
-  function updateBmps(stage: Stage, update: (bmp: StageBmp, latest: StageBmp) => StageBmp): Stage {
-    const getLatest = (bmp: StageBmp): StageBmp =>
-      currentBmps.get(bmp.id) ?? { ...bmp, isWorking: false, isCounted: false };
-    return { ...stage, bmps: stage.bmps.map((bmp) => update(bmp, getLatest(bmp))) };
+  function updateBmps(
+    bmps: StageBmp[],
+    update: (bmp: StageBmp, latest: StageBmp) => StageBmp,
+  ): StageBmp[] {
+    return bmps.map((bmp) =>
+      update(bmp, currentBmps.get(bmp.id) ?? { ...bmp, isWorking: false, isCounted: false }),
+    );
   }
 
-  function copyFields(stage: Stage, fields: (keyof StageBmp)[]): Stage {
-    return updateBmps(stage, (bmp, latest) =>
+  function copyFields(bmps: StageBmp[], fields: (keyof StageBmp)[]): StageBmp[] {
+    return updateBmps(bmps, (bmp, latest) =>
       fields.every((field) => dequal(bmp[field], latest[field]))
         ? bmp
         : { ...bmp, ...Object.fromEntries(fields.map((field) => [field, latest[field]])) },
@@ -108,20 +105,48 @@ export function buildChangeStages(
       ? { ...bmp, isWorking, isCounted }
       : bmp,
   );
-  const added = updateBmps(addNewRecords(removed, current), (bmp, latest) =>
+  const added = updateBmps([...removed, ...listNewRecords(current, filed)], (bmp, latest) =>
     bmp.isWorking === latest.isWorking && bmp.isCounted === latest.isCounted ? bmp : latest,
   );
   const resized = copyFields(added, ['drainageAcres', 'landUse', 'additionalLandUses']);
   const rerouted = copyFields(resized, ['downstreamBmpId']);
-  const withRates = { ...rerouted, loadingRates: current.loadingRates };
-  const withTypes = { ...copyFields(withRates, ['bmpTypeId']), bmpTypes: current.bmpTypes };
-  return {
-    filed,
-    removed,
-    added,
-    resized,
-    rerouted,
-    rates_changed: withRates,
-    efficiencies_changed: withTypes,
+  return { removed, added, resized, rerouted, retyped: copyFields(rerouted, ['bmpTypeId']) };
+}
+
+/** Returns a function that builds the stages of a part of both inventories. */
+export function createStageBuilder(
+  { inventory: filed, date: filedDate }: DatedInventory,
+  { inventory: current, date }: DatedInventory,
+  filters: ReportFilters,
+): (filedBmps: readonly InventoryBmp[], currentBmps: readonly InventoryBmp[]) => Stages {
+  const newRates = listNewRecords(current.loadingRates, filed.loadingRates);
+  const getFiledRateId = createRateIdLookup([...newRates, ...filed.loadingRates]);
+  const getRateId = createRateIdLookup(current.loadingRates);
+  const usedRateIds = new Set(listLandUses(filed).map(getFiledRateId));
+  const unusedRates = newRates.filter(({ id }) => !usedRateIds.has(id));
+
+  const filedFactors = {
+    bmpTypes: filed.bmpTypes,
+    loadingRates: createStageRates(filed.loadingRates),
+  };
+  // Rates and types that no filed BMP uses arrive with the new BMPs that need them.
+  const extendedFactors = {
+    bmpTypes: [...filed.bmpTypes, ...listNewRecords(current.bmpTypes, filed.bmpTypes)],
+    loadingRates: createStageRates([...filed.loadingRates, ...unusedRates]),
+  };
+  const loadingRates = createStageRates(current.loadingRates);
+
+  return (filedBmps, currentBmps) => {
+    const bmps = createStageBmps(filedBmps, filedDate, getFiledRateId, filters);
+    const steps = applyBmpChanges(bmps, createStageBmps(currentBmps, date, getRateId, filters));
+    return {
+      filed: { ...filedFactors, bmps },
+      removed: { ...filedFactors, bmps: steps.removed },
+      added: { ...extendedFactors, bmps: steps.added },
+      resized: { ...extendedFactors, bmps: steps.resized },
+      rerouted: { ...extendedFactors, bmps: steps.rerouted },
+      rates_changed: { ...extendedFactors, loadingRates, bmps: steps.rerouted },
+      efficiencies_changed: { bmpTypes: current.bmpTypes, loadingRates, bmps: steps.retyped },
+    };
   };
 }

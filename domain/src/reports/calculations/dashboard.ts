@@ -1,21 +1,14 @@
-import { addToTotals, calculateCredits, isInService, sumAmounts } from '../../credits';
-import type { CreditModel } from '../../credits';
 import { countDaysBetween, getLocalDate } from '../../dates';
 import type { CalendarDate, Timestamp } from '../../dates';
-import { POLLUTANTS } from '../../loads';
 import { countDaysUntilSiteDue } from '../../maintenance';
 import type { SiteScheduleInputs } from '../../maintenance';
 import type { InspectionResult, Settings } from '../../schemas';
-import { getPollutantKey } from '../catalog';
-import { DELAY_BANDS, selectTopRepairs } from '../dashboard';
+import { DELAY_BANDS } from '../dashboard';
 import type { Dashboard } from '../dashboard';
 import { getMonthRange, getReportingYear } from '../ranges';
-import type { DateRange, ReportContext } from '../types';
-import { createInventoryModel } from './inventory';
-import type { BmpInventory, InventoryBmp } from './inventory';
-import { summarizeCredits } from './load-credits';
-import { calculateMaintenanceDue } from './maintenance-due';
-import { calculateTargetProgress } from './target-progress';
+import type { DateRange } from '../types';
+import { summarizeBmps } from './dashboard-bmps';
+import type { BmpInventory } from './inventory';
 
 export interface DashboardInputs {
   inventory: BmpInventory;
@@ -26,37 +19,10 @@ export interface DashboardInputs {
   inspectionCounts: readonly { month: string; result: InspectionResult | null; count: number }[];
 }
 
-const CHART_YEAR_COUNT = 5;
 const CHART_MONTH_COUNT = 12;
 
 export function getRecentMonths(today: CalendarDate): DateRange {
   return getMonthRange(today, 1 - CHART_MONTH_COUNT, CHART_MONTH_COUNT);
-}
-
-/** "2026", or "2025–26" for a year that does not start in January. */
-function formatReportingYear({ startDate, endDate }: DateRange): string {
-  const startYear = startDate.slice(0, 4);
-  return endDate.startsWith(startYear) ? startYear : `${startYear}–${endDate.slice(2, 4)}`;
-}
-
-function calculateCreditByYear(
-  { seriesNetwork, standaloneBmps, calculateLoads }: CreditModel<InventoryBmp>,
-  { settings, today }: ReportContext,
-): Dashboard['creditByYear'] {
-  const years = Array.from({ length: CHART_YEAR_COUNT }, (_, index) => {
-    const yearOffset = index + 1 - CHART_YEAR_COUNT;
-    const year = getReportingYear(today, settings.reportingYearStartMonth, yearOffset);
-    const endDate = year.endDate < today ? year.endDate : today;
-    const totals = sumAmounts(calculateCredits(seriesNetwork, endDate).values());
-    return { label: formatReportingYear(year), endDate, totals };
-  });
-  for (const bmp of standaloneBmps) {
-    const loadLb = calculateLoads(bmp);
-    for (const { endDate, totals } of years) {
-      if (isInService(bmp, endDate)) addToTotals(totals, loadLb);
-    }
-  }
-  return years.map((year) => ({ ...year, totals: summarizeCredits(year.totals) }));
 }
 
 function countResultsByMonth(
@@ -87,20 +53,14 @@ export function calculateDashboard(
   const today = getLocalDate(now, settings.timeZone);
   const reportingYear = getReportingYear(today, settings.reportingYearStartMonth);
   const parameters = { startDate: reportingYear.startDate, endDate: today, groupBy: 'bmp' };
-  const context = { parameters, settings, today };
-  const model = createInventoryModel(inputs.inventory);
-  const creditByYear = calculateCreditByYear(model, context);
-  const dueRows = calculateMaintenanceDue(inputs.inventory, context, model).rows;
-  const repairs = POLLUTANTS.flatMap((pollutant) =>
-    selectTopRepairs(dueRows, getPollutantKey('creditAtRisk', pollutant)),
-  );
+  const bmps = summarizeBmps(inputs.inventory, { parameters, settings, today });
 
   const listDelays = (dueDates: CalendarDate[]): number[] =>
     dueDates.filter((date) => date < today).map((date) => countDaysBetween(date, today));
   const siteDelays = inputs.sites
     .map((site) => -(countDaysUntilSiteDue(site, settings, today) ?? 0))
     .filter((days) => days > 0);
-  const bmpDelays = listDelays(dueRows.map((row) => String(row.dueDate ?? today)));
+  const bmpDelays = listDelays(bmps.overdueDates);
   const workItemDelays = listDelays(inputs.openWorkItems.map(({ dueDate }) => dueDate));
 
   return {
@@ -108,15 +68,15 @@ export function calculateDashboard(
     today,
     reportingYear,
     totals: {
-      ...creditByYear.at(-1)?.totals,
-      flaggedCount: dueRows.filter((row) => row.status === 'needs_maintenance').length,
+      ...bmps.creditByYear.at(-1)?.totals,
+      flaggedCount: bmps.flaggedCount,
       overdueSiteCount: siteDelays.length,
       overdueWorkItemCount: workItemDelays.length,
       openComplaintCount: inputs.openComplaintCount,
     },
-    targets: calculateTargetProgress(inputs.inventory, context, model).rows,
-    creditByYear,
-    repairs: [...new Set(repairs)],
+    targets: bmps.targets,
+    creditByYear: bmps.creditByYear,
+    repairs: bmps.repairs,
     overdueWork: [
       {
         label: 'Site inspections',

@@ -1,7 +1,6 @@
-import Big from 'big.js';
-import { createCreditModel, mapPollutants } from '../../credits';
-import type { CreditInputs, CreditModel, PollutantAmounts } from '../../credits';
-import { POLLUTANTS, createLoadFactors, roundLoadLb } from '../../loads';
+import { mapPollutants } from '../../credits';
+import type { CreditInputs, PollutantAmounts } from '../../credits';
+import { createLoadFactors, createRounder, roundLoadLb } from '../../loads';
 import type { LoadFactors } from '../../loads';
 import type { MaintenanceInputs } from '../../maintenance';
 import type { Bmp, BmpType, LoadingRate, Watershed } from '../../schemas';
@@ -9,6 +8,7 @@ import { formatCount } from '../../text';
 import { getPollutantKey } from '../catalog';
 import { UNASSIGNED } from '../types';
 import type { ReportFilters, ReportRow } from '../types';
+import { memoizeByReference } from './memoize';
 
 export interface InventoryBmp
   extends
@@ -29,30 +29,42 @@ export interface LoadFactorRecords {
 
 /** Every input of the load reports. A snapshot stores it as JSON. */
 export interface BmpInventory extends LoadFactorRecords {
-  /** Ordered by project name, then by name. */
+  /** Ordered by `compareBmps`. */
   bmps: readonly InventoryBmp[];
   watersheds: readonly Watershed[];
 }
 
-const BMP_FILTERS = ['projectId', 'watershedId', 'inspectorId', 'bmpTypeId'] as const;
-
-export function matchesFilters(bmp: InventoryBmp, filters: ReportFilters): boolean {
-  return BMP_FILTERS.every(
-    (filter) => !filters[filter] || filters[filter] === (bmp[filter] ?? UNASSIGNED),
+export function compareBmps(first: InventoryBmp, second: InventoryBmp): number {
+  return (
+    first.projectName.localeCompare(second.projectName) ||
+    first.name.localeCompare(second.name) ||
+    first.id.localeCompare(second.id)
   );
 }
 
+function matchesFilter(id: string | null, filterValue: string | undefined): boolean {
+  return !filterValue || filterValue === (id ?? UNASSIGNED);
+}
+
+export function matchesFilters(bmp: InventoryBmp, filters: ReportFilters): boolean {
+  return (
+    matchesFilter(bmp.projectId, filters.projectId) &&
+    matchesFilter(bmp.watershedId, filters.watershedId) &&
+    matchesFilter(bmp.inspectorId, filters.inspectorId) &&
+    matchesFilter(bmp.bmpTypeId, filters.bmpTypeId)
+  );
+}
+
+const getFactorsByTypes = memoizeByReference((bmpTypes: readonly BmpType[]) =>
+  memoizeByReference((rates: readonly LoadingRate[]) => createLoadFactors(bmpTypes, rates)),
+);
+
+/** Inventories that share both arrays get the same factors, and so can share partitions. */
 export function getInventoryFactors({ bmpTypes, loadingRates }: LoadFactorRecords): LoadFactors {
-  return createLoadFactors(bmpTypes, loadingRates);
+  return getFactorsByTypes(bmpTypes)(loadingRates);
 }
 
-export function createInventoryModel(inventory: BmpInventory): CreditModel<InventoryBmp> {
-  return createCreditModel(inventory.bmps, getInventoryFactors(inventory));
-}
-
-export function roundCreditLb(creditLb: Big | null): number | null {
-  return creditLb?.round(6, Big.roundHalfUp).toNumber() ?? null;
-}
+export const roundCreditLb = createRounder(6);
 
 /** Returns a function that adds three rounded amounts to a row, under keys that start with `prefix`. */
 export function createCellWriter(
@@ -61,7 +73,9 @@ export function createCellWriter(
 ): (row: ReportRow, amounts: PollutantAmounts) => ReportRow {
   const cellKeys = mapPollutants((pollutant) => getPollutantKey(prefix, pollutant));
   return (row, amounts) => {
-    for (const { key } of POLLUTANTS) row[cellKeys[key]] = roundAmount(amounts[key]);
+    row[cellKeys.sediment] = roundAmount(amounts.sediment);
+    row[cellKeys.nitrogen] = roundAmount(amounts.nitrogen);
+    row[cellKeys.phosphorus] = roundAmount(amounts.phosphorus);
     return row;
   };
 }

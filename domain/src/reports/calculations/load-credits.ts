@@ -1,22 +1,22 @@
-import {
-  addToTotals,
-  calculateCredits,
-  createTotals,
-  hasUnknownAmount,
-  isInService,
-} from '../../credits';
+import { calculateCredits, hasUnknownAmount, mergeTotals, sumAmounts } from '../../credits';
 import type { PollutantAmounts, PollutantTotals } from '../../credits';
 import { isInRange } from '../ranges';
-import type { ReportContext, ReportData, ReportRow } from '../types';
+import type { ReportContext, ReportData, ReportParameters, ReportRow } from '../types';
 import { groupItems, sortDescending } from './aggregate';
-import {
-  createCellWriter,
-  createInventoryModel,
-  describeUnknownLoads,
-  matchesFilters,
-  roundCreditLb,
-} from './inventory';
+import { createCellWriter, describeUnknownLoads, matchesFilters, roundCreditLb } from './inventory';
 import type { BmpInventory, InventoryBmp } from './inventory';
+import { createPartitionMapper, mergeInInventoryOrder } from './partitions';
+import type { Partition } from './partitions';
+
+interface CreditOptions extends Omit<ReportParameters, 'groupBy'> {
+  watershedNamesById: Record<string, string>;
+}
+
+interface BmpCredit {
+  bmp: InventoryBmp;
+  row: ReportRow;
+  creditLb: PollutantAmounts;
+}
 
 interface GroupFields {
   idKey: 'watershedId' | 'bmpTypeId' | 'projectId';
@@ -35,58 +35,57 @@ export function summarizeCredits({ totalLb, itemCount, unknownCount }: Pollutant
   return addCreditCells({ inServiceCount: itemCount, unknownCount }, totalLb);
 }
 
-export function calculateLoadCredits(
-  inventory: BmpInventory,
-  { parameters }: ReportContext,
-): ReportData {
-  const { endDate, groupBy } = parameters;
-  const { seriesNetwork, calculateLoads } = createInventoryModel(inventory);
-  const seriesCredits = calculateCredits(seriesNetwork, endDate);
-  const namesById = new Map<string | null, string>(
-    [...inventory.bmpTypes, ...inventory.watersheds].map(({ id, name }) => [id, name]),
-  ).set(null, 'No watershed');
-  const totals = createTotals();
-
-  /** Also adds the credit to `totals`. */
-  function countCredit(bmp: InventoryBmp): PollutantAmounts {
-    const creditLb = seriesCredits.get(bmp.id) ?? calculateLoads(bmp);
-    addToTotals(totals, creditLb);
-    return creditLb;
-  }
-
-  function createBmpRow(bmp: InventoryBmp): ReportRow {
-    const creditLb = countCredit(bmp);
+function calculatePartitionCredits(
+  { bmps, network, factors }: Partition,
+  options: CreditOptions,
+): { creditsByBmp: Map<InventoryBmp, BmpCredit>; totals: PollutantTotals } {
+  const creditsByBmpId = calculateCredits(network, options.endDate);
+  const creditsByBmp = new Map<InventoryBmp, BmpCredit>();
+  for (const bmp of bmps) {
+    const creditLb = creditsByBmpId.get(bmp.id);
+    if (!creditLb || !matchesFilters(bmp, options)) continue;
     const row = {
       bmpId: bmp.id,
       bmpName: bmp.name,
       projectId: bmp.projectId,
       projectName: bmp.projectName,
-      bmpTypeName: namesById.get(bmp.bmpTypeId) ?? null,
-      watershedName: namesById.get(bmp.watershedId) ?? null,
+      bmpTypeName: factors.bmpTypesById.get(bmp.bmpTypeId)?.name ?? null,
+      watershedName: options.watershedNamesById[bmp.watershedId ?? ''] ?? 'No watershed',
       ownership: bmp.ownership,
-      isNew: isInRange(bmp.installDate, parameters),
+      isNew: isInRange(bmp.installDate, options),
       isUnknown: hasUnknownAmount(creditLb),
     };
-    return addCreditCells(row, creditLb);
+    creditsByBmp.set(bmp, { bmp, creditLb, row: addCreditCells(row, creditLb) });
   }
+  const totals = sumAmounts(Array.from(creditsByBmp.values(), ({ creditLb }) => creditLb));
+  return { creditsByBmp, totals };
+}
 
-  function createGroupRows(bmps: InventoryBmp[], { idKey, nameKey }: GroupFields): ReportRow[] {
-    const rows = [...groupItems(bmps, (bmp) => bmp[idKey])].map(([id, members]) => {
-      const name = idKey === 'projectId' ? members[0].projectName : namesById.get(id);
-      const groupTotals = createTotals();
-      for (const bmp of members) addToTotals(groupTotals, countCredit(bmp));
-      return { [idKey]: id, [nameKey]: name ?? null, ...summarizeCredits(groupTotals) };
-    });
-    return sortDescending(rows, 'creditSedimentLb');
-  }
+const mapPartitions = createPartitionMapper(calculatePartitionCredits);
 
-  const bmps = inventory.bmps.filter(
-    (bmp) => isInService(bmp, endDate) && matchesFilters(bmp, parameters),
+function createGroupRows(credits: BmpCredit[], { idKey, nameKey }: GroupFields): ReportRow[] {
+  const rows = [...groupItems(credits, ({ bmp }) => bmp[idKey])].map(([id, members]) => ({
+    [idKey]: id,
+    [nameKey]: members[0].row[nameKey] ?? null,
+    ...summarizeCredits(sumAmounts(members.map(({ creditLb }) => creditLb))),
+  }));
+  return sortDescending(rows, 'creditSedimentLb');
+}
+
+export function calculateLoadCredits(inventory: BmpInventory, context: ReportContext): ReportData {
+  const { groupBy, ...parameters } = context.parameters;
+  const watershedNamesById = Object.fromEntries(
+    inventory.watersheds.map(({ id, name }) => [id, name]),
   );
+  const parts = mapPartitions(inventory, { ...parameters, watershedNamesById });
+  const credits = mergeInInventoryOrder(
+    inventory,
+    parts.map((part) => part.creditsByBmp),
+  );
+  const totals = mergeTotals(parts.map((part) => part.totals));
   const groupFields = GROUP_FIELDS[groupBy];
-  const rows = groupFields ? createGroupRows(bmps, groupFields) : bmps.map(createBmpRow);
   return {
-    rows,
+    rows: groupFields ? createGroupRows(credits, groupFields) : credits.map(({ row }) => row),
     totals: summarizeCredits(totals),
     notes: describeUnknownLoads(totals.unknownCount),
   };

@@ -1,47 +1,45 @@
 import {
   NO_CREDIT,
-  addToTotals,
   calculateCreditsAtRisk,
   calculateGroupCreditAtRisk,
-  createTotals,
   hasUnknownAmount,
-  isInService,
+  sumAmounts,
 } from '../../credits';
+import type { KnownAmounts } from '../../credits';
 import { addCalendarDays } from '../../dates';
 import { findBmpSchedule } from '../../due';
 import { getMaintenanceState } from '../../maintenance';
 import type { ReportContext, ReportData, ReportRow } from '../types';
-import { sortDescending } from './aggregate';
-import {
-  createCellWriter,
-  createInventoryModel,
-  describeUnknownLoads,
-  getInventoryFactors,
-  matchesFilters,
-} from './inventory';
-import type { BmpInventory } from './inventory';
+import { sortDescending, sumCounts } from './aggregate';
+import { createCellWriter, describeUnknownLoads, matchesFilters } from './inventory';
+import type { BmpInventory, InventoryBmp } from './inventory';
+import { createPartitionMapper, mergeInInventoryOrder } from './partitions';
+import type { Partition } from './partitions';
+
+interface DueBmps {
+  rowsByBmp: Map<InventoryBmp, ReportRow>;
+  flaggedIds: Set<string>;
+  /** The flagged BMPs whose credit at risk is unknown. */
+  unknownCount: number;
+}
 
 const addRiskCells = createCellWriter('creditAtRisk');
 
-export function calculateMaintenanceDue(
-  inventory: BmpInventory,
+export function findDueBmps(
+  { bmps, network, factors }: Partition,
   { parameters, settings, today }: ReportContext,
-  { seriesNetwork, calculateLoads } = createInventoryModel(inventory),
-): ReportData {
-  const factors = getInventoryFactors(inventory);
-  const seriesRisks = calculateCreditsAtRisk(seriesNetwork, today);
-  const rows: ReportRow[] = [];
-  const flaggedRisk = createTotals();
-  const flaggedSeriesIds = new Set<string>();
+): DueBmps {
+  const risksByBmpId = calculateCreditsAtRisk(network, today);
+  const rowsByBmp = new Map<InventoryBmp, ReportRow>();
+  const flaggedIds = new Set<string>();
   let unknownCount = 0;
 
-  for (const bmp of inventory.bmps) {
+  for (const bmp of bmps) {
     const context = { factors, today, openWorkItemCount: bmp.openWorkItemCount };
     const schedule = findBmpSchedule(bmp, context, settings.dueSoonDays);
     if (!schedule || !matchesFilters(bmp, parameters)) continue;
     const { state, daysUntilDue, reasons } = schedule;
-    const riskLb =
-      seriesRisks.get(bmp.id) ?? (isInService(bmp, today) ? calculateLoads(bmp) : NO_CREDIT);
+    const riskLb = risksByBmpId.get(bmp.id) ?? NO_CREDIT;
     const row = {
       bmpId: bmp.id,
       bmpName: bmp.name,
@@ -53,19 +51,36 @@ export function calculateMaintenanceDue(
       dueDate: daysUntilDue === null ? null : addCalendarDays(today, daysUntilDue),
       isOverdue: state === 'overdue',
     };
-    rows.push(addRiskCells(row, riskLb));
+    rowsByBmp.set(bmp, addRiskCells(row, riskLb));
 
     if (row.status !== 'needs_maintenance') continue;
     if (hasUnknownAmount(riskLb)) unknownCount += 1;
-    // The risks of BMPs in a series do not add up, so those are calculated as a group.
-    if (seriesRisks.has(bmp.id)) flaggedSeriesIds.add(bmp.id);
-    else addToTotals(flaggedRisk, riskLb);
+    flaggedIds.add(bmp.id);
   }
+  return { rowsByBmp, flaggedIds, unknownCount };
+}
 
-  addToTotals(flaggedRisk, calculateGroupCreditAtRisk(seriesNetwork, today, flaggedSeriesIds));
+/** The risks of BMPs in a series do not add up, so the flagged ones are calculated as a group. */
+const mapPartitions = createPartitionMapper(
+  (partition, context: ReportContext): DueBmps & { riskLb: KnownAmounts } => {
+    const dueBmps = findDueBmps(partition, context);
+    const riskLb = calculateGroupCreditAtRisk(partition.network, context.today, dueBmps.flaggedIds);
+    return { ...dueBmps, riskLb };
+  },
+);
+
+export function calculateMaintenanceDue(
+  inventory: BmpInventory,
+  { parameters, settings, today }: ReportContext,
+): ReportData {
+  const parts = mapPartitions(inventory, { parameters, settings, today });
+  const rows = mergeInInventoryOrder(
+    inventory,
+    parts.map((part) => part.rowsByBmp),
+  );
   return {
     rows: sortDescending(rows, 'creditAtRiskSedimentLb'),
-    totals: addRiskCells({}, flaggedRisk.totalLb),
-    notes: describeUnknownLoads(unknownCount),
+    totals: addRiskCells({}, sumAmounts(parts.map((part) => part.riskLb)).totalLb),
+    notes: describeUnknownLoads(sumCounts(parts, (part) => part.unknownCount)),
   };
 }

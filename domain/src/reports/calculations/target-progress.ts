@@ -1,90 +1,56 @@
-import Big from 'big.js';
-import {
-  ZERO,
-  addToTotals,
-  createTotals,
-  isInService,
-  routeLoads,
-  splitNetwork,
-  subtractAmounts,
-  sumAmounts,
-} from '../../credits';
-import type { ByPollutant, CreditModel, PollutantTotals } from '../../credits';
+import { sumAmounts } from '../../credits';
 import type { CalendarDate } from '../../dates';
-import { POLLUTANTS, roundLoadLb } from '../../loads';
-import { getMaintenanceState, isRemovedBy } from '../../maintenance';
+import { POLLUTANTS, roundLoadLb, toFixedPoint } from '../../loads';
+import type { FixedPoint } from '../../loads';
 import type { Watershed } from '../../schemas';
 import { formatCount } from '../../text';
 import type { ReportContext, ReportData, ReportRow } from '../types';
-import { groupItems } from './aggregate';
-import { createInventoryModel, describeUnknownLoads, getInventoryFactors } from './inventory';
-import type { BmpInventory, InventoryBmp } from './inventory';
+import { groupItems, sumCounts } from './aggregate';
+import { describeUnknownLoads } from './inventory';
+import type { BmpInventory } from './inventory';
+import { createPartitionMapper } from './partitions';
+import { listWatershedCredits } from './watershed-credits';
+import type { WatershedCredits } from './watershed-credits';
 
-type BmpPredicate = (bmp: InventoryBmp) => boolean;
-
-interface WatershedCredits {
-  achievedLb: ByPollutant<Big>;
-  atRiskLb: ByPollutant<Big>;
-  plannedLb: ByPollutant<Big>;
-  unknownCount: number;
+interface Progress {
+  achievedLb: FixedPoint;
+  plannedLb: FixedPoint;
+  /** Whether the target date has passed. */
+  isOverdue: boolean;
 }
 
-/** `model` holds the watershed's BMPs, and those of other watersheds that share a series with them. */
-function calculateWatershedCredits(
-  watershedId: string,
-  { seriesNetwork, standaloneBmps, calculateLoads }: CreditModel<InventoryBmp>,
-  date: CalendarDate,
-  isFlagged: BmpPredicate,
-): WatershedCredits {
-  const isMember: BmpPredicate = (bmp) => bmp.watershedId === watershedId;
-  const members = seriesNetwork.filter(({ bmp }) => isMember(bmp));
+function getOutlook(targetLb: FixedPoint, { achievedLb, plannedLb, isOverdue }: Progress): string {
+  if (achievedLb >= targetLb) return 'met';
+  if (isOverdue) return 'overdue';
+  return achievedLb + plannedLb >= targetLb ? 'on_track' : 'shortfall';
+}
 
-  function sumSeriesCredits(isMemberWorking: BmpPredicate): PollutantTotals {
-    const { creditsByBmpId } = routeLoads(seriesNetwork, (bmp) =>
-      isMember(bmp) ? isMemberWorking(bmp) : isInService(bmp, date),
-    );
-    return sumAmounts(members.flatMap(({ bmp }) => creditsByBmpId.get(bmp.id) ?? []));
-  }
-
-  const series = sumSeriesCredits((bmp) => isInService(bmp, date));
-  const withoutFlagged = sumSeriesCredits((bmp) => isInService(bmp, date) && !isFlagged(bmp));
-  const withPlanned = sumSeriesCredits((bmp) => !isRemovedBy(bmp, date));
-
-  const [secure, atRisk, planned] = [createTotals(), createTotals(), createTotals()];
-  for (const bmp of standaloneBmps) {
-    if (isInService(bmp, date)) addToTotals(isFlagged(bmp) ? atRisk : secure, calculateLoads(bmp));
-    else if (!isRemovedBy(bmp, date)) addToTotals(planned, calculateLoads(bmp));
-  }
-
-  const sumParts = (...parts: ByPollutant<Big>[]): ByPollutant<Big> => sumAmounts(parts).totalLb;
+function compareWithTarget(target: number | null, progress: Progress): ReportRow {
+  if (target === null) return { outlook: null, achievedPercent: null, remainingLb: null };
+  const { achievedLb } = progress;
+  const targetLb = toFixedPoint(target);
   return {
-    achievedLb: sumParts(secure.totalLb, atRisk.totalLb, series.totalLb),
-    atRiskLb: sumParts(atRisk.totalLb, subtractAmounts(series.totalLb, withoutFlagged.totalLb)),
-    plannedLb: sumParts(planned.totalLb, subtractAmounts(withPlanned.totalLb, series.totalLb)),
-    unknownCount: secure.unknownCount + atRisk.unknownCount + series.unknownCount,
-  };
-}
-
-function getOutlook(targetLb: number, achievedLb: Big, expectedLb: Big): string {
-  if (achievedLb.gte(targetLb)) return 'met';
-  return expectedLb.gte(targetLb) ? 'on_track' : 'shortfall';
-}
-
-function compareWithTarget(targetLb: number | null, achievedLb: Big, expectedLb: Big): ReportRow {
-  if (targetLb === null) return { outlook: null, achievedPercent: null, remainingLb: null };
-  const percent = targetLb === 0 ? new Big(100) : achievedLb.times(100).div(targetLb);
-  return {
-    outlook: getOutlook(targetLb, achievedLb, expectedLb),
+    outlook: getOutlook(targetLb, progress),
     // Rounded down, so that 100% always means that the target is met.
-    achievedPercent: percent.round(0, Big.roundDown).toNumber(),
-    remainingLb: roundLoadLb(achievedLb.gte(targetLb) ? ZERO : new Big(targetLb).minus(achievedLb)),
+    achievedPercent: targetLb === 0n ? 100 : Number((achievedLb * 100n) / targetLb),
+    remainingLb: roundLoadLb(achievedLb >= targetLb ? 0n : targetLb - achievedLb),
   };
 }
 
-function createWatershedRows(watershed: Watershed, credits: WatershedCredits): ReportRow[] {
+function createWatershedRows(
+  watershed: Watershed,
+  parts: WatershedCredits[],
+  date: CalendarDate,
+): ReportRow[] {
+  const credits = {
+    achievedLb: sumAmounts(parts.map((part) => part.achieved.totalLb)).totalLb,
+    atRiskLb: sumAmounts(parts.map((part) => part.atRiskLb)).totalLb,
+    plannedLb: sumAmounts(parts.map((part) => part.plannedLb)).totalLb,
+  };
+  const isOverdue = watershed.targetDate !== null && watershed.targetDate < date;
   return POLLUTANTS.map(({ key, targetField }) => {
     const achievedLb = credits.achievedLb[key];
-    const expectedLb = achievedLb.plus(credits.plannedLb[key]);
+    const plannedLb = credits.plannedLb[key];
     return {
       watershedId: watershed.id,
       watershedName: watershed.name,
@@ -93,47 +59,42 @@ function createWatershedRows(watershed: Watershed, credits: WatershedCredits): R
       targetLb: watershed[targetField],
       achievedLb: roundLoadLb(achievedLb),
       atRiskLb: roundLoadLb(credits.atRiskLb[key]),
-      plannedLb: roundLoadLb(credits.plannedLb[key]),
-      ...compareWithTarget(watershed[targetField], achievedLb, expectedLb),
+      plannedLb: roundLoadLb(plannedLb),
+      ...compareWithTarget(watershed[targetField], { achievedLb, plannedLb, isOverdue }),
     };
   });
 }
 
-export function calculateTargetProgress(
-  inventory: BmpInventory,
-  { parameters, today }: ReportContext,
-  model = createInventoryModel(inventory),
+export function compareWithTargets(
+  watersheds: readonly Watershed[],
+  credits: readonly WatershedCredits[],
+  date: CalendarDate,
 ): ReportData {
-  const { endDate, watershedId } = parameters;
-  const factors = getInventoryFactors(inventory);
-  const networksByWatershedId = splitNetwork(model.seriesNetwork, (bmp) => bmp.watershedId);
-  const bmpsByWatershedId = groupItems(model.standaloneBmps, (bmp) => bmp.watershedId);
-  const isFlagged: BmpPredicate = (bmp) =>
-    getMaintenanceState(bmp, { factors, today, openWorkItemCount: bmp.openWorkItemCount })
-      .status === 'needs_maintenance';
-
+  const partsByWatershedId = groupItems(credits, (part) => part.watershedId);
   const rows: ReportRow[] = [];
   let unknownCount = 0;
-  for (const watershed of inventory.watersheds) {
-    if (watershedId && watershedId !== watershed.id) continue;
-    const watershedModel = {
-      ...model,
-      seriesNetwork: networksByWatershedId.get(watershed.id) ?? [],
-      standaloneBmps: bmpsByWatershedId.get(watershed.id) ?? [],
-    };
-    const credits = calculateWatershedCredits(watershed.id, watershedModel, endDate, isFlagged);
-    rows.push(...createWatershedRows(watershed, credits));
-    unknownCount += credits.unknownCount;
+  for (const watershed of watersheds) {
+    const parts = partsByWatershedId.get(watershed.id) ?? [];
+    rows.push(...createWatershedRows(watershed, parts, date));
+    unknownCount += sumCounts(parts, (part) => part.achieved.unknownCount);
   }
 
   const notes = describeUnknownLoads(unknownCount);
-  const unassignedBmps = inventory.bmps.filter(
-    (bmp) => !bmp.watershedId && isInService(bmp, endDate),
-  );
-  if (unassignedBmps.length > 0 && rows.length > 0) {
-    notes.push(
-      `No target counts the ${formatCount(unassignedBmps.length, 'BMP')} without a watershed.`,
-    );
+  const unassignedParts = partsByWatershedId.get(null) ?? [];
+  const unassignedCount = sumCounts(unassignedParts, (part) => part.achieved.itemCount);
+  if (unassignedCount > 0 && rows.length > 0) {
+    notes.push(`No target counts the ${formatCount(unassignedCount, 'BMP')} without a watershed.`);
   }
   return { rows, totals: {}, notes };
+}
+
+const mapPartitions = createPartitionMapper(listWatershedCredits);
+
+export function calculateTargetProgress(
+  inventory: BmpInventory,
+  { parameters: { endDate, watershedId }, today }: ReportContext,
+): ReportData {
+  const watersheds = inventory.watersheds.filter(({ id }) => !watershedId || id === watershedId);
+  const credits = mapPartitions(inventory, { endDate, today }).flat();
+  return compareWithTargets(watersheds, credits, endDate);
 }

@@ -1,0 +1,46 @@
+import Big from 'big.js';
+
+/**
+ * A decimal with 40 places, as a count of 10^-40. It adds, subtracts and compares with the plain
+ * operators, in a fraction of the time and memory of a `Big`. Zero is falsy, so test for `null`.
+ */
+export type FixedPoint = bigint;
+
+const DECIMAL_PLACES = 40;
+
+function getPowerOfTen(exponent: number): bigint {
+  return BigInt(`1${'0'.repeat(exponent)}`);
+}
+
+export const ONE: FixedPoint = getPowerOfTen(DECIMAL_PLACES);
+
+export function toFixedPoint(value: Big | number): FixedPoint {
+  return BigInt(new Big(value).toFixed(DECIMAL_PLACES, Big.roundDown).replace('.', ''));
+}
+
+export function toDecimal(value: FixedPoint): Big {
+  return new Big(`${value}e-${DECIMAL_PLACES}`);
+}
+
+/** Drops the digits past the 40th decimal place, which a long series of BMPs produces. */
+export function multiplyFixedPoint(first: FixedPoint, second: FixedPoint): FixedPoint {
+  return (first * second) / ONE;
+}
+
+/** Returns a function that rounds half away from zero, and passes `null` through. */
+export function createRounder(decimalPlaces: number): {
+  (value: FixedPoint): number;
+  (value: FixedPoint | null): number | null;
+} {
+  const step = getPowerOfTen(DECIMAL_PLACES - decimalPlaces);
+  const halfStep = step / 2n;
+  const stepsPerUnit = Number(ONE / step);
+
+  function roundValue(value: FixedPoint): number;
+  function roundValue(value: FixedPoint | null): number | null;
+  function roundValue(value: FixedPoint | null): number | null {
+    if (value === null) return null;
+    return Number((value < 0n ? value - halfStep : value + halfStep) / step) / stepsPerUnit;
+  }
+  return roundValue;
+}
