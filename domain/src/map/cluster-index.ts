@@ -1,21 +1,16 @@
-import Supercluster from 'supercluster';
 import type { ClusterProperties, PointFeature } from 'supercluster';
 import { getGeometryBounds, hasBoundsOverlap } from '../geometry';
 import type { Bounds, Position } from '../geometry';
 import type { MapMarker } from './markers';
 import type { Placement } from './placements';
+import { MAX_CLUSTER_ZOOM, createPointIndexCache } from './point-index';
+import type { PointIndex } from './point-index';
 import { TILE_SIZE } from './projection';
 
 /** react-native-maps becomes slow past about this many markers. */
 const MAX_MARKER_COUNT = 200;
 const MAX_AREA_COUNT = 150;
 
-/** Records that still overlap at this zoom, within about 10 m, are listed in one callout. */
-const MAX_CLUSTER_ZOOM = 19;
-/** Indexing takes one pass for each zoom, so a large map opens with an index that ends here. */
-const MAX_OVERVIEW_ZOOM = 13;
-const MIN_OVERVIEW_RECORD_COUNT = 20_000;
-const CLUSTER_RADIUS_PIXELS = 44;
 const MIN_ZOOM_STEP = 2;
 /** A smaller area would be hidden by its own marker. */
 const MIN_AREA_PIXELS = 14;
@@ -40,8 +35,6 @@ interface AreaEntry {
   bounds: Bounds;
   spanDegrees: number;
 }
-
-type PointIndex = Supercluster<Placement, Record<never, never>>;
 
 function createAreaEntry({ id, geometry }: Placement): AreaEntry {
   const bounds = getGeometryBounds(geometry);
@@ -97,29 +90,9 @@ function selectClusters(pointIndex: PointIndex, bounds: Bounds, zoom: number): C
   return points.map((point) => createCluster(pointIndex, point, zoomLevel));
 }
 
-function createPointIndex(placements: readonly Placement[], maxZoom: number): PointIndex {
-  const pointIndex: PointIndex = new Supercluster({
-    maxZoom,
-    radius: CLUSTER_RADIUS_PIXELS,
-    extent: TILE_SIZE,
-  });
-  return pointIndex.load(
-    placements.map((placement) => ({
-      type: 'Feature',
-      properties: placement,
-      geometry: { type: 'Point', coordinates: placement.position },
-    })),
-  );
-}
-
 /** All layers are clustered together, so that no marker hides one of another layer. */
 export function createClusterIndex(placements: readonly Placement[]): ClusterIndex {
-  let overviewIndex: PointIndex | undefined;
-  let fullIndex: PointIndex | undefined;
-  const getPointIndex = (zoom: number): PointIndex =>
-    zoom <= MAX_OVERVIEW_ZOOM && placements.length >= MIN_OVERVIEW_RECORD_COUNT
-      ? (overviewIndex ??= createPointIndex(placements, MAX_OVERVIEW_ZOOM))
-      : (fullIndex ??= createPointIndex(placements, MAX_CLUSTER_ZOOM));
+  const getPointIndex = createPointIndexCache(placements);
   const areaEntries = placements
     .filter(({ geometry }) => geometry.type !== 'Point')
     .map(createAreaEntry)
@@ -127,7 +100,7 @@ export function createClusterIndex(placements: readonly Placement[]): ClusterInd
 
   return {
     selectViewport: (bounds, zoom) => ({
-      clusters: selectClusters(getPointIndex(zoom), bounds, zoom),
+      clusters: selectClusters(getPointIndex(bounds, zoom), bounds, zoom),
       areaIds: selectAreaIds(areaEntries, bounds, zoom),
     }),
   };

@@ -87,6 +87,21 @@ describe('selectViewport', () => {
     expect(new Set(expandedCluster.ids).size).toBe(20_000);
   });
 
+  it('finds each BMP of a large map while panning at street level', () => {
+    const positions = Array.from({ length: 3000 }, (_, step): Position => [
+      -78 + step / 1000,
+      38.5,
+    ]);
+    const index = createClusterIndex(createBmpPlacements(positions));
+
+    const foundIds = positions.flatMap(([longitude]) => {
+      const bounds: Bounds = [longitude - 0.0004, 38.499, longitude + 0.0004, 38.501];
+      return index.selectViewport(bounds, 18).clusters.flatMap((cluster) => cluster.ids);
+    });
+
+    expect(foundIds).toEqual(positions.map((_, step) => `bmp-${step}`));
+  });
+
   it('returns only what is in view', () => {
     const bounds: Bounds = [...getGridPosition(0.5, -0.5), ...getGridPosition(1.5, 0.5)];
 
