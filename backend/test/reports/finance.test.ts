@@ -1,5 +1,7 @@
 import { MARCH, backdateWrite, createAgency, pickCells } from './fixtures';
 
+const FEBRUARY = { startDate: '2025-02-01', endDate: '2025-02-28' };
+
 let agency;
 
 beforeAll(async () => {
@@ -63,8 +65,82 @@ describe('bonds', () => {
       amount: '3357.30',
       heldAmount: '2650.25',
       releasableAmount: '600.05',
-      releasedAmount: '700.05',
+      releasedInRangeAmount: '700.05',
       calledAmount: '7.00',
     });
   });
+
+  // Expected: the amounts [released in, held at the end of] February, then March.
+  it.each([
+    [
+      'a second release',
+      { releasedAmount: '700.00', releasedDate: '2025-03-10' },
+      [
+        ['400.00', '600.00'],
+        ['300.00', '300.00'],
+      ],
+    ],
+    [
+      'the final release',
+      { status: 'released', releasedDate: '2025-03-10' },
+      [
+        ['400.00', '600.00'],
+        ['600.00', '0.00'],
+      ],
+    ],
+    [
+      'a call of the balance',
+      { status: 'called', releasedDate: '2025-03-10' },
+      [
+        ['400.00', '600.00'],
+        ['0.00', '0.00'],
+      ],
+    ],
+    [
+      'a corrected date',
+      { releasedDate: '2025-03-10' },
+      [
+        ['0.00', '1000.00'],
+        ['400.00', '600.00'],
+      ],
+    ],
+    [
+      'a corrected amount',
+      { releasedAmount: '450.00' },
+      [
+        ['450.00', '550.00'],
+        ['0.00', '550.00'],
+      ],
+    ],
+    [
+      'a return to held',
+      { status: 'held' },
+      [
+        ['0.00', '1000.00'],
+        ['0.00', '1000.00'],
+      ],
+    ],
+  ])(
+    'dates each amount when a partial release is followed by %s',
+    async (_description, changes, expected) => {
+      const { id: projectId } = await agency.createProject();
+      const { id } = await createCharge('bonds', {
+        projectId,
+        amount: '1000.00',
+        postedDate: '2025-01-01',
+        status: 'partially_released',
+        releasedAmount: '400.00',
+        releasedDate: '2025-02-10',
+      });
+      await agency.admin.updateRecord('bonds', id, changes);
+
+      const reports = await Promise.all(
+        [FEBRUARY, MARCH].map((range) => agency.getReport('bonds', { ...range, projectId })),
+      );
+
+      expect(
+        reports.map(({ totals }) => [totals.releasedInRangeAmount, totals.heldAmount]),
+      ).toEqual(expected);
+    },
+  );
 });

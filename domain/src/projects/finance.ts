@@ -17,7 +17,7 @@ export function calculateFeeTotals(fees: readonly Pick<Fee, 'status' | 'amount'>
   return { due: sumByStatus('due'), paid: sumByStatus('paid'), waived: sumByStatus('waived') };
 }
 
-function getReleasedAmount(bond: BondAmounts): string {
+export function getReleasedAmount(bond: BondAmounts): string {
   if (bond.status === 'released') return bond.amount;
   return bond.status === 'held' ? '0.00' : (bond.releasedAmount ?? '0.00');
 }

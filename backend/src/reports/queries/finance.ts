@@ -51,7 +51,12 @@ export function readBonds({ store, parameters }: ReportScope): Promise<ReportedB
            bond.project_id IN (
              SELECT project_id FROM work_items WHERE ${buildOwnerCondition('work_items', store)}
                AND status = ANY(${OPEN_WORK_ITEM_STATUSES}::text[])
-           ) AS "hasOpenWorkItem"
+           ) AS "hasOpenWorkItem",
+           ARRAY(
+             SELECT previous_values FROM record_history
+             WHERE record_id = bond.id AND bond.status <> 'held' AND previous_values IS NOT NULL
+             ORDER BY id DESC
+           ) AS "previousValues"
     FROM bonds bond
     JOIN projects project ON project.id = bond.project_id
     WHERE ${buildOwnerCondition('bond', store)}

@@ -1,8 +1,15 @@
-import { calculateBondBalance, calculateBondTotals, sumAmounts } from '../../projects';
+import Big from 'big.js';
+import {
+  calculateBondBalance,
+  calculateBondTotals,
+  getReleasedAmount,
+  sumAmounts,
+} from '../../projects';
 import { isBondHeld } from '../../schemas';
 import type { Bond, ProjectStatus } from '../../schemas';
-import { isInRange } from '../ranges';
-import type { ReportContext, ReportData } from '../types';
+import type { DateRange, ReportContext, ReportData } from '../types';
+import { listReleaseStates } from './bond-releases';
+import type { BondState } from './bond-releases';
 
 export type ReportedBond = Pick<
   Bond,
@@ -13,7 +20,13 @@ export type ReportedBond = Pick<
   permitNo: string;
   projectStatus: ProjectStatus;
   hasOpenWorkItem: boolean;
+  /** The values that each edit replaced, newest first. */
+  previousValues: Partial<BondState>[];
 };
+
+type BondRow = Omit<ReportedBond, 'previousValues'> &
+  Record<'heldAmount' | 'releasedInRangeAmount', string> &
+  Record<'isHeld' | 'isReleasable' | 'hasRelease', boolean>;
 
 const FINISHED_STATUSES: ProjectStatus[] = ['stabilized', 'post_construction'];
 
@@ -23,31 +36,41 @@ function isReleasable(bond: ReportedBond): boolean {
   );
 }
 
+function createBondRow(bond: ReportedBond, { startDate, endDate }: DateRange): BondRow {
+  const { previousValues, ...cells } = bond;
+  const states = listReleaseStates(bond, previousValues);
+  const heldState: BondState = {
+    status: 'held',
+    amount: bond.amount,
+    releasedDate: null,
+    releasedAmount: null,
+  };
+  const startState = states.find((state) => String(state.releasedDate) < startDate) ?? heldState;
+  const endState = states.find((state) => String(state.releasedDate) <= endDate) ?? heldState;
+  const releasedAmount = new Big(getReleasedAmount(endState)).minus(getReleasedAmount(startState));
+  return {
+    ...cells,
+    ...endState,
+    heldAmount: calculateBondBalance(endState),
+    releasedInRangeAmount: releasedAmount.toFixed(2),
+    isHeld: isBondHeld(endState),
+    isReleasable: isReleasable(bond),
+    hasRelease: releasedAmount.gt(0),
+  };
+}
+
 /** `bonds` were held at some time in the range. Each is reported as it stood at the range's end. */
 export function calculateBonds(
   bonds: readonly ReportedBond[],
   { parameters }: ReportContext,
 ): ReportData {
-  const rows = bonds.map((currentBond) => {
-    const bond: ReportedBond =
-      currentBond.releasedDate && currentBond.releasedDate > parameters.endDate
-        ? { ...currentBond, status: 'held', releasedDate: null, releasedAmount: null }
-        : currentBond;
-    const hasReleasedAmount = bond.status === 'released' || bond.releasedAmount !== null;
-    return {
-      heldAmount: calculateBondBalance(bond),
-      isHeld: isBondHeld(bond),
-      isReleasable: isReleasable(currentBond),
-      hasRelease: hasReleasedAmount && isInRange(bond.releasedDate, parameters),
-      ...bond,
-    };
-  });
+  const rows = bonds.map((bond) => createBondRow(bond, parameters));
   const { held, called } = calculateBondTotals(rows);
   const totals = {
     amount: sumAmounts(rows.map((row) => row.amount)),
     heldAmount: held,
     calledAmount: called,
-    releasedAmount: calculateBondTotals(rows.filter((row) => row.hasRelease)).released,
+    releasedInRangeAmount: sumAmounts(rows.map((row) => row.releasedInRangeAmount)),
     releasableAmount: calculateBondTotals(rows.filter((row) => row.isReleasable)).held,
   };
   const note = 'A bond could be released when its site is stabilized and has no open work item.';

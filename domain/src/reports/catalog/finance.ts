@@ -5,6 +5,11 @@ import type { ReportDefinition } from './definition';
 
 const TYPE_COLUMN: ReportColumn = { key: 'type', label: 'Type', kind: 'text' };
 const AMOUNT_COLUMN: ReportColumn = { key: 'amount', label: 'Amount', kind: 'amount' };
+const RELEASED_COLUMN: ReportColumn = {
+  key: 'releasedInRangeAmount',
+  label: 'Released in range',
+  kind: 'amount',
+};
 
 export const fees: ReportDefinition = {
   title: 'Fees',
@@ -56,6 +61,7 @@ export const bonds: ReportDefinition = {
         { key: 'releasedDate', label: 'Released or called', kind: 'date' },
         { key: 'isReleasable', label: 'Could be released', kind: 'boolean' },
         AMOUNT_COLUMN,
+        RELEASED_COLUMN,
         { key: 'heldAmount', label: 'Held', kind: 'amount' },
       ],
       figures: [
@@ -66,7 +72,7 @@ export const bonds: ReportDefinition = {
           kind: 'amount',
           where: { isReleasable: true },
         },
-        { key: 'releasedAmount', label: 'Released', kind: 'amount', where: { hasRelease: true } },
+        { ...RELEASED_COLUMN, where: { hasRelease: true } },
         { key: 'calledAmount', label: 'Called', kind: 'amount', where: { status: 'called' } },
       ],
       getRecord: createRecordGetter('bonds', 'bondId'),
