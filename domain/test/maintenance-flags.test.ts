@@ -86,8 +86,19 @@ describe('countDaysUntilSiteDue', () => {
     ['from the last inspection', { lastInspectedDate: '2026-06-14' }, 13],
     [
       'from a restart of construction after the last inspection',
-      { lastInspectedDate: '2025-11-01' },
+      {
+        lastInspectedDate: '2025-11-01',
+        statusHistory: [
+          { status: 'stabilized', date: '2025-11-02' },
+          { status: 'active_construction', date: '2026-06-05' },
+        ],
+      },
       4,
+    ],
+    [
+      'from an inspection before the project was entered as active',
+      { lastInspectedDate: '2026-05-29' },
+      -3,
     ],
     ["with the project's own interval", { inspectionIntervalDays: 7 }, -3],
     ['nothing for a stabilized site', { status: 'stabilized' }, null],

@@ -53,6 +53,16 @@ describe('inspection-frequency', () => {
       ['Late', '2025-03-06', '2025-03-20'],
       ['Locked', '2025-03-27', null],
     ]);
+    expect(report.totals).toEqual({ missedCount: 2, overdueCount: 1 });
+  });
+
+  it('agrees with the dashboard on a site last inspected before it was entered', async () => {
+    const { admin, createProject, submitInspection } = await createAgency();
+    const site = await createProject({ status: 'active_construction' }, getDateFromToday(-1));
+    await submitInspection(getDateFromToday(-30), { projectId: site.id });
+
+    expect((await admin.get('/reports/inspection-frequency')).body.totals.overdueCount).toBe(1);
+    expect((await admin.get('/dashboard')).body.totals.overdueSiteCount).toBe(1);
   });
 });
 

@@ -28,8 +28,10 @@ export function countDaysUntilSiteDue(
   const constructionStart = project.statusHistory.at(-1);
   if (project.status !== 'active_construction' || !constructionStart) return null;
   const { lastInspectedDate } = project;
+  // A project that was entered as already active was under construction before its entry date.
+  const wasEnteredAsActive = project.statusHistory.length === 1;
   const startDate =
-    lastInspectedDate && lastInspectedDate > constructionStart.date
+    lastInspectedDate && (wasEnteredAsActive || lastInspectedDate > constructionStart.date)
       ? lastInspectedDate
       : constructionStart.date;
   return getSiteIntervalDays(project, settings) - countDaysBetween(startDate, today);

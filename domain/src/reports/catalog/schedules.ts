@@ -64,7 +64,10 @@ export const inspectionFrequency: ReportDefinition = {
         INTERVAL_COLUMN,
         { key: 'daysLate', label: 'Delay', kind: 'number', unit: 'days' },
       ],
-      figures: [],
+      figures: [
+        createCountFigure('missedCount', 'Missed intervals', {}),
+        createCountFigure('overdueCount', 'Still overdue', { isOverdue: true }),
+      ],
       getRecord: getProject,
     },
   ],
