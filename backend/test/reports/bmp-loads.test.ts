@@ -43,6 +43,15 @@ describe('bmp-loads', () => {
     expect(report.notes).toContain('The totals leave out the unknown loads of 1 BMP.');
   });
 
+  it('says how many BMPs the planned totals leave out', async () => {
+    const { createBmp, getReport } = await createAgency();
+    await createBmp('Future swale', { status: 'planned', landUse: null });
+
+    expect((await getReport('bmp-loads')).notes).toContain(
+      'The planned totals leave out the unknown loads of 1 BMP.',
+    );
+  });
+
   it('sorts with unknown loads last, and pages without changing the totals', async () => {
     const page = await agency.getReport('bmp-loads', { sort: '-loadNLb', offset: 3, limit: 5 });
 

@@ -93,6 +93,18 @@ describe('target-progress', () => {
     expect(report.notes).toEqual(['No target counts the 1 BMP without a watershed.']);
   });
 
+  it('does not call a target on track after its date has passed', async () => {
+    const { admin, createBmp, getReport } = await createAgency();
+    const { id: watershedId } = await admin.createRecord('watersheds', {
+      name: 'South Fork',
+      targetSedimentLb: 1000,
+      targetDate: '2025-12-30',
+    });
+    await createBmp('Future garden', { watershedId, status: 'planned' });
+
+    expect((await getReport('target-progress')).rows[0].outlook).toBe('overdue');
+  });
+
   it('subtracts an upstream BMP that belongs to another watershed', async () => {
     const { admin, createSeries, getReport } = await createAgency();
     const { id: watershedId } = await admin.createRecord('watersheds', { name: 'South Fork' });

@@ -91,4 +91,25 @@ describe('load-changes', () => {
 
     expect(totals).toMatchObject({ filedSedimentLb: 3984, changeSedimentLb: 0 });
   });
+
+  it('says how many BMPs the totals leave out', async () => {
+    const { admin, createBmp, fileReport, getReport } = await createAgency();
+    const { id } = await createBmp('Garden');
+    await fileReport('load-credits');
+    await admin.updateRecord('bmps', id, { drainageAcres: null });
+
+    expect((await getReport('load-changes')).notes).toContain(
+      'The totals leave out the unknown loads of 1 BMP.',
+    );
+  });
+
+  it("keeps the decimals of a BMP's change that rounds to zero", async () => {
+    const { createBmp, fileReport, getCsvLines } = await createAgency();
+    await fileReport('load-credits');
+    await createBmp('Planter', { drainageAcres: 0.05 });
+
+    const [, planterLine] = await getCsvLines('load-changes', { groupBy: 'bmp' });
+
+    expect(planterLine).toMatch(/,34\.000000,0\.240000,0\.048000$/);
+  });
 });

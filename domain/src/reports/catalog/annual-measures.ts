@@ -73,6 +73,11 @@ const MEASURES_BY_SECTION: Record<string, Record<string, AnnualMeasure>> = {
     bmpsInService: createCountMeasure('BMPs in service', 'load-credits', 'inServiceCount'),
     publicBmps: createCountMeasure('Publicly owned BMPs', 'load-credits', 'publicCount'),
     privateBmps: createCountMeasure('Privately owned BMPs', 'load-credits', 'privateCount'),
+    bmpsWithUnknownOwnership: createCountMeasure(
+      'BMPs with no recorded ownership',
+      'load-credits',
+      'unknownOwnershipCount',
+    ),
     bmpsInstalled: createCountMeasure(
       'BMPs brought into service',
       'load-credits',

@@ -4,6 +4,7 @@ import { ANNUAL_MEASURES } from './annual-measures';
 import {
   BMP_COLUMNS,
   PROJECT_COLUMN,
+  convertToCreditColumn,
   createLoadColumn,
   createPollutantColumns,
   getPollutantKey,
@@ -117,7 +118,7 @@ export const loadChanges: ReportDefinition = {
       columns: [
         ...BMP_COLUMNS,
         { key: 'causeLabel', label: 'Cause', kind: 'text' },
-        ...CHANGE_COLUMNS,
+        ...CHANGE_COLUMNS.map(convertToCreditColumn),
       ],
       figures: Object.entries(CHANGE_CAUSE_LABELS).map(([cause, label]) =>
         createCountFigure(cause, label, { cause }),

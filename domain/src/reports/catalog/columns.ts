@@ -44,6 +44,11 @@ export function createPollutantColumns(prefix: string, labelSuffix = ''): Report
   );
 }
 
+/** A credit keeps six decimals in the CSV, so that a spreadsheet's sum matches the total. */
+export function convertToCreditColumn(column: ReportColumn): ReportColumn {
+  return { ...column, kind: 'credit' };
+}
+
 export const CREDIT_COLUMNS = createPollutantColumns('credit', ' credit').map(
-  (column): ReportColumn => ({ ...column, kind: 'credit' }),
+  convertToCreditColumn,
 );

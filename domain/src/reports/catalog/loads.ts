@@ -97,6 +97,7 @@ export const loadCredits: ReportDefinition = {
           createCountFigure('installedCount', 'Installed in the range', { isNew: true }),
           createCountFigure('publicCount', 'Publicly owned', { ownership: 'public' }),
           createCountFigure('privateCount', 'Privately owned', { ownership: 'private' }),
+          createCountFigure('unknownOwnershipCount', 'Ownership not recorded', { ownership: null }),
         ].map((figure) => ({ ...figure, isHidden: true })),
       ],
       getRecord: getBmp,
@@ -143,6 +144,7 @@ export const targetProgress: ReportDefinition = {
           outlook: 'on_track',
         }),
         createCountFigure('shortfallCount', 'Need more BMPs', { outlook: 'shortfall' }),
+        createCountFigure('overdueCount', 'Past the target date', { outlook: 'overdue' }),
       ],
       getRecord: createRecordGetter('watersheds', 'watershedId'),
       getDrillDown({ watershedId }, columnKey) {
