@@ -47,7 +47,7 @@ describe('rules', () => {
     expect(await admin.getRecord('bmps', bmp.id)).toEqual(bmp);
   });
 
-  it('acceptance check 8: closes a project only after its bond is released', async () => {
+  it('closes a project only after its bond is released', async () => {
     const bond = await reviewer.createRecord('bonds', { ...BOND, projectId: project.id });
 
     const refusal = await reviewer.update('projects', project.id, { status: 'closed' });
@@ -64,7 +64,7 @@ describe('rules', () => {
     ]);
   });
 
-  it('acceptance check 9: refuses to delete a linked contact and lists its projects', async () => {
+  it('refuses to delete a linked contact and lists its projects', async () => {
     const contact = await reviewer.createRecord('contacts', {
       name: 'Dana',
       projectIds: [project.id],
@@ -80,7 +80,7 @@ describe('rules', () => {
     ]);
   });
 
-  it('acceptance check 10: keeps the item order of an earlier inspection', async () => {
+  it('keeps the item order of an earlier inspection', async () => {
     const items = [
       { key: 'fence', text: 'Fence' },
       { key: 'inlet', text: 'Inlet' },

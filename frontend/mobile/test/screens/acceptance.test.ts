@@ -15,7 +15,7 @@ import {
 } from '../support';
 
 describe.each(API_KINDS)('with the %s', (apiKind) => {
-  it('acceptance check 1: the first user is an administrator and sees no projects', async () => {
+  it('acceptance: the first user is an administrator and sees no projects', async () => {
     const organization = await createOrganization(apiKind);
     await createPhone(organization).launchApp();
 
@@ -35,7 +35,7 @@ describe.each(API_KINDS)('with the %s', (apiKind) => {
     expect(screen.getByText('Administrator · Test County')).toBeVisible();
   });
 
-  it('acceptance check 2: a created project is listed, and its permit cannot be reused', async () => {
+  it('acceptance: a created project is listed, and its permit cannot be reused', async () => {
     const office = await createOffice(apiKind);
     await startPhone(office, 'reviewer');
 
@@ -63,7 +63,7 @@ describe.each(API_KINDS)('with the %s', (apiKind) => {
     ]);
   });
 
-  it('acceptance check 8: a project closes only after its held bond is released', async () => {
+  it('acceptance: a project closes only after its held bond is released', async () => {
     const office = await createOffice(apiKind);
     const project = await office.createProject({ status: 'post_construction' });
     await office.createRecord('bonds', {
@@ -90,7 +90,7 @@ describe.each(API_KINDS)('with the %s', (apiKind) => {
     ).toBeVisible();
   });
 
-  it('acceptance check 9: deleting a contact linked to two projects lists both', async () => {
+  it('acceptance: deleting a contact linked to two projects lists both', async () => {
     const office = await createOffice(apiKind);
     const project = await office.createProject({ name: 'Oak Ridge' });
     const contact = await office.createRecord('contacts', {
@@ -108,7 +108,7 @@ describe.each(API_KINDS)('with the %s', (apiKind) => {
     expect(await office.listRecords('contacts')).toHaveLength(1);
   });
 
-  it('fault 8: a date keeps its day west of Greenwich', async () => {
+  it('a date keeps its day west of Greenwich', async () => {
     const office = await createOffice(apiKind);
     const project = await office.createProject({ approvedDate: '2024-03-01' });
     await startPhone(office);
@@ -123,7 +123,7 @@ describe.each(API_KINDS)('with the %s', (apiKind) => {
     expect((await office.getRecord('projects', project.id)).approvedDate).toBe('2025-01-01');
   });
 
-  it('fault 11: a number field keeps its decimal point while it is being typed', async () => {
+  it('a number field keeps its decimal point while it is being typed', async () => {
     const office = await createOffice(apiKind);
     const project = await office.createProject();
     await startPhone(office);
