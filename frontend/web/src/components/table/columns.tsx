@@ -59,7 +59,9 @@ export function createReferenceColumn(
   header: string,
   resource?: ResourceName,
 ): Column<object> {
-  return createColumn(key, header, (id, names) =>
-    resource ? <RecordLink resource={resource} id={id} name={names[id]} /> : names[id],
-  );
+  return createColumn(key, header, (id, names) => (
+    <span title={names[id]} className="line-clamp-2 print:line-clamp-none">
+      {resource ? <RecordLink resource={resource} id={id} name={names[id]} /> : names[id]}
+    </span>
+  ));
 }

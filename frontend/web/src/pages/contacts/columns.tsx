@@ -4,10 +4,12 @@ import type { ReactNode } from 'react';
 import type { Column } from '../../components';
 
 export function renderEmailLink({ email }: Contact): ReactNode {
+  const [localPart, domain] = email.split('@');
   return (
     email && (
       <a href={`mailto:${email}`} className="link">
-        {email}
+        {localPart}
+        <wbr />@{domain}
       </a>
     )
   );

@@ -38,6 +38,7 @@ export function DueFilters({ values, users, onChange, children }: DueFiltersProp
         aria-label="Inspector filter"
         blankLabel="Everyone's"
         options={inspectorOptions}
+        className="max-w-44"
         {...bindSelect('inspectorId')}
       />
       <Select
