@@ -47,6 +47,18 @@ export function resolveResponseChanges(
   }));
 }
 
+/** Returns all of `responses`, with `changes` applied. */
+export function applyResponseChanges(
+  responses: readonly ChecklistResponse[],
+  changes: readonly ResponseChange[],
+): ChecklistResponse[] {
+  const changedKeys = new Set(changes.map(getResponseKey));
+  return [
+    ...responses.filter((response) => !changedKeys.has(getResponseKey(response))),
+    ...resolveResponseChanges(responses, changes),
+  ];
+}
+
 /** The questions that "pass the rest" answers. A number, choice or text has no value to assume. */
 export function listPassableQuestions({ questions }: QuestionGroup): Question[] {
   return questions.filter(

@@ -3,11 +3,16 @@ import { isCompletedInspection } from '../schemas';
 import type { Inspection, TemplateVersion } from '../schemas';
 import { buildQuestionGroups, listQuestions } from './layout';
 import type { Question } from './layout';
+import { doSubjectsOverlap } from './subject';
 
 export interface Finding {
   date: Timestamp;
   /** As it was asked and judged in the checklist version of that visit. */
   question: Question;
+}
+
+interface Visit extends Pick<Inspection, 'templateId' | 'date'> {
+  subjectBmpIds: readonly string[];
 }
 
 export function sortNewestFirst(inspections: readonly Inspection[]): Inspection[] {
@@ -16,13 +21,16 @@ export function sortNewestFirst(inspections: readonly Inspection[]): Inspection[
 
 /** The latest earlier answer to each item at the site, in any version of the checklist, by response key. */
 export function findPreviousFindings(
-  { templateId, date }: Pick<Inspection, 'templateId' | 'date'>,
+  { templateId, date, subjectBmpIds }: Visit,
   projectInspections: readonly Inspection[],
   versions: readonly TemplateVersion[],
 ): Map<string, Finding> {
   const earlierInspections = projectInspections.filter(
     (other) =>
-      isCompletedInspection(other) && other.templateId === templateId && other.date <= date,
+      isCompletedInspection(other) &&
+      other.templateId === templateId &&
+      other.date <= date &&
+      doSubjectsOverlap(subjectBmpIds, other.bmpIds),
   );
   const findings = new Map<string, Finding>();
   for (const inspection of sortNewestFirst(earlierInspections)) {

@@ -4,6 +4,7 @@ export * from './layout';
 export * from './progress';
 export * from './record';
 export * from './start';
+export * from './subject';
 export * from './submission';
 export * from './wording';
 export * from './work-items';

@@ -1,4 +1,4 @@
-import type { Question } from './layout';
+import type { Question, QuestionGroup } from './layout';
 
 export interface Progress {
   answeredCount: number;
@@ -18,6 +18,10 @@ export function calculateProgress(questions: readonly Question[]): Progress {
 export function describeProgress({ answeredCount, failedCount, totalCount }: Progress): string {
   const answeredText = `${answeredCount} of ${totalCount} answered`;
   return failedCount > 0 ? `${answeredText}, ${failedCount} failed` : answeredText;
+}
+
+export function describeGroupProgress({ questions }: QuestionGroup): string {
+  return describeProgress(calculateProgress(questions));
 }
 
 /** The first unanswered question after `currentKey`. The search wraps around to the start. */

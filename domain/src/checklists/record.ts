@@ -83,7 +83,7 @@ export function listInspectionDetails(
     { label: 'On site', value: content.attendees },
     {
       label: 'Submitted',
-      value: submittedAt ? `${formatTimestamp(submittedAt, timeZone)} by ${submitterName}` : '',
+      value: submittedAt ? `${formatTimestamp(submittedAt, timeZone)}\nby ${submitterName}` : '',
     },
   ];
 }

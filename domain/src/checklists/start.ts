@@ -1,22 +1,14 @@
-import { idListSchema, inspectionSchema } from '../schemas';
-import type { Inspection, Template, TemplateContent, TemplateVersion } from '../schemas';
+import { inspectionSchema } from '../schemas';
+import type { Inspection, Template, TemplateVersion } from '../schemas';
 import { sortNewestFirst } from './findings';
+import { hasBmpSection } from './subject';
 
-/** Keeps a draft, which is saved on every tap, well under the 2 MB that Android can store as one value. */
-export const MAX_VISIT_BMP_COUNT = 100;
-
-export const inspectionStartSchema = inspectionSchema
-  .pick({ projectId: true, templateId: true, visitType: true })
-  .extend({
-    bmpIds: idListSchema.refine(
-      (ids) => ids.length <= MAX_VISIT_BMP_COUNT,
-      `Choose at most ${MAX_VISIT_BMP_COUNT} BMPs for one inspection.`,
-    ),
-  });
-
-export function hasBmpSection({ sections }: Pick<TemplateContent, 'sections'>): boolean {
-  return sections.some((section) => section.repeatsPerBmp);
-}
+export const inspectionStartSchema = inspectionSchema.pick({
+  projectId: true,
+  templateId: true,
+  visitType: true,
+  bmpIds: true,
+});
 
 /**
  * The latest version of each active checklist, by name. It ignores `template.version`, which on the

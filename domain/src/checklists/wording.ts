@@ -1,4 +1,4 @@
-import type { ChecklistItem } from '../schemas';
+import type { Answer, ChecklistItem } from '../schemas';
 import { formatEnumValue } from '../text';
 import type { Question, QuestionGroup } from './layout';
 
@@ -20,15 +20,22 @@ export function describeValue({ item, response, answer, isAnswered }: Question):
   return typeof value === 'number' ? formatMeasurement(value, item) : (value ?? null);
 }
 
+/** The answer to display. A number without limits is recorded and not judged, so it has none. */
+export function getVerdict({ item, answer }: Question): Answer | null {
+  const isUnjudged = answer === 'pass' && item.answerType === 'number' && !describeLimits(item);
+  return isUnjudged ? null : answer;
+}
+
 /** For example "Pass", "Fail: 14 in" or "Not answered". */
 export function describeAnswer(question: Question): string {
-  const parts = [question.answer && formatEnumValue(question.answer), describeValue(question)];
+  const verdict = getVerdict(question);
+  const parts = [verdict && formatEnumValue(verdict), describeValue(question)];
   return parts.filter(Boolean).join(': ') || 'Not answered';
 }
 
-/** The status for a question's badge. Answered text has none. */
-export function getAnswerStatus({ answer, isAnswered }: Question): string | null {
-  return isAnswered ? answer : 'not_answered';
+/** The status for a question's badge. An answer without a verdict has none. */
+export function getAnswerStatus(question: Question): string | null {
+  return question.isAnswered ? getVerdict(question) : 'not_answered';
 }
 
 export function describeLimits(item: ChecklistItem): string | null {
@@ -42,9 +49,15 @@ export function describeLimits(item: ChecklistItem): string | null {
     : `Passes from ${minimum} to ${formatMeasurement(maximum, item)}`;
 }
 
+/** For example "None, Gullies (fails)". Empty for an item without options. */
+export function describeOptions({ options = [] }: ChecklistItem): string {
+  return options.map(({ label, fails }) => (fails ? `${label} (fails)` : label)).join(', ');
+}
+
 /** What an item was judged by, such as "Critical · Passes at 6 in or less · Permit 4.2". */
 export function describeCriteria(item: ChecklistItem): string {
-  return [item.critical && 'Critical', describeLimits(item), item.regulationReference]
+  const options = item.answerType === 'choice' && `Options: ${describeOptions(item)}`;
+  return [item.critical && 'Critical', describeLimits(item), options, item.regulationReference]
     .filter(Boolean)
     .join(' · ');
 }

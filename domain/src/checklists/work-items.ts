@@ -3,6 +3,7 @@ import type { CalendarDate } from '../dates';
 import { isWorkItemOpen } from '../schemas';
 import type { BaseRecord, Inspection, Project, WorkItem } from '../schemas';
 import type { Question } from './layout';
+import { doSubjectsOverlap } from './subject';
 import { describeValue } from './wording';
 
 export const DEFAULT_DAYS_TO_FIX = 7;
@@ -10,11 +11,14 @@ export const DEFAULT_DAYS_TO_FIX = 7;
 /** The work item that is open for `question`, or else one that is done and awaits verification. */
 export function findUnverifiedWorkItem(
   { item, bmp }: Question,
+  subjectBmpIds: readonly string[],
   projectWorkItems: readonly WorkItem[],
 ): WorkItem | null {
-  const matches = projectWorkItems.filter(
-    ({ itemKey, bmpId }) => itemKey === item.key && (!bmp || bmpId === bmp.id),
-  );
+  const matches = projectWorkItems
+    .filter(({ itemKey }) => itemKey === item.key)
+    .filter(({ bmpId }) =>
+      bmp ? bmpId === bmp.id : doSubjectsOverlap(subjectBmpIds, bmpId ? [bmpId] : []),
+    );
   return matches.find(isWorkItemOpen) ?? matches.find(({ status }) => status === 'done') ?? null;
 }
 

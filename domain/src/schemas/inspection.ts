@@ -58,6 +58,9 @@ export const reopeningSchema = z.object({
   ),
 });
 
+/** Keeps a draft, which is saved on every tap, well under the 2 MB that Android can store as one value. */
+export const MAX_VISIT_BMP_COUNT = 100;
+
 export const inspectionSchema = z.object({
   projectId: projectIdSchema,
   templateId: createIdSchema('Choose a checklist.'),
@@ -67,7 +70,10 @@ export const inspectionSchema = z.object({
   date: allowBlank(timestampSchema),
   status: z.enum(INSPECTION_STATUSES, 'Choose draft or submitted.').default('draft'),
   visitType: z.enum(VISIT_TYPES, 'Choose the kind of visit.').default('routine'),
-  bmpIds: idListSchema,
+  bmpIds: idListSchema.refine(
+    (ids) => ids.length <= MAX_VISIT_BMP_COUNT,
+    `Choose at most ${MAX_VISIT_BMP_COUNT} BMPs for one inspection.`,
+  ),
   weather: createOptionalTextSchema(),
   rainfallInches: allowBlank(
     createNumberSchema(

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Timestamp } from '../dates';
+import type { CalendarDate, Timestamp } from '../dates';
 import type { BaseRecord } from './base';
 import {
   MAX_TEXT_LENGTH,
@@ -33,4 +33,8 @@ export interface WorkItem extends BaseRecord, z.output<typeof workItemSchema> {
 
 export function isWorkItemOpen(workItem: Pick<WorkItem, 'status'>): boolean {
   return OPEN_WORK_ITEM_STATUSES.includes(workItem.status);
+}
+
+export function isWorkItemOverdue(workItem: WorkItem, today: CalendarDate): boolean {
+  return isWorkItemOpen(workItem) && workItem.dueDate < today;
 }

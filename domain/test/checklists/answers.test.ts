@@ -4,6 +4,7 @@ import {
   createBulkPassUndoChanges,
   createValueChange,
   describeAnswer,
+  describeCriteria,
   describeLimits,
   describeProgress,
   findNextUnanswered,
@@ -73,8 +74,13 @@ describe('wording', () => {
     ['N/A', DEPTH, { answer: 'na', value: 14 }],
     ['Fail: Gullies', EROSION, { value: 'Gullies' }],
     ['Dry site', REMARKS, { value: 'Dry site' }],
+    ['40 in', { ...DEPTH, minimum: undefined, maximum: undefined }, { value: 40 }],
   ])('reads an answer as "%s"', (expected, item, response) => {
     expect(describeAnswer(createQuestion(item, response))).toBe(expected);
+  });
+
+  it('lists the options that a choice offered', () => {
+    expect(describeCriteria(EROSION as any)).toBe('Options: None, Gullies (fails)');
   });
 
   it.each([

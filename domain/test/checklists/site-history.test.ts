@@ -3,6 +3,7 @@ import {
   describeAnswer,
   findPreviousFindings,
   findUnverifiedWorkItem,
+  getSubjectBmpIds,
   listStartableVersions,
   suggestTemplateId,
 } from '../../src/checklists';
@@ -42,6 +43,7 @@ function createInspection(date, responses, values = {}): any {
     templateId: 'site',
     templateVersionId: 'v1',
     status: 'submitted',
+    bmpIds: [],
     inspectedBmps: [],
     date,
     responses: createResponses(responses),
@@ -50,9 +52,9 @@ function createInspection(date, responses, values = {}): any {
 }
 
 describe('the previous finding', () => {
-  function describeFinding(responseKey, inspections) {
+  function describeFinding(responseKey, inspections, subjectBmpIds: string[] = []) {
     const finding = findPreviousFindings(
-      { templateId: 'site', date: '2026-06-01' },
+      { templateId: 'site', date: '2026-06-01', subjectBmpIds },
       inspections,
       VERSIONS,
     ).get(responseKey);
@@ -78,6 +80,15 @@ describe('the previous finding', () => {
     expect(describeFinding('fence', [january, march])).toBe('Fail');
   });
 
+  it('skips a visit to other BMPs', () => {
+    const inspections = [
+      { ...january, bmpIds: ['pond'] },
+      { ...march, bmpIds: ['swale'] },
+    ];
+
+    expect(describeFinding('depth', inspections, ['pond'])).toBe('Fail: 9 in');
+  });
+
   it.each([
     { status: 'draft' },
     { siteInaccessible: true },
@@ -93,8 +104,20 @@ describe("an item's work item", () => {
     const workItem: any = { itemKey: 'outlet', bmpId: 'swale', status: 'open' };
 
     expect(
-      createQuestions([OUTLET]).map((question) => findUnverifiedWorkItem(question, [workItem])),
+      createQuestions([OUTLET]).map((question) => findUnverifiedWorkItem(question, [], [workItem])),
     ).toEqual([null, workItem]);
+  });
+
+  it.each([
+    ['is not that of another BMP, when no section repeats', [], null],
+    ['is shared by the site, outside the repeated section', [BMP_SECTION], { bmpId: 'swale' }],
+  ])('%s', (_title, sections, expected) => {
+    const workItem: any = { itemKey: 'fence', bmpId: 'swale', status: 'open' };
+    const subjectBmpIds = getSubjectBmpIds({ sections }, ['pond']);
+
+    const match = findUnverifiedWorkItem(createQuestion(FENCE), subjectBmpIds, [workItem]);
+
+    expect(match && { bmpId: match.bmpId }).toEqual(expected);
   });
 
   it.each([
@@ -104,7 +127,7 @@ describe("an item's work item", () => {
   ])('among %j is %s', (statuses, expected) => {
     const workItems: any[] = statuses.map((status) => ({ itemKey: 'fence', status }));
 
-    expect(findUnverifiedWorkItem(createQuestion(FENCE), workItems)?.status).toBe(expected);
+    expect(findUnverifiedWorkItem(createQuestion(FENCE), [], workItems)?.status).toBe(expected);
   });
 });
 

@@ -167,6 +167,19 @@ describe('answering', () => {
     expect(screen.queryByText('Create work item')).toBeNull();
   });
 
+  it('offers a work item for a BMP although another BMP has one open for that item', async () => {
+    const { office, createBmp, createWorkItem } = await createSite();
+    await createBmp('North pond');
+    await createWorkItem({ itemKey: 'inlet', bmpId: (await createBmp('South pond')).id });
+    await startPhone(office, 'inspector');
+    await openProjectInspections();
+    await pressInOrder('Start inspection', 'BMPs inspected', /North pond/, 'Done', 'Start');
+
+    await press('Fail: Inlets');
+
+    expect(screen.getByText('Create work item')).toBeVisible();
+  });
+
   it('keeps its version and answers when the checklist is edited and retired', async () => {
     const { office, template } = await createSite();
     const phone = await startPhone(office, 'inspector');
@@ -237,6 +250,19 @@ describe('typed input', () => {
 
     expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   });
+
+  it('that cannot be saved is still there when its item is shown again', async () => {
+    await openDraft({
+      items: [INLET, { ...DEPTH, condition: { itemKey: 'inlet', equals: 'fail' } }],
+    });
+    const longNote = 'x'.repeat(10_001);
+    await pressInOrder('Fail: Inlets', 'Note: Sediment depth');
+    await enterText('Note', longNote);
+
+    await pressInOrder('Pass: Inlets', 'Fail: Inlets');
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue(longNote);
+  });
 });
 
 describe('photos', () => {
@@ -280,6 +306,20 @@ describe('photos', () => {
     await phone.syncNow();
 
     expect((await getInspection()).overviewPhotoIds).toHaveLength(1);
+  });
+
+  it('are submitted although Submit was pressed before they were stored', async () => {
+    const { phone, getInspection } = await openDraft({ items: [INLET] });
+    const photo = await phone.camera.takePhoto();
+    let finishCapture;
+    phone.camera.takePhoto = () => new Promise((resolve) => (finishCapture = () => resolve(photo)));
+    await pressInOrder('Pass: Inlets', 'Photo: Inlets', 'Submit');
+    expect(screen.queryByText('Submit this inspection?')).toBeNull();
+
+    await runAction(finishCapture);
+    await press('Submit inspection');
+
+    expect((await getInspection()).responses[0].photoIds).toHaveLength(1);
   });
 
   it('can be removed from a draft', async () => {

@@ -13,6 +13,8 @@ export interface PhotoCaptureOptions {
   parentId: string;
   /** Required when a screen has several cameras, so that a recovered photo reaches the right one. */
   captureKey?: string;
+  /** Called as a capture starts. `capture` resolves once its photos are added, and never rejects. */
+  onStart?: (capture: Promise<void>) => void;
   /** Called for each photo in turn, after its file and record are on disk. */
   onAdd?: (photo: PhotoRecord) => Promise<unknown> | void;
 }
@@ -30,6 +32,7 @@ export function usePhotoCapture({
   parentType,
   parentId,
   captureKey = parentId,
+  onStart,
   onAdd,
 }: PhotoCaptureOptions): PhotoCapture {
   const { camera, documentPicker, location } = useDependencies();
@@ -42,7 +45,9 @@ export function usePhotoCapture({
 
   async function runTask(task: () => Promise<void>): Promise<void> {
     setIsBusy(true);
-    await task().catch(showErrorToast);
+    const capture = task().catch(showErrorToast);
+    onStart?.(capture);
+    await capture;
     setIsBusy(false);
   }
 

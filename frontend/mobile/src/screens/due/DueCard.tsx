@@ -1,7 +1,7 @@
-import { MAX_VISIT_BMP_COUNT } from '@siltline/domain/checklists';
 import { formatDistance } from '@siltline/domain/due';
 import type { DueEntry } from '@siltline/domain/due';
 import { formatLoad } from '@siltline/domain/loads';
+import { MAX_VISIT_BMP_COUNT } from '@siltline/domain/schemas';
 import { formatCount } from '@siltline/domain/text';
 import { getStatusAppearance } from '@siltline/theme';
 import type { ReactElement } from 'react';

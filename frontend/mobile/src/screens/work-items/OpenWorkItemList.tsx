@@ -1,12 +1,13 @@
 import type { CalendarDate } from '@siltline/domain/dates';
-import { isWorkItemOpen } from '@siltline/domain/schemas';
+import { isWorkItemOpen, isWorkItemOverdue } from '@siltline/domain/schemas';
 import type { WorkItem } from '@siltline/domain/schemas';
 import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { Chip, ChipGroup, ListScreen, useSyncedList } from '../../components';
 import { useAppNavigation } from '../../navigation/param-list';
 import { useCurrentUser, useRecords, useToday } from '../../sync';
-import { WorkItemCard, isOverdue, sortByDueDate } from './WorkItemCard';
+import { sortByDueDate } from './sort-by-due-date';
+import { WorkItemCard } from './WorkItemCard';
 
 interface WorkItemFilter {
   label: string;
@@ -16,7 +17,7 @@ interface WorkItemFilter {
 
 const FILTERS: WorkItemFilter[] = [
   { label: 'Open', emptyTitle: 'No open work items', isMatch: isWorkItemOpen },
-  { label: 'Overdue', emptyTitle: 'No overdue work items', isMatch: isOverdue },
+  { label: 'Overdue', emptyTitle: 'No overdue work items', isMatch: isWorkItemOverdue },
   {
     label: 'To verify',
     emptyTitle: 'No work items to verify',

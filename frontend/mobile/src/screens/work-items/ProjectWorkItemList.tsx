@@ -2,7 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { ListScreen, useSyncedList } from '../../components';
 import { useAppNavigation } from '../../navigation/param-list';
 import { useRecordsBy } from '../../sync';
-import { WorkItemCard, sortByDueDate } from './WorkItemCard';
+import { sortByDueDate } from './sort-by-due-date';
+import { WorkItemCard } from './WorkItemCard';
 
 interface ProjectWorkItemListProps {
   projectId: string;

@@ -1,20 +1,12 @@
 import { countDaysBetween, formatDate } from '@siltline/domain/dates';
 import type { CalendarDate } from '@siltline/domain/dates';
-import { isWorkItemOpen } from '@siltline/domain/schemas';
+import { isWorkItemOverdue } from '@siltline/domain/schemas';
 import type { WorkItem } from '@siltline/domain/schemas';
 import { formatCount } from '@siltline/domain/text';
 import type { ReactElement } from 'react';
 import { Badge, ListCard, StatusBadge, SyncBadge, joinDetails } from '../../components';
 import { useOpenRecord } from '../../navigation/use-open-record';
 import { useRecord, useToday } from '../../sync';
-
-export function isOverdue(workItem: WorkItem, today: CalendarDate): boolean {
-  return isWorkItemOpen(workItem) && workItem.dueDate < today;
-}
-
-export function sortByDueDate(workItems: readonly WorkItem[]): WorkItem[] {
-  return [...workItems].sort((first, second) => countDaysBetween(second.dueDate, first.dueDate));
-}
 
 interface WorkItemCardProps {
   workItem: WorkItem;
@@ -37,7 +29,7 @@ export function WorkItemCard({ workItem, showsProject }: WorkItemCardProps): Rea
       badges={
         <>
           <StatusBadge status={workItem.status} />
-          {isOverdue(workItem, today) && (
+          {isWorkItemOverdue(workItem, today) && (
             <Badge
               tone="error"
               label={`${formatCount(countDaysBetween(workItem.dueDate, today), 'day')} overdue`}

@@ -2,17 +2,18 @@ import {
   createResponseChange,
   createValueChange,
   describeLimits,
+  getVerdict,
   measurementSchema,
 } from '@siltline/domain/checklists';
 import type { Question, ResponseChange } from '@siltline/domain/checklists';
 import { ANSWERS } from '@siltline/domain/schemas';
-import type { Answer } from '@siltline/domain/schemas';
+import type { Answer, ChecklistItem } from '@siltline/domain/schemas';
 import { getStatusAppearance } from '@siltline/theme';
-import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StatusBadge, TextInput } from '../../../components';
 import { OptionButton } from './OptionButton';
+import { useTypedText } from './use-typed-text';
 
 const ANSWER_ICONS = {
   pass: 'checkmark-circle',
@@ -94,10 +95,15 @@ function ChoiceInput({ question, onChange }: AnswerInputProps): ReactElement {
   );
 }
 
+/** The decimal keypad has no minus sign. With 0 as its only limit, an item can fail only below it. */
+function needsMinusSign({ minimum, maximum }: ChecklistItem): boolean {
+  return Math.min(minimum ?? 0, maximum ?? 0) < 0 || (minimum === 0 && maximum === undefined);
+}
+
 /** Holds the text as typed, such as "3.", while the response holds the parsed value. */
 function TypedInput({ question, onChange }: AnswerInputProps): ReactElement {
-  const { item, answer, response } = question;
-  const [text, setText] = useState(String(response?.value ?? ''));
+  const { item, answer, response, responseKey } = question;
+  const [text, setText] = useTypedText(`value/${responseKey}`, String(response?.value ?? ''));
 
   function changeText(newText: string): void {
     setText(newText);
@@ -109,15 +115,15 @@ function TypedInput({ question, onChange }: AnswerInputProps): ReactElement {
     else onChange(createResponseChange(question, { answer: 'na' }));
   }
 
-  // The decimal keypad of iOS has no minus sign.
-  const hasNegativeLimit = Math.min(item.minimum ?? 0, item.maximum ?? 0) < 0;
+  const verdict = getVerdict(question);
+  const isNumber = item.answerType === 'number';
   return (
-    <View className="flex-row items-start gap-2">
-      <View className="flex-[2] gap-2">
-        {item.answerType === 'number' ? (
+    <View className={isNumber ? 'flex-row items-start gap-2' : 'gap-2'}>
+      <View className={isNumber ? 'flex-[2] gap-2' : 'gap-2'}>
+        {isNumber ? (
           <TextInput
             label="Measurement"
-            keyboardType={hasNegativeLimit ? 'numbers-and-punctuation' : 'decimal-pad'}
+            keyboardType={needsMinusSign(item) ? 'numbers-and-punctuation' : 'decimal-pad'}
             unit={item.unit}
             hint={describeLimits(item) ?? undefined}
             error={
@@ -131,10 +137,10 @@ function TypedInput({ question, onChange }: AnswerInputProps): ReactElement {
         ) : (
           <TextInput label="Answer" multiline value={text} onChange={changeText} />
         )}
-        {answer !== null && answer !== 'na' && <StatusBadge status={answer} />}
+        {verdict !== null && verdict !== 'na' && <StatusBadge status={verdict} />}
       </View>
       {item.allowsNotApplicable !== false && (
-        <View className="mt-6 flex-1 flex-row">
+        <View className={isNumber ? 'mt-6 flex-1 flex-row' : 'flex-row'}>
           <AnswerButton question={question} answer="na" onPress={toggleNotApplicable} />
         </View>
       )}

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { FlashListRef } from '@shopify/flash-list';
-import { calculateProgress, describeProgress, getGroupTitle } from '@siltline/domain/checklists';
+import { describeGroupProgress, getGroupTitle } from '@siltline/domain/checklists';
 import type { QuestionGroup, ResponseChange } from '@siltline/domain/checklists';
 import { getResponseKey } from '@siltline/domain/schemas';
 import { memo, useCallback, useImperativeHandle, useMemo, useRef, useState } from 'react';
@@ -19,6 +19,7 @@ import type { ChecklistRow } from './rows';
 import { SectionSheet } from './SectionSheet';
 import { useChecklistScroller } from './use-checklist-scroller';
 import type { ChecklistScroller } from './use-checklist-scroller';
+import { TypedTextsContext } from './use-typed-text';
 
 /** Keeps the caret clear of the toolbar, which sits above the keyboard, with room for an error line. */
 const KEYBOARD_OFFSET = 128;
@@ -58,6 +59,7 @@ export function Checklist(props: ChecklistProps): ReactElement {
   const [bulkPassesByRowKey, setBulkPassesByRowKey] = useState<Record<string, ResponseChange[]>>(
     {},
   );
+  const [typedTexts] = useState(() => new Map<string, string>());
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const openSheet = useCallback(() => setIsSheetOpen(true), []);
   useImperativeHandle(props.ref, () => scroller, [scroller]);
@@ -76,7 +78,7 @@ export function Checklist(props: ChecklistProps): ReactElement {
         return (
           <GroupHeading
             title={getGroupTitle(row.group)}
-            progressText={describeProgress(calculateProgress(row.group.questions))}
+            progressText={describeGroupProgress(row.group)}
           />
         );
       case 'question':
@@ -112,19 +114,21 @@ export function Checklist(props: ChecklistProps): ReactElement {
   return (
     <View className="flex-1 bg-page">
       <ProgressHeader groups={groups} badge={props.badge} />
-      <FlashList
-        ref={listRef}
-        data={rows}
-        keyExtractor={(row) => row.key}
-        getItemType={(row) => row.type}
-        renderItem={({ item }) => <View className="px-4 pt-3">{renderRow(item)}</View>}
-        renderScrollComponent={renderScrollView}
-        ListHeaderComponent={header ? <View className="gap-3 px-4 pt-4">{header}</View> : null}
-        ListFooterComponent={<View className="gap-3 p-4">{footer}</View>}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        onLoad={props.onLoad}
-      />
+      <TypedTextsContext value={typedTexts}>
+        <FlashList
+          ref={listRef}
+          data={rows}
+          keyExtractor={(row) => row.key}
+          getItemType={(row) => row.type}
+          renderItem={({ item }) => <View className="px-4 pt-3">{renderRow(item)}</View>}
+          renderScrollComponent={renderScrollView}
+          ListHeaderComponent={header ? <View className="gap-3 px-4 pt-4">{header}</View> : null}
+          ListFooterComponent={<View className="gap-3 p-4">{footer}</View>}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          onLoad={props.onLoad}
+        />
+      </TypedTextsContext>
       <ChecklistToolbar
         isComplete={groups.every(({ questions }) =>
           questions.every(({ isAnswered }) => isAnswered),

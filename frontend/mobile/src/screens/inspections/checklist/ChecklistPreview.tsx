@@ -1,13 +1,12 @@
 import {
+  applyResponseChanges,
   buildQuestionGroups,
   findQuestionError,
   getResponseField,
   listQuestions,
-  resolveResponseChanges,
   suggestResult,
 } from '@siltline/domain/checklists';
 import type { ResponseChange } from '@siltline/domain/checklists';
-import { getResponseKey } from '@siltline/domain/schemas';
 import type { ChecklistResponse, InspectedBmp, TemplateContent } from '@siltline/domain/schemas';
 import { useCallback, useState, useRef } from 'react';
 import type { ReactElement } from 'react';
@@ -50,11 +49,7 @@ export function ChecklistPreview({ template, inspectedBmps }: ChecklistPreviewPr
   const groups = buildQuestionGroups(template, { responses, inspectedBmps });
 
   const changeResponses = useCallback((changes: ResponseChange[]) => {
-    const changedKeys = new Set(changes.map(getResponseKey));
-    setResponses((current) => [
-      ...current.filter((response) => !changedKeys.has(getResponseKey(response))),
-      ...resolveResponseChanges(current, changes),
-    ]);
+    setResponses((current) => applyResponseChanges(current, changes));
   }, []);
 
   function checkAnswers(): void {

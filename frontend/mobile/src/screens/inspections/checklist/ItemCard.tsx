@@ -7,6 +7,7 @@ import { AppText, Badge, CARD_SHADOW, Notice, TextInput, joinDetails } from '../
 import { usePalette } from '../../../theme/use-palette';
 import { AnswerInput } from './AnswerInput';
 import { ItemAction } from './ItemAction';
+import { useTypedText } from './use-typed-text';
 
 /** What `Checklist` passes to the component of each item. */
 export interface ChecklistItemProps {
@@ -38,10 +39,11 @@ export function ItemCard(props: ItemCardProps): ReactElement {
   const { question, isTarget, showsErrors, saveError, onChange } = props;
   const { item, bmp, response, responseKey, answer } = question;
   const palette = usePalette();
-  const [note, setNote] = useState(response?.note || null);
+  const [note, setNote] = useTypedText(`note/${responseKey}`, response?.note ?? '');
+  const [wasNoteOpened, setWasNoteOpened] = useState(note !== '');
   const [isGuidanceOpen, setIsGuidanceOpen] = useState(false);
 
-  const isNoteOpen = note !== null || (answer === 'fail' && Boolean(item.requiresNoteOnFail));
+  const isNoteOpen = wasNoteOpened || (answer === 'fail' && Boolean(item.requiresNoteOnFail));
   const missingInput = describeMissingInput(question);
   const error = saveError ?? (showsErrors ? missingInput : null);
   const message = error ?? (question.isAnswered ? missingInput : null);
@@ -49,6 +51,7 @@ export function ItemCard(props: ItemCardProps): ReactElement {
   const subtitle = joinDetails(bmp?.name, item.regulationReference);
 
   function changeNote(text: string): void {
+    setWasNoteOpened(true);
     setNote(text);
     onChange([createResponseChange(question, { note: text })]);
   }
@@ -77,8 +80,8 @@ export function ItemCard(props: ItemCardProps): ReactElement {
         <TextInput
           label="Note"
           multiline
-          autoFocus={note === ''}
-          value={note ?? ''}
+          autoFocus={wasNoteOpened && note === ''}
+          value={note}
           onChange={changeNote}
         />
       )}
@@ -97,7 +100,7 @@ export function ItemCard(props: ItemCardProps): ReactElement {
             label="Note"
             icon="create-outline"
             itemText={item.text}
-            onPress={() => setNote('')}
+            onPress={() => setWasNoteOpened(true)}
           />
         )}
         <ItemAction

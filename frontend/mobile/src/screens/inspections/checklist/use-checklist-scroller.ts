@@ -5,6 +5,8 @@ import type { RefObject } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import type { ChecklistRow } from './rows';
 
+const MAX_SCROLL_ATTEMPT_COUNT = 5;
+
 export interface ChecklistScroller {
   scrollToTop(): void;
   scrollToEnd(): void;
@@ -29,14 +31,29 @@ export function useChecklistScroller(
   });
 
   const scroller = useMemo((): ChecklistScroller => {
+    let latestRequestId = 0;
+
+    /**
+     * A row's position is an estimate until the rows around it are mounted, so the scroll repeats
+     * until the position is stable. Resolves to `false` when a later request has replaced this one.
+     */
+    async function scrollUntilStable(index: number, animated: boolean): Promise<boolean> {
+      const requestId = ++latestRequestId;
+      for (let attempt = 0; attempt < MAX_SCROLL_ATTEMPT_COUNT; attempt += 1) {
+        const expectedY = listRef.current?.getLayout(index)?.y;
+        await listRef.current?.scrollToIndex({ index, animated });
+        if (requestId !== latestRequestId) return false;
+        const layout = listRef.current?.getLayout(index);
+        if (!layout || (layout.isHeightMeasured && layout.y === expectedY)) break;
+      }
+      return true;
+    }
+
     function scrollToRow(isMatch: (row: ChecklistRow) => boolean): void {
       const index = rowsRef.current.findIndex(isMatch);
       const row = rowsRef.current[index];
       const followsHeading = rowsRef.current[index - 1]?.type === 'group_start';
-      void listRef.current?.scrollToIndex({
-        index: followsHeading ? index - 1 : index,
-        animated: true,
-      });
+      void scrollUntilStable(followsHeading ? index - 1 : index, true);
       if (row?.type !== 'question') return;
       currentKeyRef.current = row.question.responseKey;
       setTargetKey(row.question.responseKey);
@@ -47,9 +64,8 @@ export function useChecklistScroller(
       const list = listRef.current;
       const lastIndex = rowsRef.current.length - 1;
       if (!list) return;
-      // The height of the rows is an estimate until the last ones have been mounted.
-      if (list.computeVisibleIndices().endIndex < lastIndex)
-        await list.scrollToIndex({ index: lastIndex });
+      const isLastRowVisible = list.computeVisibleIndices().endIndex >= lastIndex;
+      if (!isLastRowVisible && !(await scrollUntilStable(lastIndex, false))) return;
       const offset = list.getFirstItemOffset() + list.getChildContainerDimensions().height;
       list.scrollToOffset({ offset, animated: true });
     }

@@ -20,17 +20,22 @@ export function DraftItem(props: ChecklistItemProps): ReactElement {
   const navigation = useAppNavigation();
   const { repository } = useAccount();
   const today = useToday();
-  const { inspectionId, projectId, editor, previousFindings } = useDraft();
+  const { inspectionId, projectId, editor, subjectBmpIds, previousFindings } = useDraft();
   const project = useRecord('projects', projectId);
   const saveError = useSaveError(field);
   const { takePhoto, isBusy, isCameraDenied } = usePhotoCapture({
     parentType: 'inspection',
     parentId: inspectionId,
     captureKey: field,
+    onStart: editor.trackCapture,
     onAdd: (photo) => editor.addPhoto(question, photo.id),
   });
   const workItem = useAccountState(() =>
-    findUnverifiedWorkItem(question, repository.findRecords('work-items', 'projectId', projectId)),
+    findUnverifiedWorkItem(
+      question,
+      subjectBmpIds,
+      repository.findRecords('work-items', 'projectId', projectId),
+    ),
   );
   const finding = previousFindings.get(question.responseKey);
   const offersWorkItem = question.answer === 'fail' && !(workItem && isWorkItemOpen(workItem));

@@ -1,7 +1,7 @@
 import { describeAnswer } from '@siltline/domain/checklists';
 import type { Finding } from '@siltline/domain/checklists';
 import { formatDate, getLocalDate } from '@siltline/domain/dates';
-import { isWorkItemOpen } from '@siltline/domain/schemas';
+import { isWorkItemOpen, isWorkItemOverdue } from '@siltline/domain/schemas';
 import type { ChecklistItem, WorkItem } from '@siltline/domain/schemas';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
@@ -9,7 +9,6 @@ import { AppText, Icon } from '../../../components';
 import { useOpenRecord } from '../../../navigation/use-open-record';
 import { useSettings, useToday } from '../../../sync';
 import { usePalette } from '../../../theme/use-palette';
-import { isOverdue } from '../../work-items/WorkItemCard';
 
 export function PreviousFinding({
   finding,
@@ -49,7 +48,7 @@ export function PreviousFinding({
 
 export function WorkItemLink({ workItem }: { workItem: WorkItem }): ReactElement {
   const openRecord = useOpenRecord();
-  const isLate = isOverdue(workItem, useToday());
+  const isOverdue = isWorkItemOverdue(workItem, useToday());
   const isOpen = isWorkItemOpen(workItem);
   return (
     <Pressable
@@ -64,8 +63,8 @@ export function WorkItemLink({ workItem }: { workItem: WorkItem }): ReactElement
           {workItem.description}
         </AppText>
         {isOpen && (
-          <AppText variant="detail" color={isLate ? 'danger' : 'secondary'}>
-            {`${isLate ? 'Was due' : 'Due'} ${formatDate(workItem.dueDate)}`}
+          <AppText variant="detail" color={isOverdue ? 'danger' : 'secondary'}>
+            {`${isOverdue ? 'Was due' : 'Due'} ${formatDate(workItem.dueDate)}`}
           </AppText>
         )}
       </View>

@@ -93,6 +93,7 @@ export const VisitCard = memo(function VisitCard({
               parentId={visit.id}
               captureKey="overviewPhotoIds"
               photoIds={visit.overviewPhotoIds}
+              onStart={editor.trackCapture}
               onAdd={(photo) => editor.addPhoto(null, photo.id)}
               onRemove={(photo) => editor.removePhoto(null, photo.id)}
             />

@@ -1,4 +1,4 @@
-import { findPreviousFindings } from '@siltline/domain/checklists';
+import { findPreviousFindings, getSubjectBmpIds } from '@siltline/domain/checklists';
 import type { Finding } from '@siltline/domain/checklists';
 import { isCompletedInspection } from '@siltline/domain/schemas';
 import type { Inspection, TemplateVersion } from '@siltline/domain/schemas';
@@ -16,13 +16,14 @@ export interface Draft {
   projectId: string;
   template: TemplateVersion;
   editor: DraftEditor;
+  subjectBmpIds: readonly string[];
   previousFindings: ReadonlyMap<string, Finding>;
 }
 
 export const DraftContext = createContext<Draft | null>(null);
 
 export function useDraftContextValue(inspection: Inspection, template: TemplateVersion): Draft {
-  const { id: inspectionId, projectId, templateId, date } = inspection;
+  const { id: inspectionId, projectId, templateId, date, bmpIds } = inspection;
   const account = useAccount();
   const [editor] = useState(() => createDraftEditor(account, inspectionId));
   const versions = useRecordsBy('template-versions', 'templateId', templateId);
@@ -33,14 +34,25 @@ export function useDraftContextValue(inspection: Inspection, template: TemplateV
         .filter(isCompletedInspection),
     ),
   );
+  const subjectBmpIds = useAccountState(useShallow(() => getSubjectBmpIds(template, bmpIds)));
   return useMemo(() => {
     const previousFindings = findPreviousFindings(
-      { templateId, date },
+      { templateId, date, subjectBmpIds },
       completedInspections,
       versions,
     );
-    return { inspectionId, projectId, template, editor, previousFindings };
-  }, [inspectionId, projectId, templateId, date, template, editor, completedInspections, versions]);
+    return { inspectionId, projectId, template, editor, subjectBmpIds, previousFindings };
+  }, [
+    inspectionId,
+    projectId,
+    templateId,
+    date,
+    template,
+    editor,
+    subjectBmpIds,
+    completedInspections,
+    versions,
+  ]);
 }
 
 export function useDraft(): Draft {

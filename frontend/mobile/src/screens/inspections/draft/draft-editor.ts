@@ -26,7 +26,9 @@ export interface DraftEditor {
   /** A `question` of `null` means the overview photos. */
   addPhoto(question: Question | null, photoId: string): Promise<void>;
   removePhoto(question: Question | null, photoId: string): Promise<void>;
-  /** Resolves to the draft once all earlier saves have settled. */
+  /** A photo is shrunk and stored for a while after the camera has closed. */
+  trackCapture(capture: Promise<void>): void;
+  /** Resolves to the draft once all earlier saves and captures have settled. */
   waitForSaves(): Promise<Inspection>;
 }
 
@@ -34,6 +36,7 @@ export function createDraftEditor(account: Account, inspectionId: string): Draft
   const runExclusive = createMutex();
   const saveErrors = createStore<FieldErrors>(() => ({}));
   const errorsByInputKey = new Map<string, [field: string, message: string]>();
+  const captures: Promise<void>[] = [];
 
   function getInspection(): Inspection {
     return account.repository.getRecord('inspections', inspectionId)!;
@@ -76,7 +79,12 @@ export function createDraftEditor(account: Account, inspectionId: string): Draft
 
   return {
     saveErrors,
-    waitForSaves: () => runExclusive(getInspection),
+    trackCapture: (capture) => void captures.push(capture),
+
+    async waitForSaves() {
+      await Promise.all(captures);
+      return runExclusive(getInspection);
+    },
 
     saveField(field, value) {
       const save = saveChanges(() => ({ [field]: value }));

@@ -1,7 +1,7 @@
 import {
   buildVisitGroups,
   calculateProgress,
-  describeProgress,
+  describeGroupProgress,
   findSubmission,
   getGroupTitle,
   listQuestions,
@@ -36,7 +36,7 @@ function hasFailure(row: ChecklistRow): boolean {
 
 function renderRow(row: ChecklistRow): ReactElement {
   if (row.type === 'question') return <AnswerCard question={row.question} />;
-  const progressText = describeProgress(calculateProgress(row.group.questions));
+  const progressText = describeGroupProgress(row.group);
   return <GroupHeading title={getGroupTitle(row.group)} progressText={progressText} />;
 }
 

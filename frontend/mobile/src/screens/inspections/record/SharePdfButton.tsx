@@ -25,8 +25,8 @@ export function SharePdfButton({
 
   async function sharePdf(): Promise<void> {
     // The server renders its own copy, which must not be older than what the user sees.
-    if (store.getState().syncStatesById.has(inspectionId)) await syncNow();
-    if (store.getState().unsyncedItems.some(({ id }) => id === inspectionId)) {
+    if (store.getState().unsyncedItems.length > 0) await syncNow();
+    if (store.getState().syncStatesById.has(inspectionId)) {
       return showToast('The PDF is ready once this inspection has synced.', 'info');
     }
     const { bytes } = await api.requestBinary({

@@ -1,4 +1,4 @@
-import { MAX_VISIT_BMP_COUNT } from '@siltline/domain/checklists';
+import { MAX_VISIT_BMP_COUNT } from '@siltline/domain/schemas';
 import { formatCount } from '@siltline/domain/text';
 import { useEffect, useMemo } from 'react';
 import type { ReactElement } from 'react';
