@@ -1,4 +1,5 @@
 import { dequal } from 'dequal';
+import { describeOptions } from '../checklists';
 import { checklistItemSchema } from '../schemas';
 import type { ChecklistItem, ChecklistSection, TemplateContent } from '../schemas';
 import { findSection, listSectionItems } from './content';
@@ -61,9 +62,7 @@ function describeItemField(
     case 'answerType':
       return ANSWER_TYPE_LABELS[item.answerType ?? 'pass_fail'];
     case 'options':
-      return (item.options ?? [])
-        .map(({ label, fails }) => (fails ? `${label} (fails)` : label))
-        .join(', ');
+      return describeOptions(item);
     case 'condition':
       return item.condition ? describeCondition(item, content) : '';
   }

@@ -3,6 +3,7 @@ import type { FieldValues } from '../mutations';
 import { templateSchema } from '../schemas';
 import type { TemplateContent, TemplateVersion } from '../schemas';
 import { getTemplateContent } from './content';
+import type { BmpTypeNames } from './content';
 import { createCopyName } from './edits';
 import type { Confirmation } from './rows';
 
@@ -60,13 +61,20 @@ export function createCopyDraft(template: TemplateContent): TemplateDraft {
   );
 }
 
+/** Leaves out the BMP types that were deleted since `version`, which a save would refuse. */
 export function createRestoreDraft(
   template: TemplateContent,
   version: TemplateVersion,
+  bmpTypes: BmpTypeNames,
 ): TemplateDraft {
+  const typeIds = new Set(bmpTypes.map(({ id }) => id));
+  const sections = version.sections.map(({ bmpTypeIds, ...section }) => ({
+    ...section,
+    ...(bmpTypeIds && { bmpTypeIds: bmpTypeIds.filter((id) => typeIds.has(id)) }),
+  }));
   return {
     ...createEditDraft(template),
-    content: getTemplateContent(version),
+    content: getTemplateContent({ ...version, sections }),
     note: `Restored version ${version.version}.`,
   };
 }

@@ -44,7 +44,7 @@ function VersionChanges({
       variant="secondary"
       icon="arrow-undo-outline"
       label="Restore this version"
-      onPress={() => setRestoreDraft(createRestoreDraft(template, version))}
+      onPress={() => setRestoreDraft(createRestoreDraft(template, version, bmpTypes))}
     />
   );
   return (

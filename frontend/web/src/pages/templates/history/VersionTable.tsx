@@ -13,6 +13,7 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { Link, useSearchParams } from 'react-router';
 import { Badge, Button, useCanWrite, useRecordList, useSession } from '../../../components';
+import { useBmpTypes } from '../BmpTypesProvider';
 import { SaveDialog } from '../editor/SaveDialog';
 
 function InspectionCount({ versionId }: { versionId: string }): string {
@@ -37,6 +38,7 @@ export function VersionTable({
   const { timeZone } = useSession().settings;
   const canEdit = useCanWrite('templates', 'update');
   const [, setSearchParams] = useSearchParams();
+  const bmpTypes = useBmpTypes();
   const [restoreDraft, setRestoreDraft] = useState<TemplateDraft | null>(null);
   return (
     <div className="relative max-h-96 overflow-auto">
@@ -91,7 +93,7 @@ export function VersionTable({
                   <Button
                     size="small"
                     aria-label={`Restore version ${version.version}`}
-                    onClick={() => setRestoreDraft(createRestoreDraft(template, version))}
+                    onClick={() => setRestoreDraft(createRestoreDraft(template, version, bmpTypes))}
                   >
                     Restore
                   </Button>

@@ -2,6 +2,7 @@ import {
   createResponseChange,
   createValueChange,
   describeLimits,
+  getVerdict,
 } from '@siltline/domain/checklists';
 import type { Question, ResponseChange } from '@siltline/domain/checklists';
 import type { Answer } from '@siltline/domain/schemas';
@@ -46,7 +47,8 @@ function AnswerButton({
 }
 
 function ValueInput({ question, onChange }: AnswerInputProps): ReactElement {
-  const { item, answer, response, responseKey } = question;
+  const { item, response, responseKey } = question;
+  const verdict = getVerdict(question);
   return (
     <div className="min-w-0 flex-[3] space-y-2">
       <FieldFrame
@@ -67,7 +69,7 @@ function ValueInput({ question, onChange }: AnswerInputProps): ReactElement {
           </div>
         )}
       </FieldFrame>
-      {answer !== null && answer !== 'na' && <StatusBadge status={answer} />}
+      {verdict !== null && verdict !== 'na' && <StatusBadge status={verdict} />}
     </div>
   );
 }

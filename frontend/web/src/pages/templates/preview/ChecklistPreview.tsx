@@ -1,14 +1,14 @@
 import {
+  applyResponseChanges,
   buildQuestionGroups,
   calculateProgress,
+  describeGroupProgress,
   describeProgress,
   getGroupTitle,
   listQuestions,
-  resolveResponseChanges,
   suggestResult,
 } from '@siltline/domain/checklists';
 import type { ResponseChange } from '@siltline/domain/checklists';
-import { getResponseKey } from '@siltline/domain/schemas';
 import type { ChecklistResponse, TemplateContent } from '@siltline/domain/schemas';
 import { createExampleBmps } from '@siltline/domain/templates';
 import { memo, useState } from 'react';
@@ -27,10 +27,7 @@ export const ChecklistPreview = memo(function ChecklistPreview({
   const groups = buildQuestionGroups(content, { responses, inspectedBmps });
 
   function changeResponse(change: ResponseChange): void {
-    setResponses([
-      ...responses.filter((response) => getResponseKey(response) !== getResponseKey(change)),
-      ...resolveResponseChanges(responses, [change]),
-    ]);
+    setResponses(applyResponseChanges(responses, [change]));
   }
 
   return (
@@ -44,7 +41,10 @@ export const ChecklistPreview = memo(function ChecklistPreview({
       <div className="relative space-y-4 overflow-y-auto p-3">
         {groups.map((group) => (
           <div key={group.groupKey} className="space-y-2">
-            <h3 className="px-1 text-base font-semibold">{getGroupTitle(group)}</h3>
+            <div className="px-1">
+              <h3 className="text-base font-semibold">{getGroupTitle(group)}</h3>
+              <p className="text-caption text-secondary">{describeGroupProgress(group)}</p>
+            </div>
             {group.questions.map((question) => (
               <QuestionCard
                 key={question.responseKey}
