@@ -1,5 +1,4 @@
 import { countDaysBetween, formatDate } from '@siltline/domain/dates';
-import type { CalendarDate } from '@siltline/domain/dates';
 import { isWorkItemOverdue } from '@siltline/domain/schemas';
 import type { WorkItem } from '@siltline/domain/schemas';
 import { formatCount } from '@siltline/domain/text';
