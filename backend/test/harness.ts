@@ -17,15 +17,16 @@ async function getSuccessBody(request) {
 
 /** Methods that end in `Record` or `Records` return data and throw on failure. Others return the response. */
 export function createClient(account, server = getSharedServer()) {
-  const send = (method, path) =>
+  const createRequest = (method, path) =>
     supertest(server.url)[method](path).auth(account.accessToken, { type: 'bearer' });
 
   const client = {
     ...account,
-    get: (path, query = {}) => send('get', path).query(query),
-    post: (path, body?) => (body ? send('post', path).send(body) : send('post', path)),
-    patch: (path, body) => send('patch', path).send(body),
-    delete: (path, body?) => send('delete', path).send(body),
+    get: (path, query = {}) => createRequest('get', path).query(query),
+    post: (path, body?) =>
+      body ? createRequest('post', path).send(body) : createRequest('post', path),
+    patch: (path, body) => createRequest('patch', path).send(body),
+    delete: (path, body?) => createRequest('delete', path).send(body),
 
     /** `overrides` may set `id`, `mutationId`, `baseValues` and `clientTimestamp`. */
     create: (resource, changes, overrides = {}) =>

@@ -21,14 +21,18 @@ export function createTestOrganization() {
   const inspector = addUser('Ines Inspector', 'inspector');
 
   /** `options` may hold `user` and `now`, and any other field of the mutation. */
-  function write(mutation, { user = admin, now = NOW, ...mutationFields }: any = {}): Promise<any> {
+  function saveMutation(
+    mutation,
+    { user = admin, now = NOW, ...mutationFields }: any = {},
+  ): Promise<any> {
     const environment = { user, now, timeZone: 'America/New_York', generateId: randomUUID };
     return applyMutation(repository, { ...mutation, ...mutationFields }, environment);
   }
 
   async function createRecord(resource, changes, options?) {
-    return (await write({ resource, operation: 'create', id: randomUUID(), changes }, options))
-      .record;
+    return (
+      await saveMutation({ resource, operation: 'create', id: randomUUID(), changes }, options)
+    ).record;
   }
 
   return {
@@ -39,9 +43,9 @@ export function createTestOrganization() {
     addUser,
     createRecord,
     updateRecord: (resource, id, changes, options?) =>
-      write({ resource, operation: 'update', id, changes }, options),
+      saveMutation({ resource, operation: 'update', id, changes }, options),
     deleteRecord: (resource, id, options?) =>
-      write({ resource, operation: 'delete', id, changes: {} }, options),
+      saveMutation({ resource, operation: 'delete', id, changes: {} }, options),
     getRecord: (resource, id): any => repository.getRecord(resource, id),
     createProject: (changes = {}) =>
       createRecord('projects', { name: 'Mill Creek', permitNo: randomUUID(), ...changes }),
