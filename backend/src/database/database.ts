@@ -59,6 +59,12 @@ export class Database {
     return new RecordStore(new SqlClient(this.readPool), this.catalog, organizationId);
   }
 
+  /** Whether half of the read pool is free, so that a transaction that starts now does not wait. */
+  hasSpareReadConnections(): boolean {
+    const { totalCount, idleCount, waitingCount, options } = this.readPool;
+    return totalCount - idleCount + waitingCount <= options.max / 2;
+  }
+
   /** Every query of `callback` sees the same snapshot. */
   runReadTransaction<Result>(
     organizationId: string,

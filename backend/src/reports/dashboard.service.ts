@@ -6,6 +6,7 @@ import { readClock } from '../changes/clock';
 import { Database } from '../database/database';
 import { BmpInventoryCache } from './inventory-cache';
 import { readDashboardInputs } from './queries/dashboard';
+import { runReportTransaction } from './report-transaction';
 
 /** Every user lands on the dashboard, so its result is reused until the next write or the next day. */
 @Injectable()
@@ -22,13 +23,18 @@ export class DashboardService {
 
   getDashboard(actor: Actor): Promise<Dashboard> {
     const { organizationId, settings, today } = actor;
-    return this.database.runReadTransaction(organizationId, async (store) => {
+    const { database, inventoryCache } = this;
+    return runReportTransaction(database, inventoryCache, organizationId, async (transaction) => {
       const now = new Date().toISOString();
-      const version = JSON.stringify([await readClock(store), settings.updatedAt, today]);
+      const version = JSON.stringify([
+        await readClock(transaction.store),
+        settings.updatedAt,
+        today,
+      ]);
       const cached = this.resultsByOrganizationId.get(organizationId);
       if (cached?.version === version) return { ...cached.dashboard, generatedAt: now };
 
-      const inputs = await readDashboardInputs(store, actor, this.inventoryCache);
+      const inputs = await readDashboardInputs(transaction, actor);
       const dashboard = calculateDashboard(inputs, settings, now);
       this.resultsByOrganizationId.set(organizationId, { version, dashboard });
       return dashboard;

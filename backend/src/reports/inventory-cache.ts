@@ -5,7 +5,7 @@ import { readClock } from '../changes/clock';
 import type { RecordStore } from '../database/record-store';
 import { readBmpInventory } from './queries/inventory';
 import type { InventoryVersion } from './queries/inventory';
-import { readSnapshotContent } from './queries/snapshots';
+import { readSnapshotInputs } from './queries/snapshots';
 
 interface CacheEntry {
   /** Lets requests that arrive together share one refresh. */
@@ -41,7 +41,7 @@ export class BmpInventoryCache {
     const entry = this.getEntry(store);
     return entry.mutex.runExclusive(async () => {
       if (entry.filed?.snapshotId !== snapshotId) {
-        const inventory = await readSnapshotContent(store, snapshotId, 'inputs');
+        const inventory = await readSnapshotInputs(store, snapshotId);
         entry.filed = { snapshotId, inventory };
       }
       return entry.filed.inventory;

@@ -13,7 +13,7 @@ import { z } from 'zod';
 import { CSV_CONTENT_TYPE, formatCsv, formatCsvRows } from '../csv/format-csv';
 import { PDF_CONTENT_TYPE } from '../pdf/render-pdf';
 import { renderAnnualSummaryPdf } from './annual-summary-pdf';
-import { collectRows } from './run-report';
+import { collectRows, encodeJson } from './run-report';
 import type { BatchedReport } from './run-report';
 
 export const formatSchema = z.object({
@@ -27,16 +27,6 @@ export function parseFormat(reportType: ReportType, query: unknown): ReportForma
     throw createValidationError({ format: 'This report has no PDF. Choose json or csv.' });
   }
   return format;
-}
-
-/** Encodes one batch at a time: as objects, 400,000 rows take several times their size as bytes. */
-async function encodeJson({ rowBatches, ...header }: BatchedReport): Promise<Buffer[]> {
-  const chunks = [Buffer.from(`${JSON.stringify(header).slice(0, -1)},"rows":[`)];
-  for await (const rows of rowBatches) {
-    const separator = chunks.length > 1 ? ',' : '';
-    chunks.push(Buffer.from(separator + JSON.stringify(rows).slice(1, -1)));
-  }
-  return [...chunks, Buffer.from(']}')];
 }
 
 async function encodeCsv({ rowBatches, columns }: BatchedReport): Promise<Buffer[]> {

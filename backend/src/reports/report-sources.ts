@@ -6,25 +6,28 @@ import {
   calculateInspectionWorkload,
   calculateLoadCredits,
   calculateMaintenanceDue,
-  calculateMissingData,
   calculateTargetProgress,
   getReportView,
+  listIncompleteBmps,
   selectPage,
 } from '@siltline/domain/reports';
 import type { ReportData, ReportType, RowSelection } from '@siltline/domain/reports';
 import { splitIntoBatches } from '../database/batches';
 import { buildComplaints, buildPlanReviews, buildWorkItems } from './queries/cases';
+import { ROW_BATCH_SIZE } from './queries/cursor';
 import { buildFees, readBonds } from './queries/finance';
 import { buildChecklistFindings } from './queries/findings';
-import { readIncompleteRecords } from './queries/incomplete-records';
+import { buildMissingData } from './queries/incomplete-records';
 import { buildInspectionLog } from './queries/inspections';
 import { readLoadChanges } from './queries/load-changes';
 import type { ReportScope } from './queries/scope';
 import { readInspectedSites, readWorkloadInputs } from './queries/sites';
-import { ROW_BATCH_SIZE, selectSqlPage } from './queries/sql-table';
+import { selectSqlPage } from './queries/sql-table';
 import type { BatchedPage, SqlTable } from './queries/sql-table';
 
-type ReportSource = (scope: ReportScope) => SqlTable | Promise<ReportData>;
+const TOTALS_ONLY: RowSelection = { limit: 0 };
+
+type ReportSource = (scope: ReportScope) => SqlTable | Promise<SqlTable | ReportData>;
 
 function createInventorySource(calculateReport: typeof calculateBmpLoads): ReportSource {
   return async (scope) => calculateReport(await scope.readInventory(), scope);
@@ -48,10 +51,14 @@ const REPORT_SOURCES: Record<ReportType, ReportSource> = {
   bonds: async (scope) => calculateBonds(await readBonds(scope), scope),
   'annual-summary': (scope) =>
     calculateAnnualSummary((reportType, groupBy) =>
-      readReportPage(reportType, { ...scope, parameters: { ...scope.parameters, groupBy } }, {}),
+      readReportPage(
+        reportType,
+        { ...scope, parameters: { ...scope.parameters, groupBy } },
+        TOTALS_ONLY,
+      ),
     ),
   'missing-data': async (scope) =>
-    calculateMissingData(await scope.readInventory(), await readIncompleteRecords(scope), scope),
+    buildMissingData(scope, listIncompleteBmps(await scope.readInventory(), scope.parameters)),
   'load-changes': readLoadChanges,
 };
 
@@ -62,7 +69,7 @@ export async function readReportPage(
   view = getReportView(reportType, scope.parameters.groupBy),
 ): Promise<BatchedPage> {
   const source = await REPORT_SOURCES[reportType](scope);
-  if ('query' in source) return selectSqlPage(scope.store, view, source, selection);
+  if ('query' in source) return selectSqlPage(scope, view, source, selection);
   const { rows, ...page } = selectPage(view, source, selection);
   return { ...page, rowBatches: splitIntoBatches(rows, ROW_BATCH_SIZE) };
 }

@@ -47,3 +47,13 @@ export async function collectRows({ rowBatches, ...header }: BatchedReport): Pro
   for await (const rows of rowBatches) batches.push(rows);
   return { ...header, rows: batches.flat() };
 }
+
+/** Encodes one batch at a time: as objects, 400,000 rows take several times their size as bytes. */
+export async function encodeJson({ rowBatches, ...header }: BatchedReport): Promise<Buffer[]> {
+  const chunks = [Buffer.from(`${JSON.stringify(header).slice(0, -1)},"rows":[`)];
+  for await (const rows of rowBatches) {
+    const separator = chunks.length > 1 ? ',' : '';
+    chunks.push(Buffer.from(separator + JSON.stringify(rows).slice(1, -1)));
+  }
+  return [...chunks, Buffer.from(']}')];
+}

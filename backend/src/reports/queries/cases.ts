@@ -1,4 +1,5 @@
 /** Reports on records that are opened on one day and closed on another. */
+import { getTimestamp } from '@siltline/domain/dates';
 import { getCutoffDate } from '@siltline/domain/reports';
 import { sql } from '../../database/sql';
 import type { Sql } from '../../database/sql';
@@ -43,6 +44,9 @@ export function buildWorkItems(scope: ReportScope): SqlTable {
   const { store, parameters, settings } = scope;
   const raisedDate = buildLocalDate(sql`work_item.created_at`, settings.timeZone);
   const closedDate = buildLocalDate(sql`work_item.closed_at`, settings.timeZone);
+  // Skips old items before their timestamps are converted.
+  const startTime = getTimestamp(parameters.startDate, '00:00', settings.timeZone);
+  const phase = buildPhase(sql`work_item.created_at`, sql`ARRAY[work_item.bmp_id]`, scope);
   const cutoffDate = sql`${getCutoffDate(scope)}::date`;
   return buildCaseTable(
     scope,
@@ -51,14 +55,15 @@ export function buildWorkItems(scope: ReportScope): SqlTable {
                work_item.project_id AS "projectId", project.name AS "projectName",
                project.permit_no AS "permitNo", bmp.name AS "bmpName",
                ${raisedDate} AS "raisedDate", work_item.due_date AS "dueDate",
-               ${closedDate} AS "closedDate", ${buildPhase(raisedDate)} AS phase,
+               ${closedDate} AS "closedDate", ${phase} AS phase,
                work_item.due_date < ${cutoffDate}
                  AND coalesce(${closedDate} > ${cutoffDate}, TRUE) AS "isOverdue"
         FROM work_items work_item
         LEFT JOIN projects project ON project.id = work_item.project_id
         LEFT JOIN bmps bmp ON bmp.id = work_item.bmp_id
-        ${buildPhaseJoin(sql`work_item.project_id`, store)}
+        ${buildPhaseJoin(sql`work_item.project_id`, scope)}
         WHERE ${buildOwnerCondition('work_item', store)}
+          AND (work_item.closed_at IS NULL OR work_item.closed_at >= ${startTime}::timestamptz)
           AND ${buildIdCondition(sql`work_item.project_id`, parameters.projectId)}
           AND ${buildIdCondition(sql`work_item.created_by`, parameters.inspectorId)}
           AND ${buildIdCondition(sql`bmp.watershed_id`, parameters.watershedId)}`,

@@ -4,37 +4,49 @@ import { OPEN_WORK_ITEM_STATUSES } from '@siltline/domain/schemas';
 import type { Actor } from '../../auth/actor';
 import type { RecordStore } from '../../database/record-store';
 import { sql } from '../../database/sql';
-import type { BmpInventoryCache } from '../inventory-cache';
+import type { ReportTransaction } from '../report-transaction';
 import { buildLocalDate, buildOwnerCondition, buildTimestampCondition } from './scope';
 
-export async function readDashboardInputs(
+function countRecentInspections(
   store: RecordStore,
   { settings: { timeZone }, today }: Actor,
-  inventoryCache: BmpInventoryCache,
+): Promise<DashboardInputs['inspectionCounts']> {
+  return store.queryRows(sql`
+    SELECT left(${buildLocalDate(sql`date`, timeZone)}::text, 7) AS month, result, count(*)
+    FROM inspections
+    WHERE ${buildOwnerCondition('inspections', store)} AND status = 'submitted'
+      AND ${buildTimestampCondition(sql`date`, getRecentMonths(today), timeZone)}
+    GROUP BY 1, 2`);
+}
+
+export async function readDashboardInputs(
+  { store, readInParallel, readInventory }: ReportTransaction,
+  actor: Actor,
 ): Promise<DashboardInputs> {
-  const openComplaints = await store.listFields(
-    'complaints',
-    ['id'],
-    sql`record.resolved_date IS NULL AND record.received_date <= ${today}::date`,
-  );
-  return {
-    inventory: await inventoryCache.readInventory(store),
-    sites: await store.listFields(
+  const [inspectionCounts, inventory, sites, openWorkItems, openComplaints] = await Promise.all([
+    readInParallel((parallelStore) => countRecentInspections(parallelStore, actor)),
+    readInventory(),
+    store.listFields(
       'projects',
       ['status', 'statusHistory', 'inspectionIntervalDays', 'lastInspectedDate'],
       sql`record.status = 'active_construction'`,
     ),
-    openWorkItems: await store.listFields(
+    store.listFields(
       'work-items',
       ['dueDate'],
       sql`record.status = ANY(${OPEN_WORK_ITEM_STATUSES}::text[])`,
     ),
+    store.listFields(
+      'complaints',
+      ['id'],
+      sql`record.resolved_date IS NULL AND record.received_date <= ${actor.today}::date`,
+    ),
+  ]);
+  return {
+    inventory,
+    sites,
+    openWorkItems,
     openComplaintCount: openComplaints.length,
-    inspectionCounts: await store.queryRows(sql`
-      SELECT left(${buildLocalDate(sql`date`, timeZone)}::text, 7) AS month, result, count(*)
-      FROM inspections
-      WHERE ${buildOwnerCondition('inspections', store)} AND status = 'submitted'
-        AND ${buildTimestampCondition(sql`date`, getRecentMonths(today), timeZone)}
-      GROUP BY 1, 2`),
+    inspectionCounts,
   };
 }

@@ -5,6 +5,8 @@ import { buildOwnerCondition, buildLocalDate } from './scope';
 import type { ReportScope } from './scope';
 import type { SqlTable } from './sql-table';
 
+const AGGREGATES = { failureCount: sql`coalesce(sum("failureCount"), 0)` };
+
 /** An item keeps its key across template versions, and is named by its newest wording. */
 function buildSharedTables(scope: ReportScope): Sql {
   const { itemKey } = scope.parameters;
@@ -27,7 +29,7 @@ function buildSharedTables(scope: ReportScope): Sql {
       GROUP BY 1, 2, 3
     ), site_failure AS (
       SELECT template_id, item_key, project_id, count(*) AS failure_count, max(date) AS last_time
-      FROM completed, unnest(failed_item_keys) AS item_key
+      FROM (SELECT *, unnest(failed_item_keys) AS item_key FROM completed) failure
       WHERE ${itemKey ? sql`item_key = ${itemKey}` : sql`TRUE`}
       GROUP BY 1, 2, 3
     )`;
@@ -48,6 +50,7 @@ function buildItemTable(scope: ReportScope): SqlTable {
       ) item_failure
       JOIN item USING (template_id, item_key)`,
     order: sql`"failureCount" DESC, "templateId", "itemKey"`,
+    aggregates: AGGREGATES,
   };
 }
 
@@ -64,6 +67,7 @@ function buildRepeatSiteTable(scope: ReportScope): SqlTable {
       JOIN projects project ON project.id = project_id
       WHERE failure_count > 1`,
     order: sql`"failureCount" DESC, "lastDate" DESC, "projectId", "templateId", "itemKey"`,
+    aggregates: AGGREGATES,
   };
 }
 

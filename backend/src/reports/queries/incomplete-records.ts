@@ -1,14 +1,17 @@
-import type { IncompleteRecord } from '@siltline/domain/reports';
+import type { GapKind, IncompleteBmp } from '@siltline/domain/reports';
+import { getDefinition } from '@siltline/domain/resources';
 import type { PhotoParentType, ResourceName } from '@siltline/domain/schemas';
+import { capitalizeText } from '@siltline/domain/text';
 import { getTableName } from '../../database/record-tables';
 import { join, sql } from '../../database/sql';
 import type { Sql } from '../../database/sql';
 import { buildIdCondition, buildLocalDate, buildOwnerCondition } from './scope';
 import type { ReportScope } from './scope';
+import type { SqlTable } from './sql-table';
 
 /** `condition` and `name` refer to the checked table as `record`. */
 interface Gap {
-  kind: keyof IncompleteRecord['gaps'];
+  kind: GapKind;
   condition: Sql;
   message: string;
 }
@@ -46,11 +49,18 @@ const LOCATION_GAP: Gap = {
 function listRecordChecks({ store, settings }: ReportScope): RecordCheck[] {
   const createUploadGap = (parentType: PhotoParentType, condition = sql`TRUE`): Gap => ({
     kind: 'photo',
-    condition: sql`${condition} AND record.id = ANY(ARRAY(
+    condition: sql`${condition} AND record.id IN (
       SELECT parent_id FROM photo_records WHERE ${buildOwnerCondition('photo_records', store)}
-        AND parent_type = ${parentType} AND url IS NULL))`,
+        AND parent_type = ${parentType} AND url IS NULL)`,
     message: 'A photo or file has not been uploaded.',
   });
+  const closingPhotoGap: Gap = {
+    kind: 'photo',
+    condition: sql`record.status = 'done' AND NOT EXISTS (
+      SELECT FROM photo_records WHERE ${buildOwnerCondition('photo_records', store)}
+        AND parent_type = 'work_item' AND parent_id = record.id)`,
+    message: 'It was closed without a photo.',
+  };
   const inspectionDate = buildLocalDate(sql`record.date`, settings.timeZone);
   const description = sql`left(record.description, 100)`;
   return [
@@ -60,7 +70,11 @@ function listRecordChecks({ store, settings }: ReportScope): RecordCheck[] {
       name: sql`'Inspection of ' || to_char(${inspectionDate}, 'Mon FMDD, YYYY')`,
       gaps: [createUploadGap('inspection', sql`record.status = 'submitted'`)],
     },
-    { resource: 'work-items', name: description, gaps: [createUploadGap('work_item')] },
+    {
+      resource: 'work-items',
+      name: description,
+      gaps: [createUploadGap('work_item'), closingPhotoGap],
+    },
     {
       resource: 'complaints',
       name: description,
@@ -74,26 +88,49 @@ function listRecordChecks({ store, settings }: ReportScope): RecordCheck[] {
   ];
 }
 
+/** The sentences of the gaps of `kind` that the record has, or an empty string. */
+function buildGapText(gaps: Gap[], kind: GapKind): Sql {
+  const messages = gaps
+    .filter((gap) => gap.kind === kind)
+    .map(({ condition, message }) => sql`CASE WHEN ${condition} THEN ${message}::text END`);
+  return messages.length > 0 ? sql`concat_ws(' ', ${join(messages)})` : sql`''`;
+}
+
+function buildResourceColumns(resource: ResourceName): Sql {
+  return sql`${resource}::text, ${capitalizeText(getDefinition(resource).label)}::text`;
+}
+
 function buildCheckQuery({ resource, name, gaps }: RecordCheck, scope: ReportScope): Sql {
   const projectId = resource === 'projects' ? sql`record.id` : sql`record.project_id`;
-  const messages = gaps.map(
-    ({ kind, condition, message }) =>
-      sql`${kind}::text, CASE WHEN ${condition} THEN ${message}::text END`,
-  );
   const conditions = gaps.map(({ condition }) => sql`(${condition})`);
-  return sql`(
-    SELECT ${resource}::text AS resource, record.id, ${name} AS name,
-           project.id AS "projectId", project.name AS "projectName",
-           json_build_object(${join(messages)}) AS gaps
+  return sql`
+    SELECT ${buildResourceColumns(resource)}, record.id, ${name}, project.id, project.name,
+           ${buildGapText(gaps, 'input')}, ${buildGapText(gaps, 'date')},
+           ${buildGapText(gaps, 'location')}, ${buildGapText(gaps, 'photo')}
     FROM ${getTableName(resource)} record
     LEFT JOIN projects project ON project.id = ${projectId}
     WHERE ${buildOwnerCondition('record', scope.store)} AND (${join(conditions, ' OR ')})
-      AND ${buildIdCondition(projectId, scope.parameters.projectId)}
-    ORDER BY project.name, record.id)`;
+      AND ${buildIdCondition(projectId, scope.parameters.projectId)}`;
 }
 
-/** Reads the incomplete records other than BMPs. */
-export function readIncompleteRecords(scope: ReportScope): Promise<IncompleteRecord[]> {
-  const queries = listRecordChecks(scope).map((check) => buildCheckQuery(check, scope));
-  return scope.store.queryRows(join(queries, ' UNION ALL '));
+/** Lists `bmps`, whose gaps need the load rules, and then the other incomplete records. */
+export function buildMissingData(scope: ReportScope, bmps: IncompleteBmp[]): SqlTable {
+  const checks = listRecordChecks(scope);
+  const resources = ['bmps', ...checks.map(({ resource }) => resource)];
+  const bmpQuery = sql`
+    SELECT ${buildResourceColumns('bmps')}, * FROM json_to_recordset(${JSON.stringify(bmps)}::json)
+      AS (id uuid, name text, "projectId" uuid, "projectName" text,
+          input text, date text, location text, photo text)`;
+  const queries = [bmpQuery, ...checks.map((check) => buildCheckQuery(check, scope))];
+  return {
+    query: sql`
+      SELECT resource, "recordId", "recordName", "recordKind", "projectId", "projectName",
+             concat_ws(' ', nullif(input, ''), nullif(date, ''), nullif(location, ''),
+               nullif(photo, '')) AS missing,
+             input <> '' IS TRUE AS "lacksInput", date <> '' IS TRUE AS "lacksDate",
+             location <> '' IS TRUE AS "lacksLocation", photo <> '' IS TRUE AS "lacksPhoto"
+      FROM (${join(queries, ' UNION ALL ')}) AS gaps (resource, "recordKind", "recordId",
+        "recordName", "projectId", "projectName", input, date, location, photo)`,
+    order: sql`array_position(${resources}::text[], resource), "projectName", "recordName", "recordId"`,
+  };
 }

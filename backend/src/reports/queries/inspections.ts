@@ -37,6 +37,7 @@ export function buildInspectionCondition({ store, parameters, settings }: Report
 
 function buildVisitTable(scope: ReportScope): SqlTable {
   const date = buildLocalDate(sql`inspection.date`, scope.settings.timeZone);
+  const phase = buildPhase(sql`inspection.date`, sql`inspection.bmp_ids`, scope);
   const { itemKey } = scope.parameters;
   const hasFailedItem = itemKey ? sql`${itemKey}::text = ANY(failed_item_keys)` : sql`FALSE`;
   return {
@@ -46,7 +47,7 @@ function buildVisitTable(scope: ReportScope): SqlTable {
              inspection.project_id AS "projectId", project.name AS "projectName",
              project.permit_no AS "permitNo", inspector.display_name AS "inspectorName",
              version.name AS "templateName", version.version AS "templateVersion",
-             inspection.visit_type AS "visitType", ${buildPhase(date)} AS phase,
+             inspection.visit_type AS "visitType", ${phase} AS phase,
              coalesce(inspection.result, 'no_access') AS result,
              NOT inspection.site_inaccessible AS "isCompleted",
              CASE WHEN NOT inspection.site_inaccessible
@@ -56,9 +57,10 @@ function buildVisitTable(scope: ReportScope): SqlTable {
       LEFT JOIN projects project ON project.id = inspection.project_id
       LEFT JOIN users inspector ON inspector.id = inspection.inspector_id
       LEFT JOIN template_versions version ON version.id = inspection.template_version_id
-      ${buildPhaseJoin(sql`inspection.project_id`, scope.store)}
+      ${buildPhaseJoin(sql`inspection.project_id`, scope)}
       WHERE ${buildInspectionCondition(scope)}`,
     order: sql`date DESC, "inspectionId"`,
+    indexOrder: sql`inspection.date DESC, inspection.id DESC`,
   };
 }
 
@@ -74,9 +76,11 @@ function buildInspectedBmpTable(scope: ReportScope): SqlTable {
              bmp.status <> 'planned'
                AND coalesce(bmp.install_date <= ${lastDate}, TRUE) AS "wasInstalled"
       FROM (
-        SELECT bmp_id, max(inspection.date) AS last_time, count(*) AS inspection_count
-        FROM inspections inspection, unnest(inspection.bmp_ids) AS bmp_id
-        WHERE ${buildInspectionCondition(scope)} AND NOT inspection.site_inaccessible
+        SELECT bmp_id, max(date) AS last_time, count(*) AS inspection_count
+        FROM (
+          SELECT date, unnest(bmp_ids) AS bmp_id FROM inspections inspection
+          WHERE ${buildInspectionCondition(scope)} AND NOT inspection.site_inaccessible
+        ) visit
         GROUP BY bmp_id
       ) inspected
       LEFT JOIN bmps bmp ON bmp.id = bmp_id

@@ -7,6 +7,7 @@ import { OPEN_WORK_ITEM_STATUSES } from '@siltline/domain/schemas';
 import type { RecordStore } from '../../database/record-store';
 import { sql } from '../../database/sql';
 import type { Sql } from '../../database/sql';
+import { readBmpRows } from './bmp-rows';
 import { buildOwnerCondition } from './scope';
 
 /** An inventory that includes every write up to `time`, and no later one. */
@@ -27,9 +28,9 @@ async function readChangedBmpIds(store: RecordStore, since: Timestamp): Promise<
   return new Set(rows.map(({ id }) => id));
 }
 
-/** Leaves `openWorkItemCount` at 0. */
+/** Leaves `openWorkItemCount` at 0. BMPs that are allocated in order are faster to iterate. */
 function readBmps(store: RecordStore, condition: Sql): Promise<InventoryBmp[]> {
-  return store.queryRows(sql`
+  const query = sql`
     SELECT bmp.id, bmp.name, bmp.status, bmp.ownership,
            bmp.project_id AS "projectId", project.name AS "projectName",
            project.assigned_inspector_id AS "inspectorId",
@@ -45,7 +46,9 @@ function readBmps(store: RecordStore, condition: Sql): Promise<InventoryBmp[]> {
            0 AS "openWorkItemCount"
     FROM bmps bmp
     JOIN projects project ON project.id = bmp.project_id
-    WHERE ${buildOwnerCondition('bmp', store)} AND ${condition}`);
+    WHERE ${buildOwnerCondition('bmp', store)} AND ${condition}
+    ORDER BY project.name, bmp.name`;
+  return readBmpRows(store, sql`SELECT to_json(bmp_row) AS bmp FROM (${query}) bmp_row`);
 }
 
 async function refreshBmps(

@@ -1,31 +1,12 @@
 import { addCalendarDays, getTimestamp } from '@siltline/domain/dates';
 import { UNASSIGNED } from '@siltline/domain/reports';
-import type { BmpInventory, DateRange, ReportContext } from '@siltline/domain/reports';
+import type { DateRange, ReportContext } from '@siltline/domain/reports';
 import type { RecordStore } from '../../database/record-store';
 import { raw, sql } from '../../database/sql';
 import type { Sql } from '../../database/sql';
-import type { BmpInventoryCache } from '../inventory-cache';
+import type { ReportTransaction } from '../report-transaction';
 
-export interface ReportScope extends ReportContext {
-  store: RecordStore;
-  /** Returns the same inventory at every call. */
-  readInventory(): Promise<BmpInventory>;
-  readFiledInventory(snapshotId: string): Promise<BmpInventory | null>;
-}
-
-export function createReportScope(
-  context: ReportContext,
-  store: RecordStore,
-  inventoryCache: BmpInventoryCache,
-): ReportScope {
-  let inventory: Promise<BmpInventory> | undefined;
-  return {
-    ...context,
-    store,
-    readInventory: () => (inventory ??= inventoryCache.readInventory(store)),
-    readFiledInventory: (snapshotId) => inventoryCache.readFiledInventory(store, snapshotId),
-  };
-}
+export type ReportScope = ReportContext & ReportTransaction;
 
 /** Limits the table `alias` to the organization's records that are not deleted. */
 export function buildOwnerCondition(alias: string, store: RecordStore): Sql {

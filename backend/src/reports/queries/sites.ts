@@ -29,22 +29,27 @@ function buildSiteQuery({ store, parameters }: ReportScope, sinceDate: string): 
 }
 
 export function readInspectedSites(scope: ReportScope): Promise<InspectedSite[]> {
-  const { store, parameters } = scope;
+  const { parameters } = scope;
   const { timeZone } = scope.settings;
   const startTime = getTimestamp(parameters.startDate, '00:00', timeZone);
-  const completedInspections = sql`
-    SELECT date FROM inspections WHERE ${buildOwnerCondition('inspections', store)}
-      AND project_id = site.id AND status = 'submitted' AND NOT site_inaccessible`;
-  return store.queryRows(sql`
+  const localDate = buildLocalDate(sql`date`, timeZone);
+  const isCompleted = sql`${buildOwnerCondition('inspections', scope.store)}
+    AND status = 'submitted' AND NOT site_inaccessible`;
+  const query = sql`
     SELECT site.*, ARRAY(
-      SELECT ${buildLocalDate(sql`date`, timeZone)} FROM (
-        (${completedInspections} AND date < ${startTime}::timestamptz ORDER BY date DESC LIMIT 1)
-        UNION ALL
-        ${completedInspections} AND ${buildTimestampCondition(sql`date`, parameters, timeZone)}
-      ) inspection ORDER BY 1
-    ) AS "inspectionDates"
+      SELECT ${localDate} FROM inspections
+      WHERE ${isCompleted} AND project_id = site.id AND date < ${startTime}::timestamptz
+      ORDER BY inspections.date DESC LIMIT 1
+    ) || in_range.dates AS "inspectionDates"
     FROM (${buildSiteQuery(scope, parameters.startDate)}) site
-    ORDER BY site.name, site.id`);
+    LEFT JOIN (
+      SELECT project_id, array_agg(${localDate} ORDER BY date) AS dates FROM inspections
+      WHERE ${isCompleted} AND ${buildTimestampCondition(sql`date`, parameters, timeZone)}
+        AND ${buildIdCondition(sql`project_id`, parameters.projectId)}
+      GROUP BY project_id
+    ) in_range ON in_range.project_id = site.id
+    ORDER BY site.name, site.id`;
+  return scope.readInParallel((store) => store.queryRows(query));
 }
 
 export async function readWorkloadInputs(scope: ReportScope): Promise<WorkloadInputs> {

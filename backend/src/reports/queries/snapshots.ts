@@ -1,12 +1,20 @@
 import { createNotFoundError } from '@siltline/domain/errors';
-import type { BmpInventory, Report, ReportSnapshot } from '@siltline/domain/reports';
+import type {
+  BmpInventory,
+  InventoryBmp,
+  ReportHeader,
+  ReportSnapshot,
+} from '@siltline/domain/reports';
 import { idSchema } from '@siltline/domain/schemas';
 import type { RecordStore } from '../../database/record-store';
 import { formatTimestampSql, raw, sql } from '../../database/sql';
+import type { Sql } from '../../database/sql';
+import { readBmpRows } from './bmp-rows';
 
-export interface SnapshotContent {
-  /** Holds the rows behind every figure, also those that are not listed by default. */
-  result: Report;
+interface SnapshotContent {
+  header: ReportHeader;
+  /** The report as UTF-8 JSON, with the rows behind every figure, also those not listed by default. */
+  result: Buffer;
   /** `null` for a report that uses no loads. */
   inputs: BmpInventory | null;
 }
@@ -35,30 +43,41 @@ export async function getSnapshot(store: RecordStore, id: string): Promise<Repor
   return snapshot;
 }
 
-export async function readSnapshotContent<Column extends keyof SnapshotContent>(
+export function buildSnapshotValue(
   store: RecordStore,
   id: string,
-  column: Column,
-): Promise<SnapshotContent[Column]> {
-  const [row] = await store.client.queryRawRows<SnapshotContent>(sql`
-    SELECT ${raw(column)} FROM report_snapshots
-    WHERE organization_id = ${store.organizationId}::uuid AND id = ${id}::uuid`);
-  if (!row) throw createNotFoundError(SNAPSHOT_LABEL);
-  return row[column];
+  column: 'result' | 'inputs',
+): Sql {
+  return sql`(SELECT ${raw(column)} FROM report_snapshots
+    WHERE organization_id = ${store.organizationId}::uuid AND id = ${id}::uuid)`;
+}
+
+export async function readSnapshotInputs(
+  store: RecordStore,
+  id: string,
+): Promise<BmpInventory | null> {
+  const inputs = buildSnapshotValue(store, id, 'inputs');
+  const [[other], bmps] = await Promise.all([
+    store.queryRows<{ inputs: Omit<BmpInventory, 'bmps'> | null }>(
+      sql`SELECT ${inputs} - 'bmps' AS inputs`,
+    ),
+    readBmpRows(store, sql`SELECT jsonb_array_elements(${inputs} -> 'bmps') AS bmp`),
+  ]);
+  return other?.inputs ? { ...other.inputs, bmps } : null;
 }
 
 /** Leaves an existing snapshot with the same `id` unchanged. */
 export async function insertSnapshot(
   store: RecordStore,
   { id, name, userId }: { id: string; name: string; userId: string },
-  { result, inputs }: SnapshotContent,
+  { header, result, inputs }: SnapshotContent,
 ): Promise<void> {
   await store.client.executeStatement(sql`
     INSERT INTO report_snapshots
       (id, organization_id, name, report_type, query, result, inputs, created_by, created_at)
-    VALUES (${id}::uuid, ${store.organizationId}::uuid, ${name}, ${result.reportType},
-            ${JSON.stringify(result.parameters)}::jsonb, ${JSON.stringify(result)}::jsonb,
+    VALUES (${id}::uuid, ${store.organizationId}::uuid, ${name}, ${header.reportType},
+            ${JSON.stringify(header.parameters)}::jsonb, convert_from(${result}::bytea, 'UTF8')::jsonb,
             ${inputs && JSON.stringify(inputs)}::jsonb, ${userId}::uuid,
-            ${result.generatedAt}::timestamptz)
+            ${header.generatedAt}::timestamptz)
     ON CONFLICT (id) DO NOTHING`);
 }

@@ -1,8 +1,15 @@
 import { getRowCondition, listCountFigures, parseSort } from '@siltline/domain/reports';
-import type { ReportPage, ReportRow, ReportView, RowSelection } from '@siltline/domain/reports';
-import type { RecordStore } from '../../database/record-store';
+import type {
+  ReportColumn,
+  ReportPage,
+  ReportRow,
+  ReportView,
+  RowSelection,
+} from '@siltline/domain/reports';
 import { empty, join, raw, sql } from '../../database/sql';
 import type { Sql } from '../../database/sql';
+import type { ReportTransaction } from '../report-transaction';
+import { openCursor } from './cursor';
 
 /** A report that PostgreSQL counts, sorts and pages, because it can have too many rows to load. */
 export interface SqlTable {
@@ -10,6 +17,8 @@ export interface SqlTable {
   query: Sql;
   /** The default order. It ends with a unique column, so that pages never overlap. */
   order: Sql;
+  /** Replaces `order` when no column is sorted. It names the tables of `query`, to use an index. */
+  indexOrder?: Sql;
   /** Aggregates over `query`, for the totals that are not counts. */
   aggregates?: Record<string, Sql>;
 }
@@ -18,8 +27,6 @@ export interface SqlTable {
 export interface BatchedPage extends Omit<ReportPage, 'rows'> {
   rowBatches: AsyncIterable<ReportRow[]> | Iterable<ReportRow[]>;
 }
-
-export const ROW_BATCH_SIZE = 2000;
 
 /** `key` comes from the report catalog, never from a request. */
 function quoteKey(key: string): Sql {
@@ -31,36 +38,26 @@ function buildRowCondition(condition: ReportRow = {}): Sql {
   return join([sql`TRUE`, ...terms], ' AND ');
 }
 
-function buildSortTerm(view: ReportView, sort: string | undefined): Sql {
+function buildColumnValue({ key, kind }: ReportColumn): Sql {
+  return kind === 'amount' ? sql`${quoteKey(key)}::numeric` : quoteKey(key);
+}
+
+/** The first term of an ORDER BY list, with its comma. */
+export function buildSortTerm(
+  view: ReportView,
+  sort: string | undefined,
+  buildValue = buildColumnValue,
+): Sql {
   const { key, isDescending } = parseSort(sort ?? '');
   const column = view.columns.find((candidate) => candidate.key === key);
   if (!column) return empty;
-  const cast = column.kind === 'amount' ? sql`::numeric` : empty;
-  return sql`${quoteKey(column.key)}${cast} ${isDescending ? sql`DESC` : sql`ASC`} NULLS LAST,`;
-}
-
-async function* readRowBatches({ client }: RecordStore, query: Sql): AsyncGenerator<ReportRow[]> {
-  // Without this setting, a cursor is planned for its first tenth of the rows.
-  await client.executeStatement(sql`SET LOCAL cursor_tuple_fraction = 1`);
-  await client.executeStatement(sql`DECLARE report_cursor NO SCROLL CURSOR FOR ${query}`);
-  const fetchBatch = (): Promise<ReportRow[]> =>
-    client.queryRawRows(raw(`FETCH ${ROW_BATCH_SIZE} FROM report_cursor`));
-  let batch = await fetchBatch();
-  while (batch.length > 0) {
-    // PostgreSQL prepares the next batch while the caller encodes this one.
-    const nextBatch = batch.length === ROW_BATCH_SIZE ? fetchBatch() : [];
-    try {
-      yield batch;
-    } finally {
-      batch = await nextBatch;
-    }
-  }
+  return sql`${buildValue(column)} ${isDescending ? sql`DESC` : sql`ASC`} NULLS LAST,`;
 }
 
 export async function selectSqlPage(
-  store: RecordStore,
+  { store, readInParallel }: ReportTransaction,
   view: ReportView,
-  { query, order, aggregates }: SqlTable,
+  { query, order, indexOrder, aggregates }: SqlTable,
   { subset, sort, limit, offset = 0 }: RowSelection,
 ): Promise<BatchedPage> {
   const condition = buildRowCondition(getRowCondition(view, subset));
@@ -73,10 +70,16 @@ export async function selectSqlPage(
     ([key, expression]) => sql`${expression} AS ${quoteKey(key)}`,
   );
   // OFFSET 0 makes PostgreSQL evaluate a column once, not in each aggregate that uses it.
-  const [{ rowCount, ...totals } = {}] = await store.queryRows<ReportRow>(
-    sql`SELECT ${join(selectList)} FROM (${query} OFFSET 0) report_row`,
-  );
-  const pageQuery = sql`SELECT * FROM (${query}) report_row WHERE ${condition}
-    ORDER BY ${buildSortTerm(view, sort)} ${order} LIMIT ${limit ?? null} OFFSET ${offset}`;
-  return { totals, rowCount: Number(rowCount), rowBatches: readRowBatches(store, pageQuery) };
+  const totalsQuery = sql`SELECT ${join(selectList)} FROM (${query} OFFSET 0) report_row`;
+  const orderedQuery =
+    indexOrder && !sort
+      ? sql`SELECT * FROM (${query} ORDER BY ${indexOrder}) report_row WHERE ${condition}`
+      : sql`SELECT * FROM (${query}) report_row WHERE ${condition}
+            ORDER BY ${buildSortTerm(view, sort)} ${order}`;
+  const pageQuery = sql`${orderedQuery} LIMIT ${limit ?? null} OFFSET ${offset}`;
+  const [[{ rowCount, ...totals } = {}], rowBatches] = await Promise.all([
+    readInParallel((parallelStore) => parallelStore.queryRows<ReportRow>(totalsQuery)),
+    limit === 0 ? [] : openCursor<ReportRow>(store, pageQuery),
+  ]);
+  return { totals, rowCount: Number(rowCount), rowBatches };
 }

@@ -24,7 +24,7 @@ export type ReportedBond = Pick<
   previousValues: Partial<BondState>[];
 };
 
-type BondRow = Omit<ReportedBond, 'previousValues'> &
+type BondRow = Omit<ReportedBond, 'previousValues' | 'projectStatus' | 'hasOpenWorkItem'> &
   Record<'heldAmount' | 'releasedInRangeAmount', string> &
   Record<'isHeld' | 'isReleasable' | 'hasRelease', boolean>;
 
@@ -37,8 +37,7 @@ function isReleasable(bond: ReportedBond): boolean {
 }
 
 function createBondRow(bond: ReportedBond, { startDate, endDate }: DateRange): BondRow {
-  const { previousValues, ...cells } = bond;
-  const states = listReleaseStates(bond, previousValues);
+  const states = listReleaseStates(bond, bond.previousValues);
   const heldState: BondState = {
     status: 'held',
     amount: bond.amount,
@@ -49,8 +48,16 @@ function createBondRow(bond: ReportedBond, { startDate, endDate }: DateRange): B
   const endState = states.find((state) => String(state.releasedDate) <= endDate) ?? heldState;
   const releasedAmount = new Big(getReleasedAmount(endState)).minus(getReleasedAmount(startState));
   return {
-    ...cells,
-    ...endState,
+    bondId: bond.bondId,
+    type: bond.type,
+    amount: bond.amount,
+    postedDate: bond.postedDate,
+    projectId: bond.projectId,
+    projectName: bond.projectName,
+    permitNo: bond.permitNo,
+    status: endState.status,
+    releasedDate: endState.releasedDate,
+    releasedAmount: endState.releasedAmount,
     heldAmount: calculateBondBalance(endState),
     releasedInRangeAmount: releasedAmount.toFixed(2),
     isHeld: isBondHeld(endState),
@@ -65,13 +72,14 @@ export function calculateBonds(
   { parameters }: ReportContext,
 ): ReportData {
   const rows = bonds.map((bond) => createBondRow(bond, parameters));
-  const { held, called } = calculateBondTotals(rows);
   const totals = {
     amount: sumAmounts(rows.map((row) => row.amount)),
-    heldAmount: held,
-    calledAmount: called,
+    heldAmount: sumAmounts(rows.map((row) => row.heldAmount)),
+    calledAmount: calculateBondTotals(rows.filter((row) => row.status === 'called')).called,
     releasedInRangeAmount: sumAmounts(rows.map((row) => row.releasedInRangeAmount)),
-    releasableAmount: calculateBondTotals(rows.filter((row) => row.isReleasable)).held,
+    releasableAmount: sumAmounts(
+      rows.filter((row) => row.isReleasable).map((row) => row.heldAmount),
+    ),
   };
   const note = 'A bond could be released when its site is stabilized and has no open work item.';
   return { rows, totals, notes: [note] };

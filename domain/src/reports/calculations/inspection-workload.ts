@@ -27,6 +27,9 @@ interface Schedule {
 }
 
 const MAX_FORECAST_DAYS = 3 * 365;
+const NO_VISITS = { visitCount: 0, siteVisitCount: 0, bmpVisitCount: 0 };
+
+type MonthRow = Record<'month' | 'startDate' | 'endDate', string> & typeof NO_VISITS;
 
 /** Every day from today to the end of the forecast, so that an index is a number of days ahead. */
 function listForecastDates({ parameters, today }: ReportContext): CalendarDate[] {
@@ -78,22 +81,21 @@ function listSchedules({ inventory, sites }: WorkloadInputs, context: ReportCont
 }
 
 /** One row for each month in which one of `schedules` comes due. */
-function countVisitsByMonth(schedules: Schedule[]): ReportRow[] {
-  const visits = schedules.flatMap(({ dueDates, record }) =>
-    dueDates.map((date) => ({ date, isSite: record.bmpId === null })),
-  );
-  return [...groupItems(visits, ({ date }) => date.slice(0, 7))].map(([month, monthVisits]) => {
-    const dates = [...new Set(monthVisits.map(({ date }) => date))].sort();
-    const siteVisitCount = monthVisits.filter(({ isSite }) => isSite).length;
-    return {
-      month,
-      startDate: dates.at(0) ?? null,
-      endDate: dates.at(-1) ?? null,
-      visitCount: monthVisits.length,
-      siteVisitCount,
-      bmpVisitCount: monthVisits.length - siteVisitCount,
-    };
-  });
+function countVisitsByMonth(schedules: Schedule[]): MonthRow[] {
+  const rowsByMonth = new Map<string, MonthRow>();
+  for (const { dueDates, record } of schedules) {
+    for (const date of dueDates) {
+      const month = date.slice(0, 7);
+      const row = rowsByMonth.get(month) ?? { month, startDate: date, endDate: date, ...NO_VISITS };
+      rowsByMonth.set(month, row);
+      if (date < row.startDate) row.startDate = date;
+      if (date > row.endDate) row.endDate = date;
+      row.visitCount += 1;
+      if (record.bmpId === null) row.siteVisitCount += 1;
+      else row.bmpVisitCount += 1;
+    }
+  }
+  return [...rowsByMonth.values()];
 }
 
 function createScheduleRow({ record, intervalDays, dueDates }: Schedule): ReportRow {
@@ -140,7 +142,7 @@ export function calculateInspectionWorkload(
     notes.push(`The forecast ends on ${formatDate(lastDate)}.`);
   return {
     rows,
-    totals: sumColumns(rows, ['visitCount', 'siteVisitCount', 'bmpVisitCount']),
+    totals: sumColumns(rows, Object.keys(NO_VISITS)),
     notes,
   };
 }

@@ -1,22 +1,16 @@
 import { listMissingLoadInputs } from '../../loads';
 import type { LoadFactors } from '../../loads';
 import { getIntervalDays } from '../../maintenance';
-import { getDefinition } from '../../resources';
-import type { ResourceName } from '../../schemas';
-import { capitalizeText } from '../../text';
-import type { ReportContext, ReportData, ReportRow } from '../types';
+import type { ReportFilters } from '../types';
 import { getInventoryFactors, matchesFilters } from './inventory';
 import type { BmpInventory, InventoryBmp } from './inventory';
 
-export interface IncompleteRecord {
-  resource: ResourceName;
-  id: string;
-  name: string;
-  projectId: string | null;
-  projectName: string | null;
-  /** Sentences that say what is missing, by kind. */
-  gaps: Partial<Record<'input' | 'date' | 'location' | 'photo', string | null>>;
-}
+export type GapKind = 'input' | 'date' | 'location' | 'photo';
+
+/** Sentences that say what is missing. A kind with nothing missing is absent or empty. */
+type Gaps = Partial<Record<GapKind, string>>;
+
+export type IncompleteBmp = Pick<InventoryBmp, 'id' | 'name' | 'projectId' | 'projectName'> & Gaps;
 
 function describeDateGaps(bmp: InventoryBmp, factors: LoadFactors): string {
   const sentences: string[] = [];
@@ -32,59 +26,30 @@ function describeDateGaps(bmp: InventoryBmp, factors: LoadFactors): string {
   return sentences.join(' ');
 }
 
-function findBmpGaps(bmp: InventoryBmp, factors: LoadFactors): IncompleteRecord['gaps'] {
+function findBmpGaps(bmp: InventoryBmp, factors: LoadFactors): Gaps {
   if (bmp.status === 'removed') {
     return bmp.removedDate ? {} : { date: 'The removal date is missing, so no year credits it.' };
   }
   return {
     input: listMissingLoadInputs(bmp, factors).join(' '),
-    date: bmp.status === 'installed' ? describeDateGaps(bmp, factors) : null,
-    location: bmp.hasLocation ? null : 'The location is missing.',
+    date: bmp.status === 'installed' ? describeDateGaps(bmp, factors) : '',
+    location: bmp.hasLocation ? '' : 'The location is missing.',
   };
 }
 
-function createRow({
-  resource,
-  id,
-  name,
-  projectId,
-  projectName,
-  gaps,
-}: IncompleteRecord): ReportRow {
-  return {
-    resource,
-    recordId: id,
-    recordName: name,
-    recordKind: capitalizeText(getDefinition(resource).label),
-    projectId,
-    projectName,
-    missing: [gaps.input, gaps.date, gaps.location, gaps.photo].filter(Boolean).join(' '),
-    lacksInput: Boolean(gaps.input),
-    lacksDate: Boolean(gaps.date),
-    lacksLocation: Boolean(gaps.location),
-    lacksPhoto: Boolean(gaps.photo),
-  };
-}
-
-export function calculateMissingData(
+export function listIncompleteBmps(
   inventory: BmpInventory,
-  otherRecords: readonly IncompleteRecord[],
-  { parameters }: ReportContext,
-): ReportData {
+  filters: ReportFilters,
+): IncompleteBmp[] {
   const factors = getInventoryFactors(inventory);
-  const bmpRecords = inventory.bmps
-    .filter((bmp) => matchesFilters(bmp, parameters))
-    .map((bmp): IncompleteRecord => {
-      const { id, name, projectId, projectName } = bmp;
-      return {
-        resource: 'bmps',
-        id,
-        name,
-        projectId,
-        projectName,
-        gaps: findBmpGaps(bmp, factors),
-      };
-    })
-    .filter(({ gaps }) => Object.values(gaps).some(Boolean));
-  return { rows: [...bmpRecords, ...otherRecords].map(createRow), totals: {} };
+  const incompleteBmps: IncompleteBmp[] = [];
+  for (const bmp of inventory.bmps) {
+    if (!matchesFilters(bmp, filters)) continue;
+    const { id, name, projectId, projectName } = bmp;
+    const gaps = findBmpGaps(bmp, factors);
+    if (Object.values(gaps).some(Boolean)) {
+      incompleteBmps.push({ id, name, projectId, projectName, ...gaps });
+    }
+  }
+  return incompleteBmps;
 }

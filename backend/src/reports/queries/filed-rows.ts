@@ -1,0 +1,50 @@
+import { getRowCondition, isNumericColumn } from '@siltline/domain/reports';
+import type {
+  Report,
+  ReportColumn,
+  ReportRow,
+  ReportView,
+  RowSelection,
+} from '@siltline/domain/reports';
+import { sql } from '../../database/sql';
+import type { Sql } from '../../database/sql';
+import type { ReportTransaction } from '../report-transaction';
+import type { BatchedReport } from '../run-report';
+import { openCursor } from './cursor';
+import { buildSnapshotValue } from './snapshots';
+import { buildSortTerm } from './sql-table';
+
+function buildCellValue(column: ReportColumn): Sql {
+  const text = sql`(cells ->> ${column.key}::text)`;
+  return isNumericColumn(column) ? sql`${text}::numeric` : text;
+}
+
+async function* unwrapRows(
+  batches: AsyncIterable<{ cells: ReportRow }[]>,
+): AsyncGenerator<ReportRow[]> {
+  for await (const batch of batches) yield batch.map(({ cells }) => cells);
+}
+
+/** PostgreSQL selects the rows, because a filed report can have too many to load. */
+export async function readFiledPage(
+  { store, readInParallel }: ReportTransaction,
+  snapshotId: string,
+  view: ReportView,
+  { subset, sort, limit, offset = 0 }: RowSelection,
+): Promise<BatchedReport> {
+  const result = buildSnapshotValue(store, snapshotId, 'result');
+  const rows = sql`jsonb_array_elements(${result} -> 'rows') WITH ORDINALITY AS filed (cells, ordinal)
+    WHERE cells @> ${JSON.stringify(getRowCondition(view, subset))}::jsonb`;
+  const headerQuery = sql`
+    SELECT ${result} - 'rows' AS header, (SELECT count(*) FROM ${rows}) AS "rowCount"`;
+  const pageQuery = sql`SELECT cells FROM ${rows}
+    ORDER BY ${buildSortTerm(view, sort, buildCellValue)} ordinal LIMIT ${limit ?? null} OFFSET ${offset}`;
+  const [[summary], batches] = await Promise.all([
+    readInParallel((parallelStore) =>
+      parallelStore.queryRows<{ header: Omit<Report, 'rows'>; rowCount: number }>(headerQuery),
+    ),
+    openCursor<{ cells: ReportRow }>(store, pageQuery),
+  ]);
+  if (!summary) throw new Error(`Report snapshot ${snapshotId} does not exist`);
+  return { ...summary.header, rowCount: summary.rowCount, rowBatches: unwrapRows(batches) };
+}
