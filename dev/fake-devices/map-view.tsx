@@ -9,7 +9,7 @@ import { GridImage, PolygonImage, TileImages } from './map-images';
 import type { TileUriResolver } from './map-images';
 
 /** The size until the first layout, which never happens in Jest. */
-export const FAKE_MAP_SIZE = { width: 390, height: 560 };
+const FAKE_MAP_SIZE = { width: 390, height: 560 };
 
 const MARKER_BOX_SIZE = 48;
 const MIN_PAN_PIXELS = 4;

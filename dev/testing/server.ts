@@ -36,7 +36,7 @@ export interface TestServer extends ServerAddress {
   stop(signal?: NodeJS.Signals): Promise<void>;
 }
 
-export async function findFreePort(): Promise<number> {
+async function findFreePort(): Promise<number> {
   const server = createServer().listen(0, '127.0.0.1');
   await once(server, 'listening');
   const { port } = server.address() as AddressInfo;

@@ -6,14 +6,14 @@ export const MIN_PASSWORD_LENGTH = 8;
 // bcrypt ignores everything past 72 bytes of UTF-8.
 const MAX_PASSWORD_LENGTH = 72;
 
-export const emailSchema = createRequiredTextSchema('Enter an email address.')
+const emailSchema = createRequiredTextSchema('Enter an email address.')
   .toLowerCase()
   .regex(z.regexes.html5Email, 'Enter an email address, such as name@example.com.')
   .meta({ example: 'name@example.com' });
 
 const existingPasswordSchema = z.string('Enter your password.').min(1, 'Enter your password.');
 
-export const newPasswordSchema = z
+const newPasswordSchema = z
   .string('Choose a password.')
   .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`)
   .max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters.`);

@@ -2,7 +2,7 @@ import { calculateCrossProduct, getPolygons, isSamePosition } from './rings';
 import { findEdgeConflict } from './sweep';
 import type { Geometry, Position } from './types';
 
-export const MAX_VERTEX_COUNT = 20_000;
+const MAX_VERTEX_COUNT = 20_000;
 
 /** About 0.1 mm. Decimal coordinates on one line are not exactly on it in binary. */
 const COLLINEAR_TOLERANCE_DEGREES = 1e-9;

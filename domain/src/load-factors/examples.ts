@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import type { bmpTypeSchema, loadingRateSchema } from '../schemas';
 
-export const EXAMPLE_SOURCE =
+const EXAMPLE_SOURCE =
   'Example from the Model My Watershed BMP Spreadsheet Tool (WikiWatershed, BSD-3-Clause)';
 
 export const EXAMPLE_NOTICE =

@@ -83,7 +83,7 @@ export function isAreaFeature(feature: MapFeature): feature is AreaFeature {
 }
 
 /** Two decimals, or three for an area as small as a rain garden. */
-export function formatAcreage(acres: number): string {
+function formatAcreage(acres: number): string {
   return `${groupDigits(acres.toFixed(acres < 0.1 ? 3 : 2))} acres`;
 }
 

@@ -8,7 +8,7 @@ import { groupDigits } from '../text';
 
 export const MAX_NAME_LENGTH = 300;
 export const MAX_TEXT_LENGTH = 10_000;
-export const MAX_ACRES = 100_000;
+const MAX_ACRES = 100_000;
 
 // PostgreSQL stores neither NUL nor an unpaired surrogate.
 const UNSTORABLE_CHARACTER_PATTERN = /[\0\uD800-\uDFFF]/u;

@@ -24,7 +24,7 @@ export type InspectionResult = (typeof INSPECTION_RESULTS)[number];
 export const INSPECTION_STATUSES = ['draft', 'submitted'] as const;
 export const VISIT_TYPES = ['routine', 'after_rain', 'follow_up', 'complaint', 'final'] as const;
 
-export const checklistResponseSchema = z.object({
+const checklistResponseSchema = z.object({
   key: checklistKeySchema,
   /** Set in a section that repeats for each BMP. */
   bmpId: idSchema.nullish(),

@@ -11,7 +11,7 @@ import {
 
 export const MAX_UPLOAD_BYTES = 100 * 1024 * 1024;
 
-export const PHOTO_PARENT_TYPES = ['inspection', 'work_item', 'complaint', 'plan'] as const;
+const PHOTO_PARENT_TYPES = ['inspection', 'work_item', 'complaint', 'plan'] as const;
 export type PhotoParentType = (typeof PHOTO_PARENT_TYPES)[number];
 
 export const PHOTO_PARENT_RESOURCES = {

@@ -9,7 +9,7 @@ export function getGridPosition(x: number, y: number): Position {
 }
 
 /** `createRing('0,0 4,0 4,4')` is a closed triangle on the grid. */
-export function createRing(points: string) {
+function createRing(points: string) {
   return closeRing(
     points
       .split(' ')
