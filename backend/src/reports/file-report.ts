@@ -4,9 +4,8 @@ import type { Actor } from '../auth/actor';
 import type { Database } from '../database/database';
 import { BmpInventoryCache } from './inventory-cache';
 import { getSnapshot, insertSnapshot } from './queries/snapshots';
-import { encodeJson } from './report-encoding';
 import { runReportTransaction } from './report-transaction';
-import { runReport } from './run-report';
+import { encodeJson, runReport } from './run-report';
 
 /** A snapshot is not a synced record, so saving it does not take the organization's write lock. */
 export function fileReport(

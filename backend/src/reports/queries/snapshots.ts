@@ -1,10 +1,5 @@
 import { createNotFoundError } from '@siltline/domain/errors';
-import type {
-  BmpInventory,
-  InventoryBmp,
-  ReportHeader,
-  ReportSnapshot,
-} from '@siltline/domain/reports';
+import type { BmpInventory, ReportHeader, ReportSnapshot } from '@siltline/domain/reports';
 import { idSchema } from '@siltline/domain/schemas';
 import type { RecordStore } from '../../database/record-store';
 import { formatTimestampSql, raw, sql } from '../../database/sql';
