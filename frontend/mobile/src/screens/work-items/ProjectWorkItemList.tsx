@@ -1,3 +1,4 @@
+import { isWorkItemOpen } from '@siltline/domain/schemas';
 import type { ReactElement, ReactNode } from 'react';
 import { ListScreen, useSyncedList } from '../../components';
 import { useAppNavigation } from '../../navigation/param-list';
@@ -16,7 +17,8 @@ export function ProjectWorkItemList({
 }: ProjectWorkItemListProps): ReactElement {
   const navigation = useAppNavigation();
   const workItems = sortByDueDate(useRecordsBy('work-items', 'projectId', projectId));
-  const unverifiedItems = workItems.filter(({ status }) => status !== 'verified');
+  const openItems = workItems.filter(isWorkItemOpen);
+  const doneItems = workItems.filter(({ status }) => status === 'done');
   const verifiedItems = workItems.filter(({ status }) => status === 'verified').reverse();
   const syncedList = useSyncedList({
     icon: 'construct-outline',
@@ -26,7 +28,7 @@ export function ProjectWorkItemList({
   return (
     <ListScreen
       {...syncedList}
-      items={[...unverifiedItems, ...verifiedItems]}
+      items={[...openItems, ...doneItems, ...verifiedItems]}
       getKey={(workItem) => workItem.id}
       renderItem={(workItem) => <WorkItemCard workItem={workItem} />}
       filters={filters}
