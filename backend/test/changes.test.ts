@@ -178,3 +178,12 @@ describe('inspection history', () => {
     expect(getIds((await pullChanges()).inspections)).toEqual([id, earlier.id]);
   });
 });
+
+it('compresses a large page for a phone that accepts only gzip', async () => {
+  await Promise.all(Array.from({ length: 20 }, createBmp));
+
+  const response = await inspector.get('/changes').set('Accept-Encoding', 'gzip');
+
+  expect(response.headers['content-encoding']).toBe('gzip');
+  expect(getIds(response.body.changes.projects)).toEqual([projectId]);
+});

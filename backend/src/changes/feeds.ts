@@ -36,8 +36,11 @@ function buildLatestCondition(alias: string): Sql {
     WHERE later.organization_id = ${inspection}.organization_id
       AND later.project_id = ${inspection}.project_id AND later.date > ${inspection}.date
       AND later.status = 'submitted' AND NOT later.site_inaccessible`;
-  return sql`(${inspection}.status = 'submitted' AND NOT ${inspection}.site_inaccessible AND (
-    NOT EXISTS (${laterInspections} AND later.template_id = ${inspection}.template_id)
+  const laterWithTemplate = sql`${laterInspections} AND later.template_id = ${inspection}.template_id`;
+  // The first subquery follows from the others, but rules out most history with one index lookup.
+  return sql`(${inspection}.status = 'submitted' AND NOT ${inspection}.site_inaccessible
+    AND NOT EXISTS (${laterWithTemplate} AND later.bmp_ids @> ${inspection}.bmp_ids) AND (
+    NOT EXISTS (${laterWithTemplate})
     OR EXISTS (SELECT FROM unnest(${inspection}.bmp_ids) bmp_id
                WHERE NOT EXISTS (${laterInspections} AND bmp_id = ANY(later.bmp_ids)))))`;
 }
