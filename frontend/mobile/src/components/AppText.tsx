@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { Text } from 'react-native';
 import type { TextProps } from 'react-native';
@@ -23,7 +24,7 @@ interface AppTextProps extends TextProps {
   color?: keyof typeof COLOR_CLASSES;
 }
 
-export function AppText({
+export const AppText = memo(function AppText({
   variant = 'body',
   color = 'default',
   className = '',
@@ -35,4 +36,4 @@ export function AppText({
       {...textProps}
     />
   );
-}
+});

@@ -4,7 +4,7 @@ import { capitalizeText } from '@siltline/domain/text';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '../navigation/param-list';
-import { useAccount, useRecord } from '../sync';
+import { useAccount, useAccountState } from '../sync';
 import { BlockingRecordsDialog } from './BlockingRecordsDialog';
 import { Button } from './Button';
 import { useConfirm } from './ConfirmProvider';
@@ -23,14 +23,17 @@ export function DeleteButton({ resource, id, onDeleted }: DeleteButtonProps): Re
   const account = useAccount();
   const navigation = useAppNavigation();
   const confirm = useConfirm();
-  const record = useRecord(resource, id);
+  const definition = getDefinition(resource);
+  // Only the name is selected, because a draft inspection changes with every answer.
+  const name = useAccountState(() => {
+    const record = account.repository.getRecord(resource, id);
+    return record && !record.deletedAt ? definition.getDisplayName(record) : null;
+  });
   const canDelete = useCanWrite(resource, 'delete');
   const [blockingRecords, setBlockingRecords] = useState<RecordLink[]>([]);
-  if (!record || !canDelete) return null;
+  if (name === null || !canDelete) return null;
 
-  const definition = getDefinition(resource);
   const { label } = definition;
-  const name = definition.getDisplayName(record);
 
   async function deleteRecord(): Promise<void> {
     const isConfirmed = await confirm({

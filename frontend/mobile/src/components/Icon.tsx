@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import type { ComponentProps, ReactElement } from 'react';
 import { usePalette } from '../theme/use-palette';
 
@@ -11,7 +12,7 @@ interface IconProps {
 }
 
 /** A decorative icon. The control that holds it carries the accessible name. */
-export function Icon({ name, size = 22, color }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ name, size = 22, color }: IconProps): ReactElement {
   const palette = usePalette();
   return <Ionicons name={name} size={size} color={color ?? palette.secondaryText} aria-hidden />;
-}
+});

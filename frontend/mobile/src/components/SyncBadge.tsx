@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { useSyncState } from '../sync';
 import { Badge } from './Badge';
@@ -15,7 +16,10 @@ interface SyncBadgeProps {
   showsSynced?: boolean;
 }
 
-export function SyncBadge({ id, showsSynced = false }: SyncBadgeProps): ReactElement | null {
+export const SyncBadge = memo(function SyncBadge({
+  id,
+  showsSynced = false,
+}: SyncBadgeProps): ReactElement | null {
   const syncState = useSyncState(id);
   return syncState === 'synced' && !showsSynced ? null : <Badge {...SYNC_BADGES[syncState]} />;
-}
+});

@@ -16,7 +16,7 @@ import type {
   ViewportFeatures,
 } from '@siltline/domain/map';
 import { getMapStatusColor } from '@siltline/theme';
-import { useEffect, useMemo, useState } from 'react';
+import { memo, useEffect, useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Notice } from '../../components';
@@ -37,7 +37,10 @@ interface OrganizationMapProps {
   placementSet: PlacementSet;
 }
 
-export function OrganizationMap({ records, placementSet }: OrganizationMapProps): ReactElement {
+export const OrganizationMap = memo(function OrganizationMap({
+  records,
+  placementSet,
+}: OrganizationMapProps): ReactElement {
   const navigation = useAppNavigation();
   const deviceLocation = useDeviceLocation();
   const [targetBounds, setTargetBounds] = useState<Bounds>(placementSet.initialBounds);
@@ -140,4 +143,4 @@ export function OrganizationMap({ records, placementSet }: OrganizationMapProps)
       <LayerBar layers={layers} onChange={setLayers} />
     </View>
   );
-}
+});
