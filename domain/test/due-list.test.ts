@@ -73,6 +73,15 @@ it('orders by credit at risk, allowing for a downstream BMP that is not due', ()
   ]);
 });
 
+it.each([
+  ['urgency', undefined],
+  ['credit_at_risk', 544],
+])('omits credit on request, unless it decides the order: %s', (order, expectedLb) => {
+  const { items } = buildDueList(inputs, { order, omitsCredit: true });
+
+  expect(items.find(({ id }) => id === 'overdue-cell').creditAtRiskLb?.sediment).toBe(expectedLb);
+});
+
 it("orders by distance, using the project's location for a BMP without one", () => {
   expect(listDueIds({ order: 'distance', origin: [-78, 38] })).toEqual([
     'due-cell',

@@ -1,5 +1,5 @@
 import { selectConnectedBmps } from '../bmps';
-import { calculateCreditsAtRisk, createCreditModel, isInService, mapPollutants } from '../credits';
+import { calculateCreditsAtRisk, createDrainageNetwork, mapPollutants } from '../credits';
 import type { Position } from '../geometry';
 import { POLLUTANTS, roundLoadLb } from '../loads';
 import { findDueEntries } from './entries';
@@ -17,6 +17,8 @@ export interface DueQuery {
   state?: DueState;
   /** Where distances are measured from. */
   origin?: Position;
+  /** Leaves `creditAtRiskLb` as `null`, unless it decides the order. */
+  omitsCredit?: boolean;
   offset?: number;
   limit?: number;
 }
@@ -63,16 +65,9 @@ function addCreditsAtRisk(entries: DueEntry[], { bmps, factors, today }: DueInpu
     bmps,
     entries.map(({ id }) => id),
   );
-  const { seriesNetwork, standaloneBmps, calculateLoads } = createCreditModel(
-    connectedBmps,
-    factors,
-  );
-  const seriesRisksById = calculateCreditsAtRisk(seriesNetwork, today);
-  const standaloneBmpsById = new Map(standaloneBmps.map((bmp) => [bmp.id, bmp]));
+  const risksByBmpId = calculateCreditsAtRisk(createDrainageNetwork(connectedBmps, factors), today);
   return entries.map((entry) => {
-    const bmp = standaloneBmpsById.get(entry.id);
-    const riskLb =
-      bmp && isInService(bmp, today) ? calculateLoads(bmp) : seriesRisksById.get(entry.id);
+    const riskLb = risksByBmpId.get(entry.id);
     return riskLb
       ? { ...entry, creditAtRiskLb: mapPollutants(({ key }) => roundLoadLb(riskLb[key])) }
       : entry;
@@ -83,7 +78,7 @@ function addCreditsAtRisk(entries: DueEntry[], { bmps, factors, today }: DueInpu
 function selectPage(
   entries: DueEntry[],
   inputs: DueInputs,
-  { order, offset = 0, limit = Infinity }: DueQuery,
+  { order, omitsCredit, offset = 0, limit = Infinity }: DueQuery,
 ): DueEntry[] {
   if (order === 'credit_at_risk') {
     return addCreditsAtRisk(entries, inputs)
@@ -91,15 +86,18 @@ function selectPage(
       .slice(offset, offset + limit);
   }
   const sortedEntries = [...entries].sort(order === 'distance' ? compareDistance : compareUrgency);
-  return addCreditsAtRisk(sortedEntries.slice(offset, offset + limit), inputs);
+  const page = sortedEntries.slice(offset, offset + limit);
+  return omitsCredit ? page : addCreditsAtRisk(page, inputs);
 }
 
 /** Construction sites and BMPs that are overdue or due soon, and BMPs with open work items. */
 export function buildDueList(inputs: DueInputs, query: DueQuery): DuePage {
   const { inspectorId, kind, state, origin, offset = 0 } = query;
-  const candidates = findDueEntries(inputs, origin).filter(
-    (entry) =>
-      (!inspectorId || entry.inspectorId === inspectorId) && (!kind || entry.kind === kind),
+  const projects = inputs.projects.filter(
+    (project) => !inspectorId || project.assignedInspectorId === inspectorId,
+  );
+  const candidates = findDueEntries({ ...inputs, projects }, origin).filter(
+    (entry) => !kind || entry.kind === kind,
   );
   const countsByState = { overdue: 0, due_soon: 0, needs_repair: 0 };
   for (const entry of candidates) countsByState[entry.state] += 1;

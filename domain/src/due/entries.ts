@@ -77,14 +77,15 @@ export function findDueEntries(inputs: DueInputs, origin?: Position): DueEntry[]
   }
   const projectsById = new Map(inputs.projects.map((project) => [project.id, project]));
   for (const bmp of inputs.bmps) {
+    const project = projectsById.get(bmp.projectId);
+    if (!project) continue;
     const openWorkItemCount = openWorkItemCounts.get(bmp.id) ?? 0;
     const schedule = findBmpSchedule(
       bmp,
       { factors, today, openWorkItemCount },
       settings.dueSoonDays,
     );
-    const project = projectsById.get(bmp.projectId);
-    if (schedule && project) entries.push(createEntry(project, bmp, schedule, origin));
+    if (schedule) entries.push(createEntry(project, bmp, schedule, origin));
   }
   return entries;
 }

@@ -17,15 +17,9 @@ interface DueCardProps {
   /** The listed BMPs of the same project, which one visit can cover. */
   projectBmpIds: string[];
   showsInspector: boolean;
-  showsCredit: boolean;
 }
 
-export function DueCard({
-  entry,
-  projectBmpIds,
-  showsInspector,
-  showsCredit,
-}: DueCardProps): ReactElement {
+export function DueCard({ entry, projectBmpIds, showsInspector }: DueCardProps): ReactElement {
   const { id, name, projectId, creditAtRiskLb, distanceMeters } = entry;
   const navigation = useAppNavigation();
   const openRecord = useOpenRecord();
@@ -52,7 +46,7 @@ export function DueCard({
         onPress={() => openRecord(isSite ? 'projects' : 'bmps', id)}
       />
       <View className="gap-3 px-[18px] pb-3">
-        {showsCredit && creditAtRiskLb && (
+        {creditAtRiskLb && (
           <PollutantFigures
             caption="Credit at risk, lb/yr"
             formatValue={({ key }) => formatLoad(creditAtRiskLb[key])}

@@ -1,7 +1,7 @@
 import { DUE_ORDERS, DUE_STATES } from '@siltline/domain/due';
 import type { DueEntry, DueOrder, DueState } from '@siltline/domain/due';
 import { formatCount, formatEnumValue, groupDigits } from '@siltline/domain/text';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import {
   AppText,
@@ -16,6 +16,8 @@ import { DueCard } from './DueCard';
 import { OriginNotice } from './OriginNotice';
 import { useDueList } from './use-due-list';
 import { useOrigin } from './use-origin';
+
+const MemoizedDueCard = memo(DueCard);
 
 function groupBmpIdsByProject(entries: DueEntry[]): Map<string, string[]> {
   const idsByProjectId = new Map(entries.map(({ projectId }) => [projectId, [] as string[]]));
@@ -80,11 +82,10 @@ export function DueList(): ReactElement {
       items={items}
       getKey={(entry) => entry.id}
       renderItem={(entry) => (
-        <DueCard
+        <MemoizedDueCard
           entry={entry}
           projectBmpIds={bmpIdsByProjectId.get(entry.projectId) ?? []}
           showsInspector={!isMine}
-          showsCredit={order === 'credit_at_risk'}
         />
       )}
       {...syncedList}

@@ -26,7 +26,7 @@ export function useDueList({ order, inspectorId, kind, state, origin }: DueQuery
   );
   const inputs = useFocusedValue(latestInputs);
   return useMemo(
-    () => buildDueList(inputs, { order, inspectorId, kind, state, origin }),
+    () => buildDueList(inputs, { order, inspectorId, kind, state, origin, omitsCredit: true }),
     [inputs, order, inspectorId, kind, state, origin],
   );
 }
