@@ -11,9 +11,10 @@ import type { FactorChange, FactorChangePreview } from '@siltline/domain/load-fa
 import type { Actor } from '../auth/actor';
 import { Database } from '../database/database';
 import type { RecordStore } from '../database/record-store';
+import { BmpInventoryCache } from '../reports/inventory-cache';
 import { formatDueCsv } from './due-csv';
 import type { DueRequest } from './due-query';
-import { BMP_INPUT_FIELDS, readDueInputs, readLoadFactors, readSeries } from './queries';
+import { readDueInputs, readLoadFactors, readSeries } from './queries';
 
 async function readProjectPosition(store: RecordStore, projectId: string): Promise<Position> {
   const project = await store.getRecord('projects', projectId);
@@ -29,14 +30,18 @@ async function readProjectPosition(store: RecordStore, projectId: string): Promi
 
 @Injectable()
 export class MaintenanceService {
-  constructor(private readonly database: Database) {}
+  constructor(
+    private readonly database: Database,
+    private readonly inventoryCache: BmpInventoryCache,
+  ) {}
 
   getDueList(actor: Actor, { originProjectId, ...query }: DueRequest): Promise<DuePage> {
     return this.database.runReadTransaction(actor.organizationId, async (store) => {
       const origin = originProjectId
         ? await readProjectPosition(store, originProjectId)
         : undefined;
-      const inputs = await readDueInputs(store, actor, origin !== undefined);
+      const inventory = await this.inventoryCache.readInventory(store);
+      const inputs = await readDueInputs(store, inventory, actor, origin !== undefined);
       return buildDueList(inputs, { ...query, origin });
     });
   }
@@ -60,9 +65,7 @@ export class MaintenanceService {
     change: FactorChange,
   ): Promise<FactorChangePreview> {
     return this.database.runReadTransaction(organizationId, async (store) => {
-      const bmps = await store.listFields('bmps', BMP_INPUT_FIELDS);
-      const bmpTypes = await store.listRecords('bmp-types');
-      const loadingRates = await store.listRecords('loading-rates');
+      const { bmps, bmpTypes, loadingRates } = await this.inventoryCache.readInventory(store);
       return previewFactorChange({ bmps, bmpTypes, loadingRates, today }, change);
     });
   }

@@ -1,19 +1,18 @@
+import { selectConnectedBmps } from '@siltline/domain/bmps';
 import type { NamedCreditInputs } from '@siltline/domain/bmps';
-import { addCalendarDays } from '@siltline/domain/dates';
+import { findBmpSchedule } from '@siltline/domain/due';
 import type { DueInputs } from '@siltline/domain/due';
 import { createLoadFactors } from '@siltline/domain/loads';
 import type { LoadFactors } from '@siltline/domain/loads';
-import { countOpenWorkItemsByBmpId } from '@siltline/domain/maintenance';
-import { OPEN_WORK_ITEM_STATUSES } from '@siltline/domain/schemas';
+import { getInventoryFactors } from '@siltline/domain/reports';
+import type { BmpInventory, InventoryBmp } from '@siltline/domain/reports';
 import type { Actor } from '../auth/actor';
 import type { RecordStore } from '../database/record-store';
 import { sql } from '../database/sql';
-import type { Sql } from '../database/sql';
-import { buildBmpStatusSql } from '../records/bmp-views';
 
-/** The fields that credits and maintenance flags are calculated from. */
-export const BMP_INPUT_FIELDS = [
+const CREDIT_FIELDS = [
   'id',
+  'name',
   'bmpTypeId',
   'status',
   'installDate',
@@ -22,8 +21,6 @@ export const BMP_INPUT_FIELDS = [
   'landUse',
   'additionalLandUses',
   'downstreamBmpId',
-  'maintenanceIntervalDays',
-  'lastInspectedDate',
 ] as const;
 
 const PROJECT_SCHEDULE_FIELDS = [
@@ -43,12 +40,12 @@ export async function readLoadFactors(store: RecordStore): Promise<LoadFactors> 
   );
 }
 
-/** Matches the BMPs that match `condition`, those downstream, and all that drain into any of these. */
-function buildSeriesCondition({ organizationId }: RecordStore, condition: Sql): Sql {
-  const isVisible = sql`record.organization_id = ${organizationId}::uuid AND record.deleted_at IS NULL`;
-  return sql`record.id = ANY(ARRAY(
+/** Reads the BMP, those downstream, and all that drain into any of these. */
+export function readSeries(store: RecordStore, bmpId: string): Promise<NamedCreditInputs[]> {
+  const isVisible = sql`record.organization_id = ${store.organizationId}::uuid AND record.deleted_at IS NULL`;
+  const condition = sql`record.id = ANY(ARRAY(
     WITH RECURSIVE downstream (id, next_id) AS (
-      SELECT id, downstream_bmp_id FROM bmps record WHERE ${isVisible} AND (${condition})
+      SELECT id, downstream_bmp_id FROM bmps record WHERE ${isVisible} AND id = ${bmpId}::uuid
       UNION
       SELECT record.id, record.downstream_bmp_id
       FROM downstream JOIN bmps record ON record.id = downstream.next_id WHERE ${isVisible}
@@ -60,50 +57,43 @@ function buildSeriesCondition({ organizationId }: RecordStore, condition: Sql): 
     )
     SELECT id FROM series
   ))`;
+  return store.listFields('bmps', CREDIT_FIELDS, condition);
 }
 
-export function readSeries(store: RecordStore, bmpId: string): Promise<NamedCreditInputs[]> {
-  const condition = buildSeriesCondition(store, sql`record.id = ${bmpId}::uuid`);
-  return store.listFields('bmps', [...BMP_INPUT_FIELDS, 'name'], condition);
+async function addLocations(store: RecordStore, bmps: InventoryBmp[]): Promise<DueInputs['bmps']> {
+  const condition = sql`record.id = ANY(${bmps.map((bmp) => bmp.id)}::uuid[])`;
+  const rows = await store.listFields('bmps', ['id', 'location'], condition);
+  const locationsById = new Map(rows.map(({ id, location }) => [id, location]));
+  return bmps.map((bmp) => ({ location: locationsById.get(bmp.id), ...bmp }));
 }
 
-/** Reads only the BMPs that can be on the due list, with their series. `buildDueList` decides. */
+/** Keeps only the BMPs that are due, with their series and projects, and the active sites. */
 export async function readDueInputs(
   store: RecordStore,
+  inventory: BmpInventory,
   { settings, today }: Actor,
   includesGeometry: boolean,
 ): Promise<DueInputs> {
-  // What is due soon is overdue by this date, unless it is removed before.
-  const horizonDate = addCalendarDays(today, settings.dueSoonDays + 1);
-  const isCandidate = sql`${buildBmpStatusSql(store.organizationId, horizonDate)} = 'needs_maintenance'
-    OR record.removed_date > ${today}::date`;
-  const bmps = await store.listFields(
-    'bmps',
-    [
-      ...BMP_INPUT_FIELDS,
-      'name',
-      'projectId',
-      ...(includesGeometry ? (['location'] as const) : []),
-    ],
-    buildSeriesCondition(store, isCandidate),
+  const factors = getInventoryFactors(inventory);
+  const dueBmps = inventory.bmps.filter((bmp) => {
+    const context = { factors, today, openWorkItemCount: bmp.openWorkItemCount };
+    return findBmpSchedule(bmp, context, settings.dueSoonDays);
+  });
+  const bmps = selectConnectedBmps(
+    inventory.bmps,
+    dueBmps.map((bmp) => bmp.id),
   );
-  const projectIds = [...new Set(bmps.map((bmp) => bmp.projectId))];
+  const projectIds = [...new Set(dueBmps.map((bmp) => bmp.projectId))];
   const projects = await store.listFields(
     'projects',
     [...PROJECT_SCHEDULE_FIELDS, ...(includesGeometry ? (['boundary', 'location'] as const) : [])],
     sql`record.status = 'active_construction' OR record.id = ANY(${projectIds}::uuid[])`,
   );
-  const openWorkItems = await store.listFields(
-    'work-items',
-    ['bmpId', 'status'],
-    sql`record.bmp_id IS NOT NULL AND record.status = ANY(${OPEN_WORK_ITEM_STATUSES}::text[])`,
-  );
-  const openWorkItemCounts = countOpenWorkItemsByBmpId(openWorkItems);
   return {
-    bmps,
+    bmps: includesGeometry ? await addLocations(store, bmps) : bmps,
     projects,
-    openWorkItemCounts,
-    factors: await readLoadFactors(store),
+    openWorkItemCounts: new Map(dueBmps.map((bmp) => [bmp.id, bmp.openWorkItemCount])),
+    factors,
     settings,
     today,
   };

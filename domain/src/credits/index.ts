@@ -2,4 +2,3 @@ export * from './amounts';
 export * from './credits';
 export * from './network';
 export * from './risk';
-export * from './series';

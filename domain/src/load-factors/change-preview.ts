@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { calculateCredits, createCreditModel, isInService, sumAmounts } from '../credits';
-import type { CreditInputs, PollutantAmounts, PollutantTotals } from '../credits';
+import { calculateCredits, createDrainageNetwork, sumAmounts } from '../credits';
+import type { CreditInputs, PollutantTotals } from '../credits';
 import { selectConnectedBmps } from '../bmps';
 import type { CalendarDate } from '../dates';
 import { POLLUTANTS, createLoadFactors, roundLoadLb, subtractRoundedLoads } from '../loads';
@@ -77,16 +77,6 @@ function applyChange(
   };
 }
 
-function* generateCredits(
-  bmps: readonly PreviewBmp[],
-  factors: LoadFactors,
-  today: CalendarDate,
-): Generator<PollutantAmounts> {
-  const { standaloneBmps, seriesNetwork, calculateLoads } = createCreditModel(bmps, factors);
-  for (const bmp of standaloneBmps) if (isInService(bmp, today)) yield calculateLoads(bmp);
-  yield* calculateCredits(seriesNetwork, today).values();
-}
-
 export function previewFactorChange(
   inputs: PreviewInputs,
   change: FactorChange,
@@ -96,7 +86,7 @@ export function previewFactorChange(
   const { factors: changedFactors, affectedBmps } = applyChange(inputs, change);
 
   const sumCredits = (group: readonly PreviewBmp[], factors: LoadFactors): PollutantTotals =>
-    sumAmounts(generateCredits(group, factors, today));
+    sumAmounts(calculateCredits(createDrainageNetwork(group, factors), today).values());
   const countOverdue = (factors: LoadFactors): number =>
     affectedBmps.filter((bmp) => (countDaysUntilDue(bmp, factors, today) ?? 0) < 0).length;
 
