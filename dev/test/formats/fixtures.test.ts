@@ -1,7 +1,8 @@
 import { readFileSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { RESOURCE_NAMES, getDefinition } from '@siltline/domain/resources';
-import { createProxiedPhone, listDamagedFiles, startRestoredServer } from '../operations/helpers';
+import { startRestoredServer } from '../operations/backups';
+import { createProxiedPhone, listDamagedFiles } from '../operations/field-work';
 import { connectToServer } from '../simulation/backends';
 import { connectOffice } from '../simulation/office';
 

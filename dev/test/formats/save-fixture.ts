@@ -8,12 +8,8 @@ import path from 'node:path';
 import { RESOURCE_NAMES } from '@siltline/domain/resources';
 import { createJpeg } from '../../../backend/test/record-fixtures';
 import { startTestServer } from '../../testing/server';
-import {
-  backUpServer,
-  createProxiedPhone,
-  submitInspection,
-  submitPlan,
-} from '../operations/helpers';
+import { backUpServer } from '../operations/backups';
+import { createProxiedPhone, submitInspection, submitPlan } from '../operations/field-work';
 import { createServerBackend } from '../simulation/backends';
 import { connectOffice, createSite } from '../simulation/office';
 

@@ -4,7 +4,12 @@ import { getSharedServer } from '../../testing/shared-server';
 import { createServerBackend } from '../simulation/backends';
 import { connectOffice, createSite } from '../simulation/office';
 import { createRandom } from '../simulation/random';
-import { createProxiedPhone, listDamagedFiles, submitInspection, waitUntilSynced } from './helpers';
+import {
+  createProxiedPhone,
+  listDamagedFiles,
+  submitInspection,
+  waitUntilSynced,
+} from './field-work';
 
 const OFFLINE_DURATION_MS = 30 * 86_400_000;
 const VISIT_COUNT = 100;

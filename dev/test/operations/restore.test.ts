@@ -3,21 +3,14 @@ import { PhotoStorage } from '@siltline/backend/photos/photo-storage';
 import { startTestServer } from '../../testing/server';
 import { createServerBackend } from '../simulation/backends';
 import { connectOffice, createSite } from '../simulation/office';
-import {
-  backUpServer,
-  createProxiedPhone,
-  createTemporaryDirectory,
-  listDamagedFiles,
-  startRestoredServer,
-  submitInspection,
-  submitPlan,
-} from './helpers';
+import { backUpServer, createTemporaryDirectory, startRestoredServer } from './backups';
+import { createProxiedPhone, listDamagedFiles, submitInspection, submitPlan } from './field-work';
 
 const NEW_LOGIN = { email: 'new@example.com', password: 'test-password', displayName: 'Noor' };
 
 let server, backupDirectory, backend, office;
 /** One phone for each test, with the work that it did before the restore. */
-let kept, lostInspection, lostPlan, queued, refreshed, newUser;
+let backedUp, lostInspection, lostPlan, queued, refreshed, newUser;
 
 async function signInPhone(login) {
   const phone = createProxiedPhone(() => server);
@@ -39,7 +32,7 @@ async function syncWork(phone, saveWork) {
 const createContact = (phone) => phone.account.createRecord('contacts', { name: 'Owner' });
 const listErrorCodes = (phone) => phone.getState().unsyncedItems.map(({ error }) => error?.code);
 
-async function sendAgain({ phone, id }) {
+async function retryWork({ phone, id }) {
   await phone.account.retryRecord(id);
   await phone.account.syncNow();
 }
@@ -52,7 +45,7 @@ beforeAll(async () => {
   const { inspector, reviewer } = backend.logins;
   const { project, draftValues } = await createSite(office);
   const inspectSite = (phone) => submitInspection(phone, draftValues);
-  kept = await syncWork(await signInPhone(inspector), inspectSite);
+  backedUp = await syncWork(await signInPhone(inspector), inspectSite);
   const phones = await Promise.all([inspector, reviewer, inspector, inspector].map(signInPhone));
 
   await backUpServer(server, backupDirectory);
@@ -64,7 +57,7 @@ beforeAll(async () => {
   phones[2].setFault(() => faults.pop());
   refreshed = await syncWork(phones[2], createContact);
   queued = { ...(await createContact(phones[3])), phone: phones[3] };
-  await kept.phone.account.syncNow();
+  await backedUp.phone.account.syncNow();
 
   await server.stop();
   server = await startRestoredServer(backupDirectory);
@@ -78,14 +71,14 @@ afterAll(async () => {
 
 describe('after a backup and a restore by the documented commands', () => {
   it('the server has the records and files of the backup', async () => {
-    expect(await office.api.getRecord('inspections', kept.id)).toEqual(
-      kept.phone.getRecord('inspections', kept.id),
+    expect(await office.api.getRecord('inspections', backedUp.id)).toEqual(
+      backedUp.phone.getRecord('inspections', backedUp.id),
     );
-    expect(await listDamagedFiles(office, kept.files)).toEqual([]);
+    expect(await listDamagedFiles(office, backedUp.files)).toEqual([]);
   });
 
   it("a phone drops other people's lost records, and offers nothing that the backup has", async () => {
-    const { phone } = kept;
+    const { phone } = backedUp;
     expect(phone.getRecord('submittals', lostPlan.id)).not.toBeNull();
 
     await phone.account.syncNow();
@@ -108,7 +101,7 @@ describe('after a backup and a restore by the documented commands', () => {
     await phone.account.syncNow();
     expect(listErrorCodes(phone)).toEqual(['lost_in_restore', 'lost_in_restore']);
 
-    await sendAgain(lostInspection);
+    await retryWork(lostInspection);
 
     expect(await office.api.getRecord('inspections', id)).toMatchObject(expectedInspection);
     expect(await listDamagedFiles(office, files)).toEqual([]);
@@ -118,7 +111,7 @@ describe('after a backup and a restore by the documented commands', () => {
     const { phone, id, files } = lostPlan;
     await phone.account.syncNow();
 
-    await sendAgain(lostPlan);
+    await retryWork(lostPlan);
 
     expect((await office.api.listRecords('photo-records', { parentId: id })).items).toMatchObject([
       { fileName: 'Grading plan.pdf', contentType: 'application/pdf' },
@@ -144,7 +137,7 @@ describe('after a backup and a restore by the documented commands', () => {
     await phone.account.syncNow();
     await signInNewUser(phone);
 
-    await sendAgain(newUser);
+    await retryWork(newUser);
 
     expect(await office.api.getRecord('inspections', id)).toMatchObject({
       status: 'submitted',

@@ -9,12 +9,8 @@ import { withConnection } from '../../testing/postgres';
 import { startServer } from '../../testing/server';
 import { createServerBackend } from '../simulation/backends';
 import { connectOffice } from '../simulation/office';
-import {
-  createProxiedPhone,
-  createTemporaryDirectory,
-  listDamagedFiles,
-  waitUntilSynced,
-} from './helpers';
+import { createTemporaryDirectory } from './backups';
+import { createProxiedPhone, listDamagedFiles, waitUntilSynced } from './field-work';
 
 jest.setTimeout(180_000);
 

@@ -22,7 +22,7 @@ function killBetweenWrites(device, { random, counts }) {
 }
 
 /** The phone may be waiting for a response. */
-function killNow(device, { counts }) {
+function killApp(device, { counts }) {
   counts.kills += 1;
   return device.restartApp();
 }
@@ -59,7 +59,7 @@ export function listDeviceEvents({ hasRestores }) {
     [toggleConnection, 4],
     [changeSignalQuality, 3],
     [killBetweenWrites, 6],
-    [killNow, 1],
+    [killApp, 1],
     [setWrongClock, 2],
     [hasRestores ? backUpOrRestore : toggleFullDisk, 4],
     [(device) => device.expireAccessToken(), 2],

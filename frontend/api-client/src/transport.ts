@@ -37,7 +37,7 @@ export function getFileName(response: AxiosResponse): string | null {
 }
 
 /** Returns `null` when the body is not a JSON object or array. */
-export function parseJsonBody({ data }: AxiosResponse): object | null {
+function parseJsonBody({ data }: AxiosResponse): object | null {
   try {
     const body: unknown = JSON.parse(
       typeof data === 'string' ? data : new TextDecoder().decode(data),

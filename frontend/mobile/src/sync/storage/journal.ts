@@ -29,11 +29,11 @@ function sortKeys(keys: Iterable<string>): string[] {
   );
 }
 
-function splitIntoBatches(mutations: QueuedMutation[]): QueuedMutation[][] {
+function splitByJsonLength(mutations: QueuedMutation[]): QueuedMutation[][] {
   if (mutations.length === 1 || JSON.stringify(mutations).length <= MAX_BATCH_LENGTH)
     return [mutations];
   const middleIndex = Math.floor(mutations.length / 2);
-  return [mutations.slice(0, middleIndex), mutations.slice(middleIndex)].flatMap(splitIntoBatches);
+  return [mutations.slice(0, middleIndex), mutations.slice(middleIndex)].flatMap(splitByJsonLength);
 }
 
 /** Removes a damaged batch, which would otherwise stop every later sync. */
@@ -55,7 +55,7 @@ export function createJournal(storage: AccountStorage): Journal {
   return {
     async appendMutations(mutations, date) {
       keys ??= sortKeys(await storage.listKeys(JOURNAL_PREFIX));
-      for (const batch of splitIntoBatches(mutations)) {
+      for (const batch of splitByJsonLength(mutations)) {
         const lastKey = keys.at(-1);
         const key = `${JOURNAL_PREFIX}${lastKey ? parseKey(lastKey).batchNumber + 1 : 1}/${date}`;
         await storage.writeCacheValue(key, batch);
