@@ -53,8 +53,8 @@ export const missingData: ReportDefinition = {
       columns: [
         { key: 'recordName', label: 'Record', kind: 'text' },
         { key: 'recordKind', label: 'Kind', kind: 'text' },
-        PROJECT_COLUMN,
         { key: 'missing', label: 'Missing', kind: 'text' },
+        PROJECT_COLUMN,
         { key: 'recordId', label: 'Record ID', kind: 'text', isHidden: true },
       ],
       figures: [

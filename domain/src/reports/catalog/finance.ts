@@ -61,7 +61,7 @@ export const bonds: ReportDefinition = {
         { key: 'releasedDate', label: 'Released or called', kind: 'date' },
         { key: 'isReleasable', label: 'Could be released', kind: 'boolean' },
         AMOUNT_COLUMN,
-        RELEASED_COLUMN,
+        { ...RELEASED_COLUMN, isHidden: true },
         { key: 'heldAmount', label: 'Held', kind: 'amount' },
       ],
       figures: [

@@ -15,7 +15,7 @@ function createTargetBar(row: ReportRow): ChartBar {
     values: [secureLb, Number(row.atRiskLb), Number(row.plannedLb)].map(
       (amountLb) => Math.round((amountLb / targetLb) * 1000) / 10,
     ),
-    totalText: `${Math.floor((expectedLb * 100) / targetLb)}%`,
+    totalText: `${Math.floor((expectedLb * 100) / targetLb)}% if built`,
     target: { reportType: 'target-progress', query: { watershedId: String(row.watershedId) } },
   };
 }
@@ -50,7 +50,7 @@ export function buildCreditChart(
 ): ChartDefinition {
   return {
     title: 'Credit by year',
-    description: `${pollutant.label}, lb/yr, at year end and today`,
+    description: `${pollutant.label}, lb/yr, at today's rates`,
     emptyMessage: 'Credit appears here once an installed BMP has a drainage area and a land use.',
     report: { reportType: 'load-credits', query: {} },
     series: [{ label: 'Credit', tone: 'info', fill: 'solid' }],

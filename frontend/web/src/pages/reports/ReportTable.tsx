@@ -8,7 +8,6 @@ import {
   parseSort,
 } from '@siltline/domain/reports';
 import type { Report, ReportColumn, ReportRow } from '@siltline/domain/reports';
-import clsx from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { DataTable, Pagination } from '../../components';
 import type { Column } from '../../components';
@@ -35,12 +34,12 @@ function TotalsRow({ report }: { report: Report }): ReactNode {
 }
 
 function createTableColumn(report: Report, column: ReportColumn, index: number): Column<ReportRow> {
+  const textClasses = index === 0 ? 'min-w-32' : 'min-w-24 text-caption';
   return {
     key: column.key,
     header: formatColumnHeader(column),
     isNumeric: isNumericColumn(column),
-    className:
-      column.kind === 'text' ? clsx('min-w-32', index > 0 && 'text-caption') : 'whitespace-nowrap',
+    className: column.kind === 'text' ? textClasses : 'whitespace-nowrap',
     render: (row) => <ReportCell report={report} row={row} column={column} />,
   };
 }
@@ -55,7 +54,7 @@ export function ReportTable({ report }: { report: Report }): ReactElement {
   }
 
   return (
-    <>
+    <div className="[&_:is(th,td):not(:first-child,:last-child)]:px-2">
       <DataTable
         label="Report rows"
         columns={listVisibleColumns(report).map((column, index) =>
@@ -73,6 +72,6 @@ export function ReportTable({ report }: { report: Report }): ReactElement {
         totalCount={report.rowCount}
         onChange={(page) => updateQuery({ page: String(page) })}
       />
-    </>
+    </div>
   );
 }
