@@ -70,7 +70,7 @@ function drawNotes(pdf: Pdf, { notes = [] }: Report, timeZone: string): void {
   const paragraphs = [
     `Events count on the day they happened in the ${timeZone} time zone. The first and last day are included.`,
     'Draft inspections and visits without access to the site are not counted.',
-    'Inspections and work count as post-construction when their project was in post-construction or closed on that day.',
+    'Inspections and work count as post-construction when their project was in post-construction or closed on that day, or when they concern an installed BMP of a project that had not started construction.',
     'BMP counts and credits are for the last day. Where BMPs drain into one another, each pound is credited once.',
     ...notes,
   ];

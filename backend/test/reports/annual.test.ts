@@ -27,6 +27,7 @@ describe('annual-summary', () => {
       ownership: 'private',
     });
     await agency.createBmp('Old basin', { landUse: null, ownership: 'public' });
+    await agency.createBmp('Old swale', { landUse: null });
     await submitInspection('2025-03-30', { bmpIds: [downstream.id] });
     await submitInspection('2025-09-01', { bmpIds: [upstream.id] });
     await submitInspection('2025-12-31', { bmpIds: [upstream.id] });
@@ -49,9 +50,10 @@ describe('annual-summary', () => {
       complaintsReceived: 1,
       complaintsResolved: 0,
       complaintsUnfounded: 0,
-      bmpsInService: 3,
+      bmpsInService: 4,
       publicBmps: 1,
       privateBmps: 2,
+      bmpsWithUnknownOwnership: 1,
       bmpsInstalled: 2,
       bmpsInspected: 1,
       postConstructionInspections: 2,
@@ -61,7 +63,21 @@ describe('annual-summary', () => {
       creditSedimentLb: 5344,
       creditNLb: 31.68,
       creditPLb: 8.256,
-      bmpsWithUnknownCredit: 1,
+      bmpsWithUnknownCredit: 2,
+    });
+  });
+
+  it('counts work on an installed BMP of a submitted project as post-construction', async () => {
+    const { createBmp, createWorkItem, submitInspection, getReport } = await createAgency();
+    const { id: bmpId } = await createBmp('Imported basin');
+    await submitInspection('2025-05-01', { bmpIds: [bmpId] });
+    await createWorkItem('2025-05-01', { bmpId });
+
+    expect((await getReport('annual-summary')).totals).toMatchObject({
+      siteInspections: 0,
+      correctionsRequired: 0,
+      postConstructionInspections: 1,
+      repairsRequired: 1,
     });
   });
 
@@ -97,5 +113,17 @@ describe('missing-data', () => {
       ['Inspection of Mar 5, 2025', 'A photo or file has not been uploaded.'],
     ]);
     expect(report.totals).toEqual({ inputCount: 1, dateCount: 1, locationCount: 2, photoCount: 1 });
+  });
+
+  it('lists a work item that was closed without a photo', async () => {
+    const { createWorkItem, getReport } = await createAgency();
+    await createWorkItem('2025-03-01', { description: 'Open' });
+    await createWorkItem('2025-03-01', { description: 'Closed', closedDate: '2025-03-02' });
+
+    const report = await getReport('missing-data', { subset: 'photoCount' });
+
+    expect(pickCells(report, 'recordName', 'missing')).toEqual([
+      ['Closed', 'It was closed without a photo.'],
+    ]);
   });
 });

@@ -10,12 +10,10 @@ describe('inspection-log', () => {
     const { admin, project, submitInspection } = agency;
     const watershed = await admin.createRecord('watersheds', { name: 'North Fork' });
     bmp = await agency.createBmp('Garden', { watershedId: watershed.id });
-    await admin.updateRecord(
-      'projects',
-      project.id,
-      { status: 'post_construction' },
-      backdateWrite('2025-03-20'),
-    );
+    const setStatus = (status, date) =>
+      admin.updateRecord('projects', project.id, { status }, backdateWrite(date));
+    await setStatus('active_construction', '2025-01-01');
+    await setStatus('post_construction', '2025-03-20');
     await submitInspection('2025-02-28T23:59:00-05:00');
     await submitInspection('2025-03-01T00:00:00-05:00', { failedKeys: ['fence'] });
     await submitInspection('2025-03-10', { siteInaccessible: true, bmpIds: [bmp.id] });
@@ -112,5 +110,9 @@ describe('checklist-findings', () => {
     expect(pickCells(report, 'projectName', 'itemKey', 'failureCount', 'lastDate')).toEqual([
       ['Mill Creek', 'fence', 2, '2025-03-05'],
     ]);
+  });
+
+  it('totals the failures', async () => {
+    expect((await agency.getReport('checklist-findings')).totals).toEqual({ failureCount: 4 });
   });
 });
