@@ -15,20 +15,23 @@ import {
 import type { ScreenProps } from '../../navigation/param-list';
 import { useCurrentUser, useSettings } from '../../sync';
 import { ReportControls } from './ReportControls';
-import { ReportRowCard } from './ReportRowCard';
 import { ReportSectionCard } from './ReportSectionCard';
 import { ReportSummary } from './ReportSummary';
+import { ReportTable } from './ReportTable';
 import { ResultStatus } from './ResultStatus';
 import { ShareButtons } from './ShareButtons';
 import { useServerResult } from './use-server-result';
 
-const PAGE_SIZE = 100;
+const PAGE_SIZE = 40;
 
-function renderCards(report: Report): ReactElement[] {
+function renderTables(report: Report, showsTotals: boolean): ReactElement[] {
+  if (report.rowCount === 0) return [];
   return (
     listSections(report)?.map((section) => (
       <ReportSectionCard key={section.heading} report={report} section={section} />
-    )) ?? report.rows.map((row, index) => <ReportRowCard key={index} report={report} row={row} />)
+    )) ?? [
+      <ReportTable key={report.parameters.groupBy} report={report} showsTotals={showsTotals} />,
+    ]
   );
 }
 
@@ -74,6 +77,7 @@ export function ReportScreen({ route, navigation }: ScreenProps<'Report'>): Reac
   }
 
   const report = result.value;
+  const tables = renderTables(report, !result.query.subset);
   const remainingCount = report.rowCount - report.rows.length;
   const moreButton = (
     <Button
@@ -87,9 +91,9 @@ export function ReportScreen({ route, navigation }: ScreenProps<'Report'>): Reac
   );
   return (
     <ListScreen
-      items={remainingCount > 0 ? [...renderCards(report), moreButton] : renderCards(report)}
-      getKey={(card) => String(card.key)}
-      renderItem={(card) => card}
+      items={remainingCount > 0 ? [...tables, moreButton] : tables}
+      getKey={(element) => String(element.key)}
+      renderItem={(element) => element}
       header={
         <>
           {!snapshotId && (

@@ -4,20 +4,17 @@ import {
   describeFiling,
   describeReportRange,
   getSubsetLabel,
-  getTotalsLabel,
   listAppliedFilters,
   listFigures,
   listSections,
-  listVisibleColumns,
 } from '@siltline/domain/reports';
 import type { Report, ReportQuery, ReportSnapshot } from '@siltline/domain/reports';
 import { formatCount } from '@siltline/domain/text';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, ChipGroup, ListRow, Notice, RowGroup, SectionHeader } from '../../components';
+import { AppText, ChipGroup, Notice, SectionHeader } from '../../components';
 import { useSettings } from '../../sync';
 import { FigureGrid } from './FigureGrid';
-import { ReportCells } from './ReportCells';
 import { useOpenTarget } from './use-open-target';
 
 function FilingNotice({ snapshot }: { snapshot: ReportSnapshot }): ReactElement {
@@ -33,21 +30,6 @@ function FilingNotice({ snapshot }: { snapshot: ReportSnapshot }): ReactElement 
       message={`${describeFiling(snapshot, timeZone)}. ${FILED_NOTICE}`}
       action={REPORTS[snapshot.reportType].usesLoads ? comparison : undefined}
     />
-  );
-}
-
-/** The column totals that no figure shows. */
-function TotalsCard({ report }: { report: Report }): ReactNode {
-  const figureKeys = listFigures(report).map(({ key }) => key);
-  const columns = listVisibleColumns(report).filter(
-    ({ key }) => key in report.totals && !figureKeys.includes(key),
-  );
-  if (columns.length === 0) return null;
-  return (
-    <RowGroup>
-      <ListRow title={getTotalsLabel(report)} />
-      <ReportCells columns={columns} row={report.totals} />
-    </RowGroup>
   );
 }
 
@@ -99,12 +81,7 @@ export function ReportSummary({ report, subset, onQueryChange }: ReportSummaryPr
         />
       ) : (
         rowCount > 0 &&
-        !listSections(report) && (
-          <>
-            <TotalsCard report={report} />
-            <SectionHeader title={formatCount(rowCount, 'row')} />
-          </>
-        )
+        !listSections(report) && <SectionHeader title={formatCount(rowCount, 'row')} />
       )}
     </>
   );
