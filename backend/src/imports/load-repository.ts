@@ -1,18 +1,24 @@
 import { createKeyFilter, getRecordField } from '@siltline/domain/imports';
-import type { ImportPlan, ImportResource } from '@siltline/domain/imports';
+import type { ImportPlan, ImportResource, KeyFilter } from '@siltline/domain/imports';
 import { createMemoryRepository } from '@siltline/domain/repository';
 import type { MemoryRepository } from '@siltline/domain/repository';
 import { getFieldValue } from '@siltline/domain/schemas';
 import type { ResourceName } from '@siltline/domain/schemas';
 import { splitIntoBatches } from '../database/batches';
 import type { RecordStore } from '../database/record-store';
-import { empty, sql } from '../database/sql';
+import { getColumnName } from '../database/record-tables';
+import { empty, join, sql } from '../database/sql';
+import type { Sql } from '../database/sql';
 import { readRecordPages } from '../exports/record-pages';
 import type { RecordSelection } from '../exports/record-pages';
 
 const ID_BATCH_SIZE = 1000;
 // The cost of a GIN index scan grows with the square of its key count.
 const MAX_GIN_KEY_COUNT = 500;
+/** ASCII words between single spaces, without a leading apostrophe. `toMatchKey` only lowercases these. */
+const PLAIN_TEXT_PATTERN = /^([!-&(-~][!-~]*( [!-~]+)*)?$/;
+// A costly condition runs once this way.
+const SINGLE_PAGE_SIZE = Number.MAX_SAFE_INTEGER;
 
 /** What the write rules read when the records with `ids` change, beyond what the rows refer to. */
 const RULE_INPUTS: Partial<Record<ImportResource, (ids: string[]) => RecordSelection[]>> = {
@@ -25,8 +31,7 @@ const RULE_INPUTS: Partial<Record<ImportResource, (ids: string[]) => RecordSelec
         WHERE bmp_id = ANY(${ids}::uuid[]) AND status = 'submitted' AND NOT site_inaccessible
           ${ids.length <= MAX_GIN_KEY_COUNT ? sql`AND bmp_ids && ${ids}::uuid[]` : empty}
         ORDER BY bmp_id, date DESC))`,
-      // One page, so that the subquery runs once.
-      pageSize: Number.MAX_SAFE_INTEGER,
+      pageSize: SINGLE_PAGE_SIZE,
     },
   ],
   projects: (ids) => [
@@ -48,6 +53,16 @@ function listLookupTargets(plan: ImportPlan): RecordSelection[] {
   });
 }
 
+/** Together these match every record that `isNamedInFile` accepts, and few others. */
+function listKeyConditions({ keyFields, keys }: KeyFilter): Sql[] {
+  // PostgreSQL text cannot hold a null character.
+  const storableKeys = [...keys].filter((key) => !key.includes('\0'));
+  return keyFields.map((field) => {
+    const text = sql`${getColumnName(field)}::text COLLATE "C"`;
+    return sql`lower(${text}) = ANY(${storableKeys}::text[]) OR ${text} !~ ${PLAIN_TEXT_PATTERN.source}`;
+  });
+}
+
 /**
  * Returns the ids of the stored records that the file names. Adds the keys of each record that has
  * a link to `repository`, because a new link can close a cycle through any of them.
@@ -59,12 +74,18 @@ async function scanRecordKeys(
 ): Promise<string[]> {
   const resource = plan.options.resource as ResourceName;
   const { linkField } = plan;
-  const { keyFields, isNamedInFile } = createKeyFilter(plan);
-  const fields = keyFields.concat('deletedAt', linkField?.name ?? []);
+  const filter = createKeyFilter(plan);
+  const linkCondition = linkField ? sql`${getColumnName(linkField.name)} IS NOT NULL` : sql`FALSE`;
+  const selection = {
+    resource,
+    fields: filter.keyFields.concat('deletedAt', linkField?.name ?? []),
+    condition: join([linkCondition, ...listKeyConditions(filter)], ' OR '),
+    pageSize: SINGLE_PAGE_SIZE,
+  };
   const ids: string[] = [];
-  for await (const records of readRecordPages(store, { resource, fields })) {
+  for await (const records of readRecordPages(store, selection)) {
     for (const record of records) {
-      if (isNamedInFile(record)) ids.push(record.id);
+      if (filter.isNamedInFile(record)) ids.push(record.id);
       if (linkField && getFieldValue(record, linkField.name))
         repository.putRecord(resource, record);
     }

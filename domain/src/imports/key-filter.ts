@@ -6,6 +6,8 @@ import { getRecordKey, listKeyVariants } from './record-index';
 export interface KeyFilter {
   /** The fields that `isNamedInFile` reads. */
   keyFields: string[];
+  /** The texts of the file that can name a record, in `toMatchKey` form. */
+  keys: ReadonlySet<string>;
   /** True for every record that a row can match or link to, and for some that it will not. */
   isNamedInFile(record: object): boolean;
 }
@@ -33,6 +35,7 @@ export function createKeyFilter(plan: ImportPlan): KeyFilter {
   keys.delete('');
   return {
     keyFields,
+    keys,
     isNamedInFile: (record) => keyFields.some((field) => keys.has(getRecordKey(record, [field]))),
   };
 }
