@@ -154,3 +154,9 @@ it.each([{ email: 'DANA@example.com' }, { phone: '540.555.0100' }])(
     expect((await admin.get('/contacts/duplicates', query)).body.items).toEqual([contact]);
   },
 );
+
+it("exports only a contact's projects", async () => {
+  const { text } = await admin.get(`/contacts/${contact.id}/projects/csv`);
+
+  expect(text.trim().split('\n').slice(1)).toEqual([expect.stringContaining('Oak Ridge')]);
+});

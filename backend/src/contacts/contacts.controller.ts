@@ -1,14 +1,18 @@
-import { Controller, Get, Param, Query } from '@nestjs/common';
+import { Readable } from 'node:stream';
+import { Controller, Get, Param, Query, Res } from '@nestjs/common';
 import { ApiOperation, ApiTags } from '@nestjs/swagger';
 import type { ListResponse } from '@siltline/domain/api';
 import { findDuplicateContacts } from '@siltline/domain/contacts';
 import { parseInput } from '@siltline/domain/errors';
 import { findLinkedProjects } from '@siltline/domain/resources';
 import { createOptionalTextSchema } from '@siltline/domain/schemas';
+import type { Response } from 'express';
 import { z } from 'zod';
 import type { Actor } from '../auth/actor';
 import { CurrentActor } from '../auth/decorators';
 import { Database } from '../database/database';
+import { ExportsService } from '../exports/exports.service';
+import { sendDownload } from '../exports/send-download';
 import { ApiZodQuery } from '../http/openapi-decorators';
 import { requireRecord } from '../records/require-record';
 
@@ -21,7 +25,10 @@ const candidateSchema = z.object({
 @ApiTags('contacts')
 @Controller('contacts')
 export class ContactsController {
-  constructor(private readonly database: Database) {}
+  constructor(
+    private readonly database: Database,
+    private readonly exportsService: ExportsService,
+  ) {}
 
   @Get('duplicates')
   @ApiOperation({ summary: 'List contacts other than `id` with this email or phone number' })
@@ -47,5 +54,19 @@ export class ContactsController {
     const projects = await findLinkedProjects(await requireRecord(store, 'contacts', id), store);
     projects.sort((first, second) => first.name.localeCompare(second.name));
     return { items: projects, hasMore: false };
+  }
+
+  @Get(':id/projects/csv')
+  @ApiOperation({ summary: 'Download the projects that link to a contact in any way' })
+  async exportLinkedProjects(
+    @CurrentActor() actor: Actor,
+    @Param('id') id: string,
+    @Res() response: Response,
+  ): Promise<void> {
+    const { items } = await this.listLinkedProjects(actor, id);
+    // The filter value "null" matches no id, which leaves only the header.
+    const query = { id: items.map((project) => project.id).join() || 'null', sort: 'name' };
+    const chunks = this.exportsService.streamCsv(actor, 'projects', query);
+    await sendDownload(response, 'projects.csv', Readable.from(chunks, { objectMode: false }));
   }
 }

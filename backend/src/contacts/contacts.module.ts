@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
+import { ExportsModule } from '../exports/exports.module';
 import { ContactsController } from './contacts.controller';
 
-@Module({ controllers: [ContactsController] })
+@Module({ imports: [ExportsModule], controllers: [ContactsController] })
 export class ContactsModule {}

@@ -10,5 +10,6 @@ import { ExportsService } from './exports.service';
   // `/exports/archive` must be registered before `/exports/:resource`.
   controllers: [ArchiveController, ExportsController],
   providers: [ArchiveService, ExportsService],
+  exports: [ExportsService],
 })
 export class ExportsModule {}

@@ -82,6 +82,7 @@ export const PROTECTED_ROUTES = {
     { path: '/contacts/duplicates', query: { email: 'owner@example.com' } },
   ],
   'GET /contacts/:id/projects': (ids) => [{ path: `/contacts/${ids.contacts}/projects` }],
+  'GET /contacts/:id/projects/csv': (ids) => [{ path: `/contacts/${ids.contacts}/projects/csv` }],
   'GET /reports/:reportType': (ids) =>
     REPORT_TYPES.flatMap((reportType) => listReportRequests(reportType, ids)),
   'GET /dashboard': () => [{ path: '/dashboard' }],

@@ -6,8 +6,8 @@ import {
   Card,
   DataTable,
   DialogButton,
+  DownloadButton,
   EmptyState,
-  ExportButton,
   QueryState,
   createStatusColumn,
   getRecordPath,
@@ -19,7 +19,6 @@ import { LinkContactDialog } from './LinkContactDialog';
 
 export function LinkedProjectsCard({ contact }: { contact: Contact }): ReactElement {
   const projects = useApiQuery<ListResponse<'projects'>>(`/contacts/${contact.id}/projects`);
-  const projectIds = projects.data?.items.map(({ id }) => id) ?? [];
   const columns: Column<Project>[] = [
     { key: 'name', header: 'Project' },
     { key: 'permitNo', header: 'Permit' },
@@ -38,13 +37,13 @@ export function LinkedProjectsCard({ contact }: { contact: Contact }): ReactElem
       title="Linked projects"
       actions={
         <>
-          {projectIds.length > 0 && (
-            <ExportButton
-              resource="projects"
-              query={{ id: projectIds.join(), sort: 'name' }}
-              size="small"
-            />
-          )}
+          <DownloadButton
+            path={`/contacts/${contact.id}/projects/csv`}
+            fileName="projects.csv"
+            size="small"
+          >
+            Export CSV
+          </DownloadButton>
           <DialogButton label="Link to a project" icon={IoLinkOutline} size="small">
             {(closeDialog) => <LinkContactDialog contactId={contact.id} onClose={closeDialog} />}
           </DialogButton>
