@@ -1,9 +1,6 @@
 import { mapPollutants } from '../loads';
 import type { ByPollutant, FixedPoint, PollutantAmounts } from '../loads';
 
-export { mapPollutants };
-export type { ByPollutant, PollutantAmounts };
-
 export type KnownAmounts = ByPollutant<FixedPoint>;
 
 export interface PollutantTotals {

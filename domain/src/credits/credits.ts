@@ -1,9 +1,10 @@
 import type { CalendarDate } from '../dates';
-import { multiplyFixedPoint } from '../loads';
+import { mapPollutants, multiplyFixedPoint } from '../loads';
+import type { PollutantAmounts } from '../loads';
 import { isRemovedBy } from '../maintenance/flags';
 import type { Bmp } from '../schemas';
-import { NO_CREDIT, addKnownAmounts, mapPollutants } from './amounts';
-import type { KnownAmounts, PollutantAmounts } from './amounts';
+import { NO_CREDIT, addKnownAmounts } from './amounts';
+import type { KnownAmounts } from './amounts';
 import type { DrainageNetwork, DrainageNode, RoutingInputs } from './network';
 
 export interface RoutedLoads {

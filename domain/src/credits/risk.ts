@@ -1,8 +1,8 @@
 import type { CalendarDate } from '../dates';
-import { ONE, multiplyFixedPoint } from '../loads';
-import type { FixedPoint, Pollutant } from '../loads';
-import { mapPollutants, subtractAmounts, sumAmounts } from './amounts';
-import type { KnownAmounts, PollutantAmounts } from './amounts';
+import { ONE, mapPollutants, multiplyFixedPoint } from '../loads';
+import type { FixedPoint, Pollutant, PollutantAmounts } from '../loads';
+import { subtractAmounts, sumAmounts } from './amounts';
+import type { KnownAmounts } from './amounts';
 import { calculateCredits, isInService, routeLoads } from './credits';
 import type { RoutedLoads } from './credits';
 import type { DrainageNetwork, DrainageNode } from './network';

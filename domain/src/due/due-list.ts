@@ -1,7 +1,7 @@
 import { selectConnectedBmps } from '../bmps';
-import { calculateCreditsAtRisk, createDrainageNetwork, mapPollutants } from '../credits';
+import { calculateCreditsAtRisk, createDrainageNetwork } from '../credits';
 import type { Position } from '../geometry';
-import { POLLUTANTS, roundLoadLb } from '../loads';
+import { POLLUTANTS, mapPollutants, roundLoadLb } from '../loads';
 import { findDueEntries } from './entries';
 import type { DueEntry, DueInputs } from './entries';
 import type { DueState } from './schedules';

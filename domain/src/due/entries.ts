@@ -1,8 +1,8 @@
-import type { ByPollutant, CreditInputs } from '../credits';
+import type { CreditInputs } from '../credits';
 import type { CalendarDate } from '../dates';
 import { calculateDistanceMeters, getRepresentativePosition } from '../geometry';
 import type { Geometry, Position } from '../geometry';
-import type { LoadFactors } from '../loads';
+import type { ByPollutant, LoadFactors } from '../loads';
 import type { MaintenanceInputs, SiteScheduleInputs } from '../maintenance';
 import type { Bmp, Project } from '../schemas';
 import { findBmpSchedule, findSiteSchedule } from './schedules';

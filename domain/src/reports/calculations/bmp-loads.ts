@@ -6,8 +6,9 @@ import {
   isInService,
   mergeTotals,
 } from '../../credits';
-import type { PollutantAmounts, PollutantTotals } from '../../credits';
+import type { PollutantTotals } from '../../credits';
 import { POLLUTANTS, formatLoad, roundLoadLb } from '../../loads';
+import type { PollutantAmounts } from '../../loads';
 import { getMaintenanceState } from '../../maintenance';
 import { formatCount, formatList } from '../../text';
 import type { DateRange, ReportContext, ReportData, ReportRow } from '../types';

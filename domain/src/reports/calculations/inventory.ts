@@ -1,7 +1,6 @@
-import { mapPollutants } from '../../credits';
-import type { CreditInputs, PollutantAmounts } from '../../credits';
-import { createLoadFactors, createRounder, roundLoadLb } from '../../loads';
-import type { LoadFactors } from '../../loads';
+import type { CreditInputs } from '../../credits';
+import { createLoadFactors, createRounder, mapPollutants, roundLoadLb } from '../../loads';
+import type { LoadFactors, PollutantAmounts } from '../../loads';
 import type { MaintenanceInputs } from '../../maintenance';
 import type { Bmp, BmpType, LoadingRate, Watershed } from '../../schemas';
 import { formatCount } from '../../text';

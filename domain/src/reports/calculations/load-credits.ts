@@ -1,5 +1,6 @@
 import { calculateCredits, hasUnknownAmount, mergeTotals, sumAmounts } from '../../credits';
-import type { PollutantAmounts, PollutantTotals } from '../../credits';
+import type { PollutantTotals } from '../../credits';
+import type { PollutantAmounts } from '../../loads';
 import { isInRange } from '../ranges';
 import type { ReportContext, ReportData, ReportParameters, ReportRow } from '../types';
 import { groupItems, sortDescending } from './aggregate';
