@@ -23,6 +23,11 @@ export function formatList(names: readonly string[], maxNameCount = 10): string 
   return parts.length > 0 ? `${parts.join(', ')} and ${lastPart}` : lastPart;
 }
 
+/** Joins the present parts of a subtitle. */
+export function joinDetails(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
 /** Formats a decimal string such as "1250.00" as "$1,250.00". */
 export function formatAmount(amount: string): string {
   return `$${groupDigits(amount)}`;
@@ -44,6 +49,12 @@ const IRREGULAR_ENUM_LABELS = new Map([
 /** The label of any enum value: `active_construction` becomes "Active construction". */
 export function formatEnumValue(value: string): string {
   return IRREGULAR_ENUM_LABELS.get(value) ?? capitalizeText(value.replaceAll('_', ' '));
+}
+
+export function createEnumOptions<Value extends string>(
+  values: readonly Value[],
+): { value: Value; label: string }[] {
+  return values.map((value) => ({ value, label: formatEnumValue(value) }));
 }
 
 const IRREGULAR_FIELD_LABELS = new Map([

@@ -1,13 +1,11 @@
-import { formatEnumValue } from '@siltline/domain/text';
+import { createEnumOptions } from '@siltline/domain/text';
 
 export interface Option<Value = string> {
   value: Value;
   label: string;
 }
 
-export function createEnumOptions<Value extends string>(values: readonly Value[]): Option<Value>[] {
-  return values.map((value) => ({ value, label: formatEnumValue(value) }));
-}
+export { createEnumOptions };
 
 /** The options of a list filter, in which `null` stands for all values. */
 export function createFilterOptions<Value extends string>(

@@ -1,7 +1,7 @@
 import { normalizePhone } from '@siltline/domain/contacts';
 import { getDefinition } from '@siltline/domain/resources';
 import type { RecordOf, ResourceName } from '@siltline/domain/schemas';
-import { formatEnumValue, normalizeText } from '@siltline/domain/text';
+import { formatEnumValue, joinDetails, normalizeText } from '@siltline/domain/text';
 import { useMemo } from 'react';
 
 /** The texts that tell records of the same name apart. The first two are shown, and all are searched. */
@@ -19,10 +19,7 @@ const DETAIL_GETTERS: { [Name in ResourceName]?: (record: RecordOf<Name>) => (st
   complaints: (complaint) => [null, null, complaint.description],
 };
 
-/** Joins the present parts of a subtitle. */
-export function joinDetails(...parts: (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
+export { joinDetails };
 
 export function getRecordSubtitle<Name extends ResourceName>(
   resource: Name,

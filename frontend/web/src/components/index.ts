@@ -64,3 +64,4 @@ export * from './ui/States';
 export * from './ui/Tabs';
 export * from './ui/ToastProvider';
 export * from './ui/use-palette';
+export { createEnumOptions } from '@siltline/domain/text';

@@ -1,6 +1,6 @@
 import { getDefinition } from '@siltline/domain/resources';
 import type { RecordLink } from '@siltline/domain/schemas';
-import { capitalizeText } from '@siltline/domain/text';
+import { capitalizeText, joinDetails } from '@siltline/domain/text';
 import { useEffect, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useNavigate } from 'react-router';
@@ -39,9 +39,7 @@ export function GlobalSearch(): ReactElement {
   const options = (page?.items ?? []).map(({ resource, id, name, detail }) => ({
     id,
     label: name,
-    description: [capitalizeText(getDefinition(resource).label), detail]
-      .filter(Boolean)
-      .join(' · '),
+    description: joinDetails(capitalizeText(getDefinition(resource).label), detail),
     path: getRecordPath(resource, id),
   }));
 

@@ -1,3 +1,4 @@
+import { createEnumOptions } from '@siltline/domain/text';
 import type { ReactElement } from 'react';
 import { DateInput } from '../inputs/DateInput';
 import type { DateInputProps } from '../inputs/DateInput';
@@ -14,7 +15,6 @@ import type { TextInputProps } from '../inputs/TextInput';
 import { ContactInput } from '../inputs/ContactInput';
 import type { ContactInputProps } from '../inputs/ContactInput';
 import type { ResourceName } from '@siltline/domain/schemas';
-import { createEnumOptions } from '../options';
 import { useFormField } from './use-form-field';
 import type { FieldProps } from './use-form-field';
 

@@ -1,5 +1,6 @@
 import { describePhoto } from '@siltline/domain/checklists';
 import type { PhotoRecord } from '@siltline/domain/schemas';
+import { joinDetails } from '@siltline/domain/text';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -11,7 +12,6 @@ import { BottomBar } from '../BottomBar';
 import { IconButton } from '../Button';
 import { useConfirm } from '../ConfirmProvider';
 import { ModalSheet } from '../ModalSheet';
-import { joinDetails } from '../record-search';
 import { EmptyState, LoadingState } from '../ScreenStates';
 import { showErrorToast } from '../ToastHost';
 import { isImage } from './PhotoThumbnail';

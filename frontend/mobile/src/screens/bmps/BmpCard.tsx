@@ -1,8 +1,9 @@
 import { formatDrainageAcres, formatLoad } from '@siltline/domain/loads';
 import type { Bmp } from '@siltline/domain/schemas';
+import { joinDetails } from '@siltline/domain/text';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
-import { AppText, ListCard, StatusBadge, SyncBadge, joinDetails } from '../../components';
+import { AppText, ListCard, StatusBadge, SyncBadge } from '../../components';
 import { useOpenRecord } from '../../navigation/use-open-record';
 import { useRecord } from '../../sync';
 import { PollutantFigures } from '../load-factors/PollutantFigures';

@@ -1,7 +1,8 @@
 import { countDaysBetween, formatDate } from '@siltline/domain/dates';
 import type { Complaint } from '@siltline/domain/schemas';
+import { joinDetails } from '@siltline/domain/text';
 import type { ReactElement } from 'react';
-import { ListCard, StatusBadge, SyncBadge, joinDetails } from '../../components';
+import { ListCard, StatusBadge, SyncBadge } from '../../components';
 import { useOpenRecord } from '../../navigation/use-open-record';
 import { useRecord } from '../../sync';
 

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { findLinkedProjects } from '@siltline/domain/resources';
 import type { Contact, Project } from '@siltline/domain/schemas';
+import { joinDetails } from '@siltline/domain/text';
 import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -11,7 +12,6 @@ import {
   ListRow,
   RecordPicker,
   RowGroup,
-  joinDetails,
   useRecordSearch,
 } from '../../components';
 import { useOpenRecord } from '../../navigation/use-open-record';

@@ -1,16 +1,14 @@
 import { DUE_ORDERS, DUE_STATES } from '@siltline/domain/due';
 import type { DueEntry, DueOrder, DueState } from '@siltline/domain/due';
-import { formatCount, formatEnumValue, groupDigits } from '@siltline/domain/text';
+import {
+  createEnumOptions,
+  formatCount,
+  formatEnumValue,
+  groupDigits,
+} from '@siltline/domain/text';
 import { memo, useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
-import {
-  AppText,
-  Chip,
-  ChipGroup,
-  ListScreen,
-  createEnumOptions,
-  useSyncedList,
-} from '../../components';
+import { AppText, Chip, ChipGroup, ListScreen, useSyncedList } from '../../components';
 import { useCurrentUser, useRecordsBy, useSettings } from '../../sync';
 import { DueCard } from './DueCard';
 import { OriginNotice } from './OriginNotice';

@@ -1,10 +1,10 @@
 import { formatDate } from '@siltline/domain/dates';
 import { calculateBondBalance } from '@siltline/domain/projects';
 import type { Bond, Fee } from '@siltline/domain/schemas';
-import { formatAmount } from '@siltline/domain/text';
+import { formatAmount, joinDetails } from '@siltline/domain/text';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText, Badge, Card, StatusBadge, SyncBadge, joinDetails } from '../../components';
+import { AppText, Badge, Card, StatusBadge, SyncBadge } from '../../components';
 import { useOpenRecord } from '../../navigation/use-open-record';
 import { useToday } from '../../sync';
 

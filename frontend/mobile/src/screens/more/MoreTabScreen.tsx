@@ -1,14 +1,6 @@
-import { formatCount, formatEnumValue } from '@siltline/domain/text';
+import { formatCount, formatEnumValue, joinDetails } from '@siltline/domain/text';
 import type { ReactElement } from 'react';
-import {
-  AppText,
-  ListRow,
-  RowGroup,
-  Screen,
-  joinDetails,
-  showErrorToast,
-  useConfirm,
-} from '../../components';
+import { AppText, ListRow, RowGroup, Screen, showErrorToast, useConfirm } from '../../components';
 import type { MenuEntry } from '../../navigation/feature-routes';
 import { listMenuEntries } from '../../navigation/features';
 import { useAppNavigation } from '../../navigation/param-list';

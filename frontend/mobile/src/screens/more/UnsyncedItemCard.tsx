@@ -1,6 +1,7 @@
 import { StackActions } from '@react-navigation/native';
 import { formatTimestamp } from '@siltline/domain/dates';
 import { getDefinition } from '@siltline/domain/resources';
+import { joinDetails } from '@siltline/domain/text';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import {
@@ -9,7 +10,6 @@ import {
   Button,
   ListCard,
   SYNC_BADGES,
-  joinDetails,
   showErrorToast,
   useConfirm,
 } from '../../components';

@@ -1,7 +1,7 @@
 import { formatDate } from '@siltline/domain/dates';
 import { getNextRevision } from '@siltline/domain/projects';
 import type { Submittal } from '@siltline/domain/schemas';
-import { formatCount } from '@siltline/domain/text';
+import { formatCount, joinDetails } from '@siltline/domain/text';
 import type { ReactElement } from 'react';
 import {
   AppText,
@@ -10,7 +10,6 @@ import {
   ListScreen,
   StatusBadge,
   SyncBadge,
-  joinDetails,
   useCanWrite,
 } from '../../components';
 import { useAppNavigation } from '../../navigation/param-list';

@@ -1,7 +1,8 @@
+import { createEnumOptions } from '@siltline/domain/text';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { Checkbox } from '../ui/Checkbox';
-import { Select, createEnumOptions } from '../ui/Select';
+import { Select } from '../ui/Select';
 import type { SelectOption } from '../ui/Select';
 import { FieldFrame } from './FieldFrame';
 import type { FieldProps } from './FieldFrame';

@@ -1,4 +1,3 @@
-import { formatEnumValue } from '@siltline/domain/text';
 import clsx from 'clsx';
 import type { ComponentProps, ReactElement } from 'react';
 import { IoChevronDownOutline } from 'react-icons/io5';
@@ -6,10 +5,6 @@ import { IoChevronDownOutline } from 'react-icons/io5';
 export interface SelectOption {
   value: string;
   label: string;
-}
-
-export function createEnumOptions(values: readonly string[]): SelectOption[] {
-  return values.map((value) => ({ value, label: formatEnumValue(value) }));
 }
 
 interface SelectProps extends ComponentProps<'select'> {

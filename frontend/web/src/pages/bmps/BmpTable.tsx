@@ -2,13 +2,13 @@ import { OFFICE_STAFF } from '@siltline/domain/resources';
 import { POLLUTANTS, formatDrainageAcres, formatLoad } from '@siltline/domain/loads';
 import { BMP_STATUSES } from '@siltline/domain/schemas';
 import type { BmpView } from '@siltline/domain/schemas';
+import { createEnumOptions } from '@siltline/domain/text';
 import type { ReactElement } from 'react';
 import { IoWaterOutline } from 'react-icons/io5';
 import {
   ButtonLink,
   RecordTable,
   StatusBadge,
-  createEnumOptions,
   createReferenceColumn,
   useAllRecords,
   useSession,

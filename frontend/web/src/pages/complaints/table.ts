@@ -1,12 +1,7 @@
 import { COMPLAINT_STATUSES } from '@siltline/domain/schemas';
-import { truncateText } from '@siltline/domain/text';
+import { createEnumOptions, truncateText } from '@siltline/domain/text';
 import { IoMegaphoneOutline } from 'react-icons/io5';
-import {
-  createDateColumn,
-  createEnumOptions,
-  createReferenceColumn,
-  createStatusColumn,
-} from '../../components';
+import { createDateColumn, createReferenceColumn, createStatusColumn } from '../../components';
 import type { RecordTableProps } from '../../components';
 
 export const COMPLAINT_TABLE: RecordTableProps<'complaints'> = {

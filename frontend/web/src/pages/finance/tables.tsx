@@ -1,12 +1,11 @@
 import { calculateBondBalance } from '@siltline/domain/projects';
 import { BOND_STATUSES, FEE_STATUSES } from '@siltline/domain/schemas';
-import { formatAmount } from '@siltline/domain/text';
+import { createEnumOptions, formatAmount } from '@siltline/domain/text';
 import { IoCashOutline, IoShieldCheckmarkOutline } from 'react-icons/io5';
 import {
   DateText,
   createAmountColumn,
   createDateColumn,
-  createEnumOptions,
   createReferenceColumn,
   createStatusColumn,
 } from '../../components';

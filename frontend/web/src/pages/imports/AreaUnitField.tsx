@@ -1,8 +1,8 @@
 import { AREA_UNITS, findHeaderUnit } from '@siltline/domain/imports';
 import type { AreaUnit } from '@siltline/domain/imports';
-import { formatEnumValue } from '@siltline/domain/text';
+import { createEnumOptions, formatEnumValue } from '@siltline/domain/text';
 import type { ReactElement } from 'react';
-import { FieldFrame, Select, createEnumOptions } from '../../components';
+import { FieldFrame, Select } from '../../components';
 
 interface AreaUnitFieldProps {
   header: string;

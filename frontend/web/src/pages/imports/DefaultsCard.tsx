@@ -1,5 +1,6 @@
 import { getImportDefinition } from '@siltline/domain/imports';
 import type { ImportField } from '@siltline/domain/imports';
+import { createEnumOptions } from '@siltline/domain/text';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import {
@@ -10,7 +11,6 @@ import {
   RecordPicker,
   Select,
   TextField,
-  createEnumOptions,
 } from '../../components';
 import { setEntry } from './draft';
 import type { DraftProps } from './draft';

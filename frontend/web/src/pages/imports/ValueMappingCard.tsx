@@ -2,15 +2,9 @@ import { findChoice, toMatchKey } from '@siltline/domain/imports';
 import type { ColumnSummary, ImportField, Lookup } from '@siltline/domain/imports';
 import { getDefinition } from '@siltline/domain/resources';
 import { getFieldValue } from '@siltline/domain/schemas';
+import { createEnumOptions } from '@siltline/domain/text';
 import type { ReactElement } from 'react';
-import {
-  Card,
-  Checkbox,
-  QueryState,
-  createEnumOptions,
-  useAllRecords,
-  useCanWrite,
-} from '../../components';
+import { Card, Checkbox, QueryState, useAllRecords, useCanWrite } from '../../components';
 import type { DraftProps } from './draft';
 import { ValueMappingTable } from './ValueMappingTable';
 

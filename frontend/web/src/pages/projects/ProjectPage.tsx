@@ -1,4 +1,5 @@
 import type { Project } from '@siltline/domain/schemas';
+import { joinDetails } from '@siltline/domain/text';
 import { Suspense } from 'react';
 import type { ReactElement } from 'react';
 import { Navigate, useParams } from 'react-router';
@@ -24,7 +25,7 @@ function ProjectDetail({ project }: { project: Project }): ReactElement {
       <PageHeader
         title={project.name}
         badge={<StatusBadge status={project.status} />}
-        description={[project.permitNo, project.address].filter(Boolean).join(' · ')}
+        description={joinDetails(project.permitNo, project.address)}
         backLink={{ label: 'Projects', path: '/projects' }}
         actions={<ProjectActions project={project} />}
       />

@@ -1,6 +1,7 @@
 import { formatQuantity } from '@siltline/domain/loads';
 import { PROJECT_STATUSES } from '@siltline/domain/schemas';
 import type { Project } from '@siltline/domain/schemas';
+import { createEnumOptions } from '@siltline/domain/text';
 import type { ReactElement } from 'react';
 import { IoFolderOpenOutline } from 'react-icons/io5';
 import {
@@ -8,7 +9,6 @@ import {
   RecordFormButton,
   RecordTable,
   createDateColumn,
-  createEnumOptions,
   createReferenceColumn,
   createStatusColumn,
   useSession,

@@ -1,13 +1,8 @@
 import { SUBMITTAL_DECISIONS } from '@siltline/domain/schemas';
+import { createEnumOptions } from '@siltline/domain/text';
 import type { ReactElement } from 'react';
 import { IoDocumentTextOutline } from 'react-icons/io5';
-import {
-  ButtonLink,
-  PageHeader,
-  RecordTable,
-  createEnumOptions,
-  useSession,
-} from '../../components';
+import { ButtonLink, PageHeader, RecordTable, useSession } from '../../components';
 import { SUBMITTAL_COLUMNS } from './columns';
 
 export function PlanReviewPage(): ReactElement {

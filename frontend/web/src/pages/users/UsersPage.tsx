@@ -1,9 +1,9 @@
 import { ROLES } from '@siltline/domain/schemas';
 import type { User } from '@siltline/domain/schemas';
-import { formatEnumValue } from '@siltline/domain/text';
+import { createEnumOptions, formatEnumValue } from '@siltline/domain/text';
 import type { ReactElement } from 'react';
 import { IoPersonAddOutline } from 'react-icons/io5';
-import { DialogButton, PageHeader, RecordTable, createEnumOptions } from '../../components';
+import { DialogButton, PageHeader, RecordTable } from '../../components';
 import type { Column } from '../../components';
 import { AccountBadge } from './AccountBadge';
 import { InvitationDialog } from './InvitationDialog';

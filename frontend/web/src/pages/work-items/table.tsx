@@ -3,14 +3,9 @@ import {
   WORK_ITEM_STATUSES,
   isWorkItemOpen,
 } from '@siltline/domain/schemas';
-import { truncateText } from '@siltline/domain/text';
+import { createEnumOptions, truncateText } from '@siltline/domain/text';
 import { IoConstructOutline } from 'react-icons/io5';
-import {
-  DateText,
-  createEnumOptions,
-  createReferenceColumn,
-  createStatusColumn,
-} from '../../components';
+import { DateText, createReferenceColumn, createStatusColumn } from '../../components';
 import type { RecordTableProps, TableFilter } from '../../components';
 
 export const UNFINISHED_FILTER_VALUE = OPEN_WORK_ITEM_STATUSES.join();

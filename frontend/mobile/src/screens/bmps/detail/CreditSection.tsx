@@ -1,9 +1,10 @@
 import { CREDIT_AT_RISK_DEFINITION, explainCredit } from '@siltline/domain/bmps';
 import type { SeriesNeighbor } from '@siltline/domain/bmps';
 import { formatDrainageAcres, formatLoad } from '@siltline/domain/loads';
+import { joinDetails } from '@siltline/domain/text';
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
-import { AppText, Card, ListRow, Notice, RowGroup, joinDetails } from '../../../components';
+import { AppText, Card, ListRow, Notice, RowGroup } from '../../../components';
 import { useOpenRecord } from '../../../navigation/use-open-record';
 import { useRecords, useToday } from '../../../sync';
 import { FigureRow } from '../../load-factors/FigureRow';

@@ -1,16 +1,9 @@
 import { listScheduleDetails } from '@siltline/domain/bmps';
 import type { Bmp } from '@siltline/domain/schemas';
+import { joinDetails } from '@siltline/domain/text';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import {
-  AppText,
-  Card,
-  DetailRow,
-  Notice,
-  StatusBadge,
-  SyncBadge,
-  joinDetails,
-} from '../../../components';
+import { AppText, Card, DetailRow, Notice, StatusBadge, SyncBadge } from '../../../components';
 import { useToday } from '../../../sync';
 import { useLoadFactors } from '../../load-factors/use-load-factors';
 import { useBmpView } from '../use-bmp-view';

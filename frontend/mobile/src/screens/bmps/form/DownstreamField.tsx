@@ -1,9 +1,10 @@
 import { BMP_FIELD_HINTS } from '@siltline/domain/bmps';
 import type { Bmp } from '@siltline/domain/schemas';
+import { joinDetails } from '@siltline/domain/text';
 import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { RecordField, SwitchInput, joinDetails } from '../../../components';
+import { RecordField, SwitchInput } from '../../../components';
 import { useAccount } from '../../../sync';
 
 export function DownstreamField({ bmpId }: { bmpId: string }): ReactElement {

@@ -1,8 +1,9 @@
 import { formatTimestamp } from '@siltline/domain/dates';
 import type { ActivityFeedItem } from '@siltline/domain/projects';
+import { joinDetails } from '@siltline/domain/text';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, Card, Icon, IconButton, SyncBadge, joinDetails } from '../../../components';
+import { AppText, Card, Icon, IconButton, SyncBadge } from '../../../components';
 import { useOpenRecord } from '../../../navigation/use-open-record';
 import { useCurrentUser, useRecord, useSettings } from '../../../sync';
 import { usePalette } from '../../../theme/use-palette';
