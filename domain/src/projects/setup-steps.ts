@@ -20,7 +20,7 @@ const SETUP_STEPS = [
   {
     resource: 'projects',
     title: 'Add your projects',
-    description: 'Create the first one, or import a spreadsheet from a computer.',
+    description: 'Create the first one, or bring in a spreadsheet under Import in the web app.',
     minimumCount: 1,
   },
   {
