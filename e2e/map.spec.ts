@@ -41,7 +41,7 @@ async function readAcres(page: Page) {
   );
 }
 
-test('acceptance check 4: a boundary drawn with clicks and a drag appears on the map with its acreage', async ({
+test('a boundary drawn with clicks and a drag appears on the map with its acreage', async ({
   page,
   api,
 }) => {

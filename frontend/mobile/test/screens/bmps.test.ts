@@ -22,7 +22,7 @@ function expectTexts(...texts: string[]) {
 }
 
 describe.each(API_KINDS)('with the %s', (apiKind) => {
-  it('acceptance check 3: a 2-acre bioretention BMP shows loads of 1,360.0, 9.6 and 1.9', async () => {
+  it('acceptance: a 2-acre bioretention BMP shows loads of 1,360.0, 9.6 and 1.9', async () => {
     const office = await createOfficeWithFactors(apiKind);
     await startPhone(office, 'inspector');
 

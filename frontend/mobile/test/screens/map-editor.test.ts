@@ -52,7 +52,7 @@ it('reopens a half-drawn boundary after a restart', async () => {
 });
 
 describe.each(API_KINDS)('with the %s', (apiKind) => {
-  it('acceptance check 4: a boundary of four vertices appears on the Map with its acreage', async () => {
+  it('acceptance: a boundary of four vertices appears on the Map with its acreage', async () => {
     const { getProject } = await openBoundaryEditor(apiKind);
 
     // The editor shows 0.001 degrees, or 87.2 m, in 390 pixels. A 67 m square is 1.11 acres.
