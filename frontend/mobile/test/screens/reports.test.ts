@@ -43,7 +43,7 @@ function openReport(title: string) {
 }
 
 describe.each(API_KINDS)('reports with the %s', (apiKind) => {
-  it('acceptance check 12: BMP loads for this year is shared as a CSV with one row per BMP', async () => {
+  it('acceptance: BMP loads for this year is shared as a CSV with one row per BMP', async () => {
     const { office } = await createOfficeWithBmps(apiKind);
     const phone = await startPhone(office, 'reviewer');
     const year = office.today.slice(0, 4);
