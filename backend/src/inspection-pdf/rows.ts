@@ -2,7 +2,7 @@ import { describeCriteria, describeValue, getAnswerStatus } from '@siltline/doma
 import type { InspectionDetail, Question } from '@siltline/domain/checklists';
 import { formatDate } from '@siltline/domain/dates';
 import type { WorkItem } from '@siltline/domain/schemas';
-import { formatEnumValue } from '@siltline/domain/text';
+import { formatEnumValue, joinDetails } from '@siltline/domain/text';
 import type { Cell, Paragraph } from './draw-text';
 
 export function createFullRow(...paragraphs: Paragraph[]): Cell[] {
@@ -45,14 +45,10 @@ export function createQuestionRow(question: Question): Cell[] {
 
 export function createWorkItemRow(workItem: WorkItem, namesById: Record<string, string>): Cell[] {
   const { bmpId, assigneeContactId } = workItem;
-  const details = [
+  const details = joinDetails(
     `Due ${formatDate(workItem.dueDate)}`,
     bmpId && namesById[bmpId],
     assigneeContactId && `Assigned to ${namesById[assigneeContactId]}`,
-  ];
-  return createStatusRow(
-    workItem.status,
-    ['body', workItem.description],
-    ['caption', details.filter(Boolean).join(' · ')],
   );
+  return createStatusRow(workItem.status, ['body', workItem.description], ['caption', details]);
 }

@@ -60,7 +60,7 @@ export function applyResponseChanges(
 }
 
 /** The questions that "pass the rest" answers. A number, choice or text has no value to assume. */
-export function listPassableQuestions({ questions }: QuestionGroup): Question[] {
+function listPassableQuestions({ questions }: QuestionGroup): Question[] {
   return questions.filter(
     ({ item, isAnswered }) => !isAnswered && (item.answerType ?? 'pass_fail') === 'pass_fail',
   );

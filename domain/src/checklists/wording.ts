@@ -1,5 +1,5 @@
 import type { Answer, ChecklistItem } from '../schemas';
-import { formatEnumValue } from '../text';
+import { formatEnumValue, joinDetails } from '../text';
 import type { Question, QuestionGroup } from './layout';
 
 export function getGroupTitle({ section, bmp }: QuestionGroup): string {
@@ -21,21 +21,21 @@ export function describeValue({ item, response, answer, isAnswered }: Question):
 }
 
 /** The answer to display. A number without limits is recorded and not judged, so it has none. */
-export function getVerdict({ item, answer }: Question): Answer | null {
+export function getDisplayedAnswer({ item, answer }: Question): Answer | null {
   const isUnjudged = answer === 'pass' && item.answerType === 'number' && !describeLimits(item);
   return isUnjudged ? null : answer;
 }
 
 /** For example "Pass", "Fail: 14 in" or "Not answered". */
 export function describeAnswer(question: Question): string {
-  const verdict = getVerdict(question);
-  const parts = [verdict && formatEnumValue(verdict), describeValue(question)];
+  const displayedAnswer = getDisplayedAnswer(question);
+  const parts = [displayedAnswer && formatEnumValue(displayedAnswer), describeValue(question)];
   return parts.filter(Boolean).join(': ') || 'Not answered';
 }
 
-/** The status for a question's badge. An answer without a verdict has none. */
+/** The status for a question's badge. A value that is only recorded has none. */
 export function getAnswerStatus(question: Question): string | null {
-  return question.isAnswered ? getVerdict(question) : 'not_answered';
+  return question.isAnswered ? getDisplayedAnswer(question) : 'not_answered';
 }
 
 export function describeLimits(item: ChecklistItem): string | null {
@@ -57,7 +57,10 @@ export function describeOptions({ options = [] }: ChecklistItem): string {
 /** What an item was judged by, such as "Critical · Passes at 6 in or less · Permit 4.2". */
 export function describeCriteria(item: ChecklistItem): string {
   const options = item.answerType === 'choice' && `Options: ${describeOptions(item)}`;
-  return [item.critical && 'Critical', describeLimits(item), options, item.regulationReference]
-    .filter(Boolean)
-    .join(' · ');
+  return joinDetails(
+    item.critical && 'Critical',
+    describeLimits(item),
+    options,
+    item.regulationReference,
+  );
 }

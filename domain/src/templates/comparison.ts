@@ -11,7 +11,7 @@ import { createItemRow, createSectionRow, listOutlineRows } from './rows';
 import type { OutlineRow } from './rows';
 import { ANSWER_TYPE_LABELS, describeCondition, describeRepetition } from './wording';
 
-export const CHANGE_KINDS = ['added', 'removed', 'changed', 'moved'] as const;
+const CHANGE_KINDS = ['added', 'removed', 'changed', 'moved'] as const;
 
 /** An empty `before` or `after` means that the field had or has no value. */
 export interface FieldChange {

@@ -1,7 +1,7 @@
 import { describeLimits } from '../checklists';
 import { ANSWERS, quoteText } from '../schemas';
 import type { AnswerType, ChecklistItem, ChecklistSection } from '../schemas';
-import { formatCount, formatEnumValue, formatList } from '../text';
+import { formatCount, formatEnumValue, formatList, joinDetails } from '../text';
 import { findItem, findSection, getBmpTypeName, listSectionItems } from './content';
 import type { BmpTypeNames, TemplateOutline } from './content';
 import type { OutlineRow } from './rows';
@@ -12,10 +12,6 @@ export const ANSWER_TYPE_LABELS: Record<AnswerType, string> = {
   choice: 'Choice',
   text: 'Text',
 };
-
-function joinParts(parts: unknown[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
 
 export function describeConditionAnswer(equals: string): string {
   return ANSWERS.some((answer) => answer === equals) ? formatEnumValue(equals) : equals;
@@ -53,13 +49,13 @@ export function describeRow(
   bmpTypes: BmpTypeNames,
 ): string {
   if (row.kind === 'section') {
-    return joinParts([
+    return joinDetails(
       formatCount(listSectionItems(outline, row.section.key).length, 'item'),
       row.section.repeatsPerBmp && describeRepetition(row.section, bmpTypes),
-    ]);
+    );
   }
   const { item } = row;
-  return joinParts([
+  return joinDetails(
     item.critical && 'Critical',
     item.answerType === 'choice'
       ? `Choice of ${item.options?.length ?? 0}`
@@ -69,7 +65,7 @@ export function describeRow(
     item.allowsNotApplicable === false && 'No N/A',
     item.requiresPhotoOnFail && 'Photo on Fail',
     item.requiresNoteOnFail && 'Note on Fail',
-  ]);
+  );
 }
 
 /** For example "Item 2 of 5 in Perimeter". */

@@ -5,8 +5,6 @@ export interface Option<Value = string> {
   label: string;
 }
 
-export { createEnumOptions };
-
 /** The options of a list filter, in which `null` stands for all values. */
 export function createFilterOptions<Value extends string>(
   values: readonly Value[],

@@ -19,8 +19,6 @@ const DETAIL_GETTERS: { [Name in ResourceName]?: (record: RecordOf<Name>) => (st
   complaints: (complaint) => [null, null, complaint.description],
 };
 
-export { joinDetails };
-
 export function getRecordSubtitle<Name extends ResourceName>(
   resource: Name,
   record: RecordOf<Name>,

@@ -35,7 +35,7 @@ async function openDraft(...parameters: Parameters<typeof createSite>) {
 }
 
 describe.each(API_KINDS)('with the %s', (apiKind) => {
-  it('acceptance check 5: an offline inspection with 2 photos syncs after reconnecting', async () => {
+  it('acceptance: an offline inspection with 2 photos syncs after reconnecting', async () => {
     const { office } = await createSite({}, apiKind);
     const phone = await startPhone(office, 'inspector');
     await phone.setOnline(false);
@@ -55,7 +55,7 @@ describe.each(API_KINDS)('with the %s', (apiKind) => {
     expect(await office.listRecords('photo-records')).toMatchObject([uploadedPhoto, uploadedPhoto]);
   });
 
-  it('acceptance check 6: an unanswered item blocks submission and is highlighted', async () => {
+  it('acceptance: an unanswered item blocks submission and is highlighted', async () => {
     const { phone, getInspection } = await openDraft({}, apiKind);
 
     await pressInOrder('Pass: Silt fence', 'Submit');
@@ -70,7 +70,7 @@ describe.each(API_KINDS)('with the %s', (apiKind) => {
     expect((await getInspection()).status).toBe('draft');
   });
 
-  it('acceptance check 7: a Fail raises an open work item, and its BMP needs maintenance', async () => {
+  it('acceptance: a Fail raises an open work item, and its BMP needs maintenance', async () => {
     const { office, project, owner, createBmp } = await createSite(BMP_CHECKLIST, apiKind);
     const pond = await createBmp('North pond');
     const otherPond = await createBmp('South pond');
@@ -99,7 +99,7 @@ describe.each(API_KINDS)('with the %s', (apiKind) => {
     );
   });
 
-  it('acceptance check 11: a denied camera shows a notice with a Settings link', async () => {
+  it('acceptance: a denied camera shows a notice with a Settings link', async () => {
     const { office, phone } = await openDraft({}, apiKind);
     phone.camera.isPermissionGranted = false;
 

@@ -63,7 +63,7 @@ async function dragRow(
 }
 
 describe.each(API_KINDS)('with the %s', (apiKind) => {
-  it('acceptance check 10: reordering makes a new version, and an earlier inspection keeps the old order', async () => {
+  it('acceptance: reordering makes a new version, and an earlier inspection keeps the old order', async () => {
     const { office, template, createInspection } = await createSite({}, apiKind);
     await createInspection();
     const phone = await startPhone(office, 'admin');

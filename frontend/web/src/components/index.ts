@@ -64,4 +64,3 @@ export * from './ui/States';
 export * from './ui/Tabs';
 export * from './ui/ToastProvider';
 export * from './ui/use-palette';
-export { createEnumOptions } from '@siltline/domain/text';

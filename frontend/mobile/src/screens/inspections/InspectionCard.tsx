@@ -8,11 +8,11 @@ import {
 } from '@siltline/domain/checklists';
 import { formatDate, getLocalDate } from '@siltline/domain/dates';
 import type { Inspection, TemplateContent } from '@siltline/domain/schemas';
-import { formatEnumValue } from '@siltline/domain/text';
+import { formatEnumValue, joinDetails } from '@siltline/domain/text';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, Badge, ListCard, StatusBadge, SyncBadge, joinDetails } from '../../components';
+import { AppText, Badge, ListCard, StatusBadge, SyncBadge } from '../../components';
 import { useOpenRecord } from '../../navigation/use-open-record';
 import { useRecord, useSettings } from '../../sync';
 import { ProgressBar } from './checklist/ProgressBar';

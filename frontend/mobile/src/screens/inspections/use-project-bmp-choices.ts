@@ -1,5 +1,5 @@
+import { joinDetails } from '@siltline/domain/text';
 import { useMemo } from 'react';
-import { joinDetails } from '../../components';
 import type { RecordChoices } from '../../components';
 import { useAccount } from '../../sync';
 

@@ -1,9 +1,9 @@
 import { countDaysBetween, formatDate } from '@siltline/domain/dates';
 import { isWorkItemOverdue } from '@siltline/domain/schemas';
 import type { WorkItem } from '@siltline/domain/schemas';
-import { formatCount } from '@siltline/domain/text';
+import { formatCount, joinDetails } from '@siltline/domain/text';
 import type { ReactElement } from 'react';
-import { Badge, ListCard, StatusBadge, SyncBadge, joinDetails } from '../../components';
+import { Badge, ListCard, StatusBadge, SyncBadge } from '../../components';
 import { useOpenRecord } from '../../navigation/use-open-record';
 import { useRecord, useToday } from '../../sync';
 

@@ -1,6 +1,7 @@
 import { formatTimestamp } from '@siltline/domain/dates';
 import { WORK_ITEM_STATUSES } from '@siltline/domain/schemas';
 import type { WorkItem } from '@siltline/domain/schemas';
+import { createEnumOptions } from '@siltline/domain/text';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
@@ -12,7 +13,6 @@ import {
   RecordField,
   RecordFormScreen,
   TextField,
-  createEnumOptions,
   useRecordForm,
 } from '../../components';
 import type { ScreenProps } from '../../navigation/param-list';

@@ -2,16 +2,10 @@ import { describeInspectedBmps, getInspectionOutcome } from '@siltline/domain/ch
 import { formatDate, getLocalDate } from '@siltline/domain/dates';
 import { INSPECTION_RESULTS, INSPECTION_STATUSES, VISIT_TYPES } from '@siltline/domain/schemas';
 import type { Inspection } from '@siltline/domain/schemas';
-import { formatEnumValue } from '@siltline/domain/text';
+import { createEnumOptions, formatEnumValue } from '@siltline/domain/text';
 import type { ReactElement } from 'react';
 import { IoClipboardOutline } from 'react-icons/io5';
-import {
-  RecordTable,
-  StatusBadge,
-  createEnumOptions,
-  createReferenceColumn,
-  useSession,
-} from '../../components';
+import { RecordTable, StatusBadge, createReferenceColumn, useSession } from '../../components';
 import type { Column, NamesById, RecordTableProps, TableFilter } from '../../components';
 
 const MAX_BMP_NAME_COUNT = 2;

@@ -2,7 +2,7 @@ import {
   createResponseChange,
   createValueChange,
   describeLimits,
-  getVerdict,
+  getDisplayedAnswer,
   measurementSchema,
 } from '@siltline/domain/checklists';
 import type { Question, ResponseChange } from '@siltline/domain/checklists';
@@ -115,7 +115,7 @@ function TypedInput({ question, onChange }: AnswerInputProps): ReactElement {
     else onChange(createResponseChange(question, { answer: 'na' }));
   }
 
-  const verdict = getVerdict(question);
+  const displayedAnswer = getDisplayedAnswer(question);
   const isNumber = item.answerType === 'number';
   return (
     <View className={isNumber ? 'flex-row items-start gap-2' : 'gap-2'}>
@@ -137,7 +137,9 @@ function TypedInput({ question, onChange }: AnswerInputProps): ReactElement {
         ) : (
           <TextInput label="Answer" multiline value={text} onChange={changeText} />
         )}
-        {verdict !== null && verdict !== 'na' && <StatusBadge status={verdict} />}
+        {displayedAnswer !== null && displayedAnswer !== 'na' && (
+          <StatusBadge status={displayedAnswer} />
+        )}
       </View>
       {item.allowsNotApplicable !== false && (
         <View className={isNumber ? 'mt-6 flex-1 flex-row' : 'flex-row'}>

@@ -1,9 +1,10 @@
 import { createResponseChange, describeMissingEvidence } from '@siltline/domain/checklists';
 import type { Question, ResponseChange } from '@siltline/domain/checklists';
+import { joinDetails } from '@siltline/domain/text';
 import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText, Badge, CARD_SHADOW, Notice, TextInput, joinDetails } from '../../../components';
+import { AppText, Badge, CARD_SHADOW, Notice, TextInput } from '../../../components';
 import { usePalette } from '../../../theme/use-palette';
 import { AnswerInput } from './AnswerInput';
 import { ItemAction } from './ItemAction';
@@ -47,7 +48,7 @@ export function ItemCard(props: ItemCardProps): ReactElement {
   const missingInput = describeMissingInput(question);
   const error = saveError ?? (showsErrors ? missingInput : null);
   const message = error ?? (question.isAnswered ? missingInput : null);
-  const restingBorderColor = isTarget && !question.isAnswered ? palette.primary : palette.card;
+  const defaultBorderColor = isTarget && !question.isAnswered ? palette.primary : palette.card;
   const subtitle = joinDetails(bmp?.name, item.regulationReference);
 
   function changeNote(text: string): void {
@@ -60,7 +61,7 @@ export function ItemCard(props: ItemCardProps): ReactElement {
     <View
       testID={`item ${responseKey}`}
       className="gap-3 rounded-2xl border-2 bg-card px-4 pb-1 pt-4"
-      style={{ ...CARD_SHADOW, borderColor: error ? palette.danger : restingBorderColor }}
+      style={{ ...CARD_SHADOW, borderColor: error ? palette.danger : defaultBorderColor }}
     >
       <View className="gap-1.5">
         <AppText variant="heading">{item.text}</AppText>

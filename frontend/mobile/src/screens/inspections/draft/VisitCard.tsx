@@ -3,7 +3,7 @@ import { formatTimestamp, getLocalDateTime, getTimestamp } from '@siltline/domai
 import type { CalendarDate } from '@siltline/domain/dates';
 import { VISIT_TYPES } from '@siltline/domain/schemas';
 import type { Inspection } from '@siltline/domain/schemas';
-import { formatEnumValue } from '@siltline/domain/text';
+import { createEnumOptions, formatEnumValue, joinDetails } from '@siltline/domain/text';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -17,8 +17,6 @@ import {
   RecordListInput,
   SwitchInput,
   TextInput,
-  createEnumOptions,
-  joinDetails,
 } from '../../../components';
 import { useRecord, useSettings } from '../../../sync';
 import { ChipInput } from '../ChipInput';

@@ -1,10 +1,10 @@
 import { hasBmpSection } from '@siltline/domain/checklists';
 import type { TemplateVersion } from '@siltline/domain/schemas';
-import { formatCount } from '@siltline/domain/text';
+import { formatCount, joinDetails } from '@siltline/domain/text';
 import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { InputFrame, joinDetails, useFormField } from '../../../components';
+import { InputFrame, useFormField } from '../../../components';
 import { OptionButton } from '../checklist/OptionButton';
 
 interface ChecklistFieldProps {

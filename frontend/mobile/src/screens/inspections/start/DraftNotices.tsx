@@ -1,8 +1,9 @@
 import { describeInspectedBmps } from '@siltline/domain/checklists';
 import { formatTimestamp } from '@siltline/domain/dates';
 import type { Inspection } from '@siltline/domain/schemas';
+import { joinDetails } from '@siltline/domain/text';
 import type { ReactElement } from 'react';
-import { Notice, joinDetails } from '../../../components';
+import { Notice } from '../../../components';
 import { useAppNavigation } from '../../../navigation/param-list';
 import { useRecord, useSettings } from '../../../sync';
 import { useOwnDrafts } from '../use-own-drafts';

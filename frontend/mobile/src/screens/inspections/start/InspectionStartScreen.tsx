@@ -8,6 +8,7 @@ import {
 } from '@siltline/domain/checklists';
 import { createValidationError } from '@siltline/domain/errors';
 import { VISIT_TYPES } from '@siltline/domain/schemas';
+import { createEnumOptions } from '@siltline/domain/text';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
@@ -16,7 +17,6 @@ import {
   EmptyState,
   FormScreen,
   RecordField,
-  createEnumOptions,
   useCanWrite,
   useSchemaForm,
 } from '../../../components';

@@ -40,10 +40,10 @@ export function OutlineRowCard({
   onSelect,
 }: OutlineRowCardProps): ReactElement {
   const palette = usePalette();
-  const restingBorder = hasError ? 'border-danger' : 'border-transparent';
+  const defaultBorder = hasError ? 'border-danger' : 'border-transparent';
   return (
     <View
-      className={`mx-4 mb-1.5 flex-1 flex-row items-center rounded-2xl border-2 ${hasHandle ? 'bg-card' : 'bg-page'} ${isSelected ? 'border-primary' : restingBorder}`}
+      className={`mx-4 mb-1.5 flex-1 flex-row items-center rounded-2xl border-2 ${hasHandle ? 'bg-card' : 'bg-page'} ${isSelected ? 'border-primary' : defaultBorder}`}
       style={hasHandle && CARD_SHADOW}
     >
       <View className="items-center" style={{ width: hasHandle ? HANDLE_WIDTH : 8 }}>

@@ -2,7 +2,7 @@ import {
   createResponseChange,
   createValueChange,
   describeLimits,
-  getVerdict,
+  getDisplayedAnswer,
 } from '@siltline/domain/checklists';
 import type { Question, ResponseChange } from '@siltline/domain/checklists';
 import type { Answer } from '@siltline/domain/schemas';
@@ -48,7 +48,7 @@ function AnswerButton({
 
 function ValueInput({ question, onChange }: AnswerInputProps): ReactElement {
   const { item, response, responseKey } = question;
-  const verdict = getVerdict(question);
+  const displayedAnswer = getDisplayedAnswer(question);
   return (
     <div className="min-w-0 flex-[3] space-y-2">
       <FieldFrame
@@ -69,7 +69,9 @@ function ValueInput({ question, onChange }: AnswerInputProps): ReactElement {
           </div>
         )}
       </FieldFrame>
-      {verdict !== null && verdict !== 'na' && <StatusBadge status={verdict} />}
+      {displayedAnswer !== null && displayedAnswer !== 'na' && (
+        <StatusBadge status={displayedAnswer} />
+      )}
     </div>
   );
 }
