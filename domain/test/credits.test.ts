@@ -5,7 +5,7 @@ import {
   calculateGroupCreditAtRisk,
   createDrainageNetwork,
   isInService,
-  sumAmounts,
+  sumLoads,
 } from '../src/credits';
 import { toDecimal } from '../src/loads';
 import { FACTORS, bmpsArbitrary, consistentBmpsArbitrary, createBmp } from './drainage-fixtures';
@@ -15,7 +15,7 @@ const DATE = '2026-06-15';
 const toNumber = (amount) => toDecimal(amount).toNumber();
 const createNetwork = (bmps) => createDrainageNetwork(bmps, FACTORS);
 const getCredits = (bmps) => calculateCredits(createNetwork(bmps), DATE);
-const getTotals = (bmps) => sumAmounts(getCredits(bmps).values());
+const getTotals = (bmps) => sumLoads(getCredits(bmps).values());
 const getSedimentTotal = (bmps) => toNumber(getTotals(bmps).totalLb.sediment);
 const getSedimentAtRisk = (bmps, id) =>
   toNumber(calculateCreditsAtRisk(createNetwork(bmps), DATE).get(id).sediment);

@@ -35,7 +35,7 @@ export function addToTotals(totals: PollutantTotals, amounts: PollutantAmounts):
   totals.totalLb = addKnownAmounts(totals.totalLb, amounts);
 }
 
-export function sumAmounts(items: Iterable<PollutantAmounts>): PollutantTotals {
+export function sumLoads(items: Iterable<PollutantAmounts>): PollutantTotals {
   const totals = createTotals();
   for (const amounts of items) addToTotals(totals, amounts);
   return totals;

@@ -1,7 +1,7 @@
 import type { CalendarDate } from '../dates';
 import { ONE, mapPollutants, multiplyFixedPoint } from '../loads';
 import type { FixedPoint, Pollutant, PollutantAmounts } from '../loads';
-import { subtractAmounts, sumAmounts } from './amounts';
+import { subtractAmounts, sumLoads } from './amounts';
 import type { KnownAmounts } from './amounts';
 import { calculateCredits, isInService, routeLoads } from './credits';
 import type { RoutedLoads } from './credits';
@@ -91,7 +91,7 @@ export function calculateGroupCreditAtRisk(
     (bmp) => isInService(bmp, date) && !bmpIds.has(bmp.id),
   );
   return subtractAmounts(
-    sumAmounts(calculateCredits(network, date).values()).totalLb,
-    sumAmounts(creditsByBmpId.values()).totalLb,
+    sumLoads(calculateCredits(network, date).values()).totalLb,
+    sumLoads(creditsByBmpId.values()).totalLb,
   );
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { calculateCredits, createDrainageNetwork, sumAmounts } from '../credits';
+import { calculateCredits, createDrainageNetwork, sumLoads } from '../credits';
 import type { CreditInputs, PollutantTotals } from '../credits';
 import { selectConnectedBmps } from '../bmps';
 import type { CalendarDate } from '../dates';
@@ -86,7 +86,7 @@ export function previewFactorChange(
   const { factors: changedFactors, affectedBmps } = applyChange(inputs, change);
 
   const sumCredits = (group: readonly PreviewBmp[], factors: LoadFactors): PollutantTotals =>
-    sumAmounts(calculateCredits(createDrainageNetwork(group, factors), today).values());
+    sumLoads(calculateCredits(createDrainageNetwork(group, factors), today).values());
   const countOverdue = (factors: LoadFactors): number =>
     affectedBmps.filter((bmp) => (countDaysUntilDue(bmp, factors, today) ?? 0) < 0).length;
 

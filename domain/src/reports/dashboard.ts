@@ -46,7 +46,7 @@ export function selectTopRepairs(rows: ReportRow[], riskKey: string): ReportRow[
     .slice(0, TOP_REPAIR_COUNT);
 }
 
-function createCountFigure(
+function createHeadlineCount(
   key: string,
   label: string,
   reportType: ReportType,
@@ -59,11 +59,11 @@ const CREDITS_TARGET: ReportTarget = { reportType: 'load-credits', query: {} };
 
 const HEADLINE_FIGURES: ReportFigure[] = [
   ...CREDIT_COLUMNS,
-  createCountFigure('inServiceCount', 'BMPs in service', 'load-credits', 'inServiceCount'),
-  createCountFigure('flaggedCount', 'BMPs need maintenance', 'maintenance-due', 'flaggedCount'),
-  createCountFigure('overdueSiteCount', 'Sites overdue', 'inspection-frequency', 'overdueCount'),
-  createCountFigure('overdueWorkItemCount', 'Work items overdue', 'work-items', 'overdueCount'),
-  createCountFigure('openComplaintCount', 'Complaints open', 'complaints', 'openCount'),
+  createHeadlineCount('inServiceCount', 'BMPs in service', 'load-credits', 'inServiceCount'),
+  createHeadlineCount('flaggedCount', 'BMPs need maintenance', 'maintenance-due', 'flaggedCount'),
+  createHeadlineCount('overdueSiteCount', 'Sites overdue', 'inspection-frequency', 'overdueCount'),
+  createHeadlineCount('overdueWorkItemCount', 'Work items overdue', 'work-items', 'overdueCount'),
+  createHeadlineCount('openComplaintCount', 'Complaints open', 'complaints', 'openCount'),
 ];
 
 /** Each figure opens its report for the reporting year to date. */

@@ -20,7 +20,7 @@ export interface ReportSection {
   rows: ReportRow[];
 }
 
-export function getView(report: Report): ReportView {
+function getView(report: Report): ReportView {
   return getReportView(report.reportType, report.parameters.groupBy);
 }
 

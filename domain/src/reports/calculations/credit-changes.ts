@@ -1,6 +1,6 @@
 import { dequal } from 'dequal';
 import { selectConnectedBmps } from '../../bmps';
-import { NO_CREDIT, createDrainageNetwork, routeLoads, sumAmounts } from '../../credits';
+import { NO_CREDIT, createDrainageNetwork, routeLoads, sumLoads } from '../../credits';
 import type { KnownAmounts, PollutantTotals } from '../../credits';
 import { mapPollutants } from '../../loads';
 import type { PollutantAmounts } from '../../loads';
@@ -57,7 +57,7 @@ function findAffectedIds(previous: Stage, stage: Stage): Set<string> {
 /** A BMP changes when it enters or leaves the total, or its credit moves. Unknown counts as zero. */
 export function findCreditChanges(stages: Stages): CreditChanges {
   const creditsByBmpId = calculateStageCredits(stages.filed);
-  const filed = sumAmounts(creditsByBmpId.values());
+  const filed = sumLoads(creditsByBmpId.values());
   const changes: CreditChange[] = [];
   let previousStage = stages.filed;
   for (const cause of CHANGE_CAUSES) {
@@ -79,5 +79,5 @@ export function findCreditChanges(stages: Stages): CreditChanges {
     }
     previousStage = stage;
   }
-  return { filed, current: sumAmounts(creditsByBmpId.values()), changes };
+  return { filed, current: sumLoads(creditsByBmpId.values()), changes };
 }

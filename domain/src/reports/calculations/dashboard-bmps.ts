@@ -1,4 +1,4 @@
-import { calculateCredits, mergeTotals, sumAmounts } from '../../credits';
+import { calculateCredits, mergeTotals, sumLoads } from '../../credits';
 import type { PollutantTotals } from '../../credits';
 import type { CalendarDate } from '../../dates';
 import { POLLUTANTS } from '../../loads';
@@ -68,7 +68,7 @@ function summarizePartition(
     flaggedCount: flaggedIds.size,
     overdueDates: dueRows.filter((row) => row.isOverdue).map((row) => String(row.dueDate)),
     yearTotals: years.map(({ endDate }) =>
-      sumAmounts(calculateCredits(partition.network, endDate).values()),
+      sumLoads(calculateCredits(partition.network, endDate).values()),
     ),
     watershedCredits: listWatershedCredits(partition, { endDate: today, today }),
     repairsByBmp: new Map([...rowsByBmp].filter(([, row]) => repairs.has(row))),

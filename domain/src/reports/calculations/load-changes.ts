@@ -1,4 +1,4 @@
-import { addKnownAmounts, mergeTotals, sumAmounts } from '../../credits';
+import { addKnownAmounts, mergeTotals, sumLoads } from '../../credits';
 import type { KnownAmounts } from '../../credits';
 import { formatDate } from '../../dates';
 import { mapPollutants, subtractRoundedLoads } from '../../loads';
@@ -61,7 +61,7 @@ function createCauseRows(changes: CreditChange[], filedLb: KnownAmounts): Report
   let totalLb = filedLb;
   return CHANGE_CAUSES.map((cause) => {
     const previousLb = totalLb;
-    const sum = sumAmounts((changesByCause.get(cause) ?? []).map(({ changeLb }) => changeLb));
+    const sum = sumLoads((changesByCause.get(cause) ?? []).map(({ changeLb }) => changeLb));
     totalLb = addKnownAmounts(previousLb, sum.totalLb);
     const row = { cause, causeLabel: CHANGE_CAUSE_LABELS[cause], bmpCount: sum.itemCount };
     return addChangeCells(row, subtractRoundedTotals(totalLb, previousLb));

@@ -1,4 +1,4 @@
-import { calculateCredits, hasUnknownAmount, mergeTotals, sumAmounts } from '../../credits';
+import { calculateCredits, hasUnknownAmount, mergeTotals, sumLoads } from '../../credits';
 import type { PollutantTotals } from '../../credits';
 import type { PollutantAmounts } from '../../loads';
 import { isInRange } from '../ranges';
@@ -58,7 +58,7 @@ function calculatePartitionCredits(
     };
     creditsByBmp.set(bmp, { bmp, creditLb, row: addCreditCells(row, creditLb) });
   }
-  const totals = sumAmounts(Array.from(creditsByBmp.values(), ({ creditLb }) => creditLb));
+  const totals = sumLoads(Array.from(creditsByBmp.values(), ({ creditLb }) => creditLb));
   return { creditsByBmp, totals };
 }
 
@@ -68,7 +68,7 @@ function createGroupRows(credits: BmpCredit[], { idKey, nameKey }: GroupFields):
   const rows = [...groupItems(credits, ({ bmp }) => bmp[idKey])].map(([id, members]) => ({
     [idKey]: id,
     [nameKey]: members[0].row[nameKey] ?? null,
-    ...summarizeCredits(sumAmounts(members.map(({ creditLb }) => creditLb))),
+    ...summarizeCredits(sumLoads(members.map(({ creditLb }) => creditLb))),
   }));
   return sortDescending(rows, 'creditSedimentLb');
 }

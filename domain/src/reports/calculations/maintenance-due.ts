@@ -3,7 +3,7 @@ import {
   calculateCreditsAtRisk,
   calculateGroupCreditAtRisk,
   hasUnknownAmount,
-  sumAmounts,
+  sumLoads,
 } from '../../credits';
 import type { KnownAmounts } from '../../credits';
 import { addCalendarDays } from '../../dates';
@@ -80,7 +80,7 @@ export function calculateMaintenanceDue(
   );
   return {
     rows: sortDescending(rows, 'creditAtRiskSedimentLb'),
-    totals: addRiskCells({}, sumAmounts(parts.map((part) => part.riskLb)).totalLb),
+    totals: addRiskCells({}, sumLoads(parts.map((part) => part.riskLb)).totalLb),
     notes: describeUnknownLoads(sumCounts(parts, (part) => part.unknownCount)),
   };
 }

@@ -1,4 +1,4 @@
-import { sumAmounts } from '../../credits';
+import { sumLoads } from '../../credits';
 import type { CalendarDate } from '../../dates';
 import { POLLUTANTS, roundLoadLb, toFixedPoint } from '../../loads';
 import type { FixedPoint } from '../../loads';
@@ -43,9 +43,9 @@ function createWatershedRows(
   date: CalendarDate,
 ): ReportRow[] {
   const credits = {
-    achievedLb: sumAmounts(parts.map((part) => part.achieved.totalLb)).totalLb,
-    atRiskLb: sumAmounts(parts.map((part) => part.atRiskLb)).totalLb,
-    plannedLb: sumAmounts(parts.map((part) => part.plannedLb)).totalLb,
+    achievedLb: sumLoads(parts.map((part) => part.achieved.totalLb)).totalLb,
+    atRiskLb: sumLoads(parts.map((part) => part.atRiskLb)).totalLb,
+    plannedLb: sumLoads(parts.map((part) => part.plannedLb)).totalLb,
   };
   const isOverdue = watershed.targetDate !== null && watershed.targetDate < date;
   return POLLUTANTS.map(({ key, targetField }) => {

@@ -1,4 +1,4 @@
-import { isInService, routeLoads, splitNetwork, subtractAmounts, sumAmounts } from '../../credits';
+import { isInService, routeLoads, splitNetwork, subtractAmounts, sumLoads } from '../../credits';
 import type { DrainageNetwork, KnownAmounts, PollutantTotals } from '../../credits';
 import type { CalendarDate } from '../../dates';
 import { getMaintenanceState, isRemovedBy } from '../../maintenance';
@@ -30,7 +30,7 @@ function calculateWatershedCredits(
       isMember(bmp) ? isMemberWorking(bmp) : isInService(bmp, date),
     );
     const credits = members.map(({ bmp }) => creditsByBmpId.get(bmp.id));
-    return sumAmounts(credits.filter((creditLb) => creditLb !== undefined));
+    return sumLoads(credits.filter((creditLb) => creditLb !== undefined));
   }
 
   const achieved = sumCredits((bmp) => isInService(bmp, date));
