@@ -113,14 +113,6 @@ export class RecordStore implements RecordReader {
     return candidates.filter((record) => normalizeText(String(record[field])) === normalizedText);
   }
 
-  /** Those of `ids` that any record of `resource` has, including deleted and foreign ones. */
-  async findTakenIds(resource: ResourceName, ids: readonly string[]): Promise<string[]> {
-    const rows = await this.queryRows<{ id: string }>(
-      sql`SELECT id FROM ${getTableName(resource)} WHERE id = ANY(${ids}::uuid[])`,
-    );
-    return rows.map((row) => row.id);
-  }
-
   async isIdTaken(resource: ResourceName, id: string): Promise<boolean> {
     const query = sql`SELECT FROM ${getTableName(resource)} WHERE id = ${id}::uuid`;
     return (await this.client.queryRawRows(query, PREPARED)).length > 0;

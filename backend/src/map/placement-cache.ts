@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Timestamp } from '@siltline/domain/dates';
 import { MAP_LAYERS, createPlacement, createPlacementSet } from '@siltline/domain/map';
 import type { LocatedRecord, MapLayer, Placement, PlacementSet } from '@siltline/domain/map';
+import { Mutex } from 'async-mutex';
 import { readClock } from '../changes/clock';
 import type { RecordStore } from '../database/record-store';
 import { getTableName } from '../database/record-tables';
@@ -26,8 +27,8 @@ function readChangedLocations(
 /** The locations of one organization's records. Its indexes are rebuilt only when one changes. */
 export class PlacementCache {
   private readonly placementsByKey = new Map<string, Placement>();
+  private readonly mutex = new Mutex();
   private placementSet: PlacementSet | null = null;
-  private lastRefresh: Promise<unknown> = Promise.resolve();
   private clock = { epoch: '', time: EARLIEST_TIME };
 
   constructor(private readonly store: RecordStore) {}
@@ -35,9 +36,7 @@ export class PlacementCache {
   /** Includes every write that was committed before the call, by any API process. */
   getPlacementSet(): Promise<PlacementSet> {
     // Refreshes run one at a time, so that an older read never overwrites a newer one.
-    const refresh = this.lastRefresh.then(() => this.refreshPlacements());
-    this.lastRefresh = refresh.catch(() => null);
-    return refresh;
+    return this.mutex.runExclusive(() => this.refreshPlacements());
   }
 
   private async refreshPlacements(): Promise<PlacementSet> {
