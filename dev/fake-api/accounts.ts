@@ -1,7 +1,12 @@
 import type { Credentials } from '@siltline/api-client';
 import type { SessionResponse } from '@siltline/domain/api';
+import {
+  createDeactivatedError,
+  createInvalidCredentialsError,
+  createInvalidInvitationError,
+  createUnauthorizedError,
+} from '@siltline/domain/auth';
 import { getLocalDate } from '@siltline/domain/dates';
-import { DomainError } from '@siltline/domain/errors';
 import type { User } from '@siltline/domain/schemas';
 import { normalizeText } from '@siltline/domain/text';
 import { v4 as generateId } from 'uuid';
@@ -21,15 +26,6 @@ interface RefreshToken {
 }
 
 export type NewFakeUser = Pick<User, 'email' | 'displayName' | 'role'> & { password: string };
-
-export function createUnauthorizedError(): DomainError {
-  return new DomainError(401, { code: 'unauthorized', message: 'Sign in to continue.' });
-}
-
-export function createDeactivatedError(): DomainError {
-  const message = 'This account has been deactivated. Contact your administrator.';
-  return new DomainError(403, { code: 'account_deactivated', message });
-}
 
 /** Passwords, invitations and tokens of every organization. */
 export class FakeAccounts {
@@ -64,10 +60,7 @@ export class FakeAccounts {
     if (credentials.invitationCode)
       this.acceptInvitation(credentials.invitationCode, { ...credentials, email });
     const login = this.loginsByEmail.get(email);
-    if (login?.password !== credentials.password) {
-      const message = 'The email address or password is not correct.';
-      throw new DomainError(401, { code: 'invalid_credentials', message });
-    }
+    if (login?.password !== credentials.password) throw createInvalidCredentialsError();
     return this.issueTokens({ login, sessionId: generateId(), generation: 0 });
   }
 
@@ -113,14 +106,7 @@ export class FakeAccounts {
 
   private acceptInvitation(code: string, { email, password, displayName }: Credentials): void {
     const invitation = this.invitations.get(code);
-    if (!invitation || (invitation.email ?? email) !== email) {
-      const message = 'This invitation code is used, expired or for another email address.';
-      throw new DomainError(401, {
-        code: 'invalid_invitation',
-        message,
-        fieldErrors: { invitationCode: message },
-      });
-    }
+    if (!invitation || (invitation.email ?? email) !== email) throw createInvalidInvitationError();
     this.invitations.delete(code);
     const { organization } = invitation;
     const login = this.loginsByEmail.get(email);

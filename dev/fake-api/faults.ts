@@ -1,7 +1,7 @@
+import { createDeactivatedError, createUnauthorizedError } from '@siltline/domain/auth';
 import { createForbiddenError } from '@siltline/domain/errors';
 import { AxiosError } from 'axios';
 import type { AxiosAdapter, AxiosResponse, InternalAxiosRequestConfig } from 'axios';
-import { createDeactivatedError, createUnauthorizedError } from './accounts';
 import { createErrorResponse, createResponse } from './responses';
 import { FakeFileResponse } from './types';
 

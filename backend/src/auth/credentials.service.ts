@@ -1,11 +1,11 @@
 import { Injectable } from '@nestjs/common';
 import type { passwordChangeSchema, signInSchema } from '@siltline/domain/auth';
+import { createInvalidCredentialsError } from '@siltline/domain/auth';
 import { createValidationError } from '@siltline/domain/errors';
 import type { z } from 'zod';
 import { Database } from '../database/database';
 import { acceptInvitation } from '../users/invitations';
 import type { Actor } from './actor';
-import { createInvalidCredentialsError } from './auth-errors';
 import { PasswordAttemptsService } from './password-attempts.service';
 import { hashPassword, replacePassword, verifyPassword } from './passwords';
 import type { Account } from './sessions.service';

@@ -2,6 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { JwtService } from '@nestjs/jwt';
 import type { SessionResponse } from '@siltline/domain/api';
+import { createDeactivatedError, createUnauthorizedError } from '@siltline/domain/auth';
 import { getLocalDate } from '@siltline/domain/dates';
 import type { Settings, User } from '@siltline/domain/schemas';
 import { addDays } from 'date-fns';
@@ -10,7 +11,6 @@ import { buildSelectList } from '../database/record-tables';
 import { sql } from '../database/sql';
 import { PREPARED } from '../database/sql-client';
 import type { Actor } from './actor';
-import { createDeactivatedError, createUnauthorizedError } from './auth-errors';
 import { hashSecret } from './secrets';
 
 // Keeps any other token that is signed with the same secret from passing as an access token.

@@ -1,10 +1,10 @@
 import { Controller, Get, Post, Query, Res } from '@nestjs/common';
 import { JwtService } from '@nestjs/jwt';
 import { ApiOperation, ApiTags } from '@nestjs/swagger';
+import { createUnauthorizedError } from '@siltline/domain/auth';
 import { ADMINISTRATORS } from '@siltline/domain/resources';
 import type { Response } from 'express';
 import type { Actor } from '../auth/actor';
-import { createUnauthorizedError } from '../auth/auth-errors';
 import { CurrentActor, Public, Roles } from '../auth/decorators';
 import { SessionsService } from '../auth/sessions.service';
 import { ArchiveService } from './archive.service';

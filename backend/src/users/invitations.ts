@@ -1,8 +1,8 @@
 import { randomInt } from 'node:crypto';
+import { createInvalidInvitationError } from '@siltline/domain/auth';
 import type { Timestamp } from '@siltline/domain/dates';
 import { DomainError } from '@siltline/domain/errors';
 import { addDays, subDays } from 'date-fns';
-import { createInvalidInvitationError } from '../auth/auth-errors';
 import { hashPassword, replacePassword } from '../auth/passwords';
 import { hashSecret } from '../auth/secrets';
 import type { Database } from '../database/database';

@@ -1,4 +1,4 @@
-import { DomainError } from '@siltline/domain/errors';
+import { DomainError } from '../errors';
 
 export function createUnauthorizedError(): DomainError {
   return new DomainError(401, { code: 'unauthorized', message: 'Sign in to continue.' });
