@@ -6,7 +6,7 @@ import type { ImportResource, SourceOptions } from './options';
 import { HEADER_SEARCH_ROW_COUNT, findTable } from './table';
 import type { Sheet, SourceRow } from './table';
 
-export const MAX_DISTINCT_VALUE_COUNT = 200;
+const MAX_DISTINCT_VALUE_COUNT = 200;
 const MAX_SAMPLE_LENGTH = 300;
 /** A shorter synonym, such as "area", is part of too many unrelated headers. */
 const MIN_PARTIAL_MATCH_LENGTH = 11;

@@ -31,7 +31,7 @@ export interface Table {
 
 /** The number of leading rows that are searched for the header. */
 export const HEADER_SEARCH_ROW_COUNT = 50;
-export const MAX_COLUMN_COUNT = 1000;
+const MAX_COLUMN_COUNT = 1000;
 export const MAX_CELL_COUNT = 10_000_000;
 
 export function createFileError(message: string): DomainError {

@@ -19,7 +19,10 @@ interface Progress {
   isOverdue: boolean;
 }
 
-function getOutlook(targetLb: FixedPoint, { achievedLb, plannedLb, isOverdue }: Progress): string {
+function getTargetStatus(
+  targetLb: FixedPoint,
+  { achievedLb, plannedLb, isOverdue }: Progress,
+): string {
   if (achievedLb >= targetLb) return 'met';
   if (isOverdue) return 'overdue';
   return achievedLb + plannedLb >= targetLb ? 'on_track' : 'shortfall';
@@ -30,7 +33,7 @@ function compareWithTarget(target: number | null, progress: Progress): ReportRow
   const { achievedLb } = progress;
   const targetLb = toFixedPoint(target);
   return {
-    outlook: getOutlook(targetLb, progress),
+    outlook: getTargetStatus(targetLb, progress),
     // Rounded down, so that 100% always means that the target is met.
     achievedPercent: targetLb === 0n ? 100 : Number((achievedLb * 100n) / targetLb),
     remainingLb: roundLoadLb(achievedLb >= targetLb ? 0n : targetLb - achievedLb),
