@@ -91,8 +91,11 @@ function selectClusters(pointIndex: PointIndex, bounds: Bounds, zoom: number): C
 }
 
 /** All layers are clustered together, so that no marker hides one of another layer. */
-export function createClusterIndex(placements: readonly Placement[]): ClusterIndex {
-  const getPointIndex = createPointIndexCache(placements);
+export function createClusterIndex(
+  placements: readonly Placement[],
+  regionMarginDegrees = Infinity,
+): ClusterIndex {
+  const getPointIndex = createPointIndexCache(placements, regionMarginDegrees);
   const areaEntries = placements
     .filter(({ geometry }) => geometry.type !== 'Point')
     .map(createAreaEntry)

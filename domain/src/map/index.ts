@@ -11,6 +11,7 @@ export * from './layers';
 export * from './markers';
 export * from './placement-set';
 export * from './placements';
+export { PHONE_REGION_MARGIN_DEGREES } from './point-index';
 export * from './projection';
 export * from './tiles';
 export * from './viewport-features';

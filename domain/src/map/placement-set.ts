@@ -15,7 +15,10 @@ export interface PlacementSet {
   getIndex(layers: readonly MapLayer[]): ClusterIndex;
 }
 
-export function createPlacementSet(placements: Placement[]): PlacementSet {
+export function createPlacementSet(
+  placements: Placement[],
+  regionMarginDegrees?: number,
+): PlacementSet {
   const indexesByLayers = new Map<string, ClusterIndex>();
   return {
     placements,
@@ -24,7 +27,10 @@ export function createPlacementSet(placements: Placement[]): PlacementSet {
       const key = MAP_LAYERS.filter((layer) => layers.includes(layer)).join();
       const index =
         indexesByLayers.get(key) ??
-        createClusterIndex(placements.filter(({ layer }) => layers.includes(layer)));
+        createClusterIndex(
+          placements.filter(({ layer }) => layers.includes(layer)),
+          regionMarginDegrees,
+        );
       indexesByLayers.set(key, index);
       return index;
     },

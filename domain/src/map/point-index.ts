@@ -8,8 +8,9 @@ export const MAX_CLUSTER_ZOOM = 19;
 const MAX_OVERVIEW_ZOOM = 13;
 const MIN_OVERVIEW_RECORD_COUNT = 2000;
 const CLUSTER_RADIUS_PIXELS = 44;
-/** About 3 km, which is several cluster radii and leaves room to pan. */
-const REGION_MARGIN_DEGREES = 0.03;
+
+/** About 3 km, which is several cluster radii and leaves one user room to pan. */
+export const PHONE_REGION_MARGIN_DEGREES = 0.03;
 
 export type PointIndex = Supercluster<Placement, Record<never, never>>;
 
@@ -28,8 +29,7 @@ function createPointIndex(placements: readonly Placement[], maxZoom: number): Po
   );
 }
 
-function addRegionMargin([west, south, east, north]: Bounds): Bounds {
-  const margin = REGION_MARGIN_DEGREES;
+function addRegionMargin([west, south, east, north]: Bounds, margin: number): Bounds {
   return [west - margin, south - margin, east + margin, north + margin];
 }
 
@@ -46,10 +46,12 @@ function containsBounds(region: Bounds, [west, south, east, north]: Bounds): boo
 
 /**
  * Indexing takes one pass for each zoom, and the deep zooms cost the most. So a large map indexes
- * everything down to the overview zoom only, and beyond it just the region around the viewport.
+ * everything down to the overview zoom only, and beyond it the records within
+ * `regionMarginDegrees` of the viewport. The server shares one index, so its margin is infinite.
  */
 export function createPointIndexCache(
   placements: readonly Placement[],
+  regionMarginDegrees: number,
 ): (bounds: Bounds, zoom: number) => PointIndex {
   const isLarge = placements.length >= MIN_OVERVIEW_RECORD_COUNT;
   let wholeIndex: PointIndex | undefined;
@@ -63,7 +65,7 @@ export function createPointIndexCache(
       ));
     }
     if (!region || !containsBounds(region.bounds, viewportBounds)) {
-      const bounds = addRegionMargin(viewportBounds);
+      const bounds = addRegionMargin(viewportBounds, regionMarginDegrees);
       const nearbyPlacements = placements.filter(({ position }) =>
         containsPosition(bounds, position),
       );

@@ -1,6 +1,7 @@
 import type { Bounds, Position } from '../../src/geometry';
 import {
   DEFAULT_BOUNDS,
+  PHONE_REGION_MARGIN_DEGREES,
   createClusterIndex,
   createViewportFeatures,
   findAreasAt,
@@ -92,7 +93,7 @@ describe('selectViewport', () => {
       -78 + step / 1000,
       38.5,
     ]);
-    const index = createClusterIndex(createBmpPlacements(positions));
+    const index = createClusterIndex(createBmpPlacements(positions), PHONE_REGION_MARGIN_DEGREES);
 
     const foundIds = positions.flatMap(([longitude]) => {
       const bounds: Bounds = [longitude - 0.0004, 38.499, longitude + 0.0004, 38.501];

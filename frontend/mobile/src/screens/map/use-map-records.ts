@@ -1,5 +1,6 @@
 import {
   MAP_LAYERS,
+  PHONE_REGION_MARGIN_DEGREES,
   createPlacementSet,
   hasSamePlacements,
   listPlacements,
@@ -29,11 +30,13 @@ export function usePlacementSet(records: MapRecords): PlacementSet {
     () => MAP_LAYERS.flatMap((layer) => listPlacements(layer, records[layer])),
     [records],
   );
-  const [placementSet, setPlacementSet] = useState(() => createPlacementSet(placements));
+  const [placementSet, setPlacementSet] = useState(() =>
+    createPlacementSet(placements, PHONE_REGION_MARGIN_DEGREES),
+  );
   const isCurrent = useMemo(
     () => hasSamePlacements(placementSet, placements),
     [placementSet, placements],
   );
-  if (!isCurrent) setPlacementSet(createPlacementSet(placements));
+  if (!isCurrent) setPlacementSet(createPlacementSet(placements, PHONE_REGION_MARGIN_DEGREES));
   return placementSet;
 }
