@@ -56,6 +56,7 @@ export function DraftForm({ inspection, template, initialField }: DraftFormProps
   );
   const submitDraft = useSubmitDraft(draft, showErrors);
 
+  const suggestedResult = suggestResult(groups);
   const header = (
     <>
       {rejection && (
@@ -66,7 +67,12 @@ export function DraftForm({ inspection, template, initialField }: DraftFormProps
         />
       )}
       <EarlierSubmissions inspection={inspection} />
-      <VisitCard {...visit} isExpanded={isVisitExpanded} onExpandedChange={setIsVisitExpanded} />
+      <VisitCard
+        {...visit}
+        suggestedResult={suggestedResult}
+        isExpanded={isVisitExpanded}
+        onExpandedChange={setIsVisitExpanded}
+      />
     </>
   );
   const footer = (
@@ -75,7 +81,7 @@ export function DraftForm({ inspection, template, initialField }: DraftFormProps
         result={visit.result}
         notes={visit.notes}
         siteInaccessible={visit.siteInaccessible}
-        suggestedResult={suggestResult(groups)}
+        suggestedResult={suggestedResult}
       />
       {template.certificationStatement !== '' && !visit.siteInaccessible && (
         <CertificationCard statement={template.certificationStatement} showsErrors={showsErrors} />

@@ -2,7 +2,7 @@ import { hasBmpSection } from '@siltline/domain/checklists';
 import { formatTimestamp, getLocalDateTime, getTimestamp } from '@siltline/domain/dates';
 import type { CalendarDate } from '@siltline/domain/dates';
 import { VISIT_TYPES } from '@siltline/domain/schemas';
-import type { Inspection } from '@siltline/domain/schemas';
+import type { Inspection, InspectionResult } from '@siltline/domain/schemas';
 import { createEnumOptions, formatEnumValue, joinDetails } from '@siltline/domain/text';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
@@ -29,11 +29,13 @@ const WEATHER_OPTIONS = ['Clear', 'Cloudy', 'Rain', 'Snow'].map((label) => ({
 }));
 
 interface VisitCardProps extends Omit<Inspection, 'responses' | 'updatedAt'> {
+  suggestedResult: InspectionResult;
   isExpanded: boolean;
   onExpandedChange: (isExpanded: boolean) => void;
 }
 
 export const VisitCard = memo(function VisitCard({
+  suggestedResult,
   isExpanded,
   onExpandedChange,
   ...visit
@@ -70,6 +72,11 @@ export const VisitCard = memo(function VisitCard({
         <AppText variant="detail" color="secondary">
           {formatTimestamp(visit.date, timeZone)}
         </AppText>
+        {!visit.siteInaccessible && (
+          <AppText variant="detail" color="secondary">
+            {`Overall result so far: ${formatEnumValue(visit.result ?? suggestedResult)}`}
+          </AppText>
+        )}
       </View>
       <ChipInput
         label="Weather"
