@@ -6,7 +6,9 @@ import { POLLUTANTS } from './pollutants';
 import type { Pollutant } from './pollutants';
 
 /** An area converted from square feet has more digits than a reader can use. */
-const MAX_ACRE_SIGNIFICANT_DIGITS = 7;
+const DISPLAY_SIGNIFICANT_DIGITS = 5;
+/** Enough for a reader's calculator to reproduce the load. */
+const FORMULA_SIGNIFICANT_DIGITS = 7;
 
 export interface LoadLine {
   label: Pollutant['label'];
@@ -20,16 +22,17 @@ export interface LoadExplanation {
   missingInputs: string[];
 }
 
-export function formatDrainageAcres(acres: Big | number | null): string | null {
-  return acres === null
-    ? null
-    : `${formatQuantity(new Big(acres).prec(MAX_ACRE_SIGNIFICANT_DIGITS))} ac`;
+export function formatDrainageAcres(
+  acres: Big | number | null,
+  significantDigits = DISPLAY_SIGNIFICANT_DIGITS,
+): string | null {
+  return acres === null ? null : `${formatQuantity(new Big(acres).prec(significantDigits))} ac`;
 }
 
 function describeFormula(bmp: LoadInputs, pollutant: Pollutant, factors: LoadFactors): string {
   const terms = splitDrainageArea(bmp).map(({ landUse, acres }) => {
     const rate = factors.ratesByLandUse.get(normalizeText(landUse ?? ''))?.[pollutant.rateField];
-    return `${formatDrainageAcres(acres)} × ${formatQuantity(rate ?? null)} lb/ac/yr`;
+    return `${formatDrainageAcres(acres, FORMULA_SIGNIFICANT_DIGITS)} × ${formatQuantity(rate ?? null)} lb/ac/yr`;
   });
   const sum = terms.join(' + ');
   const removalPercent = factors.bmpTypesById.get(bmp.bmpTypeId)?.[pollutant.removalField];
