@@ -1,67 +1,64 @@
 import { Injectable } from '@nestjs/common';
+import { LRUCache } from 'lru-cache';
 import type { Actor } from '../auth/actor';
 import { Database } from '../database/database';
-import type { RecordStore } from '../database/record-store';
-import { getTableName } from '../database/record-tables';
-import { join, sql } from '../database/sql';
 import { ChangesPage } from './changes-page';
 import { readClock } from './clock';
+import { encodeCursor } from './cursor';
 import type { Cursor } from './cursor';
-import { readFeedBatch } from './feed-batch';
-import { listFeeds } from './feeds';
-import type { Feed, Pass } from './feeds';
+import { readPage } from './read-page';
+import type { PageResult } from './read-page';
 
-/** Finds in one query the feeds whose table has changed, which is usually one or two. */
-async function listChangedFeeds(store: RecordStore, pass: Pass): Promise<Feed[]> {
-  const feeds = listFeeds(pass);
-  if (!pass.since) return feeds;
-  const queries = feeds.map(
-    ({ name, resource }) =>
-      sql`SELECT ${name}::text AS name FROM ${getTableName(resource)}
-          WHERE organization_id = ${pass.organizationId}::uuid
-          HAVING max(updated_at) > ${pass.since}::timestamptz`,
-  );
-  const rows = await store.queryRows<{ name: string }>(join(queries, ' UNION ALL '));
-  return feeds.filter((feed) => rows.some((row) => row.name === feed.name));
-}
+const MAX_PREFETCHED_PAGE_COUNT = 4;
+const PREFETCH_TTL_MS = 30_000;
 
-async function readPage(store: RecordStore, userId: string, cursor?: Cursor): Promise<string> {
-  const { epoch, time } = await readClock(store, cursor);
-  const since = cursor?.since ?? null;
-  const until = cursor?.pass?.until ?? time;
-  const { organizationId } = store;
-  const feeds = await listChangedFeeds(store, { organizationId, userId, since, until });
-  const resumedIndex = feeds.findIndex((feed) => feed.name === cursor?.pass?.feedName);
-
-  const page = new ChangesPage();
-  for (const feed of feeds.slice(Math.max(resumedIndex, 0))) {
-    let lastKey = feed === feeds[resumedIndex] ? cursor?.pass?.lastKey : undefined;
-    let batch = await readFeedBatch(store, feed, lastKey);
-    while (batch) {
-      page.addRecords(feed.resource, batch.recordsJson);
-      if (batch.photosJson) page.addRecords('photo-records', batch.photosJson);
-      lastKey = { updatedAt: batch.updatedAt, id: batch.id };
-      if (page.isFull) {
-        return page.toJson({ epoch, since, pass: { until, feedName: feed.name, lastKey } }, true);
-      }
-      batch = batch.hasMore ? await readFeedBatch(store, feed, lastKey) : null;
-    }
-  }
-  return page.toJson({ epoch, since: until }, until < time);
+function getPrefetchKey({ user }: Actor, cursor: Cursor): string {
+  return `${user.id}:${encodeCursor(cursor)}`;
 }
 
 @Injectable()
 export class ChangesService {
+  /** A page is `null` when reading it failed. Its request then reads it again. */
+  private readonly prefetchedPages = new LRUCache<string, Promise<PageResult | null>>({
+    max: MAX_PREFETCHED_PAGE_COUNT,
+    ttl: PREFETCH_TTL_MS,
+    ttlAutopurge: true,
+  });
+
   constructor(private readonly database: Database) {}
 
   /** Returns a `ChangesResponse` as JSON text. */
-  async readChanges({ organizationId, user }: Actor, cursor?: Cursor): Promise<string> {
-    if (cursor && !cursor.pass) {
-      const clock = await readClock(this.database.getRecordStore(organizationId), cursor);
-      if (clock.time === cursor.since) return new ChangesPage().toJson(cursor, false);
-    }
+  async readChanges(actor: Actor, cursor?: Cursor): Promise<string> {
+    const clock = await readClock(this.database.getRecordStore(actor.organizationId), cursor);
+    if (cursor?.since === clock.time) return new ChangesPage().toJson(cursor, false);
+
+    const prefetchedPage = cursor && (await this.takePrefetchedPage(actor, cursor));
+    const { page, nextCursor } = prefetchedPage ?? (await this.loadPage(actor, cursor));
+    if (nextCursor.pass) this.prefetchPage(actor, nextCursor);
+    return page.toJson(nextCursor, nextCursor.since === null || nextCursor.since < clock.time);
+  }
+
+  private loadPage({ organizationId, user }: Actor, cursor?: Cursor): Promise<PageResult> {
     return this.database.runReadTransaction(organizationId, (store) =>
       readPage(store, user.id, cursor),
     );
+  }
+
+  /**
+   * Builds the next page while the phone downloads this one. A write that the page misses is later
+   * than its pass, so the following pass sends it.
+   */
+  private prefetchPage(actor: Actor, cursor: Cursor): void {
+    this.prefetchedPages.set(
+      getPrefetchKey(actor, cursor),
+      this.loadPage(actor, cursor).catch(() => null),
+    );
+  }
+
+  private takePrefetchedPage(actor: Actor, cursor: Cursor): Promise<PageResult | null> | undefined {
+    const key = getPrefetchKey(actor, cursor);
+    const page = this.prefetchedPages.get(key);
+    this.prefetchedPages.delete(key);
+    return page;
   }
 }
