@@ -24,6 +24,12 @@ export default defineConfig({
           groups: [
             { name: 'shell', tags: ['$initial'] },
             { name: 'ui', test: /components[\\/](ui|data)[\\/]/ },
+            // A group also takes its modules' dependencies. These come before `forms`, so that a
+            // page that uses them does not load react-hook-form.
+            {
+              name: 'records',
+              test: /components[\\/]records[\\/]|FieldFrame|use-draft-storage|use-pending-files/,
+            },
             { name: 'forms', test: /components[\\/]forms[\\/]/ },
           ],
         },

@@ -55,6 +55,7 @@ export * from './ui/DateText';
 export * from './ui/DetailList';
 export * from './ui/Dialog';
 export * from './ui/DialogButton';
+export * from './ui/LazyBoundary';
 export * from './ui/Logo';
 export * from './ui/Notice';
 export * from './ui/PageHeader';

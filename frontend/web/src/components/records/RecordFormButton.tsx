@@ -1,15 +1,20 @@
 import { getDefinition } from '@siltline/domain/resources';
 import type { ResourceName } from '@siltline/domain/schemas';
-import { useEffect } from 'react';
+import { lazy, useEffect } from 'react';
 import type { ReactNode } from 'react';
 import { IoAddOutline, IoCreateOutline } from 'react-icons/io5';
 import { useNavigate, useSearchParams } from 'react-router';
 import { useCanWrite } from '../../session/SessionProvider';
-import { RecordFormDialog } from '../forms/FormDialog';
 import type { RecordFormDialogProps } from '../forms/FormDialog';
 import type { ButtonStyleProps } from '../ui/Button';
 import { DialogButton } from '../ui/DialogButton';
+import { LazyBoundary } from '../ui/LazyBoundary';
 import { getRecordPath } from './record-names';
+
+// `lazy` drops a component's type parameter.
+const RecordFormDialog = lazy(async () => ({
+  default: (await import('../forms/FormDialog')).RecordFormDialog,
+})) as <Name extends ResourceName>(props: RecordFormDialogProps<Name>) => ReactNode;
 
 interface RecordFormButtonProps<Name extends ResourceName>
   extends ButtonStyleProps, Omit<RecordFormDialogProps<Name>, 'onClose' | 'size'> {
@@ -55,12 +60,14 @@ export function RecordFormButton<Name extends ResourceName>({
       {...{ variant, size, className }}
     >
       {(closeDialog) => (
-        <RecordFormDialog
-          {...dialogProps}
-          size={dialogSize}
-          onClose={closeDialog}
-          onSaved={opensSavedRecord ? ({ id }) => navigate(getRecordPath(resource, id)) : onSaved}
-        />
+        <LazyBoundary>
+          <RecordFormDialog
+            {...dialogProps}
+            size={dialogSize}
+            onClose={closeDialog}
+            onSaved={opensSavedRecord ? ({ id }) => navigate(getRecordPath(resource, id)) : onSaved}
+          />
+        </LazyBoundary>
       )}
     </DialogButton>
   );

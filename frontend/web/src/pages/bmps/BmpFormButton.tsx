@@ -1,8 +1,10 @@
 import type { BmpView } from '@siltline/domain/schemas';
+import { lazy } from 'react';
 import type { ReactElement } from 'react';
 import { QueryState, RecordFormButton } from '../../components';
 import { useLoadFactors } from '../load-factors/use-load-factors';
-import { BmpFields } from './BmpFields';
+
+const BmpFields = lazy(async () => ({ default: (await import('./BmpFields')).BmpFields }));
 
 /** Edits `bmp`, or adds a BMP to `projectId` or to a project that the user chooses. */
 export function BmpFormButton({

@@ -11,8 +11,6 @@ import {
 } from '../../components';
 import { LocationField } from '../map/LocationField';
 
-export const RESOLUTION_FIELD_NAMES = ['status', 'resolvedDate', 'resolution'] as const;
-
 export function ResolutionFields(): ReactElement {
   const isClosed = isComplaintClosed({ status: useWatch({ name: 'status' }) });
   return (

@@ -1,5 +1,6 @@
 import { isComplaintClosed } from '@siltline/domain/schemas';
 import type { Complaint } from '@siltline/domain/schemas';
+import { lazy } from 'react';
 import type { ReactElement } from 'react';
 import { IoCheckmarkOutline } from 'react-icons/io5';
 import {
@@ -16,7 +17,15 @@ import {
   useSession,
 } from '../../components';
 import { RecordMap } from '../map/RecordMap';
-import { ComplaintFields, RESOLUTION_FIELD_NAMES, ResolutionFields } from './ComplaintFields';
+
+const ComplaintFields = lazy(async () => ({
+  default: (await import('./ComplaintFields')).ComplaintFields,
+}));
+const ResolutionFields = lazy(async () => ({
+  default: (await import('./ComplaintFields')).ResolutionFields,
+}));
+
+const RESOLUTION_FIELD_NAMES = ['status', 'resolvedDate', 'resolution'] as const;
 
 function ComplaintDetail({ complaint }: { complaint: Complaint }): ReactElement {
   const { today } = useSession();

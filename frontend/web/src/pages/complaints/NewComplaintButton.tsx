@@ -1,6 +1,13 @@
+import { lazy } from 'react';
 import type { ReactElement } from 'react';
-import { AttachmentsField, RecordFormButton, useSession } from '../../components';
-import { ComplaintFields } from './ComplaintFields';
+import { RecordFormButton, useSession } from '../../components';
+
+const ComplaintFields = lazy(async () => ({
+  default: (await import('./ComplaintFields')).ComplaintFields,
+}));
+const AttachmentsField = lazy(async () => ({
+  default: (await import('../../components/files/AttachmentsField')).AttachmentsField,
+}));
 
 export function NewComplaintButton({ projectId }: { projectId: string | null }): ReactElement {
   const { today } = useSession();

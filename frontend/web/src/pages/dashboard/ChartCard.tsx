@@ -1,9 +1,9 @@
 import { groupDigits } from '@siltline/domain/text';
-import { Suspense, lazy, useState } from 'react';
+import { lazy, useState } from 'react';
 import type { ReactElement } from 'react';
 import { IoBarChartOutline, IoListOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
-import { ButtonLink, Card, IconButton, LoadingState } from '../../components';
+import { ButtonLink, Card, IconButton, LazyBoundary, LoadingState } from '../../components';
 import { getTargetPath } from '../reports/paths';
 import type { ChartDefinition } from './chart-definition';
 
@@ -78,9 +78,9 @@ export function ChartCard({ chart, className }: ChartCardProps): ReactElement {
         <ChartTable chart={chart} />
       ) : (
         <div className="relative h-72">
-          <Suspense fallback={<LoadingState />}>
+          <LazyBoundary fallback={<LoadingState />}>
             <BarChart chart={chart} />
-          </Suspense>
+          </LazyBoundary>
         </div>
       )}
     </Card>

@@ -1,6 +1,7 @@
 /** Record pages and forms import maps from here, so that Leaflet loads only when one is shown. */
-import { Suspense, lazy } from 'react';
+import { lazy } from 'react';
 import type { ReactElement } from 'react';
+import { LazyBoundary } from '../../components';
 import type { GeometryDialogProps } from './GeometryDialog';
 import type { GeometryMapProps } from './GeometryMap';
 
@@ -12,17 +13,17 @@ const GeometryDialog = lazy(async () => ({
 export function LazyGeometryMap(props: GeometryMapProps): ReactElement {
   return (
     <div className="h-64 overflow-hidden rounded-xl border bg-input">
-      <Suspense>
+      <LazyBoundary>
         <GeometryMap {...props} />
-      </Suspense>
+      </LazyBoundary>
     </div>
   );
 }
 
 export function LazyGeometryDialog(props: GeometryDialogProps): ReactElement {
   return (
-    <Suspense>
+    <LazyBoundary>
       <GeometryDialog {...props} />
-    </Suspense>
+    </LazyBoundary>
   );
 }

@@ -1,5 +1,6 @@
 import { OFFICE_STAFF } from '@siltline/domain/resources';
 import type { Project } from '@siltline/domain/schemas';
+import { lazy } from 'react';
 import type { ReactNode } from 'react';
 import { IoCheckmarkDoneOutline } from 'react-icons/io5';
 import {
@@ -10,7 +11,10 @@ import {
   useRecordMutations,
   useSession,
 } from '../../components';
-import { ProjectFields } from './ProjectFields';
+
+const ProjectFields = lazy(async () => ({
+  default: (await import('./ProjectFields')).ProjectFields,
+}));
 
 export function ProjectActions({ project }: { project: Project }): ReactNode {
   const { updateRecord } = useRecordMutations('projects');

@@ -1,9 +1,9 @@
 import type { Project } from '@siltline/domain/schemas';
 import { joinDetails } from '@siltline/domain/text';
-import { Suspense } from 'react';
 import type { ReactElement } from 'react';
 import { Navigate, useParams } from 'react-router';
 import {
+  LazyBoundary,
   LoadingState,
   PageHeader,
   RecordPage,
@@ -36,9 +36,9 @@ function ProjectDetail({ project }: { project: Project }): ReactElement {
           path: tab.segment ? `${projectPath}/${tab.segment}` : projectPath,
         }))}
       />
-      <Suspense key={segment} fallback={<LoadingState />}>
+      <LazyBoundary key={segment} fallback={<LoadingState />}>
         <section.Component project={project} />
-      </Suspense>
+      </LazyBoundary>
     </>
   );
 }

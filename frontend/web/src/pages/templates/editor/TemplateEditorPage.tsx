@@ -6,12 +6,13 @@ import {
   listOutlineErrors,
   summarizeChanges,
 } from '@siltline/domain/templates';
-import { useMemo, useState } from 'react';
+import { lazy, useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { IoArrowUndoOutline } from 'react-icons/io5';
 import { useNavigate } from 'react-router';
 import {
   Button,
+  LazyBoundary,
   Notice,
   PageHeader,
   RecordPage,
@@ -19,15 +20,18 @@ import {
   useToast,
 } from '../../../components';
 import { BmpTypesProvider, useBmpTypes } from '../BmpTypesProvider';
-import { EditorFormDialog } from '../forms/EditorFormDialog';
 import { PreviewLayout } from '../preview/PreviewLayout';
 import { DetailsCard } from './DetailsCard';
 import { EditorContext } from './editor-context';
 import type { Editor } from './editor-context';
 import { ErrorsDialog } from './ErrorsDialog';
 import { Outline } from './Outline';
-import { SaveDialog } from './SaveDialog';
 import { useTemplateDraft } from './use-template-draft';
+
+const EditorFormDialog = lazy(async () => ({
+  default: (await import('../forms/EditorFormDialog')).EditorFormDialog,
+}));
+const SaveDialog = lazy(async () => ({ default: (await import('./SaveDialog')).SaveDialog }));
 
 function TemplateEditor({ template }: { template: Template | null }): ReactElement {
   const navigate = useNavigate();
@@ -96,22 +100,26 @@ function TemplateEditor({ template }: { template: Template | null }): ReactEleme
         </div>
       </PreviewLayout>
       {form && (
-        <EditorFormDialog
-          editorForm={form}
-          templateId={template?.id}
-          onClose={() => dispatch({ type: 'closeForm' })}
-        />
+        <LazyBoundary>
+          <EditorFormDialog
+            editorForm={form}
+            templateId={template?.id}
+            onClose={() => dispatch({ type: 'closeForm' })}
+          />
+        </LazyBoundary>
       )}
       {isSaving &&
         (editor.errors.length > 0 ? (
           <ErrorsDialog onClose={() => setIsSaving(false)} />
         ) : (
-          <SaveDialog
-            template={template}
-            draft={draft}
-            onSaved={closeEditor}
-            onClose={() => setIsSaving(false)}
-          />
+          <LazyBoundary>
+            <SaveDialog
+              template={template}
+              draft={draft}
+              onSaved={closeEditor}
+              onClose={() => setIsSaving(false)}
+            />
+          </LazyBoundary>
         ))}
     </EditorContext>
   );

@@ -1,0 +1,16 @@
+import { Suspense, useDeferredValue } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+
+interface LazyBoundaryProps {
+  fallback?: ReactNode;
+  children: ReactNode;
+}
+
+/**
+ * Shows lazy `children` as soon as their code has loaded. React keeps a `Suspense` fallback for at
+ * least 300 ms, so `children` mount in a deferred render, which suspends without that fallback.
+ */
+export function LazyBoundary({ fallback, children }: LazyBoundaryProps): ReactElement {
+  const isMounted = useDeferredValue(true, false);
+  return <Suspense fallback={fallback}>{isMounted ? children : fallback}</Suspense>;
+}
