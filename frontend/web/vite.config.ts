@@ -28,7 +28,7 @@ export default defineConfig({
             // page that uses them does not load react-hook-form.
             {
               name: 'records',
-              test: /components[\\/]records[\\/]|FieldFrame|use-draft-storage|use-pending-files/,
+              test: /records[\\/]Record(Link|Form|Header|Page)|FieldFrame|use-draft-storage|use-pending-files/,
             },
             { name: 'forms', test: /components[\\/]forms[\\/]/ },
           ],
