@@ -52,8 +52,8 @@ export async function collectRows({ rowBatches, ...header }: BatchedReport): Pro
 export async function encodeJson({ rowBatches, ...header }: BatchedReport): Promise<Buffer[]> {
   const chunks = [Buffer.from(`${JSON.stringify(header).slice(0, -1)},"rows":[`)];
   for await (const rows of rowBatches) {
-    const separator = chunks.length > 1 ? ',' : '';
-    chunks.push(Buffer.from(separator + JSON.stringify(rows).slice(1, -1)));
+    if (chunks.length > 1) chunks.push(Buffer.from(','));
+    chunks.push(Buffer.from(JSON.stringify(rows)).subarray(1, -1));
   }
   return [...chunks, Buffer.from(']}')];
 }

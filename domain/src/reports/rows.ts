@@ -16,8 +16,11 @@ export function listCountFigures(view: ReportView): ReportFigure[] {
 }
 
 function filterRows(rows: ReportRow[], condition: ReportRow = {}): ReportRow[] {
-  const entries = Object.entries(condition);
-  return rows.filter((row) => entries.every(([key, value]) => row[key] === value));
+  let matchingRows = [...rows];
+  for (const [key, value] of Object.entries(condition)) {
+    matchingRows = matchingRows.filter((row) => row[key] === value);
+  }
+  return matchingRows;
 }
 
 /** Empty cells come last in both directions. */

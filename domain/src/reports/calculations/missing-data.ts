@@ -2,8 +2,10 @@ import { listMissingLoadInputs } from '../../loads';
 import type { LoadFactors } from '../../loads';
 import { getIntervalDays } from '../../maintenance';
 import type { ReportFilters } from '../types';
-import { getInventoryFactors, matchesFilters } from './inventory';
+import { matchesFilters } from './inventory';
 import type { BmpInventory, InventoryBmp } from './inventory';
+import { createPartitionMapper } from './partitions';
+import type { Partition } from './partitions';
 
 export type GapKind = 'input' | 'date' | 'location' | 'photo';
 
@@ -37,13 +39,9 @@ function findBmpGaps(bmp: InventoryBmp, factors: LoadFactors): Gaps {
   };
 }
 
-export function listIncompleteBmps(
-  inventory: BmpInventory,
-  filters: ReportFilters,
-): IncompleteBmp[] {
-  const factors = getInventoryFactors(inventory);
+function findIncompleteBmps({ bmps, factors }: Partition, filters: ReportFilters): IncompleteBmp[] {
   const incompleteBmps: IncompleteBmp[] = [];
-  for (const bmp of inventory.bmps) {
+  for (const bmp of bmps) {
     if (!matchesFilters(bmp, filters)) continue;
     const { id, name, projectId, projectName } = bmp;
     const gaps = findBmpGaps(bmp, factors);
@@ -52,4 +50,14 @@ export function listIncompleteBmps(
     }
   }
   return incompleteBmps;
+}
+
+const mapPartitions = createPartitionMapper(findIncompleteBmps);
+
+/** The result is unordered. */
+export function listIncompleteBmps(
+  inventory: BmpInventory,
+  filters: ReportFilters,
+): IncompleteBmp[] {
+  return mapPartitions(inventory, filters).flat();
 }
