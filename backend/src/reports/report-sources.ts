@@ -15,7 +15,7 @@ import type { ReportData, ReportType, RowSelection } from '@siltline/domain/repo
 import { splitIntoBatches } from '../database/batches';
 import { buildComplaints, buildPlanReviews, buildWorkItems } from './queries/cases';
 import { ROW_BATCH_SIZE } from './queries/cursor';
-import { buildFees, readBonds } from './queries/finance';
+import { buildFees, readBondBatches } from './queries/finance';
 import { buildChecklistFindings } from './queries/findings';
 import { buildMissingData } from './queries/incomplete-records';
 import { buildInspectionLog } from './queries/inspections';
@@ -48,7 +48,7 @@ const REPORT_SOURCES: Record<ReportType, ReportSource> = {
   'plan-reviews': buildPlanReviews,
   complaints: buildComplaints,
   fees: buildFees,
-  bonds: async (scope) => calculateBonds(await readBonds(scope), scope),
+  bonds: async (scope) => calculateBonds(await readBondBatches(scope), scope),
   'annual-summary': (scope) =>
     calculateAnnualSummary((reportType, groupBy) =>
       readReportPage(

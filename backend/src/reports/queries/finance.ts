@@ -3,6 +3,7 @@ import type { ReportedBond } from '@siltline/domain/reports';
 import { OPEN_WORK_ITEM_STATUSES } from '@siltline/domain/schemas';
 import { sql } from '../../database/sql';
 import type { Sql } from '../../database/sql';
+import { openCursor } from './cursor';
 import { buildDateCondition, buildIdCondition, buildOwnerCondition } from './scope';
 import type { ReportScope } from './scope';
 import type { SqlTable } from './sql-table';
@@ -41,8 +42,11 @@ export function buildFees(scope: ReportScope): SqlTable {
   };
 }
 
-export function readBonds({ store, parameters }: ReportScope): Promise<ReportedBond[]> {
-  return store.queryRows(sql`
+export function readBondBatches({
+  store,
+  parameters,
+}: ReportScope): Promise<AsyncIterable<ReportedBond[]>> {
+  const query = sql`
     SELECT bond.id AS "bondId", bond.type, bond.status, bond.amount::text,
            bond.released_amount::text AS "releasedAmount",
            bond.posted_date AS "postedDate", bond.released_date AS "releasedDate",
@@ -64,5 +68,6 @@ export function readBonds({ store, parameters }: ReportScope): Promise<ReportedB
       AND (bond.status IN ('held', 'partially_released')
         OR bond.released_date >= ${parameters.startDate}::date)
       AND ${buildIdCondition(sql`bond.project_id`, parameters.projectId)}
-    ORDER BY bond.posted_date, bond.id`);
+    ORDER BY bond.posted_date, bond.id`;
+  return openCursor(store, query);
 }

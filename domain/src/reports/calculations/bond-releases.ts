@@ -19,6 +19,7 @@ export function listReleaseStates(
   bond: BondState,
   previousValues: readonly Partial<BondState>[],
 ): BondState[] {
+  if (bond.status === 'held') return [];
   const states: BondState[] = [];
   let state = bond;
   for (const values of [{}, ...previousValues]) {

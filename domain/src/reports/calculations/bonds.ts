@@ -36,6 +36,12 @@ function isReleasable(bond: ReportedBond): boolean {
   );
 }
 
+function calculateReleaseBetween(startState: BondState, endState: BondState): string {
+  if (startState === endState) return '0.00';
+  return new Big(getReleasedAmount(endState)).minus(getReleasedAmount(startState)).toFixed(2);
+}
+
+/** Skips decimal arithmetic, which is slow, for a bond without a release. */
 function createBondRow(bond: ReportedBond, { startDate, endDate }: DateRange): BondRow {
   const states = listReleaseStates(bond, bond.previousValues);
   const heldState: BondState = {
@@ -46,7 +52,7 @@ function createBondRow(bond: ReportedBond, { startDate, endDate }: DateRange): B
   };
   const startState = states.find((state) => String(state.releasedDate) < startDate) ?? heldState;
   const endState = states.find((state) => String(state.releasedDate) <= endDate) ?? heldState;
-  const releasedAmount = new Big(getReleasedAmount(endState)).minus(getReleasedAmount(startState));
+  const releasedInRangeAmount = calculateReleaseBetween(startState, endState);
   return {
     bondId: bond.bondId,
     type: bond.type,
@@ -58,25 +64,30 @@ function createBondRow(bond: ReportedBond, { startDate, endDate }: DateRange): B
     status: endState.status,
     releasedDate: endState.releasedDate,
     releasedAmount: endState.releasedAmount,
-    heldAmount: calculateBondBalance(endState),
-    releasedInRangeAmount: releasedAmount.toFixed(2),
+    heldAmount: endState === heldState ? bond.amount : calculateBondBalance(endState),
+    releasedInRangeAmount,
     isHeld: isBondHeld(endState),
     isReleasable: isReleasable(bond),
-    hasRelease: releasedAmount.gt(0),
+    hasRelease: Number(releasedInRangeAmount) > 0,
   };
 }
 
-/** `bonds` were held at some time in the range. Each is reported as it stood at the range's end. */
-export function calculateBonds(
-  bonds: readonly ReportedBond[],
+/** Each bond of `bondBatches` was held at some time in the range, and is reported as of its end. */
+export async function calculateBonds(
+  bondBatches: AsyncIterable<ReportedBond[]>,
   { parameters }: ReportContext,
-): ReportData {
-  const rows = bonds.map((bond) => createBondRow(bond, parameters));
+): Promise<ReportData> {
+  const rows: BondRow[] = [];
+  for await (const bonds of bondBatches) {
+    rows.push(...bonds.map((bond) => createBondRow(bond, parameters)));
+  }
   const totals = {
     amount: sumAmounts(rows.map((row) => row.amount)),
     heldAmount: sumAmounts(rows.map((row) => row.heldAmount)),
     calledAmount: calculateBondTotals(rows.filter((row) => row.status === 'called')).called,
-    releasedInRangeAmount: sumAmounts(rows.map((row) => row.releasedInRangeAmount)),
+    releasedInRangeAmount: sumAmounts(
+      rows.filter((row) => row.hasRelease).map((row) => row.releasedInRangeAmount),
+    ),
     releasableAmount: sumAmounts(
       rows.filter((row) => row.isReleasable).map((row) => row.heldAmount),
     ),
