@@ -78,6 +78,7 @@ test('builds a checklist and previews it', async ({ page, api }) => {
   await expect(preview).not.toContainText('Cleanout is planned');
   await preview.getByLabel('Measurement').fill('4');
   await expect(preview).toContainText('Cleanout is planned');
+  await expect(preview.getByRole('button', { name: 'Create work item' })).toBeVisible();
   await expectAccessible(page);
   await saveEditor(page, { Name: 'Ponds' });
 

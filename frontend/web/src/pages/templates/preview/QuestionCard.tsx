@@ -1,12 +1,18 @@
 import { describeMissingEvidence } from '@siltline/domain/checklists';
 import type { ReactElement } from 'react';
-import { Badge, Notice } from '../../../components';
+import { IoCameraOutline, IoConstructOutline, IoCreateOutline } from 'react-icons/io5';
+import { Badge, Button, Notice, useToast } from '../../../components';
 import { AnswerInput } from './AnswerInput';
 import type { AnswerInputProps } from './AnswerInput';
 
 export function QuestionCard({ question, onChange }: AnswerInputProps): ReactElement {
   const { item } = question;
   const missingEvidence = describeMissingEvidence(question);
+  const showToast = useToast();
+  const actionProps = {
+    size: 'small',
+    onClick: () => showToast('This is a preview. Inspectors do this on the phone.', 'info'),
+  } as const;
   return (
     <div
       role="group"
@@ -22,6 +28,19 @@ export function QuestionCard({ question, onChange }: AnswerInputProps): ReactEle
       )}
       <AnswerInput question={question} onChange={onChange} />
       {missingEvidence && <Notice tone="warning">A Fail here needs {missingEvidence}.</Notice>}
+      {question.answer === 'fail' && (
+        <Button {...actionProps} icon={IoConstructOutline} className="w-full">
+          Create work item
+        </Button>
+      )}
+      <div className="flex justify-center gap-2">
+        <Button {...actionProps} variant="ghost" icon={IoCreateOutline}>
+          Note
+        </Button>
+        <Button {...actionProps} variant="ghost" icon={IoCameraOutline}>
+          Photo
+        </Button>
+      </div>
       {item.guidance && (
         <details>
           <summary className="link w-fit cursor-pointer text-caption">Guidance</summary>
