@@ -7,6 +7,7 @@ async function openNewOwnerForm(page, project, name) {
   await clickButton(page, 'Edit');
   await page.getByLabel('Owner').fill(name);
   await page.getByRole('option', { name: `New contact ${name}` }).click();
+  await expect(getDialog(page)).toHaveAccessibleName('New contact');
 }
 
 test('creates a contact from a contact field', async ({ page, api }) => {
