@@ -2,7 +2,7 @@
  * Creates organizations with plain SQL and `node:http`, because this also runs under jest-expo,
  * which can load neither the Prisma client nor Node's `fetch`.
  */
-import { randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { text } from 'node:stream/consumers';
@@ -37,7 +37,10 @@ export async function signIn(
   server: Pick<Server, 'url'>,
   { email, password }: { email: string; password: string },
 ): Promise<SessionResponse> {
-  const options = { method: 'POST', headers: { 'Content-Type': 'application/json' }, agent: false };
+  // From one client address, a fast test run would exceed the server's sign-in rate limit.
+  const clientAddress = `127.0.1.${randomInt(1, 255)}`;
+  const headers = { 'Content-Type': 'application/json', 'X-Forwarded-For': clientAddress };
+  const options = { method: 'POST', headers, agent: false };
   const sessionRequest = request(`${server.url}/auth/session`, options);
   const [response] = await once(
     sessionRequest.end(JSON.stringify({ email, password })),
