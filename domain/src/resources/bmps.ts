@@ -3,9 +3,8 @@ import { sumAdditionalAcres } from '../loads';
 import type { RecordReader } from '../repository';
 import { bmpSchema } from '../schemas';
 import type { Bmp } from '../schemas';
-import type { ResourceDefinition, RuleContext } from './definition';
+import type { ResourceRules, RuleContext } from './definition';
 import { applyLastInspection } from './last-inspection';
-import { ALL_STAFF, allowRoles } from './shared-rules';
 
 function checkLandUseAcres(bmp: Bmp): void {
   if (sumAdditionalAcres(bmp).gt(bmp.drainageAcres ?? 0)) {
@@ -43,12 +42,9 @@ function reconcileRemoval(
   return bmp.removedDate && bmp.removedDate <= getEventDate() ? { ...bmp, status: 'removed' } : bmp;
 }
 
-export const bmps: ResourceDefinition<'bmps'> = {
-  label: 'BMP',
+export const bmps: ResourceRules<'bmps'> = {
   schema: bmpSchema,
   serverFields: { lastInspectedAt: null, lastInspectedDate: null },
-  derivedFields: ['recordedStatus', 'maintenanceReasons', 'loadSedimentLb', 'loadNLb', 'loadPLb'],
-  roles: allowRoles(ALL_STAFF),
   references: {
     projectId: 'projects',
     bmpTypeId: 'bmp-types',
@@ -58,8 +54,6 @@ export const bmps: ResourceDefinition<'bmps'> = {
   },
   uniqueField: 'externalId',
   statusField: 'status',
-  getDisplayName: (bmp) => bmp.name,
-  getRecordedValues: (view) => ({ status: view.recordedStatus }),
 
   async applyRules(input, context) {
     const { reader, hasChanged, timeZone } = context;

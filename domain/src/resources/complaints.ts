@@ -1,16 +1,12 @@
 import { createValidationError } from '../errors';
 import { complaintSchema, isComplaintClosed } from '../schemas';
-import { truncateText } from '../text';
-import type { ResourceDefinition } from './definition';
-import { ALL_STAFF, allowRoles, getPhotoDeletions } from './shared-rules';
+import type { ResourceRules } from './definition';
+import { getPhotoDeletions } from './shared-rules';
 
-export const complaints: ResourceDefinition<'complaints'> = {
-  label: 'complaint',
+export const complaints: ResourceRules<'complaints'> = {
   schema: complaintSchema,
-  roles: allowRoles(ALL_STAFF),
   references: { projectId: 'projects', reporterContactId: 'contacts' },
   statusField: 'status',
-  getDisplayName: (complaint) => truncateText(complaint.description),
 
   applyRules(complaint, { getEventDate }) {
     if (!isComplaintClosed(complaint)) return { ...complaint, resolvedDate: null };

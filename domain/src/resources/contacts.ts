@@ -1,8 +1,8 @@
 import type { RecordReader } from '../repository';
 import { contactSchema } from '../schemas';
 import type { Contact, Project } from '../schemas';
-import type { ResourceDefinition } from './definition';
-import { ALL_STAFF, allowRoles, createInUseError } from './shared-rules';
+import type { ResourceRules } from './definition';
+import { createInUseError } from './shared-rules';
 
 /** Projects that link to `contact` as owner, assignee, reporter, BMP owner or plain contact. */
 export async function findLinkedProjects(
@@ -28,13 +28,10 @@ export async function findLinkedProjects(
   return projects;
 }
 
-export const contacts: ResourceDefinition<'contacts'> = {
-  label: 'contact',
+export const contacts: ResourceRules<'contacts'> = {
   schema: contactSchema,
-  roles: allowRoles(ALL_STAFF),
   references: { projectIds: 'projects' },
   listMergeRules: { projectIds: { getKey: String, removesOmittedEntries: true } },
-  getDisplayName: (contact) => contact.name,
 
   async checkDeletion(contact, { reader }) {
     const projects = await findLinkedProjects(contact, reader);

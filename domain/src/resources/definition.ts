@@ -40,16 +40,24 @@ export interface ListMergeRule {
   removesOmittedEntries: boolean;
 }
 
-export interface ResourceDefinition<Name extends ResourceName> {
+/** What showing a resource's records needs. */
+export interface ResourceMetadata<Name extends ResourceName> {
   /** The singular noun for users, as it is written inside a sentence. */
   label: string;
+  roles: Record<Operation, readonly Role[]>;
+  /** The fields that are computed on read and never stored. */
+  derivedFields?: readonly string[];
+  getDisplayName(record: RecordOf<Name>): string;
+  /** Restores stored fields that a derived value replaces in the view. */
+  getRecordedValues?(view: ViewOf<Name>): Partial<RecordOf<Name>>;
+}
+
+/** What writing a resource's records needs. */
+export interface ResourceRules<Name extends ResourceName> {
   /** The fields that clients may write. */
   schema: z.ZodObject<Record<string, z.ZodType>>;
   /** The stored fields that only rules and the server set, with their initial values. */
   serverFields?: Partial<RecordOf<Name>>;
-  /** The fields that are computed on read and never stored. */
-  derivedFields?: readonly string[];
-  roles: Record<Operation, readonly Role[]>;
   /** Maps each field that holds an id or a list of ids to its target resource. */
   references?: Partial<Record<FieldOf<Name>, ResourceName>>;
   /** A text field that is unique within the organization, ignoring letter case. */
@@ -57,7 +65,6 @@ export interface ResourceDefinition<Name extends ResourceName> {
   listMergeRules?: Partial<Record<FieldOf<Name>, ListMergeRule>>;
   /** A change of this field writes an activity entry. */
   statusField?: FieldOf<Name>;
-  getDisplayName(record: RecordOf<Name>): string;
   /** The project whose activity lists this record's changes. Defaults to `record.projectId`. */
   getProjectId?(record: RecordOf<Name>): string;
   /** Describes a value of `field` in a conflict note. `null` selects the generic description. */
@@ -67,8 +74,6 @@ export interface ResourceDefinition<Name extends ResourceName> {
     record: RecordOf<Name>,
     reader: RecordReader,
   ): Promise<string | null>;
-  /** Restores stored fields that a derived value replaces in the view. */
-  getRecordedValues?(view: ViewOf<Name>): Partial<RecordOf<Name>>;
   /** Throws when the user may not write this particular record. Runs before the other rules. */
   checkAccess?(record: RecordOf<Name>, context: RuleContext<Name>): Promise<void> | void;
   /** Throws on a broken rule. Otherwise returns `record` with its server-owned fields filled in. */
@@ -84,3 +89,6 @@ export interface ResourceDefinition<Name extends ResourceName> {
   /** Throws when `record` cannot be deleted. `references` to it are checked separately. */
   checkDeletion?(record: RecordOf<Name>, context: RuleContext<Name>): Promise<void> | void;
 }
+
+export interface ResourceDefinition<Name extends ResourceName>
+  extends ResourceMetadata<Name>, ResourceRules<Name> {}

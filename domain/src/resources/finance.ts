@@ -1,18 +1,13 @@
 import Big from 'big.js';
 import { createValidationError } from '../errors';
 import { bondSchema, chargeTypeSchema, feeSchema, isBondHeld } from '../schemas';
-import type { ChargeType } from '../schemas';
-import { formatAmount } from '../text';
-import type { ResourceDefinition } from './definition';
-import { ADMINISTRATORS, OFFICE_STAFF, allowRoles, checkDueDate } from './shared-rules';
+import type { ResourceRules } from './definition';
+import { checkDueDate } from './shared-rules';
 
-export const fees: ResourceDefinition<'fees'> = {
-  label: 'fee',
+export const fees: ResourceRules<'fees'> = {
   schema: feeSchema,
-  roles: allowRoles(OFFICE_STAFF),
   references: { projectId: 'projects' },
   statusField: 'status',
-  getDisplayName: (fee) => `${fee.type}, ${formatAmount(fee.amount)}`,
 
   applyRules(fee, { hasChanged, timeZone, getEventDate }) {
     if (hasChanged('dueDate')) checkDueDate(fee, timeZone);
@@ -24,13 +19,10 @@ export const fees: ResourceDefinition<'fees'> = {
   },
 };
 
-export const bonds: ResourceDefinition<'bonds'> = {
-  label: 'bond',
+export const bonds: ResourceRules<'bonds'> = {
   schema: bondSchema,
-  roles: allowRoles(OFFICE_STAFF),
   references: { projectId: 'projects' },
   statusField: 'status',
-  getDisplayName: (bond) => `${bond.type}, ${formatAmount(bond.amount)}`,
 
   async applyRules(bond, { reader, hasChanged, getEventDate }) {
     if (bond.releasedAmount && new Big(bond.releasedAmount).gt(bond.amount)) {
@@ -64,19 +56,12 @@ export const bonds: ResourceDefinition<'bonds'> = {
   },
 };
 
-const chargeTypeDefinition = {
+export const feeTypes: ResourceRules<'fee-types'> = {
   schema: chargeTypeSchema,
-  roles: allowRoles(ADMINISTRATORS),
   uniqueField: 'name',
-  getDisplayName: (chargeType: ChargeType) => chargeType.name,
-} as const;
-
-export const feeTypes: ResourceDefinition<'fee-types'> = {
-  ...chargeTypeDefinition,
-  label: 'fee type',
 };
 
-export const bondTypes: ResourceDefinition<'bond-types'> = {
-  ...chargeTypeDefinition,
-  label: 'bond type',
+export const bondTypes: ResourceRules<'bond-types'> = {
+  schema: chargeTypeSchema,
+  uniqueField: 'name',
 };

@@ -3,12 +3,8 @@ export { findLinkedProjects } from './contacts';
 export * from './definition';
 export { listPhotoIds } from './inspection-photos';
 export { canEditInspection } from './inspections';
+export * from './metadata';
 export { checkPhotoAccess } from './photo-records';
 export * from './registry';
-export {
-  ADMINISTRATORS,
-  ALL_STAFF,
-  OFFICE_STAFF,
-  createBaseRecord,
-  createInUseError,
-} from './shared-rules';
+export * from './roles';
+export { createBaseRecord, createInUseError } from './shared-rules';

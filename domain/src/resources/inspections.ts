@@ -2,7 +2,7 @@ import { createForbiddenError, createRuleError } from '../errors';
 import { getResponseKey, inspectionSchema, wasEverSubmitted } from '../schemas';
 import type { ChecklistResponse, Inspection } from '../schemas';
 import { formatCount, formatEnumValue, truncateText } from '../text';
-import type { ResourceDefinition, WriteEnvironment } from './definition';
+import type { ResourceRules, WriteEnvironment } from './definition';
 import { checkPhotos, listPhotoIds } from './inspection-photos';
 import {
   checkDraftUpdate,
@@ -13,7 +13,7 @@ import {
   submitInspection,
 } from './inspection-transitions';
 import { getLastInspectionWrites } from './last-inspection';
-import { ALL_STAFF, allowRoles, getPhotoDeletions } from './shared-rules';
+import { getPhotoDeletions } from './shared-rules';
 
 export function canEditInspection(
   inspection: Pick<Inspection, 'inspectorId'>,
@@ -40,8 +40,7 @@ function describeResponse({ answer, value, note, photoIds }: ChecklistResponse):
   return truncateText(parts.filter(Boolean).join(', '), 200) || 'No answer';
 }
 
-export const inspections: ResourceDefinition<'inspections'> = {
-  label: 'inspection',
+export const inspections: ResourceRules<'inspections'> = {
   schema: inspectionSchema,
   serverFields: {
     templateVersionId: '',
@@ -52,14 +51,12 @@ export const inspections: ResourceDefinition<'inspections'> = {
     submittedBy: null,
     previousSubmissions: [],
   },
-  roles: allowRoles(ALL_STAFF),
   references: { projectId: 'projects', templateId: 'templates', bmpIds: 'bmps' },
   listMergeRules: {
     responses: { getKey: getResponseKey, removesOmittedEntries: false },
     overviewPhotoIds: { getKey: String, removesOmittedEntries: true },
   },
   statusField: 'status',
-  getDisplayName: (inspection) => `${formatEnumValue(inspection.visitType)} inspection`,
 
   async describeValue(field, value, inspection, reader) {
     if (field !== 'responses') return null;

@@ -2,15 +2,12 @@ import type { RecordReader } from '../repository';
 import { bmpTypeSchema, loadingRateSchema, watershedSchema } from '../schemas';
 import type { Bmp } from '../schemas';
 import { normalizeText } from '../text';
-import type { ResourceDefinition } from './definition';
-import { ADMINISTRATORS, allowRoles, createInUseError } from './shared-rules';
+import type { ResourceRules } from './definition';
+import { createInUseError } from './shared-rules';
 
-export const bmpTypes: ResourceDefinition<'bmp-types'> = {
-  label: 'BMP type',
+export const bmpTypes: ResourceRules<'bmp-types'> = {
   schema: bmpTypeSchema,
-  roles: allowRoles(ADMINISTRATORS),
   uniqueField: 'name',
-  getDisplayName: (bmpType) => bmpType.name,
 
   async checkDeletion(bmpType, { reader }) {
     const templates = (await reader.listRecords('templates')).filter((template) =>
@@ -34,12 +31,9 @@ async function findBmpsWithLandUse(landUse: string, reader: RecordReader): Promi
   );
 }
 
-export const loadingRates: ResourceDefinition<'loading-rates'> = {
-  label: 'loading rate',
+export const loadingRates: ResourceRules<'loading-rates'> = {
   schema: loadingRateSchema,
-  roles: allowRoles(ADMINISTRATORS),
   uniqueField: 'landUse',
-  getDisplayName: (rate) => rate.landUse,
 
   async checkDeletion(rate, { reader }) {
     const bmps = await findBmpsWithLandUse(rate.landUse, reader);
@@ -65,10 +59,7 @@ export const loadingRates: ResourceDefinition<'loading-rates'> = {
   },
 };
 
-export const watersheds: ResourceDefinition<'watersheds'> = {
-  label: 'watershed',
+export const watersheds: ResourceRules<'watersheds'> = {
   schema: watershedSchema,
-  roles: allowRoles(ADMINISTRATORS),
   uniqueField: 'name',
-  getDisplayName: (watershed) => watershed.name,
 };

@@ -1,26 +1,19 @@
 import { createValidationError } from '../errors';
 import { settingsSchema, userSchema } from '../schemas';
 import type { User } from '../schemas';
-import type { ResourceDefinition } from './definition';
-import { ADMINISTRATORS } from './shared-rules';
+import type { ResourceRules } from './definition';
 
-export const settings: ResourceDefinition<'settings'> = {
-  label: 'organization profile',
+export const settings: ResourceRules<'settings'> = {
   schema: settingsSchema,
-  roles: { create: [], update: ADMINISTRATORS, delete: [] },
-  getDisplayName: (record) => record.organizationName,
 };
 
 function isActiveAdministrator(user: User): boolean {
   return user.active && user.role === 'admin';
 }
 
-export const users: ResourceDefinition<'users'> = {
-  label: 'user',
+export const users: ResourceRules<'users'> = {
   schema: userSchema,
   serverFields: { email: '' },
-  roles: { create: [], update: ADMINISTRATORS, delete: [] },
-  getDisplayName: (user) => user.displayName,
 
   async applyRules(user, { reader }) {
     if (isActiveAdministrator(user)) return user;

@@ -2,10 +2,10 @@ import { createForbiddenError, createRuleError, createValidationError } from '..
 import type { RecordReader } from '../repository';
 import { PHOTO_PARENT_RESOURCES, photoRecordSchema, wasEverSubmitted } from '../schemas';
 import type { Inspection, PhotoRecord } from '../schemas';
-import type { ResourceDefinition, WriteEnvironment } from './definition';
+import type { ResourceRules, WriteEnvironment } from './definition';
 import { listPhotoIds } from './inspection-photos';
 import { checkInspectionOwner } from './inspections';
-import { ALL_STAFF, OFFICE_STAFF, allowRoles } from './shared-rules';
+import { OFFICE_STAFF } from './roles';
 
 async function findParentInspection(
   photo: PhotoRecord,
@@ -57,12 +57,9 @@ async function checkParent(
   }
 }
 
-export const photoRecords: ResourceDefinition<'photo-records'> = {
-  label: 'photo',
+export const photoRecords: ResourceRules<'photo-records'> = {
   schema: photoRecordSchema,
   serverFields: { url: null, contentType: null },
-  roles: allowRoles(ALL_STAFF),
-  getDisplayName: (photo) => photo.fileName || 'Photo',
 
   checkAccess: (photo, context) => checkPhotoAccess(context.previous ?? photo, context),
 

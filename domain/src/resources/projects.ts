@@ -3,11 +3,9 @@ import { calculateAreaAcres } from '../geometry';
 import type { RecordReader } from '../repository';
 import { commentSchema, isBondHeld, isWorkItemOpen, projectSchema } from '../schemas';
 import type { RecordLink } from '../schemas';
-import { capitalizeText, formatCount, truncateText } from '../text';
-import type { ResourceDefinition } from './definition';
-import { bonds } from './finance';
-import { ALL_STAFF, OFFICE_STAFF, allowRoles } from './shared-rules';
-import { workItems } from './work-items';
+import { capitalizeText, formatCount } from '../text';
+import type { ResourceRules } from './definition';
+import { getMetadata } from './metadata';
 
 const OFFICE_ONLY_FIELDS = projectSchema.omit({ boundary: true, location: true }).keyof().options;
 
@@ -28,27 +26,24 @@ async function checkClosable(projectId: string, reader: RecordReader): Promise<v
     ...heldBonds.map((bond): RecordLink => ({
       resource: 'bonds',
       id: bond.id,
-      name: bonds.getDisplayName(bond),
+      name: getMetadata('bonds').getDisplayName(bond),
     })),
     ...openWorkItems.map((workItem): RecordLink => ({
       resource: 'work-items',
       id: workItem.id,
-      name: workItems.getDisplayName(workItem),
+      name: getMetadata('work-items').getDisplayName(workItem),
     })),
   ];
   const message = `${capitalizeText(steps.join(' and '))} before closing this project.`;
   throw createValidationError({ status: message }, { records });
 }
 
-export const projects: ResourceDefinition<'projects'> = {
-  label: 'project',
+export const projects: ResourceRules<'projects'> = {
   schema: projectSchema,
   serverFields: { boundaryAcres: null, statusHistory: [], lastInspectedDate: null },
-  roles: { create: OFFICE_STAFF, update: ALL_STAFF, delete: OFFICE_STAFF },
   references: { ownerContactId: 'contacts', assignedInspectorId: 'users' },
   uniqueField: 'permitNo',
   statusField: 'status',
-  getDisplayName: (project) => project.name,
   getProjectId: (project) => project.id,
 
   checkAccess(_project, { user, hasChanged }) {
@@ -74,13 +69,10 @@ export const projects: ResourceDefinition<'projects'> = {
   },
 };
 
-export const comments: ResourceDefinition<'comments'> = {
-  label: 'comment',
+export const comments: ResourceRules<'comments'> = {
   schema: commentSchema,
   serverFields: { authorId: '' },
-  roles: allowRoles(ALL_STAFF),
   references: { projectId: 'projects' },
-  getDisplayName: (comment) => truncateText(comment.text),
 
   checkAccess(_comment, { previous, user }) {
     if (previous && previous.authorId !== user.id && user.role !== 'admin') {

@@ -1,20 +1,11 @@
 import { getLocalDate } from '../dates';
 import type { CalendarDate } from '../dates';
 import { DomainError, createValidationError } from '../errors';
-import { ROLES } from '../schemas';
-import type { BaseRecord, RecordLink, Role } from '../schemas';
+import type { BaseRecord, RecordLink } from '../schemas';
 import { formatList } from '../text';
-import type { Operation, RecordWrite, WriteEnvironment } from './definition';
-
-export const ALL_STAFF: readonly Role[] = ROLES;
-export const OFFICE_STAFF: readonly Role[] = ['admin', 'reviewer'];
-export const ADMINISTRATORS: readonly Role[] = ['admin'];
+import type { RecordWrite, WriteEnvironment } from './definition';
 
 const MAX_LISTED_RECORD_COUNT = 100;
-
-export function allowRoles(roles: readonly Role[]): Record<Operation, readonly Role[]> {
-  return { create: roles, update: roles, delete: roles };
-}
 
 /** The base fields of a record that a rule creates. */
 export function createBaseRecord({ generateId, now, user }: WriteEnvironment): BaseRecord {

@@ -1,8 +1,8 @@
 import { createValidationError } from '../errors';
 import type { RecordReader } from '../repository';
 import { parsePhotoId, submittalSchema } from '../schemas';
-import type { ResourceDefinition } from './definition';
-import { OFFICE_STAFF, allowRoles, getPhotoDeletions } from './shared-rules';
+import type { ResourceRules } from './definition';
+import { getPhotoDeletions } from './shared-rules';
 
 async function checkAttachmentUrl(url: string, reader: RecordReader): Promise<void> {
   const photoId = parsePhotoId(url);
@@ -13,14 +13,11 @@ async function checkAttachmentUrl(url: string, reader: RecordReader): Promise<vo
   }
 }
 
-export const submittals: ResourceDefinition<'submittals'> = {
-  label: 'plan submittal',
+export const submittals: ResourceRules<'submittals'> = {
   schema: submittalSchema,
-  roles: allowRoles(OFFICE_STAFF),
   references: { projectId: 'projects', reviewerId: 'users' },
   listMergeRules: { attachmentUrls: { getKey: String, removesOmittedEntries: true } },
   statusField: 'decision',
-  getDisplayName: (submittal) => `Plan revision ${submittal.revision}`,
 
   async applyRules(submittal, { previous, reader, getEventDate }) {
     for (const url of submittal.attachmentUrls) {

@@ -4,8 +4,8 @@ import type { RecordReader } from '../repository';
 import { quoteText, templateContentSchema, templateSchema } from '../schemas';
 import type { TemplateContent } from '../schemas';
 import { findTemplateErrors, getTemplateContent } from '../templates';
-import type { ResourceDefinition } from './definition';
-import { ADMINISTRATORS, allowRoles, createBaseRecord } from './shared-rules';
+import type { ResourceRules } from './definition';
+import { createBaseRecord } from './shared-rules';
 
 const VERSIONED_FIELDS = templateContentSchema.keyof().options;
 
@@ -20,12 +20,9 @@ async function checkBmpTypes({ sections }: TemplateContent, reader: RecordReader
   }
 }
 
-export const templates: ResourceDefinition<'templates'> = {
-  label: 'checklist',
+export const templates: ResourceRules<'templates'> = {
   schema: templateSchema,
   serverFields: { version: 0 },
-  roles: allowRoles(ADMINISTRATORS),
-  getDisplayName: (template) => template.name,
 
   async applyRules(template, { reader, previous, hasChanged, isSent }) {
     if (previous && !VERSIONED_FIELDS.some(hasChanged)) {
@@ -51,9 +48,6 @@ export const templates: ResourceDefinition<'templates'> = {
   },
 };
 
-export const templateVersions: ResourceDefinition<'template-versions'> = {
-  label: 'checklist version',
+export const templateVersions: ResourceRules<'template-versions'> = {
   schema: z.object({}),
-  roles: allowRoles([]),
-  getDisplayName: ({ name, version }) => `${name}, version ${version}`,
 };

@@ -1,9 +1,8 @@
 import { createValidationError } from '../errors';
 import { isWorkItemOpen, workItemSchema } from '../schemas';
 import type { WorkItem } from '../schemas';
-import { truncateText } from '../text';
-import type { ResourceDefinition, RuleContext } from './definition';
-import { ALL_STAFF, allowRoles, checkDueDate, getPhotoDeletions } from './shared-rules';
+import type { ResourceRules, RuleContext } from './definition';
+import { checkDueDate, getPhotoDeletions } from './shared-rules';
 
 async function checkSameProject(
   { projectId, bmpId, inspectionId }: WorkItem,
@@ -19,11 +18,9 @@ async function checkSameProject(
   }
 }
 
-export const workItems: ResourceDefinition<'work-items'> = {
-  label: 'work item',
+export const workItems: ResourceRules<'work-items'> = {
   schema: workItemSchema,
   serverFields: { closedAt: null },
-  roles: allowRoles(ALL_STAFF),
   references: {
     projectId: 'projects',
     inspectionId: 'inspections',
@@ -31,7 +28,6 @@ export const workItems: ResourceDefinition<'work-items'> = {
     assigneeContactId: 'contacts',
   },
   statusField: 'status',
-  getDisplayName: (workItem) => truncateText(workItem.description),
 
   async applyRules(workItem, context) {
     const { reader, hasChanged, timeZone, eventTime } = context;

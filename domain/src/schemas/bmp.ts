@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import type { CalendarDate, Timestamp } from '../dates';
 import type { BaseRecord } from './base';
+import { OWNERSHIPS, RECORDED_BMP_STATUSES } from './choices';
+import type { BmpStatus, RecordedBmpStatus } from './choices';
 import {
   MAX_NAME_LENGTH,
   MAX_TEXT_LENGTH,
@@ -56,12 +58,6 @@ export const watershedSchema = z.object({
 });
 
 export interface Watershed extends BaseRecord, z.output<typeof watershedSchema> {}
-
-export const RECORDED_BMP_STATUSES = ['planned', 'installed', 'removed'] as const;
-export type RecordedBmpStatus = (typeof RECORDED_BMP_STATUSES)[number];
-export const BMP_STATUSES = ['planned', 'installed', 'needs_maintenance', 'removed'] as const;
-export type BmpStatus = (typeof BMP_STATUSES)[number];
-export const OWNERSHIPS = ['public', 'private'] as const;
 
 export const bmpSchema = z.object({
   projectId: projectIdSchema,

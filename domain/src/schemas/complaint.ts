@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { BaseRecord } from './base';
+import { COMPLAINT_STATUSES } from './choices';
 import {
   MAX_TEXT_LENGTH,
   createDateSchema,
@@ -9,8 +10,6 @@ import {
   optionalIdSchema,
 } from './fields';
 import { optionalPointSchema } from './geometry';
-
-export const COMPLAINT_STATUSES = ['new', 'investigating', 'resolved', 'unfounded'] as const;
 
 export const complaintSchema = z.object({
   projectId: optionalIdSchema,
@@ -24,7 +23,3 @@ export const complaintSchema = z.object({
 });
 
 export interface Complaint extends BaseRecord, z.output<typeof complaintSchema> {}
-
-export function isComplaintClosed(complaint: Pick<Complaint, 'status'>): boolean {
-  return complaint.status === 'resolved' || complaint.status === 'unfounded';
-}

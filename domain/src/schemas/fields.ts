@@ -5,6 +5,7 @@
 import Big from 'big.js';
 import { z } from 'zod';
 import { groupDigits } from '../text';
+import { isBlank } from './predicates';
 
 export const MAX_NAME_LENGTH = 300;
 export const MAX_TEXT_LENGTH = 10_000;
@@ -13,10 +14,6 @@ const MAX_ACRES = 100_000;
 // PostgreSQL stores neither NUL nor an unpaired surrogate.
 const UNSTORABLE_CHARACTER_PATTERN = /[\0\uD800-\uDFFF]/u;
 const DECIMAL_PATTERN = /^-?((\d+|[1-9]\d{0,2}(,\d{3})+)(\.\d*)?|\.\d+)$/;
-
-export function isBlank(value: unknown): boolean {
-  return value == null || (typeof value === 'string' && value.trim() === '');
-}
 
 /** Converts typed text such as " 1,250.5 " to a number. Other input is returned for zod to reject. */
 function parseNumberText(value: unknown): unknown {

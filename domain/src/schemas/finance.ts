@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { BaseRecord } from './base';
+import { BOND_STATUSES, FEE_STATUSES } from './choices';
 import {
   allowBlank,
   amountSchema,
@@ -8,8 +9,6 @@ import {
   optionalDateSchema,
 } from './fields';
 import { projectIdSchema } from './project';
-
-export const FEE_STATUSES = ['due', 'paid', 'waived'] as const;
 
 export const feeSchema = z.object({
   projectId: projectIdSchema,
@@ -21,8 +20,6 @@ export const feeSchema = z.object({
 });
 
 export interface Fee extends BaseRecord, z.output<typeof feeSchema> {}
-
-export const BOND_STATUSES = ['held', 'partially_released', 'released', 'called'] as const;
 
 export const bondSchema = z.object({
   projectId: projectIdSchema,
@@ -36,10 +33,6 @@ export const bondSchema = z.object({
 });
 
 export interface Bond extends BaseRecord, z.output<typeof bondSchema> {}
-
-export function isBondHeld(bond: Pick<Bond, 'status'>): boolean {
-  return bond.status === 'held' || bond.status === 'partially_released';
-}
 
 /** The schema of both `fee-types` and `bond-types`. */
 export const chargeTypeSchema = z.object({

@@ -1,6 +1,7 @@
 export * from './activity';
 export * from './base';
 export * from './bmp';
+export * from './choices';
 export * from './complaint';
 export * from './contact';
 export * from './fields';
@@ -9,6 +10,8 @@ export * from './geometry';
 export * from './inspection';
 export * from './organization';
 export * from './photo';
+export * from './photo-file';
+export * from './predicates';
 export * from './project';
 export * from './resource-names';
 export * from './template';

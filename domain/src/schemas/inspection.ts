@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Timestamp } from '../dates';
 import type { BaseRecord } from './base';
+import { ANSWERS, INSPECTION_RESULTS, INSPECTION_STATUSES, VISIT_TYPES } from './choices';
 import {
   MAX_TEXT_LENGTH,
   allowBlank,
@@ -16,13 +17,6 @@ import {
 } from './fields';
 import { projectIdSchema } from './project';
 import { checklistKeySchema } from './template';
-
-export const ANSWERS = ['pass', 'fail', 'na'] as const;
-export type Answer = (typeof ANSWERS)[number];
-export const INSPECTION_RESULTS = ['compliant', 'minor_issues', 'non_compliant'] as const;
-export type InspectionResult = (typeof INSPECTION_RESULTS)[number];
-export const INSPECTION_STATUSES = ['draft', 'submitted'] as const;
-export const VISIT_TYPES = ['routine', 'after_rain', 'follow_up', 'complaint', 'final'] as const;
 
 const checklistResponseSchema = z.object({
   key: checklistKeySchema,
@@ -123,15 +117,4 @@ export interface PreviousSubmission extends InspectionContent {
 
 export interface Inspection extends BaseRecord, InspectionContent {
   previousSubmissions: PreviousSubmission[];
-}
-
-export function wasEverSubmitted(inspection: Inspection): boolean {
-  return inspection.status === 'submitted' || inspection.previousSubmissions.length > 0;
-}
-
-/** Whether the visit counts as an inspection of its site and BMPs. */
-export function isCompletedInspection(
-  inspection: Pick<Inspection, 'status' | 'siteInaccessible'>,
-): boolean {
-  return inspection.status === 'submitted' && !inspection.siteInaccessible;
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { isTimeZone } from '../dates';
 import type { BaseRecord } from './base';
+import { ROLES } from './choices';
 import {
   allowBlank,
   createIntegerSchema,
@@ -8,9 +9,6 @@ import {
   createTextSchema,
   intervalDaysSchema,
 } from './fields';
-
-export const ROLES = ['admin', 'reviewer', 'inspector'] as const;
-export type Role = (typeof ROLES)[number];
 
 export const userSchema = z.object({
   displayName: createRequiredTextSchema('Enter a name.'),

@@ -8,8 +8,7 @@ import {
   idSchema,
   timestampSchema,
 } from './fields';
-
-export const MAX_UPLOAD_BYTES = 100 * 1024 * 1024;
+import { PHOTO_URL_PREFIX } from './photo-file';
 
 const PHOTO_PARENT_TYPES = ['inspection', 'work_item', 'complaint', 'plan'] as const;
 export type PhotoParentType = (typeof PHOTO_PARENT_TYPES)[number];
@@ -41,13 +40,6 @@ export interface PhotoRecord extends BaseRecord, z.output<typeof photoRecordSche
   takenAt: Timestamp;
   url: string | null;
   contentType: string | null;
-}
-
-const PHOTO_URL_PREFIX = '/photos/';
-
-/** The URL is known before the upload, so a submittal saved offline can already list it. */
-export function getPhotoUrl(photoId: string): string {
-  return PHOTO_URL_PREFIX + photoId;
 }
 
 /** The inverse of `getPhotoUrl`. Returns `null` for any other URL. */

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import type { CalendarDate } from '../dates';
 import type { BaseRecord } from './base';
+import { PROJECT_STATUSES, SUBMITTAL_DECISIONS } from './choices';
+import type { ProjectStatus } from './choices';
 import {
   MAX_TEXT_LENGTH,
   acresSchema,
@@ -16,17 +18,6 @@ import {
   optionalIdSchema,
 } from './fields';
 import { optionalAreaSchema, optionalPointSchema } from './geometry';
-
-export const PROJECT_STATUSES = [
-  'submitted',
-  'in_review',
-  'approved',
-  'active_construction',
-  'stabilized',
-  'post_construction',
-  'closed',
-] as const;
-export type ProjectStatus = (typeof PROJECT_STATUSES)[number];
 
 export const projectIdSchema = createIdSchema('Choose a project.');
 
@@ -52,8 +43,6 @@ export interface Project extends BaseRecord, z.output<typeof projectSchema> {
   statusHistory: { status: ProjectStatus; date: CalendarDate }[];
   lastInspectedDate: CalendarDate | null;
 }
-
-export const SUBMITTAL_DECISIONS = ['pending', 'approved', 'revisions_required', 'denied'] as const;
 
 export const submittalSchema = z.object({
   projectId: projectIdSchema,

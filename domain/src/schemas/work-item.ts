@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import type { CalendarDate, Timestamp } from '../dates';
+import type { Timestamp } from '../dates';
 import type { BaseRecord } from './base';
+import { WORK_ITEM_STATUSES } from './choices';
 import {
   MAX_TEXT_LENGTH,
   allowBlank,
@@ -10,10 +11,6 @@ import {
 } from './fields';
 import { projectIdSchema } from './project';
 import { checklistKeySchema } from './template';
-
-export const WORK_ITEM_STATUSES = ['open', 'in_progress', 'done', 'verified'] as const;
-export type WorkItemStatus = (typeof WORK_ITEM_STATUSES)[number];
-export const OPEN_WORK_ITEM_STATUSES: readonly WorkItemStatus[] = ['open', 'in_progress'];
 
 export const workItemSchema = z.object({
   projectId: projectIdSchema,
@@ -29,12 +26,4 @@ export const workItemSchema = z.object({
 
 export interface WorkItem extends BaseRecord, z.output<typeof workItemSchema> {
   closedAt: Timestamp | null;
-}
-
-export function isWorkItemOpen(workItem: Pick<WorkItem, 'status'>): boolean {
-  return OPEN_WORK_ITEM_STATUSES.includes(workItem.status);
-}
-
-export function isWorkItemOverdue(workItem: WorkItem, today: CalendarDate): boolean {
-  return isWorkItemOpen(workItem) && workItem.dueDate < today;
 }

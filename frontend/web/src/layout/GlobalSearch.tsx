@@ -1,4 +1,4 @@
-import { getDefinition } from '@siltline/domain/resources';
+import { getMetadata } from '@siltline/domain/resources';
 import type { RecordLink } from '@siltline/domain/schemas';
 import { capitalizeText, joinDetails } from '@siltline/domain/text';
 import { useEffect, useRef, useState } from 'react';
@@ -39,7 +39,7 @@ export function GlobalSearch(): ReactElement {
   const options = (page?.items ?? []).map(({ resource, id, name, detail }) => ({
     id,
     label: name,
-    description: joinDetails(capitalizeText(getDefinition(resource).label), detail),
+    description: joinDetails(capitalizeText(getMetadata(resource).label), detail),
     path: getRecordPath(resource, id),
   }));
 

@@ -1,4 +1,4 @@
-import { getDefinition } from '@siltline/domain/resources';
+import { getMetadata } from '@siltline/domain/resources';
 import type { ResourceName } from '@siltline/domain/schemas';
 import type { ReactElement } from 'react';
 import { Button } from '../ui/Button';
@@ -73,6 +73,6 @@ export function RecordFormDialog<Name extends ResourceName>({
       return onSaved?.(savedRecord);
     },
   });
-  const defaultTitle = `${record ? 'Edit' : 'New'} ${getDefinition(resource).label}`;
+  const defaultTitle = `${record ? 'Edit' : 'New'} ${getMetadata(resource).label}`;
   return <FormDialog form={form} title={title ?? defaultTitle} {...dialogProps} />;
 }

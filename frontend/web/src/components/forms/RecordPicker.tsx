@@ -5,12 +5,18 @@ import { useState } from 'react';
 import type { ComponentProps, ReactElement } from 'react';
 import { useRecord, useRecordList } from '../data/queries';
 import { useSearchText, describeSearchStatus } from '../data/search';
-import { getNameField, getRecordName, getRecordSubtitle } from '../records/record-names';
+import { getRecordName, getRecordSubtitle } from '../records/record-names';
 import { Combobox } from '../ui/Combobox';
 import type { ComboboxOption } from '../ui/Combobox';
 
+const NAME_FIELDS = ['name', 'displayName', 'landUse'];
 const OPTION_LIMIT = 20;
 const CREATE_OPTION_ID = 'create';
+
+/** The field that sorts a list of `resource` by name, or by age when its records have none. */
+function getNameField(resource: ResourceName): string {
+  return NAME_FIELDS.find((field) => field in getDefinition(resource).schema.shape) ?? 'createdAt';
+}
 
 export interface RecordPickerProps {
   resource: ResourceName;

@@ -1,4 +1,4 @@
-import { getDefinition } from '@siltline/domain/resources';
+import { getMetadata } from '@siltline/domain/resources';
 import type { ResourceName, ViewOf } from '@siltline/domain/schemas';
 import { capitalizeText } from '@siltline/domain/text';
 import type { ReactNode } from 'react';
@@ -26,7 +26,7 @@ export function DeleteRecordButton<Name extends ResourceName>({
   redirectPath,
   ...styleProps
 }: DeleteRecordButtonProps<Name>): ReactNode {
-  const { label } = getDefinition(resource);
+  const { label } = getMetadata(resource);
   const { deleteRecord } = useRecordMutations(resource);
   const navigate = useNavigate();
   const showToast = useToast();

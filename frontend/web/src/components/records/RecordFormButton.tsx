@@ -1,4 +1,4 @@
-import { getDefinition } from '@siltline/domain/resources';
+import { getMetadata } from '@siltline/domain/resources';
 import type { ResourceName } from '@siltline/domain/schemas';
 import { lazy, useEffect } from 'react';
 import type { ReactNode } from 'react';
@@ -54,7 +54,7 @@ export function RecordFormButton<Name extends ResourceName>({
 
   return (
     <DialogButton
-      label={label ?? (record ? 'Edit' : `New ${getDefinition(resource).label}`)}
+      label={label ?? (record ? 'Edit' : `New ${getMetadata(resource).label}`)}
       icon={icon ?? (record ? IoCreateOutline : IoAddOutline)}
       isInitiallyOpen={isEditRequested}
       {...{ variant, size, className }}

@@ -1,4 +1,4 @@
-import { getDefinition } from '@siltline/domain/resources';
+import { getMetadata } from '@siltline/domain/resources';
 import type { RecordLink } from '@siltline/domain/schemas';
 import { capitalizeText } from '@siltline/domain/text';
 import type { ReactNode } from 'react';
@@ -17,7 +17,7 @@ export function RecordLinkList({ records }: { records: readonly RecordLink[] }):
             className="flex items-center gap-3 px-3 py-2.5 text-secondary hover:bg-input focus-visible:-outline-offset-2"
           >
             <span className="min-w-0 flex-1 font-medium text-primary">{name}</span>
-            <span className="text-caption">{capitalizeText(getDefinition(resource).label)}</span>
+            <span className="text-caption">{capitalizeText(getMetadata(resource).label)}</span>
             <IoChevronForwardOutline aria-hidden />
           </Link>
         </li>

@@ -1,4 +1,4 @@
-import { getDefinition } from '@siltline/domain/resources';
+import { getMetadata } from '@siltline/domain/resources';
 import type { ChargeType } from '@siltline/domain/schemas';
 import { capitalizeText } from '@siltline/domain/text';
 import type { ReactElement } from 'react';
@@ -38,7 +38,7 @@ function ChargeTypeFormButton(props: ChargeTypeProps & { record?: ChargeType }):
 }
 
 function ChargeTypesCard({ resource }: ChargeTypeProps): ReactElement {
-  const label = `${getDefinition(resource).label}s`;
+  const label = `${getMetadata(resource).label}s`;
   const query = useAllRecords(resource);
   const columns: Column<ChargeType>[] = [
     { key: 'name', header: 'Name', className: 'font-semibold' },

@@ -1,6 +1,6 @@
 import { getImportDefinition } from '@siltline/domain/imports';
 import type { ImportResource, ImportResult } from '@siltline/domain/imports';
-import { getDefinition } from '@siltline/domain/resources';
+import { getMetadata } from '@siltline/domain/resources';
 import type { ResourceName } from '@siltline/domain/schemas';
 import { formatCount, formatFieldName, formatList, groupDigits } from '@siltline/domain/text';
 import type { ReactElement } from 'react';
@@ -66,7 +66,7 @@ export function ImportSummary({ title, resource, result }: ImportSummaryProps): 
         if (!names || !lookup) return null;
         return (
           <Notice key={name} className="mt-3">
-            {formatCount(names.length, `new ${getDefinition(lookup.resource).label}`)}:{' '}
+            {formatCount(names.length, `new ${getMetadata(lookup.resource).label}`)}:{' '}
             {formatList(names, 5)}. {FOLLOW_UPS[lookup.resource]}
           </Notice>
         );

@@ -1,6 +1,6 @@
 import { findChoice, toMatchKey } from '@siltline/domain/imports';
 import type { ColumnSummary, ImportField, Lookup } from '@siltline/domain/imports';
-import { getDefinition } from '@siltline/domain/resources';
+import { getMetadata } from '@siltline/domain/resources';
 import { getFieldValue } from '@siltline/domain/schemas';
 import { createEnumOptions } from '@siltline/domain/text';
 import type { ReactElement } from 'react';
@@ -16,7 +16,7 @@ export interface ValueMappingProps extends DraftProps {
 type LookupProps = ValueMappingProps & { lookup: Lookup };
 
 function CreateMissingOption({ draft, field, lookup, onOptionsChange }: LookupProps): ReactElement {
-  const { label } = getDefinition(lookup.resource);
+  const { label } = getMetadata(lookup.resource);
   const { createMissing } = draft.options;
   if (!useCanWrite(lookup.resource, 'create')) {
     return <p className="text-secondary">Only an administrator can add a {label}.</p>;

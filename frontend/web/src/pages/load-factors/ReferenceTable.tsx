@@ -1,6 +1,6 @@
 import { POLLUTANTS, formatQuantity } from '@siltline/domain/loads';
 import type { Pollutant } from '@siltline/domain/loads';
-import { getDefinition } from '@siltline/domain/resources';
+import { getMetadata } from '@siltline/domain/resources';
 import type { ResourceName, ViewOf } from '@siltline/domain/schemas';
 import { formatCount } from '@siltline/domain/text';
 import type { ComponentType, ReactElement } from 'react';
@@ -47,7 +47,7 @@ export function ReferenceTable<Name extends ResourceName>({
   emptyState,
   FormButton,
 }: ReferenceTableProps<Name>): ReactElement {
-  const { label } = getDefinition(resource);
+  const { label } = getMetadata(resource);
   const query = useAllRecords(resource);
   const canWrite = useCanWrite(resource, 'update');
   const actionsColumn: Column<ViewOf<Name>> = {
