@@ -9,11 +9,12 @@ import type { PhotoRecord } from '@siltline/domain/schemas';
 import { ZipFile } from 'yazl';
 import type { Actor } from '../auth/actor';
 import { Database } from '../database/database';
+import { readPages, readRecordPages } from '../database/record-pages';
+import type { RowSelection } from '../database/record-pages';
 import type { RecordStore } from '../database/record-store';
 import { formatTimestampSql, sql } from '../database/sql';
 import { PhotoStorage } from '../photos/photo-storage';
 import { ExportsService } from './exports.service';
-import { readPages, readRecordPages } from './record-pages';
 
 type StoredFile = Pick<PhotoRecord, 'id' | 'fileName' | 'contentType'>;
 type AddEntry = (
@@ -22,14 +23,17 @@ type AddEntry = (
   options?: { compress: boolean },
 ) => Promise<void>;
 
-const HISTORY_QUERY = sql`
-  SELECT id, resource, record_id AS "recordId", changed_by AS "changedBy",
-    ${formatTimestampSql(sql`changed_at`)} AS "changedAt", previous_values AS "previousValues"
-  FROM record_history record WHERE TRUE`;
-const SNAPSHOTS_QUERY = sql`
-  SELECT id, name, report_type AS "reportType", query, result, created_by AS "createdBy",
-    ${formatTimestampSql(sql`created_at`)} AS "createdAt"
-  FROM report_snapshots record WHERE TRUE`;
+const HISTORY: RowSelection = {
+  table: sql`record_history`,
+  selectList: sql`id, resource, record_id AS "recordId", changed_by AS "changedBy",
+    ${formatTimestampSql(sql`changed_at`)} AS "changedAt", previous_values AS "previousValues"`,
+};
+const SNAPSHOTS: RowSelection = {
+  table: sql`report_snapshots`,
+  selectList: sql`id, name, report_type AS "reportType", query, result, created_by AS "createdBy",
+    ${formatTimestampSql(sql`created_at`)} AS "createdAt"`,
+  pageSize: 1,
+};
 
 async function* formatJsonLines(pages: AsyncIterable<object[]>): AsyncGenerator<string> {
   for await (const rows of pages) yield rows.map((row) => `${JSON.stringify(row)}\n`).join('');
@@ -83,11 +87,8 @@ export class ArchiveService {
         formatJsonLines(readRecordPages(store, { resource })),
       );
     }
-    await addEntry('records/history.jsonl', formatJsonLines(readPages(store, HISTORY_QUERY)));
-    await addEntry(
-      'records/report-snapshots.jsonl',
-      formatJsonLines(readPages(store, SNAPSHOTS_QUERY, 1)),
-    );
+    await addEntry('records/history.jsonl', formatJsonLines(readPages(store, HISTORY)));
+    await addEntry('records/report-snapshots.jsonl', formatJsonLines(readPages(store, SNAPSHOTS)));
     return store.listFields(
       'photo-records',
       ['id', 'fileName', 'contentType'],

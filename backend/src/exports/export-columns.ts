@@ -7,13 +7,11 @@ import type { CsvCell } from '../csv/format-csv';
 import type { RecordColumn } from '../database/record-tables';
 import { TARGETS_BY_FIELD } from '../records/display-names';
 import { LIST_SEPARATOR, formatHeader, formatValue, selectTextFormatter } from './cell-formats';
+import type { ReferenceLabel } from './reference-labels';
 
 export interface ExportBatch {
   items: object[];
-  /** By record id. */
-  names: Record<string, string>;
-  /** By project id. */
-  permitNumbers: Record<string, string>;
+  labelsById: ReadonlyMap<string, ReferenceLabel>;
 }
 
 export interface ExportColumn {
@@ -73,12 +71,16 @@ function createReferenceColumns(field: string): ExportColumn[] {
 
   const columns: ExportColumn[] = [];
   if (target)
-    columns.push({ key: `${key}Name`, header, getValue: joinValues((id, { names }) => names[id]) });
+    columns.push({
+      key: `${key}Name`,
+      header,
+      getValue: joinValues((id, { labelsById }) => labelsById.get(id)?.name),
+    });
   if (target === 'projects') {
     columns.push({
       key: `${key}PermitNo`,
       header: `${header} permit number`,
-      getValue: joinValues((id, { permitNumbers }) => permitNumbers[id]),
+      getValue: joinValues((id, { labelsById }) => labelsById.get(id)?.permitNo),
     });
   }
   return [...columns, { key: field, header: `${header} ID`, getValue: joinValues((id) => id) }];

@@ -4,10 +4,11 @@ import type { ResourceName } from '@siltline/domain/schemas';
 import type { Actor } from '../auth/actor';
 import { formatCsv, formatCsvRows } from '../csv/format-csv';
 import { Database } from '../database/database';
-import { sql } from '../database/sql';
 import { RecordListService } from '../records/record-list.service';
 import { isExported, listExportColumns } from './export-columns';
 import type { ExportBatch, ExportColumn } from './export-columns';
+import { loadMissingLabels } from './reference-labels';
+import type { ReferenceLabel } from './reference-labels';
 
 /**
  * `listQuery` is the query of `GET /:resource`. The first chunk of a file is yielded only after
@@ -77,21 +78,13 @@ export class ExportsService {
     listQuery: object,
   ): AsyncGenerator<ExportBatch> {
     const store = this.database.getRecordStore(actor.organizationId);
-    for await (const { items, names } of this.recordLists.streamRecords(
-      actor,
-      resource,
-      listQuery,
-      store.catalog[resource].filter(isExported),
-    )) {
-      const projects = await store.listFields(
-        'projects',
-        ['id', 'permitNo'],
-        sql`record.id = ANY(${Object.keys(names)}::uuid[])`,
-      );
-      const permitNumbers = Object.fromEntries(projects.map(({ id, permitNo }) => [id, permitNo]));
+    const columns = store.catalog[resource].filter(isExported);
+    const labelsById = new Map<string, ReferenceLabel>();
+    for await (const views of this.recordLists.streamRecords(actor, resource, listQuery, columns)) {
       // `updatedSince` also selects deleted records.
-      const liveItems = items.filter((record) => !record.deletedAt);
-      if (liveItems.length > 0) yield { items: liveItems, names, permitNumbers };
+      const items = views.filter((record) => !record.deletedAt);
+      await loadMissingLabels(store, items, labelsById);
+      if (items.length > 0) yield { items, labelsById };
     }
   }
 }

@@ -5,20 +5,18 @@ import type { MemoryRepository } from '@siltline/domain/repository';
 import { getFieldValue } from '@siltline/domain/schemas';
 import type { ResourceName } from '@siltline/domain/schemas';
 import { splitIntoBatches } from '../database/batches';
+import { readRecordPages } from '../database/record-pages';
+import type { RecordSelection } from '../database/record-pages';
 import type { RecordStore } from '../database/record-store';
 import { getColumnName } from '../database/record-tables';
 import { empty, join, sql } from '../database/sql';
 import type { Sql } from '../database/sql';
-import { readRecordPages } from '../exports/record-pages';
-import type { RecordSelection } from '../exports/record-pages';
 
 const ID_BATCH_SIZE = 1000;
 // The cost of a GIN index scan grows with the square of its key count.
 const MAX_GIN_KEY_COUNT = 500;
 /** ASCII words between single spaces, without a leading apostrophe. `toMatchKey` only lowercases these. */
 const PLAIN_TEXT_PATTERN = /^([!-&(-~][!-~]*( [!-~]+)*)?$/;
-// A costly condition runs once this way.
-const SINGLE_PAGE_SIZE = Number.MAX_SAFE_INTEGER;
 
 /** What the write rules read when the records with `ids` change, beyond what the rows refer to. */
 const RULE_INPUTS: Partial<Record<ImportResource, (ids: string[]) => RecordSelection[]>> = {
@@ -31,7 +29,6 @@ const RULE_INPUTS: Partial<Record<ImportResource, (ids: string[]) => RecordSelec
         WHERE bmp_id = ANY(${ids}::uuid[]) AND status = 'submitted' AND NOT site_inaccessible
           ${ids.length <= MAX_GIN_KEY_COUNT ? sql`AND bmp_ids && ${ids}::uuid[]` : empty}
         ORDER BY bmp_id, date DESC))`,
-      pageSize: SINGLE_PAGE_SIZE,
     },
   ],
   projects: (ids) => [
@@ -80,7 +77,6 @@ async function scanRecordKeys(
     resource,
     fields: filter.keyFields.concat('deletedAt', linkField?.name ?? []),
     condition: join([linkCondition, ...listKeyConditions(filter)], ' OR '),
-    pageSize: SINGLE_PAGE_SIZE,
   };
   const ids: string[] = [];
   for await (const records of readRecordPages(store, selection)) {

@@ -11,8 +11,8 @@ import { z } from 'zod';
 import { getColumnName, getTableName } from '../database/record-tables';
 import { empty, join, raw, sql } from '../database/sql';
 import type { Sql } from '../database/sql';
-import { TARGETS_BY_FIELD } from './display-names';
-import { buildSearchCondition, findNameField } from './text-search';
+import { NAME_FIELDS, TARGETS_BY_FIELD } from './display-names';
+import { buildSearchCondition } from './text-search';
 import { findViewField } from './views';
 import type { ReadContext } from './views';
 
@@ -94,7 +94,7 @@ function buildOrder(context: ReadContext, sort: string): { targetJoin: Sql; orde
 
   const { expression, type, isNullable } = viewField;
   const target = type === 'uuid' ? TARGETS_BY_FIELD.get(field) : undefined;
-  const nameField = target && findNameField(target);
+  const nameField = target && NAME_FIELDS[target]?.[0];
   // NULLS LAST on a column without nulls would keep PostgreSQL from reading its index backward.
   const suffix = sql`${direction} ${isNullable ? sql`NULLS LAST` : empty}, record.id ${direction}`;
   if (target && nameField) {

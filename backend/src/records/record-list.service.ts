@@ -3,8 +3,8 @@ import type { ListResponse } from '@siltline/domain/api';
 import { parseInput } from '@siltline/domain/errors';
 import type { RecordOf, ResourceName, ViewOf } from '@siltline/domain/schemas';
 import type { Actor } from '../auth/actor';
-import { splitIntoBatches } from '../database/batches';
 import { Database } from '../database/database';
+import { readBatches } from '../database/read-batches';
 import { buildSelectList, getTableName } from '../database/record-tables';
 import type { RecordColumn } from '../database/record-tables';
 import { sql } from '../database/sql';
@@ -16,11 +16,6 @@ import { createViews } from './views';
 import type { ReadContext } from './views';
 
 const STREAM_BATCH_SIZE = 500;
-
-export interface RecordBatch<Name extends ResourceName> {
-  items: ViewOf<Name>[];
-  names: Record<string, string>;
-}
 
 /** Reads the records in the order of `idArray`, a `uuid[]` expression. */
 function selectRecords<Name extends ResourceName>(
@@ -77,21 +72,17 @@ export class RecordListService {
    * Yields `columns` of every match, ignoring `limit` and `offset`. It holds no connection between
    * batches.
    */
-  async *streamRecords<Name extends ResourceName>(
+  streamRecords<Name extends ResourceName>(
     { organizationId, today }: Actor,
     resource: Name,
     rawQuery: unknown,
     columns: RecordColumn[],
-  ): AsyncGenerator<RecordBatch<Name>> {
+  ): AsyncGenerator<ViewOf<Name>[]> {
     const query = parseInput(listQuerySchema, rawQuery);
     const store = this.database.getRecordStore(organizationId);
     const context = { store, resource, today };
-    const rows = await store.client.queryRawRows<{ id: string }>(buildIdQuery(context, query));
-    for (const batch of splitIntoBatches(rows, STREAM_BATCH_SIZE)) {
-      const idArray = sql`${batch.map((row) => row.id)}::uuid[]`;
-      const records = await selectRecords(context, idArray, columns);
-      const items = await createViews(context, records);
-      yield { items, names: await loadDisplayNames(store, items) };
-    }
+    return readBatches(store.client, buildIdQuery(context, query), STREAM_BATCH_SIZE, async (ids) =>
+      createViews(context, await selectRecords(context, sql`${ids}::uuid[]`, columns)),
+    );
   }
 }

@@ -2,20 +2,9 @@ import type { FieldOf, ResourceName } from '@siltline/domain/schemas';
 import { getColumnName, getTableName } from '../database/record-tables';
 import { join, sql } from '../database/sql';
 import type { Sql } from '../database/sql';
-import { TARGETS_BY_FIELD } from './display-names';
+import { NAME_FIELDS, TARGETS_BY_FIELD } from './display-names';
 
 const MAX_SEARCH_WORD_COUNT = 10;
-
-/** The fields that identify a record to which others refer. The first one orders such records. */
-const NAME_FIELDS: { [Name in ResourceName]?: FieldOf<Name>[] } = {
-  users: ['displayName'],
-  'bmp-types': ['name'],
-  watersheds: ['name'],
-  templates: ['name'],
-  contacts: ['name'],
-  projects: ['name', 'permitNo'],
-  bmps: ['name'],
-};
 
 /** An id field matches through the `NAME_FIELDS` of its target. */
 const SEARCH_FIELDS: { [Name in ResourceName]: FieldOf<Name>[] } = {
@@ -72,8 +61,4 @@ export function buildSearchCondition(
     words.map((word) => buildWordMatch(organizationId, resource, word)),
     ' AND ',
   );
-}
-
-export function findNameField(resource: ResourceName): string | undefined {
-  return NAME_FIELDS[resource]?.[0];
 }

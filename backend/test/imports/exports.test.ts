@@ -1,7 +1,7 @@
 import { RESOURCE_NAMES } from '@siltline/domain/resources';
 import Papa from 'papaparse';
 import { createOrganization } from '../harness';
-import { createImportOrganization, downloadFile, postFile } from './harness';
+import { BMP_OPTIONS, createImportOrganization, downloadFile, postFile } from './harness';
 
 const POINT = { type: 'Point', coordinates: [-77.01074559123457, 38.81494597] };
 const POLYGON = {
@@ -109,6 +109,22 @@ describe('GET /exports/:resource', () => {
     });
 
     expect(data.map((row) => row['Permit number'])).toEqual(['SW-1', "'-007"]);
+  });
+
+  it('keeps the order and the names of a table that spans several batches', async () => {
+    const { admin } = await createImportOrganization();
+    const acres = Array.from({ length: 2001 }, (_, index) => 2001 - index);
+    const lines = acres.map((value) => `B${value},Pond,${value},P-${Math.floor(value / 300)}`);
+    await postFile(admin, ['ID,BMP name,Area,Permit', ...lines].join('\n'), {
+      columnMappings: { ...BMP_OPTIONS.columnMappings, permitNo: 'Permit' },
+      createMissing: ['permitNo'],
+    });
+
+    const { data } = await downloadRows(admin, 'bmps', { sort: '-drainageAcres' });
+
+    expect(data.map((row) => [row['External ID'], row['Project permit number']])).toEqual(
+      acres.map((value) => [`B${value}`, `P-${Math.floor(value / 300)}`]),
+    );
   });
 
   it("gives every table distinct headers, and none of another organization's rows", async () => {

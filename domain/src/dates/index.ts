@@ -19,11 +19,37 @@ export function setOffsetLookup(lookup: OffsetLookup): void {
   getOffsetMinutes = lookup;
 }
 
+function formatWallClockTime(instantMs: number, offsetMinutes: number): string {
+  return new Date(instantMs + offsetMinutes * millisecondsInMinute).toISOString().slice(0, 16);
+}
+
 /** Returns the wall-clock time of `instant` in `timeZone` as `YYYY-MM-DDTHH:mm`. */
 export function getLocalDateTime(instant: Timestamp, timeZone: string): string {
   const date = new Date(instant);
-  const offsetMs = getOffsetMinutes(timeZone, date) * millisecondsInMinute;
-  return new Date(date.getTime() + offsetMs).toISOString().slice(0, 16);
+  return formatWallClockTime(date.getTime(), getOffsetMinutes(timeZone, date));
+}
+
+/** `getLocalDateTime` for many instants. It looks up one offset a day, because a lookup is slow. */
+export function createLocalTimeConverter(timeZone: string): (instant: Timestamp) => string {
+  const offsetsByDayIndex = new Map<number, number>();
+
+  function getMidnightOffset(dayIndex: number): number {
+    const offsetMinutes =
+      offsetsByDayIndex.get(dayIndex) ??
+      getOffsetMinutes(timeZone, new Date(dayIndex * millisecondsInDay));
+    offsetsByDayIndex.set(dayIndex, offsetMinutes);
+    return offsetMinutes;
+  }
+
+  return (instant) => {
+    const instantMs = Date.parse(instant);
+    const dayIndex = Math.floor(instantMs / millisecondsInDay);
+    const offsetMinutes = getMidnightOffset(dayIndex);
+    const hasOffsetChange = offsetMinutes !== getMidnightOffset(dayIndex + 1);
+    return hasOffsetChange
+      ? getLocalDateTime(instant, timeZone)
+      : formatWallClockTime(instantMs, offsetMinutes);
+  };
 }
 
 export function getLocalDate(instant: Timestamp, timeZone: string): CalendarDate {
