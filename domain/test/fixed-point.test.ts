@@ -13,6 +13,19 @@ describe('fixed-point amounts', () => {
     fc.assert(property, { seed: 6 });
   });
 
+  it('convert a number of any magnitude to its first 40 decimal places', () => {
+    const property = fc.property(fc.double({ noNaN: true, noDefaultInfinity: true }), (value) => {
+      const expected = new Big(value).round(40, Big.roundDown);
+
+      expect(toDecimal(toFixedPoint(value)).minus(expected).toNumber()).toBe(0);
+    });
+    fc.assert(property, { seed: 7, examples: [[1e-7], [-0.05], [1.25e21], [1.2345e-38]] });
+  });
+
+  it('refuse a number that is not finite', () => {
+    expect(() => toFixedPoint(Number.NaN)).toThrow('value must be finite, but is NaN');
+  });
+
   it.each([
     [1.05, 1.1],
     [1.0499999999999998, 1],

@@ -3,8 +3,8 @@ import { mapPollutants, multiplyFixedPoint } from '../loads';
 import type { PollutantAmounts } from '../loads';
 import { isRemovedBy } from '../maintenance/flags';
 import type { Bmp } from '../schemas';
-import { NO_CREDIT, addKnownAmounts } from './amounts';
-import type { KnownAmounts } from './amounts';
+import { NO_CREDIT, addKnownAmounts, addToTotals, createTotals } from './amounts';
+import type { KnownAmounts, PollutantTotals } from './amounts';
 import type { DrainageNetwork, DrainageNode, RoutingInputs } from './network';
 
 export interface RoutedLoads {
@@ -34,12 +34,12 @@ function calculateSeriesCredit(
   });
 }
 
-/** Passes loads down `network`. Only BMPs that `isWorking` accepts remove any. */
-export function routeLoads<Inputs extends RoutingInputs>(
+/** Passes loads down `network`. Only BMPs that `isWorking` accepts remove any, and get a credit. */
+function visitCredits<Inputs extends RoutingInputs>(
   network: DrainageNetwork<Inputs>,
   isWorking: (bmp: Inputs) => boolean,
-): RoutedLoads {
-  const creditsByBmpId: RoutedLoads['creditsByBmpId'] = new Map();
+  onCredit: (bmp: Inputs, creditLb: PollutantAmounts) => void,
+): RoutedLoads['upstreamCreditsByNode'] {
   const upstreamCreditsByNode: RoutedLoads['upstreamCreditsByNode'] = new Map();
 
   function addUpstreamCredit(node: DrainageNode<Inputs> | null, creditLb: PollutantAmounts): void {
@@ -53,10 +53,35 @@ export function routeLoads<Inputs extends RoutingInputs>(
     if (upstreamLb) addUpstreamCredit(node.downstream, upstreamLb);
     if (!isWorking(node.bmp)) continue;
     const creditLb = upstreamLb ? calculateSeriesCredit(node, upstreamLb) : node.loadLb;
-    creditsByBmpId.set(node.bmp.id, creditLb);
+    onCredit(node.bmp, creditLb);
     addUpstreamCredit(node.downstream, creditLb);
   }
+  return upstreamCreditsByNode;
+}
+
+/** The credits in `network` when only the BMPs that `isWorking` accepts remove any load. */
+export function routeLoads<Inputs extends RoutingInputs>(
+  network: DrainageNetwork<Inputs>,
+  isWorking: (bmp: Inputs) => boolean,
+): RoutedLoads {
+  const creditsByBmpId: RoutedLoads['creditsByBmpId'] = new Map();
+  const upstreamCreditsByNode = visitCredits(network, isWorking, (bmp, creditLb) =>
+    creditsByBmpId.set(bmp.id, creditLb),
+  );
   return { creditsByBmpId, upstreamCreditsByNode };
+}
+
+/** The total of the credits of `routeLoads`, over the BMPs that `isCounted` accepts. */
+export function sumCredits<Inputs extends RoutingInputs>(
+  network: DrainageNetwork<Inputs>,
+  isWorking: (bmp: Inputs) => boolean,
+  isCounted: (bmp: Inputs) => boolean = () => true,
+): PollutantTotals {
+  const totals = createTotals();
+  visitCredits(network, isWorking, (bmp, creditLb) => {
+    if (isCounted(bmp)) addToTotals(totals, creditLb);
+  });
+  return totals;
 }
 
 /** The credit of each BMP that is in service on `date`, by BMP id. */

@@ -1,9 +1,9 @@
 import type { CalendarDate } from '../dates';
 import { ONE, mapPollutants, multiplyFixedPoint } from '../loads';
 import type { FixedPoint, Pollutant, PollutantAmounts } from '../loads';
-import { subtractAmounts, sumLoads } from './amounts';
+import { subtractAmounts } from './amounts';
 import type { KnownAmounts } from './amounts';
-import { calculateCredits, isInService, routeLoads } from './credits';
+import { isInService, routeLoads, sumCredits } from './credits';
 import type { RoutedLoads } from './credits';
 import type { DrainageNetwork, DrainageNode } from './network';
 
@@ -86,12 +86,8 @@ export function calculateGroupCreditAtRisk(
   date: CalendarDate,
   bmpIds: ReadonlySet<string>,
 ): KnownAmounts {
-  const { creditsByBmpId } = routeLoads(
-    network,
-    (bmp) => isInService(bmp, date) && !bmpIds.has(bmp.id),
-  );
   return subtractAmounts(
-    sumLoads(calculateCredits(network, date).values()).totalLb,
-    sumLoads(creditsByBmpId.values()).totalLb,
+    sumCredits(network, (bmp) => isInService(bmp, date)).totalLb,
+    sumCredits(network, (bmp) => isInService(bmp, date) && !bmpIds.has(bmp.id)).totalLb,
   );
 }

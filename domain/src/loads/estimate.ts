@@ -67,18 +67,16 @@ export function sumAdditionalAcres(area: Pick<DrainageArea, 'additionalLandUses'
 }
 
 /** The acres of each land use, the main one first. Empty when the drainage area is unknown. */
-export function splitDrainageArea(area: DrainageArea): { landUse: string | null; acres: Big }[] {
-  if (area.drainageAcres === null) return [];
-  const totalAcres = new Big(area.drainageAcres);
-  if (area.additionalLandUses.length === 0) return [{ landUse: area.landUse, acres: totalAcres }];
-  const remainingAcres = totalAcres.minus(sumAdditionalAcres(area));
-  const parts = area.additionalLandUses.map(({ landUse, acres }) => ({
-    landUse,
-    acres: new Big(acres),
-  }));
+export function splitDrainageArea(
+  area: DrainageArea,
+): readonly { landUse: string | null; acres: Big | number }[] {
+  const { drainageAcres, landUse, additionalLandUses } = area;
+  if (drainageAcres === null) return [];
+  if (additionalLandUses.length === 0) return [{ landUse, acres: drainageAcres }];
+  const remainingAcres = new Big(drainageAcres).minus(sumAdditionalAcres(area));
   return remainingAcres.gt(0)
-    ? [{ landUse: area.landUse, acres: remainingAcres }, ...parts]
-    : parts;
+    ? [{ landUse, acres: remainingAcres }, ...additionalLandUses]
+    : additionalLandUses;
 }
 
 function multiplyAmounts(first: FixedPoint | null, second: FixedPoint | null): FixedPoint | null {

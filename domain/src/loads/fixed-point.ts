@@ -8,14 +8,22 @@ export type FixedPoint = bigint;
 
 const DECIMAL_PLACES = 40;
 
+const powersOfTen: bigint[] = [];
+
 function getPowerOfTen(exponent: number): bigint {
-  return BigInt(`1${'0'.repeat(exponent)}`);
+  return (powersOfTen[exponent] ??= BigInt(`1${'0'.repeat(exponent)}`));
 }
 
 export const ONE: FixedPoint = getPowerOfTen(DECIMAL_PLACES);
 
+/** Reads a number as the decimal that it prints as. Drops the digits past the 40th decimal place. */
 export function toFixedPoint(value: Big | number): FixedPoint {
-  return BigInt(new Big(value).toFixed(DECIMAL_PLACES, Big.roundDown).replace('.', ''));
+  const match = /^(-?\d+)\.?(\d*)(?:e(.+))?$/.exec(value.toString());
+  if (!match) throw new RangeError(`value must be finite, but is ${value}`);
+  const [, integerDigits = '', fractionDigits = '', exponent = '0'] = match;
+  const digits = BigInt(integerDigits + fractionDigits);
+  const shift = DECIMAL_PLACES + Number(exponent) - fractionDigits.length;
+  return shift < 0 ? digits / getPowerOfTen(-shift) : digits * getPowerOfTen(shift);
 }
 
 export function toDecimal(value: FixedPoint): Big {

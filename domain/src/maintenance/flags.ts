@@ -21,6 +21,13 @@ export interface MaintenanceContext {
   openWorkItemCount: number;
 }
 
+/** A BMP's status and the counts that decide it. Both are 0 for a removed BMP. */
+export interface MaintenanceFlag {
+  status: BmpStatus;
+  overdueDayCount: number;
+  openWorkItemCount: number;
+}
+
 /** A BMP that is recorded as removed without a `removedDate` counts as removed on every date. */
 export function isRemovedBy(bmp: Pick<Bmp, 'status' | 'removedDate'>, date: CalendarDate): boolean {
   return bmp.removedDate === null ? bmp.status === 'removed' : bmp.removedDate <= date;
@@ -50,24 +57,29 @@ export function describeDaysUntilDue(daysUntilDue: number): string {
   return `Inspection due in ${formatCount(daysUntilDue, 'day')}`;
 }
 
-export function getMaintenanceState(
+export function getMaintenanceFlag(
   bmp: MaintenanceInputs,
   { factors, today, openWorkItemCount }: MaintenanceContext,
-): { status: BmpStatus; maintenanceReasons: string[] } {
+): MaintenanceFlag {
   if (bmp.status === 'removed' || isRemovedBy(bmp, today)) {
-    return { status: 'removed', maintenanceReasons: [] };
+    return { status: 'removed', overdueDayCount: 0, openWorkItemCount: 0 };
   }
+  const overdueDayCount = Math.max(0, -(countDaysUntilDue(bmp, factors, today) ?? 0));
+  const status = overdueDayCount > 0 || openWorkItemCount > 0 ? 'needs_maintenance' : bmp.status;
+  return { status, overdueDayCount, openWorkItemCount };
+}
+
+/** `getMaintenanceFlag` with its reasons as text. */
+export function getMaintenanceState(
+  bmp: MaintenanceInputs,
+  context: MaintenanceContext,
+): { status: BmpStatus; maintenanceReasons: string[] } {
+  const { status, overdueDayCount, openWorkItemCount } = getMaintenanceFlag(bmp, context);
   const maintenanceReasons: string[] = [];
-  const daysUntilDue = countDaysUntilDue(bmp, factors, today);
-  if (daysUntilDue !== null && daysUntilDue < 0) {
-    maintenanceReasons.push(describeDaysUntilDue(daysUntilDue));
-  }
+  if (overdueDayCount > 0) maintenanceReasons.push(describeDaysUntilDue(-overdueDayCount));
   if (openWorkItemCount > 0)
     maintenanceReasons.push(formatCount(openWorkItemCount, 'open work item'));
-  return {
-    status: maintenanceReasons.length > 0 ? 'needs_maintenance' : bmp.status,
-    maintenanceReasons,
-  };
+  return { status, maintenanceReasons };
 }
 
 export function createBmpView(bmp: Bmp, context: MaintenanceContext): BmpView {

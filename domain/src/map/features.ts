@@ -2,7 +2,7 @@ import type { CalendarDate } from '../dates';
 import { calculateAreaAcres } from '../geometry';
 import type { AreaGeometry, Geometry } from '../geometry';
 import { createLoadFactors } from '../loads';
-import { countOpenWorkItemsByBmpId, getMaintenanceState } from '../maintenance';
+import { countOpenWorkItemsByBmpId, getMaintenanceFlag } from '../maintenance';
 import type { Bmp, BmpType, Complaint, Project, WorkItem } from '../schemas';
 import { groupDigits, truncateText } from '../text';
 import { LAYER_DEFINITIONS } from './layers';
@@ -55,7 +55,7 @@ export function createMapFeatures(records: MapRecords, ids: ReadonlySet<string>)
 
   function getBmpStatus(bmp: Bmp): string {
     const openWorkItemCount = openWorkItemCounts.get(bmp.id) ?? 0;
-    return getMaintenanceState(bmp, { factors, today, openWorkItemCount }).status;
+    return getMaintenanceFlag(bmp, { factors, today, openWorkItemCount }).status;
   }
 
   return [

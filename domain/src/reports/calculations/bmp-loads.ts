@@ -9,10 +9,14 @@ import {
 import type { PollutantTotals } from '../../credits';
 import { POLLUTANTS, formatLoad, roundLoadLb } from '../../loads';
 import type { PollutantAmounts } from '../../loads';
-import { getMaintenanceState } from '../../maintenance';
 import { formatCount, formatList } from '../../text';
 import type { DateRange, ReportContext, ReportData, ReportRow } from '../types';
-import { createCellWriter, describeUnknownLoads, matchesFilters } from './inventory';
+import {
+  createCellWriter,
+  describeUnknownLoads,
+  getInventoryFlag,
+  matchesFilters,
+} from './inventory';
 import type { BmpInventory, InventoryBmp } from './inventory';
 import { createPartitionMapper, mergeInInventoryOrder } from './partitions';
 import type { Partition } from './partitions';
@@ -52,14 +56,13 @@ function calculatePartitionLoads(
 
   for (const { bmp, loadLb } of network) {
     if (!matchesFilters(bmp, parameters) || !isListed(bmp, parameters)) continue;
-    const { openWorkItemCount } = bmp;
     const row = {
       bmpId: bmp.id,
       bmpName: bmp.name,
       projectId: bmp.projectId,
       projectName: bmp.projectName,
       bmpTypeName: factors.bmpTypesById.get(bmp.bmpTypeId)?.name ?? null,
-      status: getMaintenanceState(bmp, { factors, today, openWorkItemCount }).status,
+      status: getInventoryFlag(bmp, factors, today).status,
       drainageAcres: bmp.drainageAcres,
       landUse: bmp.landUse,
       isInService: isInService(bmp, parameters.endDate),

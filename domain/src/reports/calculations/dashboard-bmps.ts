@@ -1,6 +1,11 @@
-import { calculateCredits, mergeTotals, sumLoads } from '../../credits';
+import {
+  NO_CREDIT,
+  calculateCreditsAtRisk,
+  isInService,
+  mergeTotals,
+  sumCredits,
+} from '../../credits';
 import type { PollutantTotals } from '../../credits';
-import type { CalendarDate } from '../../dates';
 import { POLLUTANTS } from '../../loads';
 import { getPollutantKey } from '../catalog';
 import { selectTopRepairs } from '../dashboard';
@@ -8,9 +13,10 @@ import type { Dashboard } from '../dashboard';
 import { getReportingYear } from '../ranges';
 import type { DateRange, ReportContext, ReportRow } from '../types';
 import { sumCounts } from './aggregate';
+import { getInventoryFlag } from './inventory';
 import type { BmpInventory, InventoryBmp } from './inventory';
 import { summarizeCredits } from './load-credits';
-import { findDueBmps } from './maintenance-due';
+import { addRiskCells, findDueBmps } from './maintenance-due';
 import { createPartitionMapper, mergeInInventoryOrder } from './partitions';
 import type { Partition } from './partitions';
 import { compareWithTargets } from './target-progress';
@@ -19,11 +25,11 @@ import type { WatershedCredits } from './watershed-credits';
 
 interface BmpSummary extends Pick<Dashboard, 'targets' | 'creditByYear' | 'repairs'> {
   flaggedCount: number;
-  /** The due date of each overdue inspection. */
-  overdueDates: CalendarDate[];
+  /** How many days late each overdue inspection is. */
+  overdueDayCounts: number[];
 }
 
-interface PartitionSummary extends Pick<BmpSummary, 'flaggedCount' | 'overdueDates'> {
+interface PartitionSummary extends Pick<BmpSummary, 'flaggedCount' | 'overdueDayCounts'> {
   yearTotals: PollutantTotals[];
   watershedCredits: WatershedCredits[];
   repairsByBmp: Map<InventoryBmp, ReportRow>;
@@ -60,18 +66,28 @@ function summarizePartition(
   partition: Partition,
   { context, years }: { context: ReportContext; years: ChartYear[] },
 ): PartitionSummary {
+  const { bmps, network, factors } = partition;
   const { today } = context;
-  const { rowsByBmp, flaggedIds } = findDueBmps(partition, context);
-  const dueRows = [...rowsByBmp.values()];
-  const repairs = selectRepairs(dueRows);
+  const risksByBmpId = calculateCreditsAtRisk(network, today);
+  const overdueDayCounts: number[] = [];
+  const flaggedRows: ReportRow[] = [];
+  for (const bmp of bmps) {
+    const { status, overdueDayCount } = getInventoryFlag(bmp, factors, today);
+    if (overdueDayCount > 0) overdueDayCounts.push(overdueDayCount);
+    if (status !== 'needs_maintenance') continue;
+    flaggedRows.push(
+      addRiskCells({ bmpId: bmp.id, status }, risksByBmpId.get(bmp.id) ?? NO_CREDIT),
+    );
+  }
+  // A whole row is costly, so only the few that can be shown get one.
+  const repairIds = new Set(Array.from(selectRepairs(flaggedRows), ({ bmpId }) => bmpId));
+  const repairs = { ...partition, bmps: bmps.filter(({ id }) => repairIds.has(id)) };
   return {
-    flaggedCount: flaggedIds.size,
-    overdueDates: dueRows.filter((row) => row.isOverdue).map((row) => String(row.dueDate)),
-    yearTotals: years.map(({ endDate }) =>
-      sumLoads(calculateCredits(partition.network, endDate).values()),
-    ),
+    flaggedCount: flaggedRows.length,
+    overdueDayCounts,
+    yearTotals: years.map(({ endDate }) => sumCredits(network, (bmp) => isInService(bmp, endDate))),
     watershedCredits: listWatershedCredits(partition, { endDate: today, today }),
-    repairsByBmp: new Map([...rowsByBmp].filter(([, row]) => repairs.has(row))),
+    repairsByBmp: findDueBmps(repairs, context, risksByBmpId).rowsByBmp,
   };
 }
 
@@ -88,7 +104,7 @@ export function summarizeBmps(inventory: BmpInventory, context: ReportContext): 
   );
   return {
     flaggedCount: sumCounts(parts, (part) => part.flaggedCount),
-    overdueDates: parts.flatMap((part) => part.overdueDates),
+    overdueDayCounts: parts.flatMap((part) => part.overdueDayCounts),
     targets: compareWithTargets(inventory.watersheds, watershedCredits, context.today).rows,
     creditByYear: years.map((year, index) => ({
       ...year,

@@ -55,13 +55,12 @@ export function calculateDashboard(
   const parameters = { startDate: reportingYear.startDate, endDate: today, groupBy: 'bmp' };
   const bmps = summarizeBmps(inputs.inventory, { parameters, settings, today });
 
-  const listDelays = (dueDates: CalendarDate[]): number[] =>
-    dueDates.filter((date) => date < today).map((date) => countDaysBetween(date, today));
   const siteDelays = inputs.sites
     .map((site) => -(countDaysUntilSiteDue(site, settings, today) ?? 0))
     .filter((days) => days > 0);
-  const bmpDelays = listDelays(bmps.overdueDates);
-  const workItemDelays = listDelays(inputs.openWorkItems.map(({ dueDate }) => dueDate));
+  const workItemDelays = inputs.openWorkItems
+    .map(({ dueDate }) => countDaysBetween(dueDate, today))
+    .filter((days) => days > 0);
 
   return {
     generatedAt: now,
@@ -86,7 +85,7 @@ export function calculateDashboard(
       {
         label: 'BMP inspections',
         reportType: 'maintenance-due',
-        counts: countByDelayBand(bmpDelays),
+        counts: countByDelayBand(bmps.overdueDayCounts),
       },
       { label: 'Work items', reportType: 'work-items', counts: countByDelayBand(workItemDelays) },
     ],

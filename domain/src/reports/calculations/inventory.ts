@@ -1,7 +1,9 @@
 import type { CreditInputs } from '../../credits';
+import type { CalendarDate } from '../../dates';
 import { createLoadFactors, createRounder, mapPollutants, roundLoadLb } from '../../loads';
 import type { LoadFactors, PollutantAmounts } from '../../loads';
-import type { MaintenanceInputs } from '../../maintenance';
+import { getMaintenanceFlag } from '../../maintenance';
+import type { MaintenanceFlag, MaintenanceInputs } from '../../maintenance';
 import type { Bmp, BmpType, LoadingRate, Watershed } from '../../schemas';
 import { formatCount } from '../../text';
 import { getPollutantKey } from '../catalog';
@@ -61,6 +63,14 @@ const getFactorsByTypes = memoizeByReference((bmpTypes: readonly BmpType[]) =>
 /** Inventories that share both arrays get the same factors, and so can share partitions. */
 export function getInventoryFactors({ bmpTypes, loadingRates }: LoadFactorRecords): LoadFactors {
   return getFactorsByTypes(bmpTypes)(loadingRates);
+}
+
+export function getInventoryFlag(
+  bmp: InventoryBmp,
+  factors: LoadFactors,
+  today: CalendarDate,
+): MaintenanceFlag {
+  return getMaintenanceFlag(bmp, { factors, today, openWorkItemCount: bmp.openWorkItemCount });
 }
 
 export const roundCreditLb = createRounder(6);

@@ -8,7 +8,7 @@ import {
 import type { KnownAmounts } from '../../credits';
 import { addCalendarDays } from '../../dates';
 import { findBmpSchedule } from '../../due';
-import { getMaintenanceState } from '../../maintenance';
+import { getMaintenanceFlag } from '../../maintenance';
 import type { ReportContext, ReportData, ReportRow } from '../types';
 import { sortDescending, sumCounts } from './aggregate';
 import { createCellWriter, describeUnknownLoads, matchesFilters } from './inventory';
@@ -23,13 +23,13 @@ interface DueBmps {
   unknownCount: number;
 }
 
-const addRiskCells = createCellWriter('creditAtRisk');
+export const addRiskCells = createCellWriter('creditAtRisk');
 
 export function findDueBmps(
   { bmps, network, factors }: Partition,
   { parameters, settings, today }: ReportContext,
+  risksByBmpId = calculateCreditsAtRisk(network, today),
 ): DueBmps {
-  const risksByBmpId = calculateCreditsAtRisk(network, today);
   const rowsByBmp = new Map<InventoryBmp, ReportRow>();
   const flaggedIds = new Set<string>();
   let unknownCount = 0;
@@ -46,7 +46,7 @@ export function findDueBmps(
       projectId: bmp.projectId,
       projectName: bmp.projectName,
       bmpTypeName: factors.bmpTypesById.get(bmp.bmpTypeId)?.name ?? null,
-      status: getMaintenanceState(bmp, context).status,
+      status: getMaintenanceFlag(bmp, context).status,
       reasons: reasons.join('; '),
       dueDate: daysUntilDue === null ? null : addCalendarDays(today, daysUntilDue),
       isOverdue: state === 'overdue',

@@ -1,11 +1,23 @@
-import { isInService, routeLoads, splitNetwork, subtractAmounts, sumLoads } from '../../credits';
+import { isInService, splitNetwork, subtractAmounts, sumCredits } from '../../credits';
 import type { DrainageNetwork, KnownAmounts, PollutantTotals } from '../../credits';
 import type { CalendarDate } from '../../dates';
-import { getMaintenanceState, isRemovedBy } from '../../maintenance';
+import { isRemovedBy } from '../../maintenance';
+import { getInventoryFlag } from './inventory';
 import type { InventoryBmp } from './inventory';
 import type { Partition } from './partitions';
 
 type BmpPredicate = (bmp: InventoryBmp) => boolean;
+
+/** A watershed's BMPs within one partition, and which BMPs work in each of its scenarios. */
+interface WatershedScenarios {
+  watershedId: string | null;
+  /** Also holds the BMPs of other watersheds that share a series. No scenario changes those. */
+  network: DrainageNetwork<InventoryBmp>;
+  isMember: BmpPredicate;
+  isWorking: BmpPredicate;
+  isWorkingWithoutFlagged: BmpPredicate;
+  isWorkingWithPlanned: BmpPredicate;
+}
 
 /** The credits of a watershed's BMPs within one partition. */
 export interface WatershedCredits {
@@ -15,43 +27,48 @@ export interface WatershedCredits {
   plannedLb: KnownAmounts;
 }
 
-/** `network` holds the watershed's BMPs, and those of other watersheds that share a series with them. */
-function calculateWatershedCredits(
-  watershedId: string | null,
-  network: DrainageNetwork<InventoryBmp>,
-  date: CalendarDate,
-  isFlagged: BmpPredicate,
-): WatershedCredits {
-  const isMember: BmpPredicate = (bmp) => bmp.watershedId === watershedId;
-  const members = network.filter(({ bmp }) => isMember(bmp));
+export interface ScenarioDates {
+  /** Decides which BMPs are in service. */
+  endDate: CalendarDate;
+  /** Decides which BMPs are flagged. */
+  today: CalendarDate;
+}
 
-  function sumCredits(isMemberWorking: BmpPredicate): PollutantTotals {
-    const { creditsByBmpId } = routeLoads(network, (bmp) =>
-      isMember(bmp) ? isMemberWorking(bmp) : isInService(bmp, date),
-    );
-    const credits = members.map(({ bmp }) => creditsByBmpId.get(bmp.id));
-    return sumLoads(credits.filter((creditLb) => creditLb !== undefined));
-  }
-
-  const achieved = sumCredits((bmp) => isInService(bmp, date));
-  const withoutFlagged = sumCredits((bmp) => isInService(bmp, date) && !isFlagged(bmp));
-  const withPlanned = sumCredits((bmp) => !isRemovedBy(bmp, date));
-  return {
-    watershedId,
-    achieved,
-    atRiskLb: subtractAmounts(achieved.totalLb, withoutFlagged.totalLb),
-    plannedLb: subtractAmounts(withPlanned.totalLb, achieved.totalLb),
-  };
+export function listWatershedScenarios(
+  partition: Partition,
+  { endDate, today }: ScenarioDates,
+): WatershedScenarios[] {
+  const isWorking: BmpPredicate = (bmp) => isInService(bmp, endDate);
+  const isFlagged: BmpPredicate = (bmp) =>
+    getInventoryFlag(bmp, partition.factors, today).status === 'needs_maintenance';
+  const networks = splitNetwork(partition.network, (bmp) => bmp.watershedId);
+  return Array.from(networks, ([watershedId, network]) => {
+    const isMember: BmpPredicate = (bmp) => bmp.watershedId === watershedId;
+    return {
+      watershedId,
+      network,
+      isMember,
+      isWorking,
+      isWorkingWithoutFlagged: (bmp) => isWorking(bmp) && !(isMember(bmp) && isFlagged(bmp)),
+      isWorkingWithPlanned: (bmp) => (isMember(bmp) ? !isRemovedBy(bmp, endDate) : isWorking(bmp)),
+    };
+  });
 }
 
 export function listWatershedCredits(
-  { network, factors }: Partition,
-  { endDate, today }: { endDate: CalendarDate; today: CalendarDate },
+  partition: Partition,
+  dates: ScenarioDates,
 ): WatershedCredits[] {
-  const isFlagged: BmpPredicate = (bmp) =>
-    getMaintenanceState(bmp, { factors, today, openWorkItemCount: bmp.openWorkItemCount })
-      .status === 'needs_maintenance';
-  return [...splitNetwork(network, (bmp) => bmp.watershedId)].map(([watershedId, part]) =>
-    calculateWatershedCredits(watershedId, part, endDate, isFlagged),
-  );
+  return listWatershedScenarios(partition, dates).map((scenarios) => {
+    const { watershedId, network, isMember } = scenarios;
+    const achieved = sumCredits(network, scenarios.isWorking, isMember);
+    const withoutFlagged = sumCredits(network, scenarios.isWorkingWithoutFlagged, isMember);
+    const withPlanned = sumCredits(network, scenarios.isWorkingWithPlanned, isMember);
+    return {
+      watershedId,
+      achieved,
+      atRiskLb: subtractAmounts(achieved.totalLb, withoutFlagged.totalLb),
+      plannedLb: subtractAmounts(withPlanned.totalLb, achieved.totalLb),
+    };
+  });
 }
