@@ -1,3 +1,4 @@
+import { getCellTarget } from '@siltline/domain/reports';
 import { createAgency, getDateFromToday, pickCells } from './fixtures';
 
 // Sediment credits: garden 85% × 1,600 = 1,360; pond 60% × (8,000 − 1,360) = 3,984; swale 680.
@@ -113,6 +114,23 @@ describe('target-progress', () => {
     const { rows } = await getReport('target-progress');
 
     expect(rows[0]).toMatchObject({ achievedLb: 3984, targetLb: null, remainingLb: null });
+  });
+
+  it('opens the planned credit as the change in the credit of each BMP', async () => {
+    const { admin, createSeries, getReport } = await createAgency();
+    const { id: watershedId } = await admin.createRecord('watersheds', { name: 'South Fork' });
+    const { upstream } = await createSeries({ watershedId });
+    await admin.updateRecord('bmps', upstream.id, { status: 'planned' });
+    const progress = await getReport('target-progress');
+
+    const { reportType, query } = getCellTarget(progress, progress.rows[0], 'plannedLb');
+    const planned = await getReport(reportType, query);
+
+    expect(pickCells(planned, 'bmpName', 'plannedSedimentLb')).toEqual([
+      ['Garden', 1360],
+      ['Pond', -816],
+    ]);
+    expect([progress.rows[0].plannedLb, planned.totals.plannedSedimentLb]).toEqual([544, 544]);
   });
 });
 

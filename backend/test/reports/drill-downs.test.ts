@@ -1,5 +1,6 @@
 import { signIn } from '@siltline/dev/testing/organization';
 import { getSharedServer } from '@siltline/dev/testing/shared-server';
+import { roundLoadLb, toFixedPoint } from '@siltline/domain/loads';
 import {
   REPORTS,
   REPORT_TYPES,
@@ -62,6 +63,21 @@ describe('in the sample town', () => {
       expect.hasAssertions();
     },
   );
+
+  it.each([
+    ['achievedLb', 'creditSedimentLb'],
+    ['atRiskLb', 'creditAtRiskSedimentLb'],
+    ['plannedLb', 'plannedSedimentLb'],
+  ])('%s of each watershed opens a report with that total', async (key, totalKey) => {
+    const query = { ...RANGE, endDate: getDateFromToday(0) };
+    const report = await getReport({ reportType: 'target-progress', query });
+
+    for (const row of report.rows.filter((row) => row.pollutant === 'sediment' && row[key])) {
+      const { totals } = await getReport(getCellTarget(report, row, key));
+      expect(roundLoadLb(toFixedPoint(totals[totalKey]))).toBe(row[key]);
+    }
+    expect.hasAssertions();
+  });
 
   it('each count of the dashboard opens that many records', async () => {
     const { body: dashboard } = await client.get('/dashboard');

@@ -9,6 +9,7 @@ import { groupItems, sumCounts } from './aggregate';
 import { describeUnknownLoads } from './inventory';
 import type { BmpInventory } from './inventory';
 import { createPartitionMapper } from './partitions';
+import { calculatePlannedCredits } from './planned-credits';
 import { listWatershedCredits } from './watershed-credits';
 import type { WatershedCredits } from './watershed-credits';
 
@@ -95,9 +96,10 @@ const mapPartitions = createPartitionMapper(listWatershedCredits);
 
 export function calculateTargetProgress(
   inventory: BmpInventory,
-  { parameters: { endDate, watershedId }, today }: ReportContext,
+  { parameters: { endDate, watershedId, groupBy }, today }: ReportContext,
 ): ReportData {
   const watersheds = inventory.watersheds.filter(({ id }) => !watershedId || id === watershedId);
+  if (groupBy === 'bmp') return calculatePlannedCredits(inventory, watersheds, { endDate, today });
   const credits = mapPartitions(inventory, { endDate, today }).flat();
   return compareWithTargets(watersheds, credits, endDate);
 }

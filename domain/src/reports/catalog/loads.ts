@@ -8,6 +8,7 @@ import {
   PROJECT_COLUMN,
   STATUS_COLUMN,
   WATERSHED_COLUMN,
+  convertToCreditColumn,
   createLoadColumn,
   createPollutantColumns,
 } from './columns';
@@ -16,6 +17,7 @@ import type { ReportDefinition, ReportTarget, ReportView } from './definition';
 
 const LOAD_COLUMNS = createPollutantColumns('load');
 const RISK_COLUMNS = createPollutantColumns('creditAtRisk', ' at risk');
+const PLANNED_COLUMNS = createPollutantColumns('planned', ' planned').map(convertToCreditColumn);
 const getBmp = createRecordGetter('bmps', 'bmpId');
 
 export const bmpLoads: ReportDefinition = {
@@ -111,7 +113,7 @@ export const loadCredits: ReportDefinition = {
 const TARGET_DRILL_DOWNS: Record<string, ReportTarget> = {
   achievedLb: { reportType: 'load-credits', query: {} },
   atRiskLb: { reportType: 'maintenance-due', query: { subset: 'flaggedCount' } },
-  plannedLb: { reportType: 'bmp-loads', query: { subset: 'plannedCount' } },
+  plannedLb: { reportType: 'target-progress', query: { groupBy: 'bmp' } },
 };
 
 export const targetProgress: ReportDefinition = {
@@ -152,6 +154,17 @@ export const targetProgress: ReportDefinition = {
         if (!target) return null;
         return { ...target, query: { ...target.query, watershedId: String(watershedId) } };
       },
+    },
+    {
+      groupBy: 'bmp',
+      label: 'Planned, by BMP',
+      columns: [...BMP_COLUMNS, WATERSHED_COLUMN, ...PLANNED_COLUMNS],
+      figures: [
+        ...PLANNED_COLUMNS,
+        createCountFigure('plannedCount', 'BMPs not yet in service', { isPlanned: true }),
+        createCountFigure('unknownCount', 'Credit unknown', { isUnknown: true }),
+      ],
+      getRecord: getBmp,
     },
   ],
 };
