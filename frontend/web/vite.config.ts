@@ -23,14 +23,7 @@ export default defineConfig({
         codeSplitting: {
           groups: [
             { name: 'shell', tags: ['$initial'] },
-            { name: 'ui', test: /components[\\/](ui|data)[\\/]/ },
-            // A group also takes its modules' dependencies. These come before `forms`, so that a
-            // page that uses them does not load react-hook-form.
-            {
-              name: 'records',
-              test: /records[\\/]Record(Link|Form|Header|Page)|FieldFrame|use-draft-storage|use-pending-files/,
-            },
-            { name: 'forms', test: /components[\\/]forms[\\/]/ },
+            { name: 'ui', test: /components[\\/](ui|data|records)[\\/]/ },
           ],
         },
       },

@@ -2,7 +2,6 @@ export * from './blocking-records';
 export { findLinkedProjects } from './contacts';
 export * from './definition';
 export { listPhotoIds } from './inspection-photos';
-export { canEditInspection } from './inspections';
 export * from './metadata';
 export { checkPhotoAccess } from './photo-records';
 export * from './registry';

@@ -13,14 +13,8 @@ import {
   submitInspection,
 } from './inspection-transitions';
 import { getLastInspectionWrites } from './last-inspection';
+import { canEditInspection } from './roles';
 import { getPhotoDeletions } from './shared-rules';
-
-export function canEditInspection(
-  inspection: Pick<Inspection, 'inspectorId'>,
-  user: WriteEnvironment['user'],
-): boolean {
-  return inspection.inspectorId === user.id || user.role === 'admin';
-}
 
 export function checkInspectionOwner(inspection: Inspection, user: WriteEnvironment['user']): void {
   if (!canEditInspection(inspection, user)) {

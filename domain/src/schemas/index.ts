@@ -14,5 +14,6 @@ export * from './photo-file';
 export * from './predicates';
 export * from './project';
 export * from './resource-names';
+export * from './response-key';
 export * from './template';
 export * from './work-item';

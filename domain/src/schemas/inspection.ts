@@ -31,11 +31,6 @@ const checklistResponseSchema = z.object({
 
 export type ChecklistResponse = z.output<typeof checklistResponseSchema>;
 
-/** Identifies a response within its inspection. */
-export function getResponseKey(response: Pick<ChecklistResponse, 'key' | 'bmpId'>): string {
-  return response.bmpId ? `${response.key}:${response.bmpId}` : response.key;
-}
-
 export const certificationSchema = z.object({
   name: createRequiredTextSchema('Enter your name.'),
   certificateNumber: createRequiredTextSchema('Enter your certificate number.'),

@@ -73,6 +73,8 @@ export function createTransport(baseUrl: string, adapter: HttpAdapter): Transpor
     adapter,
     allowAbsoluteUrls: false,
     validateStatus: null,
+    // The API sets no cookie, and reading `document.cookie` blocks the page.
+    withXSRFToken: false,
     transitional: { clarifyTimeoutError: true },
   });
 

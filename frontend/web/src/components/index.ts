@@ -64,4 +64,5 @@ export * from './ui/Spinner';
 export * from './ui/States';
 export * from './ui/Tabs';
 export * from './ui/ToastProvider';
+export * from './ui/lazy-component';
 export * from './ui/use-palette';

@@ -17,7 +17,9 @@ export function AppLayout(): ReactElement {
   const { user } = useSession();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const isNavigating = useNavigation().state === 'loading';
-  const page = useMatches().at(-1)?.handle as PageDefinition | undefined;
+  const isForbidden = useMatches().some(
+    ({ handle }) => handle && !canOpenPage(user.role, handle as PageDefinition),
+  );
 
   return (
     <div className="lg:pl-56 print:pl-0">
@@ -49,7 +51,7 @@ export function AppLayout(): ReactElement {
         <OfflineNotice />
       </header>
       <main id="main" className="isolate mx-auto max-w-[100rem] p-4 lg:p-6">
-        {page && !canOpenPage(user.role, page) ? <ForbiddenPage /> : <Outlet />}
+        {isForbidden ? <ForbiddenPage /> : <Outlet />}
       </main>
       <ScrollRestoration />
     </div>

@@ -1,7 +1,7 @@
-import type { Role } from '@siltline/domain/schemas';
+import type { ResourceName, Role } from '@siltline/domain/schemas';
 import type { ComponentType } from 'react';
 import type { IconType } from 'react-icons';
-import type { RouteObject } from 'react-router';
+import type { Params } from 'react-router';
 
 export const SIDEBAR_GROUPS = ['Overview', 'Office', 'Field', 'Data', 'Admin'] as const;
 
@@ -12,22 +12,20 @@ export interface SidebarLink {
 }
 
 export interface PageDefinition {
-  /** Absolute, without the `/app` prefix: `/projects/:id`. */
+  /** Without the `/app` prefix: `/projects/:id`. A child's is relative, and empty for the default. */
   path: string;
   loadComponent: () => Promise<ComponentType>;
   /** Other roles see neither the page nor its link. Defaults to all staff. */
   roles?: readonly Role[];
   link?: SidebarLink;
+  /** The resource of the record that `:id` names, which is requested while the code loads. */
+  resource?: ResourceName;
+  /** The page's main `useApiQuery` request, which is also sent while the code loads. */
+  getRequest?: (params: Params, searchParams: URLSearchParams) => { path: string; query?: object };
+  /** Shown in the page's `Outlet`. A child's code loads together with the page's. */
+  children?: PageDefinition[];
 }
 
 export function canOpenPage(role: Role, page: PageDefinition): boolean {
   return page.roles?.includes(role) ?? true;
-}
-
-export function createRoute(page: PageDefinition): RouteObject {
-  // With the object form of `lazy`, a failed import renders a blank page and no error boundary.
-  const loadRoute = async (): Promise<{ Component: ComponentType }> => ({
-    Component: await page.loadComponent(),
-  });
-  return { path: page.path, lazy: loadRoute, handle: page };
 }

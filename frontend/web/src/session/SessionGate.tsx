@@ -1,35 +1,29 @@
-import { ConnectionError } from '@siltline/api-client';
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { Suspense, lazy, useState } from 'react';
+import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Outlet } from 'react-router';
 import { useStore } from 'zustand';
 import { UnsavedChangesProvider } from '../components/forms/UnsavedChangesProvider';
 import { ConfirmProvider } from '../components/ui/ConfirmProvider';
+import { createLazyComponent } from '../components/ui/lazy-component';
+import { LazyBoundary } from '../components/ui/LazyBoundary';
 import { ToastProvider } from '../components/ui/ToastProvider';
 import { useAuthentication } from './authentication';
 import { SessionProvider } from './SessionProvider';
 
-const SignInPage = lazy(async () => ({ default: (await import('./SignInPage')).SignInPage }));
+const SignInPage = createLazyComponent(() => import('./SignInPage'), 'SignInPage');
 
-function createQueryClient(): QueryClient {
-  // Offline, the default network mode would pause requests without telling the user.
-  return new QueryClient({
-    defaultOptions: {
-      queries: {
-        networkMode: 'always',
-        refetchOnReconnect: true,
-        retry: (failureCount, error) => failureCount < 1 && error instanceof ConnectionError,
-      },
-      mutations: { networkMode: 'always' },
-    },
-  });
-}
-
-function SignedInApp({ userId }: { userId: string }): ReactElement {
-  const [queryClient] = useState(createQueryClient);
+/** Sign-in appears at the requested address. */
+export function SessionGate(): ReactElement {
+  const { userId, queryClient } = useStore(useAuthentication().store);
+  if (!userId) {
+    return (
+      <LazyBoundary>
+        <SignInPage />
+      </LazyBoundary>
+    );
+  }
   return (
-    <QueryClientProvider client={queryClient}>
+    <QueryClientProvider key={userId} client={queryClient}>
       <ToastProvider>
         <ConfirmProvider>
           <UnsavedChangesProvider>
@@ -40,17 +34,5 @@ function SignedInApp({ userId }: { userId: string }): ReactElement {
         </ConfirmProvider>
       </ToastProvider>
     </QueryClientProvider>
-  );
-}
-
-/** Sign-in appears at the requested address. Each user starts with an empty query cache. */
-export function SessionGate(): ReactElement {
-  const { userId } = useStore(useAuthentication().store);
-  return userId ? (
-    <SignedInApp key={userId} userId={userId} />
-  ) : (
-    <Suspense>
-      <SignInPage />
-    </Suspense>
   );
 }

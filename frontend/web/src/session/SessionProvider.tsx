@@ -21,7 +21,13 @@ const SessionContext = createContext<Omit<Session, 'today'> | null>(null);
 
 export function useSession(): Session {
   const session = useRequiredContext(SessionContext, 'SessionProvider');
-  return { ...session, today: getLocalDate(new Date().toISOString(), session.settings.timeZone) };
+  return {
+    ...session,
+    // A getter, because the first use of a time zone makes the browser load its time zone data.
+    get today() {
+      return getLocalDate(new Date().toISOString(), session.settings.timeZone);
+    },
+  };
 }
 
 export function useCanWrite(resource: ResourceName, operation: Operation = 'update'): boolean {

@@ -1,15 +1,19 @@
 import { createApiClient } from '@siltline/api-client';
 import type { ApiClient, Credentials, SignOutReason, Tokens } from '@siltline/api-client';
+import type { QueryClient } from '@tanstack/react-query';
 import { createContext } from 'react';
 import { createStore } from 'zustand';
 import type { StoreApi } from 'zustand';
 import { useRequiredContext } from '../components/ui/use-required-context';
+import { createQueryClient } from './query-client';
 
 const TOKENS_STORAGE_KEY = 'siltline.tokens';
 const USER_ID_STORAGE_KEY = 'siltline.userId';
 
 interface AuthenticationState {
   userId: string | null;
+  /** Replaced whenever `userId` changes, so that each user starts with an empty cache. */
+  queryClient: QueryClient;
   signOutReason: SignOutReason | null;
 }
 
@@ -24,9 +28,15 @@ export function createAuthentication(): Authentication {
   const readUserId = (): string | null => localStorage.getItem(USER_ID_STORAGE_KEY);
   const store = createStore<AuthenticationState>(() => ({
     userId: readUserId(),
+    queryClient: createQueryClient(),
     signOutReason: null,
   }));
-  addEventListener('storage', () => store.setState({ userId: readUserId() }));
+
+  function setUserId(userId: string | null): void {
+    if (userId === store.getState().userId) return;
+    store.setState({ userId, queryClient: createQueryClient() });
+  }
+  addEventListener('storage', () => setUserId(readUserId()));
 
   const apiClient = createApiClient({
     baseUrl: '',
@@ -38,7 +48,7 @@ export function createAuthentication(): Authentication {
         if (tokens) return localStorage.setItem(TOKENS_STORAGE_KEY, JSON.stringify(tokens));
         localStorage.removeItem(USER_ID_STORAGE_KEY);
         localStorage.removeItem(TOKENS_STORAGE_KEY);
-        store.setState({ userId: null });
+        setUserId(null);
       },
     },
   });
@@ -46,7 +56,8 @@ export function createAuthentication(): Authentication {
   async function signIn(credentials: Credentials): Promise<void> {
     const user = await apiClient.signIn(credentials);
     localStorage.setItem(USER_ID_STORAGE_KEY, user.id);
-    store.setState({ userId: user.id, signOutReason: null });
+    store.setState({ signOutReason: null });
+    setUserId(user.id);
   }
 
   return { store, apiClient, signIn };

@@ -1,6 +1,6 @@
 import type { ListQuery } from '@siltline/domain/api';
 import { getDefinition } from '@siltline/domain/resources';
-import type { ResourceName } from '@siltline/domain/schemas';
+import type { FieldOf, ResourceName } from '@siltline/domain/schemas';
 import { useState } from 'react';
 import type { ComponentProps, ReactElement } from 'react';
 import { useRecord, useRecordList } from '../data/queries';
@@ -9,14 +9,13 @@ import { getRecordName, getRecordSubtitle } from '../records/record-names';
 import { Combobox } from '../ui/Combobox';
 import type { ComboboxOption } from '../ui/Combobox';
 
-const NAME_FIELDS = ['name', 'displayName', 'landUse'];
+/** The field that sorts the options, for the resources whose records have no `name`. */
+const SORT_FIELDS: { [Name in ResourceName]?: FieldOf<Name> } = {
+  users: 'displayName',
+  'loading-rates': 'landUse',
+};
 const OPTION_LIMIT = 20;
 const CREATE_OPTION_ID = 'create';
-
-/** The field that sorts a list of `resource` by name, or by age when its records have none. */
-function getNameField(resource: ResourceName): string {
-  return NAME_FIELDS.find((field) => field in getDefinition(resource).schema.shape) ?? 'createdAt';
-}
 
 export interface RecordPickerProps {
   resource: ResourceName;
@@ -46,7 +45,7 @@ export function RecordPicker({
   const selectedRecord = useRecord(resource, value).data;
   const matches = useRecordList(
     resource,
-    { sort: getNameField(resource), limit: OPTION_LIMIT, search, ...query },
+    { sort: SORT_FIELDS[resource] ?? 'name', limit: OPTION_LIMIT, search, ...query },
     { enabled: isOpen },
   );
 

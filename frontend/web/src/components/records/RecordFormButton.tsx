@@ -1,6 +1,6 @@
 import { getMetadata } from '@siltline/domain/resources';
 import type { ResourceName } from '@siltline/domain/schemas';
-import { lazy, useEffect } from 'react';
+import { useEffect } from 'react';
 import type { ReactNode } from 'react';
 import { IoAddOutline, IoCreateOutline } from 'react-icons/io5';
 import { useNavigate, useSearchParams } from 'react-router';
@@ -8,13 +8,13 @@ import { useCanWrite } from '../../session/SessionProvider';
 import type { RecordFormDialogProps } from '../forms/FormDialog';
 import type { ButtonStyleProps } from '../ui/Button';
 import { DialogButton } from '../ui/DialogButton';
-import { LazyBoundary } from '../ui/LazyBoundary';
+import { createLazyComponent } from '../ui/lazy-component';
 import { getRecordPath } from './record-names';
 
-// `lazy` drops a component's type parameter.
-const RecordFormDialog = lazy(async () => ({
-  default: (await import('../forms/FormDialog')).RecordFormDialog,
-})) as <Name extends ResourceName>(props: RecordFormDialogProps<Name>) => ReactNode;
+const RecordFormDialog = createLazyComponent(
+  () => import('../forms/FormDialog'),
+  'RecordFormDialog',
+);
 
 interface RecordFormButtonProps<Name extends ResourceName>
   extends ButtonStyleProps, Omit<RecordFormDialogProps<Name>, 'onClose' | 'size'> {
@@ -60,14 +60,12 @@ export function RecordFormButton<Name extends ResourceName>({
       {...{ variant, size, className }}
     >
       {(closeDialog) => (
-        <LazyBoundary>
-          <RecordFormDialog
-            {...dialogProps}
-            size={dialogSize}
-            onClose={closeDialog}
-            onSaved={opensSavedRecord ? ({ id }) => navigate(getRecordPath(resource, id)) : onSaved}
-          />
-        </LazyBoundary>
+        <RecordFormDialog
+          {...dialogProps}
+          size={dialogSize}
+          onClose={closeDialog}
+          onSaved={opensSavedRecord ? ({ id }) => navigate(getRecordPath(resource, id)) : onSaved}
+        />
       )}
     </DialogButton>
   );

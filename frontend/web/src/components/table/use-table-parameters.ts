@@ -8,6 +8,10 @@ interface TableParameters {
   setValues: (changes: Record<string, string>) => void;
 }
 
+export function parsePageNumber(text: string | null | undefined): number {
+  return Math.max(1, Math.trunc(Number(text)) || 1);
+}
+
 /** Keeps a table's search, filters, sort and page in the URL, leaving out default values. */
 export function useTableParameters(
   defaultValues: Record<string, string>,
@@ -33,7 +37,7 @@ export function useTableParameters(
         searchParams.get(prefix + name) ?? value,
       ]),
     ),
-    pageNumber: Math.max(1, Math.trunc(Number(searchParams.get(`${prefix}page`))) || 1),
+    pageNumber: parsePageNumber(searchParams.get(`${prefix}page`)),
     setValues,
   };
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { Button } from './Button';
 import type { ButtonStyleProps } from './Button';
+import { LazyBoundary } from './LazyBoundary';
 
 interface DialogButtonProps extends ButtonStyleProps {
   label: string;
@@ -9,7 +10,7 @@ interface DialogButtonProps extends ButtonStyleProps {
   children: (closeDialog: () => void) => ReactNode;
 }
 
-/** A button that mounts a dialog. */
+/** A button that mounts a dialog, which may be a lazy component. */
 export function DialogButton({
   label,
   isInitiallyOpen = false,
@@ -22,7 +23,7 @@ export function DialogButton({
       <Button {...styleProps} onClick={() => setIsOpen(true)}>
         {label}
       </Button>
-      {isOpen && children(() => setIsOpen(false))}
+      {isOpen && <LazyBoundary>{children(() => setIsOpen(false))}</LazyBoundary>}
     </>
   );
 }

@@ -1,10 +1,9 @@
 import type { BmpView } from '@siltline/domain/schemas';
-import { lazy } from 'react';
 import type { ReactElement } from 'react';
-import { QueryState, RecordFormButton } from '../../components';
+import { QueryState, RecordFormButton, createLazyComponent } from '../../components';
 import { useLoadFactors } from '../load-factors/use-load-factors';
 
-const BmpFields = lazy(async () => ({ default: (await import('./BmpFields')).BmpFields }));
+const BmpFields = createLazyComponent(() => import('./BmpFields'), 'BmpFields');
 
 /** Edits `bmp`, or adds a BMP to `projectId` or to a project that the user chooses. */
 export function BmpFormButton({

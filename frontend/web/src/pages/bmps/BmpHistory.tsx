@@ -1,13 +1,13 @@
 import type { BmpView } from '@siltline/domain/schemas';
-import { lazy } from 'react';
 import type { ReactElement } from 'react';
-import { RecordFormButton, RecordTable } from '../../components';
+import { RecordFormButton, RecordTable, createLazyComponent } from '../../components';
 import { InspectionTable } from '../inspections/InspectionTable';
 import { WORK_ITEM_TABLE } from '../work-items/table';
 
-const WorkItemFields = lazy(async () => ({
-  default: (await import('../work-items/WorkItemFields')).WorkItemFields,
-}));
+const WorkItemFields = createLazyComponent(
+  () => import('../work-items/WorkItemFields'),
+  'WorkItemFields',
+);
 
 export function BmpHistory({ bmp: { id, projectId } }: { bmp: BmpView }): ReactElement {
   const workItemValues = { projectId, bmpId: id };

@@ -1,6 +1,5 @@
 import type { CreditExplanation } from '@siltline/domain/bmps';
 import { explainLoads } from '@siltline/domain/loads';
-import type { LoadFactors } from '@siltline/domain/loads';
 import { toStoredRecord } from '@siltline/domain/resources';
 import type { BmpView } from '@siltline/domain/schemas';
 import type { ReactElement } from 'react';
@@ -14,7 +13,8 @@ import { DetailsCard } from './DetailsCard';
 import { LoadsTable } from './LoadsTable';
 import { SeriesCard } from './SeriesCard';
 
-function BmpDetail({ bmp, factors }: { bmp: BmpView; factors: LoadFactors }): ReactElement {
+function BmpDetail({ bmp }: { bmp: BmpView }): ReactElement {
+  const factorsQuery = useLoadFactors();
   const creditQuery = useApiQuery<CreditExplanation>(`/bmps/${bmp.id}/credit`);
   return (
     <>
@@ -34,11 +34,15 @@ function BmpDetail({ bmp, factors }: { bmp: BmpView; factors: LoadFactors }): Re
           </Notice>
         )}
         <Card title="Estimated loads">
-          <LoadsTable explanation={explainLoads(bmp, factors)} />
+          <QueryState query={factorsQuery}>
+            {(factors) => <LoadsTable explanation={explainLoads(bmp, factors)} />}
+          </QueryState>
         </Card>
         <CreditCard query={creditQuery} />
         {creditQuery.data && <SeriesCard bmp={bmp} credit={creditQuery.data} />}
-        <DetailsCard bmp={toStoredRecord('bmps', bmp)} factors={factors} />
+        <QueryState query={factorsQuery}>
+          {(factors) => <DetailsCard bmp={toStoredRecord('bmps', bmp)} factors={factors} />}
+        </QueryState>
         <Card title="Location">
           {bmp.location ? (
             <RecordMap resource="bmps" record={bmp} />
@@ -53,14 +57,5 @@ function BmpDetail({ bmp, factors }: { bmp: BmpView; factors: LoadFactors }): Re
 }
 
 export function BmpPage(): ReactElement {
-  const factorsQuery = useLoadFactors();
-  return (
-    <RecordPage resource="bmps">
-      {(bmp) => (
-        <QueryState query={factorsQuery}>
-          {(factors) => <BmpDetail bmp={bmp} factors={factors} />}
-        </QueryState>
-      )}
-    </RecordPage>
-  );
+  return <RecordPage resource="bmps">{(bmp) => <BmpDetail bmp={bmp} />}</RecordPage>;
 }

@@ -1,9 +1,10 @@
-import type { Project } from '@siltline/domain/schemas';
 import type { ReactElement } from 'react';
+import { useProject } from '../projects/use-project';
 import { BmpFormButton } from './BmpFormButton';
 import { BmpTable } from './BmpTable';
 
-export function ProjectBmpsSection({ project }: { project: Project }): ReactElement {
+export function ProjectBmpsSection(): ReactElement {
+  const project = useProject();
   return (
     <BmpTable
       title="BMPs"

@@ -9,15 +9,19 @@ import {
   DeleteRecordButton,
   EmptyState,
   ExportButton,
-  MoneyField,
   PageHeader,
   QueryState,
   RecordFormButton,
-  TextField,
   createAmountColumn,
+  createLazyComponent,
   useAllRecords,
 } from '../../components';
 import type { Column } from '../../components';
+
+const ChargeTypeFields = createLazyComponent(
+  () => import('./ChargeTypeFields'),
+  'ChargeTypeFields',
+);
 
 interface ChargeTypeProps {
   resource: 'fee-types' | 'bond-types';
@@ -26,13 +30,7 @@ interface ChargeTypeProps {
 function ChargeTypeFormButton(props: ChargeTypeProps & { record?: ChargeType }): ReactElement {
   return (
     <RecordFormButton {...props} size="small" dialogSize="small">
-      <TextField name="name" label="Name" />
-      <MoneyField
-        name="defaultAmount"
-        label="Default amount"
-        hint="Filled in when this type is chosen."
-        isOptional
-      />
+      <ChargeTypeFields />
     </RecordFormButton>
   );
 }

@@ -1,6 +1,5 @@
 import { isComplaintClosed } from '@siltline/domain/schemas';
 import type { Complaint } from '@siltline/domain/schemas';
-import { lazy } from 'react';
 import type { ReactElement } from 'react';
 import { IoCheckmarkOutline } from 'react-icons/io5';
 import {
@@ -11,19 +10,16 @@ import {
   DetailList,
   RecordFormButton,
   RecordHeader,
-  RecordLink,
   RecordHistoryCard,
+  RecordLink,
   RecordPage,
+  createLazyComponent,
   useSession,
 } from '../../components';
 import { RecordMap } from '../map/RecordMap';
 
-const ComplaintFields = lazy(async () => ({
-  default: (await import('./ComplaintFields')).ComplaintFields,
-}));
-const ResolutionFields = lazy(async () => ({
-  default: (await import('./ComplaintFields')).ResolutionFields,
-}));
+const ComplaintFields = createLazyComponent(() => import('./ComplaintFields'), 'ComplaintFields');
+const ResolutionFields = createLazyComponent(() => import('./ComplaintFields'), 'ResolutionFields');
 
 const RESOLUTION_FIELD_NAMES = ['status', 'resolvedDate', 'resolution'] as const;
 

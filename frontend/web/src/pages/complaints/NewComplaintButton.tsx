@@ -1,13 +1,11 @@
-import { lazy } from 'react';
 import type { ReactElement } from 'react';
-import { RecordFormButton, useSession } from '../../components';
+import { RecordFormButton, createLazyComponent, useSession } from '../../components';
 
-const ComplaintFields = lazy(async () => ({
-  default: (await import('./ComplaintFields')).ComplaintFields,
-}));
-const AttachmentsField = lazy(async () => ({
-  default: (await import('../../components/files/AttachmentsField')).AttachmentsField,
-}));
+const ComplaintFields = createLazyComponent(() => import('./ComplaintFields'), 'ComplaintFields');
+const AttachmentsField = createLazyComponent(
+  () => import('../../components/files/AttachmentsField'),
+  'AttachmentsField',
+);
 
 export function NewComplaintButton({ projectId }: { projectId: string | null }): ReactElement {
   const { today } = useSession();

@@ -10,5 +10,6 @@ export const COMPLAINT_PAGES: PageDefinition[] = [
   {
     path: '/complaints/:id',
     loadComponent: async () => (await import('./ComplaintPage')).ComplaintPage,
+    resource: 'complaints',
   },
 ];

@@ -2,7 +2,6 @@ import type { Contact } from '@siltline/domain/schemas';
 import type { ReactElement } from 'react';
 import {
   Card,
-  ContactFields,
   DeleteRecordButton,
   DetailItem,
   DetailList,
@@ -10,9 +9,15 @@ import {
   RecordFormButton,
   RecordHistoryCard,
   RecordPage,
+  createLazyComponent,
 } from '../../components';
 import { renderEmailLink, renderPhoneLink } from './columns';
 import { LinkedProjectsCard } from './LinkedProjectsCard';
+
+const ContactFields = createLazyComponent(
+  () => import('../../components/forms/ContactFields'),
+  'ContactFields',
+);
 
 function ContactDetail({ contact }: { contact: Contact }): ReactElement {
   return (

@@ -1,7 +1,12 @@
 import type { ReactElement } from 'react';
 import { IoPeopleOutline } from 'react-icons/io5';
-import { ContactFields, PageHeader, RecordFormButton, RecordTable } from '../../components';
+import { PageHeader, RecordFormButton, RecordTable, createLazyComponent } from '../../components';
 import { CONTACT_COLUMNS } from './columns';
+
+const ContactFields = createLazyComponent(
+  () => import('../../components/forms/ContactFields'),
+  'ContactFields',
+);
 
 export function ContactsPage(): ReactElement {
   return (

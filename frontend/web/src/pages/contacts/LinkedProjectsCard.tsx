@@ -9,13 +9,18 @@ import {
   DownloadButton,
   EmptyState,
   QueryState,
+  createLazyComponent,
   createStatusColumn,
   getRecordPath,
   useApiQuery,
 } from '../../components';
 import type { Column } from '../../components';
 import { ContactLinkCell } from './ContactLinkCell';
-import { LinkContactDialog } from './LinkContactDialog';
+
+const LinkContactDialog = createLazyComponent(
+  () => import('./LinkContactDialog'),
+  'LinkContactDialog',
+);
 
 export function LinkedProjectsCard({ contact }: { contact: Contact }): ReactElement {
   const projects = useApiQuery<ListResponse<'projects'>>(`/contacts/${contact.id}/projects`);

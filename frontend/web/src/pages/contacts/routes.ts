@@ -7,5 +7,9 @@ export const CONTACT_PAGES: PageDefinition[] = [
     loadComponent: async () => (await import('./ContactsPage')).ContactsPage,
     link: { group: 'Office', label: 'Contacts', icon: IoPeopleOutline },
   },
-  { path: '/contacts/:id', loadComponent: async () => (await import('./ContactPage')).ContactPage },
+  {
+    path: '/contacts/:id',
+    loadComponent: async () => (await import('./ContactPage')).ContactPage,
+    resource: 'contacts',
+  },
 ];

@@ -70,7 +70,7 @@ function buildOptions(chart: ChartDefinition, palette: Palette): ChartOptions<'b
   };
 }
 
-export default function BarChart({ chart }: { chart: ChartDefinition }): ReactElement {
+export function BarChart({ chart }: { chart: ChartDefinition }): ReactElement {
   const palette = usePalette();
   const navigate = useNavigate();
   const datasets = chart.series.map((series, index) => ({

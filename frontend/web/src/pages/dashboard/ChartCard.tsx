@@ -1,13 +1,12 @@
 import { groupDigits } from '@siltline/domain/text';
-import { lazy, useState } from 'react';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { IoBarChartOutline, IoListOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
-import { ButtonLink, Card, IconButton, LazyBoundary, LoadingState } from '../../components';
+import { ButtonLink, Card, IconButton } from '../../components';
 import { getTargetPath } from '../reports/paths';
+import { BarChart } from './BarChart';
 import type { ChartDefinition } from './chart-definition';
-
-const BarChart = lazy(() => import('./BarChart'));
 
 /** The chart's values and links, for keyboards and screen readers. */
 function ChartTable({ chart }: { chart: ChartDefinition }): ReactElement {
@@ -78,9 +77,7 @@ export function ChartCard({ chart, className }: ChartCardProps): ReactElement {
         <ChartTable chart={chart} />
       ) : (
         <div className="relative h-72">
-          <LazyBoundary fallback={<LoadingState />}>
-            <BarChart chart={chart} />
-          </LazyBoundary>
+          <BarChart chart={chart} />
         </div>
       )}
     </Card>

@@ -5,6 +5,7 @@ export const DASHBOARD_PAGES: PageDefinition[] = [
   {
     path: '/',
     loadComponent: async () => (await import('./DashboardPage')).DashboardPage,
+    getRequest: () => ({ path: '/dashboard' }),
     link: { group: 'Overview', label: 'Dashboard', icon: IoGridOutline },
   },
 ];

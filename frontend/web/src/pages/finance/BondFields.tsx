@@ -3,12 +3,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { DateField, DatedStatusFields, FieldGrid, MoneyField } from '../../components';
 import { ChargeFields } from './ChargeFields';
-
-export const RELEASE_FIELD_NAMES = ['status', 'releasedDate', 'releasedAmount'] as const;
-
-export function getReleaseDateLabel(status: string): string {
-  return status === 'called' ? 'Called date' : 'Released date';
-}
+import { getReleaseDateLabel } from './release-date-label';
 
 export function ReleaseFields(): ReactElement {
   const status: string = useWatch({ name: 'status' });

@@ -11,12 +11,18 @@ import {
   DetailList,
   RecordFormButton,
   RecordHeader,
-  RecordLink,
   RecordHistoryCard,
+  RecordLink,
   RecordPage,
+  createLazyComponent,
   useSession,
 } from '../../components';
-import { BondFields, RELEASE_FIELD_NAMES, ReleaseFields, getReleaseDateLabel } from './BondFields';
+import { getReleaseDateLabel } from './release-date-label';
+
+const BondFields = createLazyComponent(() => import('./BondFields'), 'BondFields');
+const ReleaseFields = createLazyComponent(() => import('./BondFields'), 'ReleaseFields');
+
+const RELEASE_FIELD_NAMES = ['status', 'releasedDate', 'releasedAmount'] as const;
 
 function BondDetail({ bond }: { bond: Bond }): ReactElement {
   const { today } = useSession();

@@ -3,8 +3,6 @@ import type { ReactElement } from 'react';
 import { DateField, DatedStatusFields, FieldGrid } from '../../components';
 import { ChargeFields } from './ChargeFields';
 
-export const PAYMENT_FIELD_NAMES = ['status', 'paidDate'] as const;
-
 export function PaymentFields(): ReactElement {
   return (
     <DatedStatusFields

@@ -9,12 +9,17 @@ import {
   DetailList,
   RecordFormButton,
   RecordHeader,
-  RecordLink,
   RecordHistoryCard,
+  RecordLink,
   RecordPage,
+  createLazyComponent,
   useSession,
 } from '../../components';
-import { FeeFields, PAYMENT_FIELD_NAMES, PaymentFields } from './FeeFields';
+
+const FeeFields = createLazyComponent(() => import('./FeeFields'), 'FeeFields');
+const PaymentFields = createLazyComponent(() => import('./FeeFields'), 'PaymentFields');
+
+const PAYMENT_FIELD_NAMES = ['status', 'paidDate'] as const;
 
 function FeeDetail({ fee }: { fee: Fee }): ReactElement {
   const { today } = useSession();

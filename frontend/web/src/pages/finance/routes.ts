@@ -7,11 +7,19 @@ export const FINANCE_PAGES: PageDefinition[] = [
     loadComponent: async () => (await import('./FeesPage')).FeesPage,
     link: { group: 'Office', label: 'Fees', icon: IoCashOutline },
   },
-  { path: '/fees/:id', loadComponent: async () => (await import('./FeePage')).FeePage },
+  {
+    path: '/fees/:id',
+    loadComponent: async () => (await import('./FeePage')).FeePage,
+    resource: 'fees',
+  },
   {
     path: '/bonds',
     loadComponent: async () => (await import('./BondsPage')).BondsPage,
     link: { group: 'Office', label: 'Bonds', icon: IoShieldCheckmarkOutline },
   },
-  { path: '/bonds/:id', loadComponent: async () => (await import('./BondPage')).BondPage },
+  {
+    path: '/bonds/:id',
+    loadComponent: async () => (await import('./BondPage')).BondPage,
+    resource: 'bonds',
+  },
 ];

@@ -1,11 +1,12 @@
 import { getImportDefinition } from '@siltline/domain/imports';
 import type { ReactElement } from 'react';
-import { Button } from '../../components';
-import { DefaultsCard } from './DefaultsCard';
+import { Button, LazyBoundary, LoadingState, createLazyComponent } from '../../components';
 import type { DraftProps } from './draft';
 import { StepActions } from './StepActions';
 import type { StepNavigationProps } from './StepActions';
 import { ValueMappingCard } from './ValueMappingCard';
+
+const DefaultsCard = createLazyComponent(() => import('./DefaultsCard'), 'DefaultsCard');
 
 export function ValuesStep({
   onBack,
@@ -17,7 +18,8 @@ export function ValuesStep({
     ({ choices, lookup }) => choices ?? lookup?.createValues,
   );
   return (
-    <>
+    <LazyBoundary fallback={<LoadingState />}>
+      {' '}
       <DefaultsCard {...draftProps} />
       {fields.map((field) => {
         const column = analysis.columns.find(
@@ -31,6 +33,6 @@ export function ValuesStep({
           Preview
         </Button>
       </StepActions>
-    </>
+    </LazyBoundary>
   );
 }

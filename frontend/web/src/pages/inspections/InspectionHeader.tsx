@@ -11,11 +11,13 @@ import {
   DownloadButton,
   PageHeader,
   StatusBadge,
+  createLazyComponent,
   getRecordPath,
   useRecord,
   useSession,
 } from '../../components';
-import { ReopenDialog } from './ReopenDialog';
+
+const ReopenDialog = createLazyComponent(() => import('./ReopenDialog'), 'ReopenDialog');
 
 interface InspectionHeaderProps {
   inspection: Inspection;

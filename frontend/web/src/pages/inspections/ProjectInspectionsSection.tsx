@@ -1,7 +1,8 @@
-import type { Project } from '@siltline/domain/schemas';
 import type { ReactElement } from 'react';
+import { useProject } from '../projects/use-project';
 import { InspectionTable } from './InspectionTable';
 
-export function ProjectInspectionsSection({ project }: { project: Project }): ReactElement {
+export function ProjectInspectionsSection(): ReactElement {
+  const project = useProject();
   return <InspectionTable query={{ projectId: project.id }} />;
 }

@@ -10,9 +10,11 @@ export const INSPECTION_PAGES: PageDefinition[] = [
   {
     path: '/inspections/:id',
     loadComponent: async () => (await import('./InspectionPage')).InspectionPage,
+    resource: 'inspections',
   },
   {
     path: '/inspections/:id/submissions/:submissionNumber',
     loadComponent: async () => (await import('./InspectionPage')).InspectionPage,
+    resource: 'inspections',
   },
 ];

@@ -1,21 +1,16 @@
 import { EXAMPLE_NOTICE } from '@siltline/domain/load-factors';
-import { POLLUTANTS } from '@siltline/domain/loads';
 import type { BmpType } from '@siltline/domain/schemas';
 import type { ReactElement } from 'react';
 import { IoFunnelOutline } from 'react-icons/io5';
-import {
-  NumberField,
-  PageHeader,
-  RecordFormButton,
-  TextAreaField,
-  TextField,
-} from '../../components';
+import { PageHeader, RecordFormButton, createLazyComponent } from '../../components';
 import type { Column } from '../../components';
 import { AddExamplesButton } from './AddExamplesButton';
 import { NameCell } from './NameCell';
 import { ReferenceTable, createPollutantColumns } from './ReferenceTable';
 import type { FormButtonProps } from './ReferenceTable';
 import { useChangeConfirmation } from './use-change-confirmation';
+
+const BmpTypeFields = createLazyComponent(() => import('./BmpTypeFields'), 'BmpTypeFields');
 
 const COLUMNS: Column<BmpType>[] = [
   {
@@ -31,31 +26,7 @@ function BmpTypeFormButton(props: FormButtonProps<'bmp-types'>): ReactElement {
   const confirmSave = useChangeConfirmation('bmp-types', props.record?.id);
   return (
     <RecordFormButton resource="bmp-types" confirmSave={confirmSave} {...props}>
-      <TextField name="name" label="Name" />
-      <div className="grid gap-4 sm:grid-cols-3">
-        {POLLUTANTS.map(({ label, removalField }) => (
-          <NumberField
-            key={removalField}
-            name={removalField}
-            label={`${label} removal`}
-            unit="%"
-            placeholder="Unknown"
-          />
-        ))}
-      </div>
-      <NumberField
-        name="defaultMaintenanceIntervalDays"
-        label="Default maintenance interval"
-        unit="days"
-        isOptional
-      />
-      <TextAreaField
-        name="source"
-        label="Source"
-        hint="Where the figures come from."
-        rows={2}
-        isOptional
-      />
+      <BmpTypeFields />
     </RecordFormButton>
   );
 }

@@ -1,21 +1,19 @@
 import { EXAMPLE_NOTICE } from '@siltline/domain/load-factors';
-import { POLLUTANTS } from '@siltline/domain/loads';
 import type { LoadingRate } from '@siltline/domain/schemas';
 import type { ReactElement } from 'react';
 import { IoRainyOutline } from 'react-icons/io5';
-import {
-  NumberField,
-  PageHeader,
-  RecordFormButton,
-  TextAreaField,
-  TextField,
-} from '../../components';
+import { PageHeader, RecordFormButton, createLazyComponent } from '../../components';
 import type { Column } from '../../components';
 import { AddExamplesButton } from './AddExamplesButton';
 import { NameCell } from './NameCell';
 import { ReferenceTable, createPollutantColumns } from './ReferenceTable';
 import type { FormButtonProps } from './ReferenceTable';
 import { useChangeConfirmation } from './use-change-confirmation';
+
+const LoadingRateFields = createLazyComponent(
+  () => import('./LoadingRateFields'),
+  'LoadingRateFields',
+);
 
 const COLUMNS: Column<LoadingRate>[] = [
   {
@@ -30,29 +28,7 @@ function LoadingRateFormButton(props: FormButtonProps<'loading-rates'>): ReactEl
   const confirmSave = useChangeConfirmation('loading-rates', props.record?.id);
   return (
     <RecordFormButton resource="loading-rates" confirmSave={confirmSave} {...props}>
-      <TextField
-        name="landUse"
-        label="Land use"
-        hint={props.record && 'Renaming a land use keeps its BMPs.'}
-      />
-      <div className="grid gap-4 sm:grid-cols-3">
-        {POLLUTANTS.map(({ label, rateField }) => (
-          <NumberField
-            key={rateField}
-            name={rateField}
-            label={`${label} rate`}
-            unit="lb/ac/yr"
-            placeholder="Unknown"
-          />
-        ))}
-      </div>
-      <TextAreaField
-        name="source"
-        label="Source"
-        hint="Where the figures come from."
-        rows={2}
-        isOptional
-      />
+      <LoadingRateFields isNew={!props.record} />
     </RecordFormButton>
   );
 }

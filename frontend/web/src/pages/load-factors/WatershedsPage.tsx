@@ -1,19 +1,18 @@
-import { POLLUTANTS } from '@siltline/domain/loads';
 import type { Watershed } from '@siltline/domain/schemas';
 import type { ReactElement } from 'react';
 import { IoGitMergeOutline } from 'react-icons/io5';
 import {
   ButtonLink,
-  DateField,
-  NumberField,
   PageHeader,
   RecordFormButton,
-  TextField,
   createDateColumn,
+  createLazyComponent,
 } from '../../components';
 import type { Column } from '../../components';
 import { ReferenceTable, createPollutantColumns } from './ReferenceTable';
 import type { FormButtonProps } from './ReferenceTable';
+
+const WatershedFields = createLazyComponent(() => import('./WatershedFields'), 'WatershedFields');
 
 const COLUMNS: Column<Watershed>[] = [
   { key: 'name', header: 'Watershed', className: 'font-semibold' },
@@ -24,19 +23,7 @@ const COLUMNS: Column<Watershed>[] = [
 function WatershedFormButton(props: FormButtonProps<'watersheds'>): ReactElement {
   return (
     <RecordFormButton resource="watersheds" {...props}>
-      <TextField name="name" label="Name" />
-      <div className="grid gap-4 sm:grid-cols-3">
-        {POLLUTANTS.map(({ label, targetField }) => (
-          <NumberField
-            key={targetField}
-            name={targetField}
-            label={`${label} target`}
-            unit="lb/yr"
-            placeholder="None"
-          />
-        ))}
-        <DateField name="targetDate" label="Target date" isOptional />
-      </div>
+      <WatershedFields />
     </RecordFormButton>
   );
 }

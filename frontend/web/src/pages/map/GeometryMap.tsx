@@ -32,7 +32,7 @@ export function GeometryMap({
       label="Map of this record"
       initialBounds={bounds}
       variant="preview"
-      className="h-full"
+      className="h-64 rounded-xl border bg-input"
     >
       {projectBoundary && (
         <AreaLayer geometry={projectBoundary} color={MAP_COLORS.reference} isReference />

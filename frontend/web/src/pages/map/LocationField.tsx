@@ -3,9 +3,10 @@ import { describeGeometry } from '@siltline/domain/map';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { IoMapOutline } from 'react-icons/io5';
-import { DialogButton, FieldFrame } from '../../components';
+import { DialogButton, FieldFrame, createLazyComponent } from '../../components';
 import type { FieldProps } from '../../components';
-import { LazyGeometryDialog } from './lazy-maps';
+
+const GeometryDialog = createLazyComponent(() => import('./GeometryDialog'), 'GeometryDialog');
 
 export function LocationField({
   allowsPolygon,
@@ -28,7 +29,7 @@ export function LocationField({
           />
           <DialogButton label={geometry ? 'Edit on map' : 'Draw on map'} icon={IoMapOutline}>
             {(closeDialog) => (
-              <LazyGeometryDialog
+              <GeometryDialog
                 title={frameProps.label}
                 modes={allowsPolygon ? ['point', 'area'] : ['point']}
                 value={geometry}

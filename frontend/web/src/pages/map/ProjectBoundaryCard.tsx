@@ -3,9 +3,16 @@ import { getRecordGeometry } from '@siltline/domain/map';
 import type { Project } from '@siltline/domain/schemas';
 import type { ReactElement } from 'react';
 import { IoMapOutline } from 'react-icons/io5';
-import { Card, DialogButton, useRecordMutations, useToast } from '../../components';
-import { LazyGeometryDialog } from './lazy-maps';
+import {
+  Card,
+  DialogButton,
+  createLazyComponent,
+  useRecordMutations,
+  useToast,
+} from '../../components';
 import { RecordMap } from './RecordMap';
+
+const GeometryDialog = createLazyComponent(() => import('./GeometryDialog'), 'GeometryDialog');
 
 export function ProjectBoundaryCard({ project }: { project: Project }): ReactElement {
   const { updateRecord } = useRecordMutations('projects');
@@ -26,7 +33,7 @@ export function ProjectBoundaryCard({ project }: { project: Project }): ReactEle
       size="small"
     >
       {(closeDialog) => (
-        <LazyGeometryDialog
+        <GeometryDialog
           title="Project boundary"
           modes={['area']}
           value={project.boundary}

@@ -1,14 +1,9 @@
-import {
-  describeGeometry,
-  formatBbox,
-  getDisplayBounds,
-  getRecordGeometry,
-} from '@siltline/domain/map';
+import { describeGeometry, getDisplayBounds, getRecordGeometry } from '@siltline/domain/map';
 import type { MapLayer } from '@siltline/domain/map';
 import type { ViewOf } from '@siltline/domain/schemas';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
-import { LazyGeometryMap } from './lazy-maps';
+import { GeometryMap } from './GeometryMap';
 
 interface RecordMapProps {
   resource: MapLayer;
@@ -20,7 +15,7 @@ export function RecordMap({ resource, record }: RecordMapProps): ReactNode {
   if (!geometry) return null;
   return (
     <>
-      <LazyGeometryMap
+      <GeometryMap
         layer={resource}
         status={record.status}
         geometry={geometry}
@@ -28,10 +23,7 @@ export function RecordMap({ resource, record }: RecordMapProps): ReactNode {
       />
       <div className="mt-2 flex flex-wrap justify-between gap-x-4">
         <span className="tabular-nums">{describeGeometry(geometry)}</span>
-        <Link
-          className="link print:hidden"
-          to={`/map?bbox=${formatBbox(getDisplayBounds(geometry))}`}
-        >
+        <Link className="link print:hidden" to={`/map?bbox=${getDisplayBounds(geometry).join()}`}>
           Show on the map
         </Link>
       </div>

@@ -5,6 +5,7 @@ export const MAP_PAGES: PageDefinition[] = [
   {
     path: '/map',
     loadComponent: async () => (await import('./MapPage')).MapPage,
+    getRequest: () => ({ path: '/map/overview' }),
     link: { group: 'Overview', label: 'Map', icon: IoMapOutline },
   },
 ];

@@ -1,6 +1,5 @@
 import { OFFICE_STAFF } from '@siltline/domain/resources';
 import type { Project } from '@siltline/domain/schemas';
-import { lazy } from 'react';
 import type { ReactNode } from 'react';
 import { IoCheckmarkDoneOutline } from 'react-icons/io5';
 import {
@@ -8,13 +7,12 @@ import {
   DeleteRecordButton,
   DialogButton,
   RecordFormButton,
+  createLazyComponent,
   useRecordMutations,
   useSession,
 } from '../../components';
 
-const ProjectFields = lazy(async () => ({
-  default: (await import('./ProjectFields')).ProjectFields,
-}));
+const ProjectFields = createLazyComponent(() => import('./ProjectFields'), 'ProjectFields');
 
 export function ProjectActions({ project }: { project: Project }): ReactNode {
   const { updateRecord } = useRecordMutations('projects');

@@ -1,25 +1,13 @@
 import type { Project } from '@siltline/domain/schemas';
 import { joinDetails } from '@siltline/domain/text';
 import type { ReactElement } from 'react';
-import { Navigate, useParams } from 'react-router';
-import {
-  LazyBoundary,
-  LoadingState,
-  PageHeader,
-  RecordPage,
-  StatusBadge,
-  TabLinks,
-  getRecordPath,
-} from '../../components';
+import { Outlet } from 'react-router';
+import { PageHeader, RecordPage, StatusBadge, TabLinks, getRecordPath } from '../../components';
 import { ProjectActions } from './ProjectActions';
 import { PROJECT_SECTIONS } from './sections';
 
 function ProjectDetail({ project }: { project: Project }): ReactElement {
-  const { section: segment } = useParams();
   const projectPath = getRecordPath('projects', project.id);
-  const section = PROJECT_SECTIONS.find((candidate) => candidate.segment === segment);
-  if (!section) return <Navigate to={projectPath} replace />;
-
   return (
     <>
       <PageHeader
@@ -33,12 +21,10 @@ function ProjectDetail({ project }: { project: Project }): ReactElement {
         label="Project sections"
         tabs={PROJECT_SECTIONS.map((tab) => ({
           label: tab.label,
-          path: tab.segment ? `${projectPath}/${tab.segment}` : projectPath,
+          path: tab.path ? `${projectPath}/${tab.path}` : projectPath,
         }))}
       />
-      <LazyBoundary key={segment} fallback={<LoadingState />}>
-        <section.Component project={project} />
-      </LazyBoundary>
+      <Outlet context={project} />
     </>
   );
 }

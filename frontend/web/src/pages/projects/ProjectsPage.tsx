@@ -9,12 +9,14 @@ import {
   RecordFormButton,
   RecordTable,
   createDateColumn,
+  createLazyComponent,
   createReferenceColumn,
   createStatusColumn,
   useSession,
 } from '../../components';
 import type { Column } from '../../components';
-import { ProjectFields } from './ProjectFields';
+
+const ProjectFields = createLazyComponent(() => import('./ProjectFields'), 'ProjectFields');
 
 const COLUMNS: Column<Project>[] = [
   { key: 'name', header: 'Project' },

@@ -1,5 +1,6 @@
 import { IoFolderOpenOutline } from 'react-icons/io5';
 import type { PageDefinition } from '../../routing/page-definition';
+import { PROJECT_SECTIONS } from './sections';
 
 export const PROJECT_PAGES: PageDefinition[] = [
   {
@@ -8,8 +9,14 @@ export const PROJECT_PAGES: PageDefinition[] = [
     link: { group: 'Office', label: 'Projects', icon: IoFolderOpenOutline },
   },
   {
-    path: '/projects/:id/:section?',
+    path: '/projects/:id',
     loadComponent: async () => (await import('./ProjectPage')).ProjectPage,
+    resource: 'projects',
+    children: PROJECT_SECTIONS,
   },
-  { path: '/comments/:id', loadComponent: async () => (await import('./CommentPage')).CommentPage },
+  {
+    path: '/comments/:id',
+    loadComponent: async () => (await import('./CommentPage')).CommentPage,
+    resource: 'comments',
+  },
 ];

@@ -10,16 +10,21 @@ import {
   PageHeader,
   QueryState,
   Tabs,
+  createLazyComponent,
   useApiQuery,
   useSession,
 } from '../../components';
 import { ExportButtons } from './ExportButtons';
-import { FileReportDialog } from './FileReportDialog';
 import { FilterControls } from './FilterControls';
 import { REPORTS_LINK } from './paths';
 import { RangeControls } from './RangeControls';
 import { ReportResult } from './ReportResult';
 import { useReportQuery } from './use-report-query';
+
+const FileReportDialog = createLazyComponent(
+  () => import('./FileReportDialog'),
+  'FileReportDialog',
+);
 
 function ReportActions({ report, path }: { report: Report; path: string }): ReactElement {
   const { user } = useSession();

@@ -11,9 +11,10 @@ import type { Report, ReportColumn, ReportRow } from '@siltline/domain/reports';
 import type { ReactElement, ReactNode } from 'react';
 import { DataTable, Pagination } from '../../components';
 import type { Column } from '../../components';
+import { PAGE_SIZE } from './page-range';
 import { getTargetPath } from './paths';
 import { ReportCell } from './ReportCell';
-import { PAGE_SIZE, useReportQuery } from './use-report-query';
+import { useReportQuery } from './use-report-query';
 
 function TotalsRow({ report }: { report: Report }): ReactNode {
   const columns = listVisibleColumns(report);

@@ -1,5 +1,8 @@
 import { IoBarChartOutline } from 'react-icons/io5';
+import { generatePath } from 'react-router';
+import { parsePageNumber } from '../../components/table/use-table-parameters';
 import type { PageDefinition } from '../../routing/page-definition';
+import { getPageRange } from './page-range';
 
 export const REPORT_PAGES: PageDefinition[] = [
   {
@@ -14,5 +17,12 @@ export const REPORT_PAGES: PageDefinition[] = [
   {
     path: '/reports/:reportType',
     loadComponent: async () => (await import('./ReportPage')).ReportPage,
+    getRequest({ reportType = '' }, searchParams) {
+      const { page, ...query } = Object.fromEntries(searchParams);
+      return {
+        path: generatePath('/reports/:reportType', { reportType }),
+        query: { ...query, ...getPageRange(parsePageNumber(page)) },
+      };
+    },
   },
 ];

@@ -1,8 +1,7 @@
 import { REPORT_FILTERS } from '@siltline/domain/reports';
 import type { ReportQuery } from '@siltline/domain/reports';
 import { omitBlankValues, useTableParameters } from '../../components';
-
-export const PAGE_SIZE = 50;
+import { getPageRange } from './page-range';
 
 const QUERY_FIELDS = ['startDate', 'endDate', 'groupBy', 'subset', 'sort', ...REPORT_FILTERS];
 const BLANK_VALUES = Object.fromEntries(QUERY_FIELDS.map((field) => [field, '']));
@@ -20,6 +19,6 @@ export interface ReportQueryState {
 export function useReportQuery(): ReportQueryState {
   const { values, pageNumber, setValues } = useTableParameters(BLANK_VALUES);
   const query = omitBlankValues(values);
-  const pageQuery = { ...query, limit: PAGE_SIZE, offset: (pageNumber - 1) * PAGE_SIZE };
+  const pageQuery = { ...query, ...getPageRange(pageNumber) };
   return { query, pageQuery, pageNumber, updateQuery: setValues };
 }

@@ -10,8 +10,6 @@ import {
   TextAreaField,
 } from '../../components';
 
-export const DECISION_FIELD_NAMES = ['decision', 'decisionDate', 'reviewerId', 'comments'] as const;
-
 export function DecisionFields(): ReactElement {
   return (
     <FieldGrid>

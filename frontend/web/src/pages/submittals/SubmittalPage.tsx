@@ -9,15 +9,20 @@ import {
   DetailList,
   RecordFormButton,
   RecordHeader,
-  RecordName,
   RecordHistoryCard,
+  RecordName,
   RecordPage,
+  createLazyComponent,
   useCanWrite,
   useRecordMutations,
   useSession,
 } from '../../components';
 import { ReviewDuration } from './ReviewDuration';
-import { DECISION_FIELD_NAMES, DecisionFields, SubmittalFields } from './SubmittalFields';
+
+const SubmittalFields = createLazyComponent(() => import('./SubmittalFields'), 'SubmittalFields');
+const DecisionFields = createLazyComponent(() => import('./SubmittalFields'), 'DecisionFields');
+
+const DECISION_FIELD_NAMES = ['decision', 'decisionDate', 'reviewerId', 'comments'] as const;
 
 function PlanFilesCard({ submittal }: { submittal: Submittal }): ReactElement {
   const { updateRecord } = useRecordMutations('submittals');

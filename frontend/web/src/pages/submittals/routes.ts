@@ -10,5 +10,6 @@ export const SUBMITTAL_PAGES: PageDefinition[] = [
   {
     path: '/submittals/:id',
     loadComponent: async () => (await import('./SubmittalPage')).SubmittalPage,
+    resource: 'submittals',
   },
 ];

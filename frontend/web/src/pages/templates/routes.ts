@@ -17,10 +17,12 @@ export const TEMPLATE_PAGES: PageDefinition[] = [
   {
     path: '/templates/:id',
     loadComponent: async () => (await import('./TemplatePage')).TemplatePage,
+    resource: 'templates',
   },
   {
     path: '/templates/:id/edit',
     loadComponent: async () => (await import('./editor/TemplateEditorPage')).EditTemplatePage,
+    resource: 'templates',
     roles: ADMINISTRATORS,
   },
 ];

@@ -1,21 +1,24 @@
-import { ROLES } from '@siltline/domain/schemas';
 import type { User } from '@siltline/domain/schemas';
 import type { ReactElement } from 'react';
 import { IoKeyOutline } from 'react-icons/io5';
 import {
   ConfirmActionDialog,
   DialogButton,
-  EnumField,
   PageHeader,
   RecordFormButton,
   RecordPage,
-  TextField,
+  createLazyComponent,
   useCanWrite,
   useRecordMutations,
 } from '../../components';
 import { AccountBadge } from './AccountBadge';
-import { InvitationDialog } from './InvitationDialog';
 import { UserDetailsCard } from './UserDetailsCard';
+
+const InvitationDialog = createLazyComponent(
+  () => import('./InvitationDialog'),
+  'InvitationDialog',
+);
+const UserFields = createLazyComponent(() => import('./UserFields'), 'UserFields');
 
 function ActivationButton({ user }: { user: User }): ReactElement {
   const { updateRecord } = useRecordMutations('users');
@@ -49,13 +52,7 @@ function UserActions({ user }: { user: User }): ReactElement {
         </DialogButton>
       )}
       <RecordFormButton resource="users" record={user} variant="primary" dialogSize="small">
-        <TextField name="displayName" label="Name" />
-        <EnumField
-          name="role"
-          label="Role"
-          values={ROLES}
-          hint="Inspectors do field work. Plan reviewers also manage projects, plans, fees and bonds. Administrators manage everything."
-        />
+        <UserFields />
       </RecordFormButton>
     </>
   );

@@ -3,10 +3,14 @@ import type { User } from '@siltline/domain/schemas';
 import { createEnumOptions, formatEnumValue } from '@siltline/domain/text';
 import type { ReactElement } from 'react';
 import { IoPersonAddOutline } from 'react-icons/io5';
-import { DialogButton, PageHeader, RecordTable } from '../../components';
+import { DialogButton, PageHeader, RecordTable, createLazyComponent } from '../../components';
 import type { Column } from '../../components';
 import { AccountBadge } from './AccountBadge';
-import { InvitationDialog } from './InvitationDialog';
+
+const InvitationDialog = createLazyComponent(
+  () => import('./InvitationDialog'),
+  'InvitationDialog',
+);
 
 const COLUMNS: Column<User>[] = [
   { key: 'displayName', header: 'Name' },

@@ -9,6 +9,10 @@ export const USER_PAGES: PageDefinition[] = [
     roles: ADMINISTRATORS,
     link: { group: 'Admin', label: 'Users', icon: IoPersonCircleOutline },
   },
-  { path: '/users/:id', loadComponent: async () => (await import('./UserPage')).UserPage },
+  {
+    path: '/users/:id',
+    loadComponent: async () => (await import('./UserPage')).UserPage,
+    resource: 'users',
+  },
   { path: '/account', loadComponent: async () => (await import('./AccountPage')).AccountPage },
 ];

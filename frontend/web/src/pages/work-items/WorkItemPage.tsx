@@ -10,14 +10,16 @@ import {
   DetailList,
   RecordFormButton,
   RecordHeader,
+  RecordHistoryCard,
   RecordLink,
   RecordName,
-  RecordHistoryCard,
   RecordPage,
+  createLazyComponent,
   useSession,
 } from '../../components';
 import { AdvanceStatusButton } from './AdvanceStatusButton';
-import { WorkItemFields } from './WorkItemFields';
+
+const WorkItemFields = createLazyComponent(() => import('./WorkItemFields'), 'WorkItemFields');
 
 function WorkItemDetail({ workItem }: { workItem: WorkItem }): ReactElement {
   const { timeZone } = useSession().settings;

@@ -1,7 +1,12 @@
 import type { ReactElement } from 'react';
-import { PageHeader, RecordField, RecordFormButton, RecordTable } from '../../components';
+import { PageHeader, RecordFormButton, RecordTable, createLazyComponent } from '../../components';
 import { UNFINISHED_FILTER_VALUE, WORK_ITEM_STATUS_FILTER, WORK_ITEM_TABLE } from './table';
-import { WorkItemFields } from './WorkItemFields';
+
+const RecordField = createLazyComponent(
+  () => import('../../components/forms/RecordField'),
+  'RecordField',
+);
+const WorkItemFields = createLazyComponent(() => import('./WorkItemFields'), 'WorkItemFields');
 
 export function WorkItemsPage(): ReactElement {
   return (

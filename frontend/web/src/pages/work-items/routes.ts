@@ -10,5 +10,6 @@ export const WORK_ITEM_PAGES: PageDefinition[] = [
   {
     path: '/work-items/:id',
     loadComponent: async () => (await import('./WorkItemPage')).WorkItemPage,
+    resource: 'work-items',
   },
 ];

@@ -1,5 +1,4 @@
 import { buildActivityFeed } from '@siltline/domain/projects';
-import type { Project } from '@siltline/domain/schemas';
 import type { ReactElement } from 'react';
 import {
   ActivityList,
@@ -11,8 +10,10 @@ import {
   useAllRecords,
   useRecordForm,
 } from '../../../components';
+import { useProject } from '../use-project';
 
-export function ActivitySection({ project }: { project: Project }): ReactElement {
+export function ActivitySection(): ReactElement {
+  const project = useProject();
   const query = { projectId: project.id };
   const commentsQuery = useAllRecords('comments', query);
   const entriesQuery = useAllRecords('activity-entries', query);

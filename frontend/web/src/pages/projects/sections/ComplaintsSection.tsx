@@ -1,10 +1,11 @@
-import type { Project } from '@siltline/domain/schemas';
 import type { ReactElement } from 'react';
 import { RecordTable } from '../../../components';
 import { NewComplaintButton } from '../../complaints/NewComplaintButton';
 import { COMPLAINT_TABLE } from '../../complaints/table';
+import { useProject } from '../use-project';
 
-export function ComplaintsSection({ project }: { project: Project }): ReactElement {
+export function ComplaintsSection(): ReactElement {
+  const project = useProject();
   return (
     <RecordTable
       {...COMPLAINT_TABLE}

@@ -1,13 +1,19 @@
-import type { Contact, Project } from '@siltline/domain/schemas';
+import type { Contact } from '@siltline/domain/schemas';
 import type { ReactElement } from 'react';
 import { IoLinkOutline, IoPeopleOutline } from 'react-icons/io5';
-import { DialogButton, RecordTable } from '../../../components';
+import { DialogButton, RecordTable, createLazyComponent } from '../../../components';
 import type { Column } from '../../../components';
 import { CONTACT_COLUMNS } from '../../contacts/columns';
 import { ContactLinkCell } from '../../contacts/ContactLinkCell';
-import { LinkContactDialog } from '../../contacts/LinkContactDialog';
+import { useProject } from '../use-project';
 
-export function ContactsSection({ project }: { project: Project }): ReactElement {
+const LinkContactDialog = createLazyComponent(
+  () => import('../../contacts/LinkContactDialog'),
+  'LinkContactDialog',
+);
+
+export function ContactsSection(): ReactElement {
+  const project = useProject();
   const linkColumn: Column<Contact> = {
     key: 'link',
     header: 'Link',

@@ -1,11 +1,18 @@
 import { calculateBondTotals, calculateFeeTotals } from '@siltline/domain/projects';
-import type { Project } from '@siltline/domain/schemas';
 import { formatAmount } from '@siltline/domain/text';
 import type { ReactElement } from 'react';
-import { RecordFormButton, RecordTable, useAllRecords, useSession } from '../../../components';
-import { BondFields } from '../../finance/BondFields';
-import { FeeFields } from '../../finance/FeeFields';
+import {
+  RecordFormButton,
+  RecordTable,
+  createLazyComponent,
+  useAllRecords,
+  useSession,
+} from '../../../components';
 import { BOND_TABLE, FEE_TABLE } from '../../finance/tables';
+import { useProject } from '../use-project';
+
+const FeeFields = createLazyComponent(() => import('../../finance/FeeFields'), 'FeeFields');
+const BondFields = createLazyComponent(() => import('../../finance/BondFields'), 'BondFields');
 
 function describeTotals(totals: Record<string, string>): string {
   return Object.entries(totals)
@@ -13,7 +20,8 @@ function describeTotals(totals: Record<string, string>): string {
     .join(' · ');
 }
 
-export function FinanceSection({ project }: { project: Project }): ReactElement {
+export function FinanceSection(): ReactElement {
+  const project = useProject();
   const { today } = useSession();
   const query = { projectId: project.id };
   const fees = useAllRecords('fees', query).data;

@@ -1,6 +1,5 @@
 import { formatQuantity } from '@siltline/domain/loads';
 import { getSiteIntervalDays } from '@siltline/domain/maintenance';
-import type { Project } from '@siltline/domain/schemas';
 import { formatCount } from '@siltline/domain/text';
 import type { ReactElement } from 'react';
 import {
@@ -13,10 +12,12 @@ import {
   useSession,
 } from '../../../components';
 import { ProjectBoundaryCard } from '../../map/ProjectBoundaryCard';
+import { useProject } from '../use-project';
 import { OpenItemTiles } from './OpenItemTiles';
 import { StatusTimeline } from './StatusTimeline';
 
-export function OverviewSection({ project }: { project: Project }): ReactElement {
+export function OverviewSection(): ReactElement {
+  const project = useProject();
   const { settings } = useSession();
   return (
     <div className="space-y-4">

@@ -1,18 +1,27 @@
 import { getNextRevision } from '@siltline/domain/projects';
-import type { Project } from '@siltline/domain/schemas';
 import type { ReactElement } from 'react';
 import { IoDocumentTextOutline } from 'react-icons/io5';
 import {
-  AttachmentsField,
   RecordFormButton,
   RecordTable,
+  createLazyComponent,
   useAllRecords,
   useSession,
 } from '../../../components';
 import { SUBMITTAL_COLUMNS } from '../../submittals/columns';
-import { SubmittalFields } from '../../submittals/SubmittalFields';
+import { useProject } from '../use-project';
 
-export function PlansSection({ project }: { project: Project }): ReactElement {
+const SubmittalFields = createLazyComponent(
+  () => import('../../submittals/SubmittalFields'),
+  'SubmittalFields',
+);
+const AttachmentsField = createLazyComponent(
+  () => import('../../../components/files/AttachmentsField'),
+  'AttachmentsField',
+);
+
+export function PlansSection(): ReactElement {
+  const project = useProject();
   const { today } = useSession();
   const query = { projectId: project.id };
   const submittals = useAllRecords('submittals', query);

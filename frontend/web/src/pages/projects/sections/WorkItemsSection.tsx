@@ -1,10 +1,15 @@
-import type { Project } from '@siltline/domain/schemas';
 import type { ReactElement } from 'react';
-import { RecordFormButton, RecordTable } from '../../../components';
+import { RecordFormButton, RecordTable, createLazyComponent } from '../../../components';
 import { WORK_ITEM_STATUS_FILTER, WORK_ITEM_TABLE } from '../../work-items/table';
-import { WorkItemFields } from '../../work-items/WorkItemFields';
+import { useProject } from '../use-project';
 
-export function WorkItemsSection({ project }: { project: Project }): ReactElement {
+const WorkItemFields = createLazyComponent(
+  () => import('../../work-items/WorkItemFields'),
+  'WorkItemFields',
+);
+
+export function WorkItemsSection(): ReactElement {
+  const project = useProject();
   const query = { projectId: project.id };
   return (
     <RecordTable

@@ -6,7 +6,7 @@ import {
   listOutlineErrors,
   summarizeChanges,
 } from '@siltline/domain/templates';
-import { lazy, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { IoArrowUndoOutline } from 'react-icons/io5';
 import { useNavigate } from 'react-router';
@@ -16,6 +16,7 @@ import {
   Notice,
   PageHeader,
   RecordPage,
+  createLazyComponent,
   getRecordPath,
   useToast,
 } from '../../../components';
@@ -28,10 +29,11 @@ import { ErrorsDialog } from './ErrorsDialog';
 import { Outline } from './Outline';
 import { useTemplateDraft } from './use-template-draft';
 
-const EditorFormDialog = lazy(async () => ({
-  default: (await import('../forms/EditorFormDialog')).EditorFormDialog,
-}));
-const SaveDialog = lazy(async () => ({ default: (await import('./SaveDialog')).SaveDialog }));
+const EditorFormDialog = createLazyComponent(
+  () => import('../forms/EditorFormDialog'),
+  'EditorFormDialog',
+);
+const SaveDialog = createLazyComponent(() => import('./SaveDialog'), 'SaveDialog');
 
 function TemplateEditor({ template }: { template: Template | null }): ReactElement {
   const navigate = useNavigate();

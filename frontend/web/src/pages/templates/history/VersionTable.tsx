@@ -12,9 +12,18 @@ import clsx from 'clsx';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { Link, useSearchParams } from 'react-router';
-import { Badge, Button, useCanWrite, useRecordList, useSession } from '../../../components';
+import {
+  Badge,
+  Button,
+  LazyBoundary,
+  createLazyComponent,
+  useCanWrite,
+  useRecordList,
+  useSession,
+} from '../../../components';
 import { useBmpTypes } from '../BmpTypesProvider';
-import { SaveDialog } from '../editor/SaveDialog';
+
+const SaveDialog = createLazyComponent(() => import('../editor/SaveDialog'), 'SaveDialog');
 
 function InspectionCount({ versionId }: { versionId: string }): string {
   const count = useRecordList('inspections', createInspectionCountQuery(versionId)).data
@@ -104,12 +113,14 @@ export function VersionTable({
         </tbody>
       </table>
       {restoreDraft && (
-        <SaveDialog
-          template={template}
-          draft={restoreDraft}
-          onSaved={() => setSearchParams({}, { replace: true })}
-          onClose={() => setRestoreDraft(null)}
-        />
+        <LazyBoundary>
+          <SaveDialog
+            template={template}
+            draft={restoreDraft}
+            onSaved={() => setSearchParams({}, { replace: true })}
+            onClose={() => setRestoreDraft(null)}
+          />
+        </LazyBoundary>
       )}
     </div>
   );
