@@ -17,7 +17,7 @@ function readChangedLocations(
   since: Timestamp,
 ): Promise<LocatedRecord[]> {
   const geometry = layer === 'projects' ? sql`coalesce(boundary, location)` : sql`location`;
-  return store.queryRows(
+  return store.client.queryRawRows(
     sql`SELECT id, CASE WHEN deleted_at IS NULL THEN ${geometry} END AS location
         FROM ${getTableName(layer)}
         WHERE organization_id = ${store.organizationId}::uuid AND updated_at > ${since}::timestamptz`,
@@ -26,7 +26,11 @@ function readChangedLocations(
 
 /** The locations of one organization's records. Its indexes are rebuilt only when one changes. */
 export class PlacementCache {
-  private readonly placementsByKey = new Map<string, Placement>();
+  private readonly placementsByLayer: Record<MapLayer, Map<string, Placement>> = {
+    projects: new Map(),
+    bmps: new Map(),
+    complaints: new Map(),
+  };
   private readonly mutex = new Mutex();
   private placementSet: PlacementSet | null = null;
   private clock = { epoch: '', time: EARLIEST_TIME };
@@ -52,23 +56,25 @@ export class PlacementCache {
     );
 
     if (!isContinuous) {
-      this.placementsByKey.clear();
+      for (const layer of MAP_LAYERS) this.placementsByLayer[layer].clear();
       this.placementSet = null;
     }
     for (const { layer, records } of changes) {
       for (const record of records) this.updatePlacement(layer, record);
     }
     this.clock = clock;
-    this.placementSet ??= createPlacementSet([...this.placementsByKey.values()]);
+    this.placementSet ??= createPlacementSet(
+      MAP_LAYERS.flatMap((layer) => [...this.placementsByLayer[layer].values()]),
+    );
     return this.placementSet;
   }
 
   private updatePlacement(layer: MapLayer, record: LocatedRecord): void {
-    const key = `${layer}:${record.id}`;
+    const placementsById = this.placementsByLayer[layer];
     const placement = createPlacement(layer, record);
-    if (isDeepStrictEqual(placement, this.placementsByKey.get(key) ?? null)) return;
-    if (placement) this.placementsByKey.set(key, placement);
-    else this.placementsByKey.delete(key);
+    if (isDeepStrictEqual(placement, placementsById.get(record.id) ?? null)) return;
+    if (placement) placementsById.set(record.id, placement);
+    else placementsById.delete(record.id);
     this.placementSet = null;
   }
 }

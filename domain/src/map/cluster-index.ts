@@ -1,5 +1,5 @@
 import type { ClusterProperties, PointFeature } from 'supercluster';
-import { getGeometryBounds, hasBoundsOverlap } from '../geometry';
+import { hasBoundsOverlap } from '../geometry';
 import type { Bounds, Position } from '../geometry';
 import type { MapMarker } from './markers';
 import type { Placement } from './placements';
@@ -36,9 +36,15 @@ interface AreaEntry {
   spanDegrees: number;
 }
 
-function createAreaEntry({ id, geometry }: Placement): AreaEntry {
-  const bounds = getGeometryBounds(geometry);
-  return { id, bounds, spanDegrees: Math.max(bounds[2] - bounds[0], bounds[3] - bounds[1]) };
+/** Largest first. */
+function listAreaEntries(placements: readonly Placement[]): AreaEntry[] {
+  const entries: AreaEntry[] = [];
+  for (const { id, areaBounds: bounds } of placements) {
+    if (!bounds) continue;
+    const spanDegrees = Math.max(bounds[2] - bounds[0], bounds[3] - bounds[1]);
+    entries.push({ id, bounds, spanDegrees });
+  }
+  return entries.sort((first, second) => second.spanDegrees - first.spanDegrees);
 }
 
 function selectAreaIds(entries: AreaEntry[], bounds: Bounds, zoom: number): string[] {
@@ -96,10 +102,7 @@ export function createClusterIndex(
   regionMarginDegrees = Infinity,
 ): ClusterIndex {
   const getPointIndex = createPointIndexCache(placements, regionMarginDegrees);
-  const areaEntries = placements
-    .filter(({ geometry }) => geometry.type !== 'Point')
-    .map(createAreaEntry)
-    .sort((first, second) => second.spanDegrees - first.spanDegrees);
+  const areaEntries = listAreaEntries(placements);
 
   return {
     selectViewport: (bounds, zoom) => ({

@@ -1,5 +1,5 @@
 import type { CalendarDate } from '../dates';
-import { calculateAreaAcres } from '../geometry';
+import { calculateAreaAcres, getRepresentativePosition } from '../geometry';
 import type { AreaGeometry, Geometry } from '../geometry';
 import { createLoadFactors } from '../loads';
 import { countOpenWorkItemsByBmpId, getMaintenanceFlag } from '../maintenance';
@@ -7,10 +7,11 @@ import type { Bmp, BmpType, Complaint, Project, WorkItem } from '../schemas';
 import { groupDigits, truncateText } from '../text';
 import { LAYER_DEFINITIONS } from './layers';
 import type { MapLayer } from './layers';
-import { createPlacement } from './placements';
+import { getRecordGeometry } from './placements';
 import type { LocatedRecord, Placement } from './placements';
 
-export interface MapFeature extends Placement {
+export interface MapFeature extends Omit<Placement, 'areaBounds'> {
+  geometry: Geometry;
   name: string;
   status: string;
   /** `null` for a point. */
@@ -40,10 +41,11 @@ function createFeature(
   name: string,
   status: string,
 ): MapFeature | null {
-  const placement = createPlacement(layer, record);
-  if (!placement) return null;
-  const acres = placement.geometry.type === 'Point' ? null : calculateAreaAcres(placement.geometry);
-  return { ...placement, name, status, acres };
+  const geometry = getRecordGeometry(record);
+  if (!geometry) return null;
+  const position = getRepresentativePosition(geometry);
+  const acres = geometry.type === 'Point' ? null : calculateAreaAcres(geometry);
+  return { layer, id: record.id, geometry, position, name, status, acres };
 }
 
 /** The features of those `records` that are in `ids` and have a location. */

@@ -44,18 +44,19 @@ export function getInitialBounds(placements: readonly Placement[]): Bounds {
     placements.map(({ position }) => position[1]),
     0.5,
   );
-  const getDistance = ({ position }: Placement): number =>
-    Math.max(Math.abs(position[0] - medianLongitude), Math.abs(position[1] - medianLatitude));
+  const distances = placements.map(({ position }) =>
+    Math.max(Math.abs(position[0] - medianLongitude), Math.abs(position[1] - medianLatitude)),
+  );
   const maxDistance = Math.max(
     MIN_OUTLIER_DEGREES,
-    OUTLIER_DISTANCE_FACTOR * getQuantile(placements.map(getDistance), 0.75),
+    OUTLIER_DISTANCE_FACTOR * getQuantile(distances, 0.75),
   );
 
   const corners: Position[] = [];
-  for (const placement of placements) {
-    if (getDistance(placement) > maxDistance) continue;
-    const [west, south, east, north] = getGeometryBounds(placement.geometry);
-    corners.push([west, south], [east, north]);
-  }
+  placements.forEach(({ position, areaBounds: bounds }, index) => {
+    if ((distances[index] ?? 0) > maxDistance) return;
+    if (bounds) corners.push([bounds[0], bounds[1]], [bounds[2], bounds[3]]);
+    else corners.push(position);
+  });
   return addMargin(calculateBounds(corners));
 }

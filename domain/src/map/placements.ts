@@ -1,13 +1,14 @@
-import { getRepresentativePosition } from '../geometry';
-import type { AreaGeometry, Geometry, Position } from '../geometry';
+import { getGeometryBounds, getRepresentativePosition } from '../geometry';
+import type { AreaGeometry, Bounds, Geometry, Position } from '../geometry';
 import type { MapLayer } from './layers';
 
 /** Where a record is, and nothing else. An index of these outlasts edits to names and statuses. */
 export interface Placement {
   layer: MapLayer;
   id: string;
-  geometry: Geometry;
   position: Position;
+  /** `null` for a point. */
+  areaBounds: Bounds | null;
 }
 
 export interface LocatedRecord {
@@ -23,9 +24,13 @@ export function getRecordGeometry(record: LocatedRecord): Geometry | null {
 /** `null` for a record that has no location. */
 export function createPlacement(layer: MapLayer, record: LocatedRecord): Placement | null {
   const geometry = getRecordGeometry(record);
-  return (
-    geometry && { layer, id: record.id, geometry, position: getRepresentativePosition(geometry) }
-  );
+  if (!geometry) return null;
+  return {
+    layer,
+    id: record.id,
+    position: getRepresentativePosition(geometry),
+    areaBounds: geometry.type === 'Point' ? null : getGeometryBounds(geometry),
+  };
 }
 
 export function listPlacements(layer: MapLayer, records: readonly LocatedRecord[]): Placement[] {
