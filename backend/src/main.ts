@@ -4,6 +4,7 @@ import { Configuration } from './configuration';
 import { createApp } from './create-app';
 import { applyMigrations } from './database/migrations';
 import { limitHeapGrowth } from './heap-growth';
+import { preloadCaches } from './preload-caches';
 import { runProgram } from './run-program';
 
 async function checkStorageDirectory(storageDirectory: string): Promise<void> {
@@ -25,6 +26,7 @@ async function startServer(): Promise<void> {
 
   const app = await createApp(configuration);
   app.enableShutdownHooks(['SIGTERM', 'SIGINT'], { useProcessExit: true });
+  await preloadCaches(app);
   const { port, host } = configuration;
   await (host ? app.listen(port, host) : app.listen(port));
   app.get(Logger).log(`Siltline is listening on port ${port}`);

@@ -6,7 +6,7 @@ import type {
   ViewportFeatures,
   ViewportQuery,
 } from '@siltline/domain/map';
-import type { Actor } from '../auth/actor';
+import type { OrganizationContext } from '../auth/actor';
 import { Database } from '../database/database';
 import { sql } from '../database/sql';
 import { PlacementCache } from './placement-cache';
@@ -18,13 +18,13 @@ export class MapService {
 
   constructor(private readonly database: Database) {}
 
-  async getOverview({ organizationId }: Actor): Promise<MapOverview> {
+  async getOverview({ organizationId }: OrganizationContext): Promise<MapOverview> {
     const { initialBounds, placements } = await this.getPlacementSet(organizationId);
     return { bounds: initialBounds, featureCount: placements.length };
   }
 
   async selectFeatures(
-    { organizationId, today }: Actor,
+    { organizationId, today }: OrganizationContext,
     { bbox, zoom, layers }: ViewportQuery,
   ): Promise<ViewportFeatures> {
     const placementSet = await this.getPlacementSet(organizationId);

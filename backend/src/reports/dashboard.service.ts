@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { calculateDashboard } from '@siltline/domain/reports';
 import type { Dashboard } from '@siltline/domain/reports';
-import type { Actor } from '../auth/actor';
+import type { OrganizationContext } from '../auth/actor';
 import { readClock } from '../changes/clock';
 import { Database } from '../database/database';
 import { BmpInventoryCache } from './inventory-cache';
@@ -21,8 +21,8 @@ export class DashboardService {
     private readonly inventoryCache: BmpInventoryCache,
   ) {}
 
-  getDashboard(actor: Actor): Promise<Dashboard> {
-    const { organizationId, settings, today } = actor;
+  getDashboard(context: OrganizationContext): Promise<Dashboard> {
+    const { organizationId, settings, today } = context;
     const { database, inventoryCache } = this;
     return runReportTransaction(database, inventoryCache, organizationId, async (transaction) => {
       const now = new Date().toISOString();
@@ -34,7 +34,7 @@ export class DashboardService {
       const cached = this.resultsByOrganizationId.get(organizationId);
       if (cached?.version === version) return { ...cached.dashboard, generatedAt: now };
 
-      const inputs = await readDashboardInputs(transaction, actor);
+      const inputs = await readDashboardInputs(transaction, context);
       const dashboard = calculateDashboard(inputs, settings, now);
       this.resultsByOrganizationId.set(organizationId, { version, dashboard });
       return dashboard;

@@ -1,7 +1,7 @@
 import { getRecentMonths } from '@siltline/domain/reports';
 import type { DashboardInputs } from '@siltline/domain/reports';
 import { OPEN_WORK_ITEM_STATUSES } from '@siltline/domain/schemas';
-import type { Actor } from '../../auth/actor';
+import type { OrganizationContext } from '../../auth/actor';
 import type { RecordStore } from '../../database/record-store';
 import { sql } from '../../database/sql';
 import type { ReportTransaction } from '../report-transaction';
@@ -9,7 +9,7 @@ import { buildLocalDate, buildOwnerCondition, buildTimestampCondition } from './
 
 function countRecentInspections(
   store: RecordStore,
-  { settings: { timeZone }, today }: Actor,
+  { settings: { timeZone }, today }: OrganizationContext,
 ): Promise<DashboardInputs['inspectionCounts']> {
   return store.queryRows(sql`
     SELECT left(${buildLocalDate(sql`date`, timeZone)}::text, 7) AS month, result, count(*)
@@ -21,10 +21,10 @@ function countRecentInspections(
 
 export async function readDashboardInputs(
   { store, readInParallel, readInventory }: ReportTransaction,
-  actor: Actor,
+  context: OrganizationContext,
 ): Promise<DashboardInputs> {
   const [inspectionCounts, inventory, sites, openWorkItems, openComplaints] = await Promise.all([
-    readInParallel((parallelStore) => countRecentInspections(parallelStore, actor)),
+    readInParallel((parallelStore) => countRecentInspections(parallelStore, context)),
     readInventory(),
     store.listFields(
       'projects',
@@ -39,7 +39,7 @@ export async function readDashboardInputs(
     store.listFields(
       'complaints',
       ['id'],
-      sql`record.resolved_date IS NULL AND record.received_date <= ${actor.today}::date`,
+      sql`record.resolved_date IS NULL AND record.received_date <= ${context.today}::date`,
     ),
   ]);
   return {

@@ -1,0 +1,34 @@
+import { startServer, startTestServer } from '@siltline/dev/testing/server';
+import { MIN_PRELOAD_BMP_COUNT } from '../src/preload-caches';
+import { createClient, queryDatabase } from './harness';
+import { createImportOrganization, postFile } from './imports/harness';
+
+let firstServer, server, large, small;
+
+beforeAll(async () => {
+  firstServer = await startTestServer();
+  large = await createImportOrganization(firstServer);
+  small = await createImportOrganization(firstServer);
+  const lines = Array.from({ length: MIN_PRELOAD_BMP_COUNT }, (_, index) => `B${index},Pond,1`);
+  await postFile(large.admin, ['ID,BMP name,Area', ...lines].join('\n'));
+  await small.createBmp({ name: 'Garden' });
+});
+afterEach(() => server.stop());
+afterAll(() => firstServer.stop());
+
+it('preloads a large organization only', async () => {
+  server = await startServer({ databaseUrl: firstServer.databaseUrl });
+
+  expect(server.getOutput().match(/Preloaded[^"]*/g)).toEqual([
+    `Preloaded the caches of organization ${large.id}`,
+  ]);
+});
+
+it('starts although preloading fails', async () => {
+  await queryDatabase('DELETE FROM settings WHERE id = $1', [large.id], firstServer);
+
+  server = await startServer({ databaseUrl: firstServer.databaseUrl });
+
+  expect(server.getOutput()).not.toContain('Preloaded');
+  expect((await createClient(small.admin, server).get('/dashboard')).status).toBe(200);
+});
