@@ -14,6 +14,9 @@ export interface ReportTransaction {
   readFiledInventory(snapshotId: string): Promise<BmpInventory | null>;
 }
 
+/** With PostgreSQL's default of 4 MB, a large agency's year is grouped and sorted on disk. */
+const SET_WORK_MEMORY = sql`set_config('work_mem', '32MB', TRUE)`;
+
 export function runReportTransaction<Result>(
   database: Database,
   inventoryCache: BmpInventoryCache,
@@ -22,9 +25,10 @@ export function runReportTransaction<Result>(
 ): Promise<Result> {
   return database.runReadTransaction(organizationId, async (store) => {
     const [exported] = await store.queryRows<{ id: string }>(
-      sql`SELECT pg_export_snapshot() AS id`,
+      sql`SELECT pg_export_snapshot() AS id, ${SET_WORK_MEMORY}`,
     );
-    const importStatement = raw(`SET TRANSACTION SNAPSHOT ${escapeLiteral(String(exported?.id))}`);
+    const snapshotId = raw(escapeLiteral(String(exported?.id)));
+    const importStatement = sql`SET TRANSACTION SNAPSHOT ${snapshotId}; SELECT ${SET_WORK_MEMORY}`;
     let inventory: Promise<BmpInventory> | undefined;
     return callback({
       store,

@@ -1,4 +1,5 @@
 import { getTimestamp } from '@siltline/domain/dates';
+import type { CalendarDate } from '@siltline/domain/dates';
 import type { InspectedSite, Site, WorkloadInputs } from '@siltline/domain/reports';
 import { sql } from '../../database/sql';
 import type { Sql } from '../../database/sql';
@@ -28,28 +29,37 @@ function buildSiteQuery({ store, parameters }: ReportScope, sinceDate: string): 
       AND ${buildIdCondition(sql`project.assigned_inspector_id`, parameters.inspectorId)}`;
 }
 
-export function readInspectedSites(scope: ReportScope): Promise<InspectedSite[]> {
+export async function readInspectedSites(scope: ReportScope): Promise<InspectedSite[]> {
   const { parameters } = scope;
   const { timeZone } = scope.settings;
   const startTime = getTimestamp(parameters.startDate, '00:00', timeZone);
   const localDate = buildLocalDate(sql`date`, timeZone);
   const isCompleted = sql`${buildOwnerCondition('inspections', scope.store)}
     AND status = 'submitted' AND NOT site_inaccessible`;
-  const query = sql`
+  const siteQuery = sql`
     SELECT site.*, ARRAY(
       SELECT ${localDate} FROM inspections
       WHERE ${isCompleted} AND project_id = site.id AND date < ${startTime}::timestamptz
       ORDER BY inspections.date DESC LIMIT 1
-    ) || in_range.dates AS "inspectionDates"
+    ) AS "inspectionDates"
     FROM (${buildSiteQuery(scope, parameters.startDate)}) site
-    LEFT JOIN (
-      SELECT project_id, array_agg(${localDate} ORDER BY date) AS dates FROM inspections
-      WHERE ${isCompleted} AND ${buildTimestampCondition(sql`date`, parameters, timeZone)}
-        AND ${buildIdCondition(sql`project_id`, parameters.projectId)}
-      GROUP BY project_id
-    ) in_range ON in_range.project_id = site.id
     ORDER BY site.name, site.id`;
-  return scope.readInParallel((store) => store.queryRows(query));
+  const rangeQuery = sql`
+    SELECT project_id AS id, array_agg(${localDate}) AS dates FROM inspections
+    WHERE ${isCompleted} AND ${buildTimestampCondition(sql`date`, parameters, timeZone)}
+      AND ${buildIdCondition(sql`project_id`, parameters.projectId)}
+    GROUP BY project_id`;
+  const [sites, rangeRows] = await Promise.all([
+    scope.readInParallel((store) => store.queryRows<InspectedSite>(siteQuery)),
+    scope.readInParallel((store) =>
+      store.queryRows<{ id: string; dates: CalendarDate[] }>(rangeQuery),
+    ),
+  ]);
+  const datesBySiteId = new Map(rangeRows.map(({ id, dates }) => [id, dates]));
+  return sites.map((site) => ({
+    ...site,
+    inspectionDates: site.inspectionDates.concat(datesBySiteId.get(site.id) ?? []).sort(),
+  }));
 }
 
 export async function readWorkloadInputs(scope: ReportScope): Promise<WorkloadInputs> {

@@ -23,12 +23,18 @@ interface ConstructionPeriod extends DateRange {
   isOngoing: boolean;
 }
 
-type MissedInterval = {
-  dueDate: CalendarDate;
+interface MissedInterval {
+  startDate: CalendarDate;
   inspectedDate: CalendarDate | null;
   daysLate: number;
   isOverdue: boolean;
-};
+}
+
+interface SiteSchedule {
+  site: InspectedSite;
+  intervalDays: number;
+  missedIntervals: MissedInterval[];
+}
 
 /** The periods of active construction that overlap the range, up to its cutoff date. */
 function listConstructionPeriods(
@@ -67,9 +73,8 @@ function findMissedIntervals(
     const endDate = inspectedDate ?? period.endDate;
     const daysLate = countDaysBetween(previousDate, endDate) - intervalDays;
     if (daysLate > 0 && endDate >= parameters.startDate) {
-      const dueDate = addCalendarDays(previousDate, intervalDays);
       const isOverdue = inspectedDate === null && period.isOngoing;
-      missedIntervals.push({ dueDate, inspectedDate, daysLate, isOverdue });
+      missedIntervals.push({ startDate: previousDate, inspectedDate, daysLate, isOverdue });
     }
     previousDate = endDate;
   }
@@ -81,39 +86,62 @@ function getScheduleStatus(missedIntervals: MissedInterval[]): string {
   return missedIntervals.length > 0 ? 'missed_interval' : 'on_schedule';
 }
 
+function createSiteCells(site: InspectedSite, intervalDays: number): ReportRow {
+  const { id, name, permitNo, inspectorName } = site;
+  return { projectId: id, projectName: name, permitNo, inspectorName, intervalDays };
+}
+
+function createIntervalRows({ site, intervalDays, missedIntervals }: SiteSchedule): ReportRow[] {
+  return missedIntervals.map(({ startDate, inspectedDate, daysLate, isOverdue }) => ({
+    dueDate: addCalendarDays(startDate, intervalDays),
+    inspectedDate,
+    daysLate,
+    isOverdue,
+    ...createSiteCells(site, intervalDays),
+  }));
+}
+
+function createSiteRow(
+  { site, intervalDays, missedIntervals }: SiteSchedule,
+  range: DateRange,
+): ReportRow {
+  return {
+    status: getScheduleStatus(missedIntervals),
+    disturbedAcres: site.disturbedAcres,
+    inspectionCount: site.inspectionDates.filter((date) => isInRange(date, range)).length,
+    hasMissed: missedIntervals.length > 0,
+    missedCount: missedIntervals.length,
+    maxDaysLate: Math.max(0, ...missedIntervals.map(({ daysLate }) => daysLate)),
+    ...createSiteCells(site, intervalDays),
+  };
+}
+
+/** Leaves out the sites that were not under construction in the range. */
+function listSiteSchedules(
+  sites: readonly InspectedSite[],
+  context: ReportContext,
+): SiteSchedule[] {
+  return sites.flatMap((site) => {
+    const periods = listConstructionPeriods(site, context);
+    if (periods.length === 0) return [];
+    return {
+      site,
+      intervalDays: getSiteIntervalDays(site, context.settings),
+      missedIntervals: periods.flatMap((period) => findMissedIntervals(site, period, context)),
+    };
+  });
+}
+
 export function calculateInspectionFrequency(
   sites: readonly InspectedSite[],
   context: ReportContext,
 ): ReportData {
-  const siteRows: ReportRow[] = [];
-  const intervalRows: ReportRow[] = [];
-  for (const site of sites) {
-    const periods = listConstructionPeriods(site, context);
-    if (periods.length === 0) continue;
-    const missedIntervals = periods.flatMap((period) => findMissedIntervals(site, period, context));
-    const siteCells = {
-      projectId: site.id,
-      projectName: site.name,
-      permitNo: site.permitNo,
-      inspectorName: site.inspectorName,
-      intervalDays: getSiteIntervalDays(site, context.settings),
-    };
-    intervalRows.push(...missedIntervals.map((interval) => Object.assign(interval, siteCells)));
-    siteRows.push({
-      status: getScheduleStatus(missedIntervals),
-      disturbedAcres: site.disturbedAcres,
-      inspectionCount: site.inspectionDates.filter((date) => isInRange(date, context.parameters))
-        .length,
-      hasMissed: missedIntervals.length > 0,
-      missedCount: missedIntervals.length,
-      maxDaysLate: Math.max(0, ...missedIntervals.map(({ daysLate }) => daysLate)),
-      ...siteCells,
-    });
-  }
+  const schedules = listSiteSchedules(sites, context);
   if (context.parameters.groupBy === 'interval') {
-    return { rows: sortDescending(intervalRows, 'daysLate'), totals: {} };
+    return { rows: sortDescending(schedules.flatMap(createIntervalRows), 'daysLate'), totals: {} };
   }
 
+  const siteRows = schedules.map((schedule) => createSiteRow(schedule, context.parameters));
   const unknownCount = siteRows.filter((row) => row.disturbedAcres === null).length;
   const note = `The disturbed area leaves out ${formatCount(unknownCount, 'site')} with no recorded area.`;
   return {
