@@ -72,6 +72,33 @@ describe('calculateLoadChanges', () => {
     fc.assert(property, { seed: 3, numRuns: 300 });
   });
 
+  it('gives the filed total when only one BMP has changed or was deleted', () => {
+    const changeArbitrary = fc.constantFrom(
+      null,
+      { drainageAcres: 0.25 },
+      { downstreamBmpId: null },
+      { status: 'removed' },
+      { landUse: null },
+    );
+    const property = fc.property(
+      inventoryArbitrary,
+      fc.nat(),
+      changeArbitrary,
+      (filed, index, change) => {
+        const changedBmp = filed.bmps[index % filed.bmps.length];
+        const otherBmps = filed.bmps.filter((bmp) => bmp !== changedBmp);
+        const bmps =
+          changedBmp && change ? [...otherBmps, { ...changedBmp, ...change }] : otherBmps;
+
+        const { totals } = compareInventories(filed, { ...filed, bmps });
+
+        const expected = calculateExpectedSediment(filed, undefined);
+        expect(Math.abs(totals.filedSedimentLb - expected)).toBeLessThan(0.0501);
+      },
+    );
+    fc.assert(property, { seed: 4, numRuns: 200 });
+  });
+
   it('counts a new BMP on a new land use as added', () => {
     const current = createInventory([createBmp('new', { landUse: 'Woods' })], factorsWithForest);
 

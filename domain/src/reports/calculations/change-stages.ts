@@ -1,36 +1,26 @@
 /** The inventories that lead from a filed state to the current one, one cause at a time. */
 import { dequal } from 'dequal';
 import { isInService } from '../../credits';
-import type { RoutingInputs } from '../../credits';
 import type { CalendarDate } from '../../dates';
 import type { LoadingRate } from '../../schemas';
 import { normalizeText } from '../../text';
 import type { ChangeCause } from '../catalog/annual';
 import type { ReportFilters } from '../types';
 import { matchesFilters } from './inventory';
-import type { BmpInventory, InventoryBmp, LoadFactorRecords } from './inventory';
+import type { BmpInventory, InventoryBmp } from './inventory';
 import { memoizeByReference } from './memoize';
+import { findChangedFactorIds, findChangedSeriesIds, subtractRecords } from './stage-differences';
+import type { Stage, StageBmp } from './stage-differences';
 
 export interface DatedInventory {
   inventory: BmpInventory;
   date: CalendarDate;
 }
 
-export interface StageBmp extends RoutingInputs {
-  /** The filed record, or the current one of a BMP that was added since. */
-  source: InventoryBmp;
-  isWorking: boolean;
-  /** Whether the BMP is working and matches the report's filters. */
-  isCounted: boolean;
-}
-
-/** From one stage to the next a BMP keeps its index, and stays the same object unless it changes. */
-export interface Stage extends LoadFactorRecords {
-  bmps: readonly StageBmp[];
-}
-
 export type Stages = Record<'filed' | ChangeCause, Stage>;
 type RateIdLookup = (landUse: string) => string;
+
+const DELETED_BMP_FIELDS = { isWorking: false, isCounted: false, downstreamBmpId: null };
 
 const listLandUses = memoizeByReference(({ bmps }: BmpInventory) => {
   const parts = [...bmps, ...bmps.flatMap((bmp) => bmp.additionalLandUses)];
@@ -55,7 +45,6 @@ function createStageBmps(
 ): StageBmp[] {
   return bmps.map((bmp) => ({
     id: bmp.id,
-    source: bmp,
     isWorking: isInService(bmp, date),
     isCounted: isInService(bmp, date) && matchesFilters(bmp, filters),
     bmpTypeId: bmp.bmpTypeId,
@@ -69,14 +58,6 @@ function createStageBmps(
   }));
 }
 
-function listNewRecords<Item extends { id: string }>(
-  items: readonly Item[],
-  earlierItems: readonly Item[],
-): Item[] {
-  const earlierIds = new Set(earlierItems.map(({ id }) => id));
-  return items.filter(({ id }) => !earlierIds.has(id));
-}
-
 function applyBmpChanges(
   filed: StageBmp[],
   current: StageBmp[],
@@ -88,7 +69,7 @@ function applyBmpChanges(
     update: (bmp: StageBmp, latest: StageBmp) => StageBmp,
   ): StageBmp[] {
     return bmps.map((bmp) =>
-      update(bmp, currentBmps.get(bmp.id) ?? { ...bmp, isWorking: false, isCounted: false }),
+      update(bmp, currentBmps.get(bmp.id) ?? { ...bmp, ...DELETED_BMP_FIELDS }),
     );
   }
 
@@ -105,7 +86,7 @@ function applyBmpChanges(
       ? { ...bmp, isWorking, isCounted }
       : bmp,
   );
-  const added = updateBmps([...removed, ...listNewRecords(current, filed)], (bmp, latest) =>
+  const added = updateBmps([...removed, ...subtractRecords(current, filed)], (bmp, latest) =>
     bmp.isWorking === latest.isWorking && bmp.isCounted === latest.isCounted ? bmp : latest,
   );
   const resized = copyFields(added, ['drainageAcres', 'landUse', 'additionalLandUses']);
@@ -113,13 +94,13 @@ function applyBmpChanges(
   return { removed, added, resized, rerouted, retyped: copyFields(rerouted, ['bmpTypeId']) };
 }
 
-/** Returns a function that builds the stages of a part of both inventories. */
+/** Returns a function that builds the stages of the changed series in a part of both inventories. */
 export function createStageBuilder(
   { inventory: filed, date: filedDate }: DatedInventory,
   { inventory: current, date }: DatedInventory,
   filters: ReportFilters,
 ): (filedBmps: readonly InventoryBmp[], currentBmps: readonly InventoryBmp[]) => Stages {
-  const newRates = listNewRecords(current.loadingRates, filed.loadingRates);
+  const newRates = subtractRecords(current.loadingRates, filed.loadingRates);
   const getFiledRateId = createRateIdLookup([...newRates, ...filed.loadingRates]);
   const getRateId = createRateIdLookup(current.loadingRates);
   const usedRateIds = new Set(listLandUses(filed).map(getFiledRateId));
@@ -131,14 +112,19 @@ export function createStageBuilder(
   };
   // Rates and types that no filed BMP uses arrive with the new BMPs that need them.
   const extendedFactors = {
-    bmpTypes: [...filed.bmpTypes, ...listNewRecords(current.bmpTypes, filed.bmpTypes)],
+    bmpTypes: [...filed.bmpTypes, ...subtractRecords(current.bmpTypes, filed.bmpTypes)],
     loadingRates: createStageRates([...filed.loadingRates, ...unusedRates]),
   };
   const loadingRates = createStageRates(current.loadingRates);
+  const changedFactorIds = findChangedFactorIds(filed, current);
 
   return (filedBmps, currentBmps) => {
-    const bmps = createStageBmps(filedBmps, filedDate, getFiledRateId, filters);
-    const steps = applyBmpChanges(bmps, createStageBmps(currentBmps, date, getRateId, filters));
+    const firstBmps = createStageBmps(filedBmps, filedDate, getFiledRateId, filters);
+    const lastBmps = createStageBmps(currentBmps, date, getRateId, filters);
+    const changedIds = findChangedSeriesIds(firstBmps, lastBmps, changedFactorIds);
+    const isChanged = ({ id }: StageBmp): boolean => changedIds.has(id);
+    const bmps = firstBmps.filter(isChanged);
+    const steps = applyBmpChanges(bmps, lastBmps.filter(isChanged));
     return {
       filed: { ...filedFactors, bmps },
       removed: { ...filedFactors, bmps: steps.removed },

@@ -1,4 +1,11 @@
-import { addKnownAmounts, mergeTotals, sumLoads } from '../../credits';
+import {
+  addKnownAmounts,
+  isInService,
+  mergeTotals,
+  subtractAmounts,
+  sumCredits,
+  sumLoads,
+} from '../../credits';
 import type { KnownAmounts } from '../../credits';
 import { formatDate } from '../../dates';
 import { mapPollutants, subtractRoundedLoads } from '../../loads';
@@ -8,30 +15,32 @@ import { groupItems } from './aggregate';
 import { createStageBuilder } from './change-stages';
 import type { DatedInventory } from './change-stages';
 import { CHANGE_CAUSES, findCreditChanges } from './credit-changes';
-import type { CreditChange, CreditChanges } from './credit-changes';
+import type { CreditChange } from './credit-changes';
 import {
   compareBmps,
   createCellWriter,
   describeUnknownLoads,
   getInventoryFactors,
+  matchesFilters,
   roundCreditLb,
 } from './inventory';
 import type { BmpInventory } from './inventory';
-import { createKeyLookup, createMemoLookup } from './partitions';
+import { createKeyLookup, createMemoLookup, createPartitionMapper } from './partitions';
+import { subtractRecords } from './stage-differences';
 
 const addChangeCells = createCellWriter('change');
 const addBmpChangeCells = createCellWriter('change', roundCreditLb);
 const addFiledCells = createCellWriter('filed');
 const addCurrentCells = createCellWriter('current');
 
-const getChangesMemo = createMemoLookup<CreditChanges>();
+const getChangesMemo = createMemoLookup<CreditChange[]>();
 
 /** A partition holds the BMPs that share a series in either inventory. */
 function comparePartitions(
   filed: DatedInventory,
   inventory: BmpInventory,
   parameters: Omit<ReportParameters, 'groupBy'>,
-): CreditChanges[] {
+): CreditChange[][] {
   const buildStages = createStageBuilder(
     filed,
     { inventory, date: parameters.endDate },
@@ -52,6 +61,15 @@ function comparePartitions(
   });
 }
 
+const sumPartitionCredits = createPartitionMapper(
+  ({ network }, parameters: Omit<ReportParameters, 'groupBy'>) =>
+    sumCredits(
+      network,
+      (bmp) => isInService(bmp, parameters.endDate),
+      (bmp) => matchesFilters(bmp, parameters),
+    ),
+);
+
 function subtractRoundedTotals(totalLb: KnownAmounts, earlierLb: KnownAmounts): KnownAmounts {
   return mapPollutants(({ key }) => subtractRoundedLoads(totalLb[key], earlierLb[key]));
 }
@@ -68,26 +86,30 @@ function createCauseRows(changes: CreditChange[], filedLb: KnownAmounts): Report
   });
 }
 
-function createBmpRows(changes: CreditChange[], inventory: BmpInventory): ReportRow[] {
-  const currentBmps = new Map(inventory.bmps.map((bmp) => [bmp.id, bmp]));
-  const sortedChanges = [...changes].sort(
-    (first, second) =>
-      CHANGE_CAUSES.indexOf(first.cause) - CHANGE_CAUSES.indexOf(second.cause) ||
-      compareBmps(first.bmp, second.bmp),
+/** A deleted BMP is named as it was filed. */
+function createBmpRows(
+  changes: CreditChange[],
+  filed: BmpInventory,
+  current: BmpInventory,
+): ReportRow[] {
+  const deletedBmps = new Set(subtractRecords(filed.bmps, current.bmps));
+  const changesByBmpId = groupItems(changes, ({ bmpId }) => bmpId);
+  const changedBmps = [...current.bmps, ...deletedBmps].filter(({ id }) => changesByBmpId.has(id));
+  const rows = changedBmps.sort(compareBmps).flatMap((bmp) =>
+    (changesByBmpId.get(bmp.id) ?? []).map(({ cause, changeLb }) => {
+      const row = {
+        cause,
+        causeLabel: CHANGE_CAUSE_LABELS[cause],
+        bmpId: bmp.id,
+        bmpName: bmp.name,
+        projectId: bmp.projectId,
+        projectName: bmp.projectName,
+        isDeleted: deletedBmps.has(bmp),
+      };
+      return addBmpChangeCells(row, changeLb);
+    }),
   );
-  return sortedChanges.map(({ cause, bmp, changeLb }) => {
-    const { name, projectId, projectName } = currentBmps.get(bmp.id) ?? bmp;
-    const row = {
-      cause,
-      causeLabel: CHANGE_CAUSE_LABELS[cause],
-      bmpId: bmp.id,
-      bmpName: name,
-      projectId,
-      projectName,
-      isDeleted: !currentBmps.has(bmp.id),
-    };
-    return addBmpChangeCells(row, changeLb);
-  });
+  return CHANGE_CAUSES.flatMap((cause) => rows.filter((row) => row.cause === cause));
 }
 
 export function calculateLoadChanges(
@@ -96,16 +118,20 @@ export function calculateLoadChanges(
   context: ReportContext,
 ): ReportData {
   const { groupBy, ...parameters } = context.parameters;
-  const parts = comparePartitions(filed, inventory, parameters);
-  const filedLb = mergeTotals(parts.map((part) => part.filed)).totalLb;
-  const current = mergeTotals(parts.map((part) => part.current));
-  const changes = parts.flatMap((part) => part.changes);
+  const changes = comparePartitions(filed, inventory, parameters).flat();
+  const current = mergeTotals(sumPartitionCredits(inventory, parameters));
+  // The arithmetic is exact, so this spares crediting the unchanged BMPs of the filed inventory.
+  const totalChangeLb = sumLoads(changes.map(({ changeLb }) => changeLb)).totalLb;
+  const filedLb = subtractAmounts(current.totalLb, totalChangeLb);
 
   const totals = addChangeCells({}, subtractRoundedTotals(current.totalLb, filedLb));
   addFiledCells(totals, filedLb);
   addCurrentCells(totals, current.totalLb);
   return {
-    rows: groupBy === 'bmp' ? createBmpRows(changes, inventory) : createCauseRows(changes, filedLb),
+    rows:
+      groupBy === 'bmp'
+        ? createBmpRows(changes, filed.inventory, inventory)
+        : createCauseRows(changes, filedLb),
     totals,
     notes: [
       `The filed totals are the credits on ${formatDate(filed.date)}.`,
