@@ -17,7 +17,7 @@ export function FeatureCallout({ features }: { features: FeatureSummary[] }): Re
         </AppText>
       )}
       <FlatList
-        className="max-h-60 grow-0"
+        style={{ maxHeight: 240, flexGrow: 0 }}
         data={features}
         renderItem={({ item: feature }) => (
           <ListRow
