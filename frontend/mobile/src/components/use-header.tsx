@@ -14,11 +14,10 @@ export function useHeader(title: string, action?: Omit<Action, 'icon'>): void {
   });
 
   useLayoutEffect(() => {
-    navigation.setOptions({
-      title,
-      headerRight: label
-        ? () => <Button variant="text" label={label} onPress={() => actionRef.current?.onPress()} />
-        : undefined,
-    });
+    // The navigator calls `headerRight` on each of its renders, and React skips an unchanged element.
+    const button = label && (
+      <Button variant="text" label={label} onPress={() => actionRef.current?.onPress()} />
+    );
+    navigation.setOptions({ title, headerRight: button ? () => button : undefined });
   }, [navigation, title, label]);
 }

@@ -2,7 +2,7 @@ import type { FieldValues } from '@siltline/domain/mutations';
 import { getDefinition, listBlockingRecords } from '@siltline/domain/resources';
 import type { RecordLink, RecordOf, ResourceName } from '@siltline/domain/schemas';
 import { capitalizeText } from '@siltline/domain/text';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useAppNavigation } from '../../navigation/param-list';
@@ -13,8 +13,9 @@ import { Notice } from '../Notice';
 import { MissingRecordState } from '../ScreenStates';
 import { showErrorToast, showToast } from '../ToastHost';
 import { useCanWrite } from '../use-can-write';
-import { useDiscardGuard } from '../use-discard-guard';
 import { useHeader } from '../use-header';
+import { FormGuard } from './FormGuard';
+import type { FormGuardHandle } from './FormGuard';
 import { FormScreen } from './FormScreen';
 import { getPhotoChanges } from './PhotoField';
 import type { RecordForm } from './use-record-form';
@@ -34,6 +35,10 @@ interface RecordFormScreenProps<Name extends ResourceName> {
   children: ReactNode;
 }
 
+function RestoredDraftNotice(): ReactElement | null {
+  return useFormState().isDirty ? <Notice message="Your unsaved changes were restored." /> : null;
+}
+
 /** The screen that creates, edits and deletes one record. */
 export function RecordFormScreen<Name extends ResourceName>(
   props: RecordFormScreenProps<Name>,
@@ -46,8 +51,7 @@ export function RecordFormScreen<Name extends ResourceName>(
   const rejection = useRejection(recordId);
   const isReadOnly = !useCanWrite(resource, isNew ? 'create' : 'update') || props.isReadOnly;
   const [refusal, setRefusal] = useState<{ message: string; records: RecordLink[] } | null>(null);
-  const { isDirty } = useFormState({ control: form.control });
-  const disableGuard = useDiscardGuard(isDirty, () => deletePhotos(getPhotoChanges(form).addedIds));
+  const guardRef = useRef<FormGuardHandle>(null);
   useHeader(
     props.title ?? (isReadOnly ? capitalizeText(label) : `${isNew ? 'New' : 'Edit'} ${label}`),
   );
@@ -66,34 +70,41 @@ export function RecordFormScreen<Name extends ResourceName>(
     });
     showToast(`${capitalizeText(label)} saved`);
     await deletePhotos(getPhotoChanges(form).removedIds);
-    disableGuard();
+    guardRef.current?.disableGuard();
     if (onSaved) onSaved(record);
     else navigation.goBack();
   }
 
   function closeDeletedRecord(): void {
-    disableGuard();
+    guardRef.current?.disableGuard();
     navigation.goBack();
   }
 
   if (!isNew && !form.record) return <MissingRecordState label={label} />;
   return (
-    <FormScreen form={form} isReadOnly={isReadOnly} onSubmit={saveForm}>
-      {form.isDraftRestored && isDirty && <Notice message="Your unsaved changes were restored." />}
-      {rejection && (
-        <Notice tone="error" title="The server refused this change" message={rejection.message} />
-      )}
-      {children}
-      {!isNew && !isReadOnly && hasDeleteButton && (
-        <DeleteButton resource={resource} id={recordId} onDeleted={closeDeletedRecord} />
-      )}
-      {refusal && (
-        <BlockingRecordsDialog
-          title="Not saved yet"
-          {...refusal}
-          onDismiss={() => setRefusal(null)}
-        />
-      )}
-    </FormScreen>
+    <>
+      <FormGuard
+        ref={guardRef}
+        control={form.control}
+        onDiscard={() => deletePhotos(getPhotoChanges(form).addedIds)}
+      />
+      <FormScreen form={form} isReadOnly={isReadOnly} onSubmit={saveForm}>
+        {form.isDraftRestored && <RestoredDraftNotice />}
+        {rejection && (
+          <Notice tone="error" title="The server refused this change" message={rejection.message} />
+        )}
+        {children}
+        {!isNew && !isReadOnly && hasDeleteButton && (
+          <DeleteButton resource={resource} id={recordId} onDeleted={closeDeletedRecord} />
+        )}
+        {refusal && (
+          <BlockingRecordsDialog
+            title="Not saved yet"
+            {...refusal}
+            onDismiss={() => setRefusal(null)}
+          />
+        )}
+      </FormScreen>
+    </>
   );
 }

@@ -1,5 +1,6 @@
 import { BMP_FIELD_HINTS, explainDraftLoads } from '@siltline/domain/bmps';
 import { formatLoad } from '@siltline/domain/loads';
+import type { LoadExplanation } from '@siltline/domain/loads';
 import type { ReactElement } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -8,18 +9,41 @@ import { PollutantFigures } from '../../load-factors/PollutantFigures';
 import { useLoadFactors } from '../../load-factors/use-load-factors';
 import { LandUseField } from './LandUseField';
 
+function useDraftLoads(): LoadExplanation {
+  const [bmpTypeId, drainageAcres, landUse, additionalLandUses] = useWatch({
+    name: ['bmpTypeId', 'drainageAcres', 'landUse', 'additionalLandUses'],
+  });
+  return explainDraftLoads(
+    { bmpTypeId, drainageAcres, landUse, additionalLandUses },
+    useLoadFactors(),
+  );
+}
+
+function EstimatedLoads(): ReactElement {
+  const { lines } = useDraftLoads();
+  return (
+    <PollutantFigures
+      caption="Estimated loads, lb/yr"
+      formatValue={({ label }) =>
+        formatLoad(lines.find((line) => line.label === label)?.loadLb ?? null)
+      }
+    />
+  );
+}
+
+function MissingInputsNotice(): ReactElement | null {
+  const { missingInputs } = useDraftLoads();
+  return missingInputs.length > 0 ? (
+    <Notice tone="neutral" message={missingInputs.join('\n')} />
+  ) : null;
+}
+
 /** The loads are above their inputs, where the keyboard does not cover them. */
 export function DrainageCard(): ReactElement {
   const { fields, append, remove } = useFieldArray({ name: 'additionalLandUses' });
-  const { lines, missingInputs } = explainDraftLoads(useWatch(), useLoadFactors());
   return (
     <Card title="Drainage">
-      <PollutantFigures
-        caption="Estimated loads, lb/yr"
-        formatValue={({ label }) =>
-          formatLoad(lines.find((line) => line.label === label)?.loadLb ?? null)
-        }
-      />
+      <EstimatedLoads />
       <LandUseField
         name="landUse"
         label="Land use"
@@ -55,7 +79,7 @@ export function DrainageCard(): ReactElement {
           </View>
         );
       })}
-      {missingInputs.length > 0 && <Notice tone="neutral" message={missingInputs.join('\n')} />}
+      <MissingInputsNotice />
       <Button
         variant="secondary"
         icon="add-outline"
