@@ -4,9 +4,9 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import type { Action } from './Button';
 
-export const CARD_SHADOW = { boxShadow: '0 1px 4px rgba(15, 23, 42, 0.1)' };
-
-const CARD_CLASSES = 'gap-3 rounded-2xl bg-card p-[18px]';
+export const CARD_SHADOW = {
+  boxShadow: [{ offsetX: 0, offsetY: 1, blurRadius: 4, color: 'rgba(15, 23, 42, 0.1)' }],
+};
 
 interface CardProps {
   title?: string;
@@ -15,10 +15,20 @@ interface CardProps {
   onPress?: () => void;
   /** Announced by screen readers. */
   isSelected?: boolean;
+  /** Lays the children out side by side. */
+  isRow?: boolean;
   children?: ReactNode;
 }
 
-export function Card({ title, action, onPress, isSelected, children }: CardProps): ReactElement {
+export function Card({
+  title,
+  action,
+  onPress,
+  isSelected,
+  isRow,
+  children,
+}: CardProps): ReactElement {
+  const className = `gap-3 rounded-2xl bg-card p-[18px] ${isRow ? 'flex-row items-center' : ''}`;
   const content = (
     <>
       {title !== undefined && (
@@ -41,13 +51,13 @@ export function Card({ title, action, onPress, isSelected, children }: CardProps
       role="button"
       aria-selected={isSelected}
       onPress={() => onPress()}
-      className={`${CARD_CLASSES} active:bg-primary-tint`}
+      className={`${className} active:bg-primary-tint`}
       style={CARD_SHADOW}
     >
       {content}
     </Pressable>
   ) : (
-    <View className={CARD_CLASSES} style={CARD_SHADOW}>
+    <View className={className} style={CARD_SHADOW}>
       {content}
     </View>
   );

@@ -31,7 +31,7 @@ function RowContent({
 }: ListRowProps): ReactElement {
   const palette = usePalette();
   return (
-    <View className="flex-row items-center gap-3">
+    <>
       {hasInitials && <Initials name={title} />}
       {icon && (
         <View className="h-10 w-10 items-center justify-center rounded-xl bg-primary-tint">
@@ -52,14 +52,14 @@ function RowContent({
         )}
       </View>
       {trailing ?? (onPress && <Icon name="chevron-forward-outline" size={18} />)}
-    </View>
+    </>
   );
 }
 
 /** A row of a `RowGroup`. */
 export function ListRow(props: ListRowProps): ReactElement {
   const { onPress } = props;
-  const className = 'min-h-14 justify-center px-[18px] py-3';
+  const className = 'min-h-14 flex-row items-center gap-3 px-[18px] py-3';
   return onPress ? (
     <Pressable
       role="button"
@@ -81,9 +81,10 @@ export function ListCard({
   children,
   ...rowProps
 }: ListRowProps & { isSelected?: boolean; children?: ReactNode }): ReactElement {
+  const content = <RowContent {...rowProps} />;
   return (
-    <Card onPress={rowProps.onPress} isSelected={isSelected}>
-      <RowContent {...rowProps} />
+    <Card onPress={rowProps.onPress} isSelected={isSelected} isRow={!children}>
+      {children ? <View className="flex-row items-center gap-3">{content}</View> : content}
       {children}
     </Card>
   );

@@ -1,42 +1,27 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
-import type { ReactElement, ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useCallback, useState } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
-import { ActionButton } from './ActionButton';
-import { BottomBar, useBottomInset } from './BottomBar';
-import { Button } from './Button';
-import type { Action } from './Button';
+import { useBottomInset } from './BottomBar';
+import { ListControls } from './ListControls';
+import type { ListControlsProps } from './ListControls';
+import { PagedList } from './PagedList';
 import { EmptyState, LoadingState } from './ScreenStates';
 import type { EmptyStateProps } from './ScreenStates';
-import { SearchBar } from './SearchBar';
-import type { SearchBarProps } from './SearchBar';
 
-export const NO_MATCHES_STATE: EmptyStateProps = {
-  icon: 'search-outline',
-  title: 'No matches',
-  message: 'Try a different search or filter.',
-};
-
-interface ListScreenProps<Item> {
+export interface ListScreenProps<Item> extends ListControlsProps {
   /** Already searched, filtered and sorted. */
   items: readonly Item[];
   getKey: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
   /** Lets FlashList recycle rows of different shapes separately. */
   getItemType?: (item: Item) => string;
-  /** Shown when there are no `items` and no search text. */
   empty: EmptyStateProps;
   /** Shows a spinner instead of `empty`. */
   isLoading?: boolean;
   header?: ReactNode;
-  search?: SearchBarProps;
-  /** Usually a `ChipGroup`. */
-  filters?: ReactNode;
-  /** A round button beside `search`, or a full-width button when there is no search. */
-  action?: Action;
-  /** Further controls for the bottom bar. */
-  footer?: ReactNode;
   onRefresh?: () => Promise<unknown>;
+  listRef?: Ref<FlashListRef<Item>>;
 }
 
 /** A long list with its search, filters and main action at the bottom, within thumb reach. */
@@ -45,6 +30,10 @@ export function ListScreen<Item>(props: ListScreenProps<Item>): ReactElement {
   const bottomInset = useBottomInset();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const hasBottomBar = Boolean(search || filters || action || footer);
+  const renderRow = useCallback(
+    ({ item }: { item: Item }) => <View className="px-4 pb-3">{renderItem(item)}</View>,
+    [renderItem],
+  );
 
   function refreshItems(): void {
     setIsRefreshing(true);
@@ -53,19 +42,14 @@ export function ListScreen<Item>(props: ListScreenProps<Item>): ReactElement {
 
   return (
     <View className="flex-1 bg-page">
-      <FlashList
+      <PagedList
+        ref={props.listRef}
         data={items}
         keyExtractor={props.getKey}
         getItemType={props.getItemType}
-        renderItem={({ item }) => <View className="px-4 pb-3">{renderItem(item)}</View>}
+        renderItem={renderRow}
         ListHeaderComponent={header ? <View className="gap-3 px-4 pb-3">{header}</View> : null}
-        ListEmptyComponent={
-          props.isLoading ? (
-            <LoadingState />
-          ) : (
-            <EmptyState {...(search?.value.trim() ? NO_MATCHES_STATE : props.empty)} />
-          )
-        }
+        ListEmptyComponent={props.isLoading ? <LoadingState /> : <EmptyState {...props.empty} />}
         contentContainerStyle={{
           paddingTop: 16,
           paddingBottom: hasBottomBar ? 4 : bottomInset + 4,
@@ -78,20 +62,7 @@ export function ListScreen<Item>(props: ListScreenProps<Item>): ReactElement {
         onRefresh={onRefresh && refreshItems}
       />
       {hasBottomBar && (
-        <BottomBar>
-          {Boolean(filters) && <View className="-my-1.5">{filters}</View>}
-          {search ? (
-            <View className="flex-row items-center gap-3">
-              <View className="flex-1">
-                <SearchBar {...search} />
-              </View>
-              {action && <ActionButton {...action} />}
-            </View>
-          ) : (
-            action && <Button icon="add-outline" {...action} />
-          )}
-          {footer}
-        </BottomBar>
+        <ListControls search={search} filters={filters} action={action} footer={footer} />
       )}
     </View>
   );

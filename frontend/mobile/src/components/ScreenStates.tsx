@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { usePalette } from '../theme/use-palette';
@@ -14,7 +15,12 @@ export interface EmptyStateProps {
   action?: Action;
 }
 
-export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
+export const EmptyState = memo(function EmptyState({
+  icon,
+  title,
+  message,
+  action,
+}: EmptyStateProps): ReactElement {
   const palette = usePalette();
   return (
     <View className="grow items-center justify-center gap-2 px-6 py-10">
@@ -36,7 +42,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
       )}
     </View>
   );
-}
+});
 
 export function LoadingState({ message = 'Loading…' }: { message?: string }): ReactElement {
   const palette = usePalette();

@@ -1,15 +1,15 @@
 import { getDefinition } from '@siltline/domain/resources';
 import type { RecordOf, ResourceName } from '@siltline/domain/schemas';
-import { useMemo, useState } from 'react';
+import { useMemo, useRef } from 'react';
 import type { ReactElement } from 'react';
 import { useRecords } from '../../sync';
 import { usePalette } from '../../theme/use-palette';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
 import { ListCard } from '../ListRow';
-import { ListScreen } from '../ListScreen';
+import { SearchListScreen } from '../SearchListScreen';
 import { ModalSheet } from '../ModalSheet';
-import { getRecordSubtitle, useRecordSearch } from '../record-search';
+import { getRecordSubtitle } from '../record-search';
 
 export interface RecordChoices<Name extends ResourceName> {
   resource: Name;
@@ -44,13 +44,12 @@ export function RecordPicker<Name extends ResourceName>(
   } = props;
   const palette = usePalette();
   const definition = getDefinition(resource);
-  const [query, setQuery] = useState('');
+  const queryRef = useRef('');
   const allRecords = useRecords(resource);
   const choices = useMemo(
     () => (filter ? allRecords.filter(filter) : allRecords),
     [allRecords, filter],
   );
-  const records = useRecordSearch(resource, choices, query);
 
   function renderRecord(record: RecordOf<Name>): ReactElement {
     const isSelected = selectedIds.includes(record.id);
@@ -76,22 +75,23 @@ export function RecordPicker<Name extends ResourceName>(
 
   function createRecord(): void {
     onClose();
-    onCreate?.(query.trim());
+    onCreate?.(queryRef.current.trim());
   }
 
   const action = onCreate && { label: `New ${definition.label}`, onPress: createRecord };
   return (
     <ModalSheet title={props.title} onClose={onClose}>
-      <ListScreen
-        items={records}
-        getKey={(record) => record.id}
+      <SearchListScreen
+        resource={resource}
+        records={choices}
         renderItem={renderRecord}
         empty={{
           icon: 'file-tray-outline',
           title: `No ${definition.label}s to choose from`,
           action,
         }}
-        search={{ placeholder: `Search ${definition.label}s`, value: query, onChange: setQuery }}
+        placeholder={`Search ${definition.label}s`}
+        onQueryChange={(query) => (queryRef.current = query)}
         action={action}
         footer={isMultiple && <Button label="Done" onPress={onClose} />}
       />

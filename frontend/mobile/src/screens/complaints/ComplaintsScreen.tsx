@@ -4,10 +4,9 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import {
   ChipGroup,
-  ListScreen,
+  SearchListScreen,
   NO_MATCHES_STATE,
   createFilterOptions,
-  useRecordSearch,
   useSyncedList,
 } from '../../components';
 import type { EmptyStateProps } from '../../components';
@@ -24,19 +23,21 @@ const NO_COMPLAINTS_STATE: EmptyStateProps = {
 };
 
 export function ComplaintsScreen({ navigation }: ScreenProps<'Complaints'>): ReactElement {
-  const [query, setQuery] = useState('');
   const [status, setStatus] = useState<Complaint['status'] | null>(null);
-  const complaints = useRecordSearch('complaints', useRecords('complaints'), query).filter(
-    (complaint) => status === null || complaint.status === status,
-  );
+  const complaints = useRecords('complaints');
   const listProps = useSyncedList(status ? NO_MATCHES_STATE : NO_COMPLAINTS_STATE);
   return (
-    <ListScreen
+    <SearchListScreen
       {...listProps}
-      items={sortNewestFirst(complaints)}
-      getKey={(complaint) => complaint.id}
+      resource="complaints"
+      records={complaints}
+      refineMatches={(matches) =>
+        sortNewestFirst(
+          matches.filter((complaint) => status === null || complaint.status === status),
+        )
+      }
       renderItem={(complaint) => <ComplaintCard complaint={complaint} showsProject />}
-      search={{ placeholder: 'Search complaints', value: query, onChange: setQuery }}
+      placeholder="Search complaints"
       filters={<ChipGroup options={STATUS_OPTIONS} value={status} onChange={setStatus} />}
       action={{ label: 'Add complaint', onPress: () => navigation.navigate('ComplaintForm', {}) }}
     />

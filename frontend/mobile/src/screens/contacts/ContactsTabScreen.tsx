@@ -1,11 +1,9 @@
-import { useState } from 'react';
 import type { ReactElement } from 'react';
 import {
   ListCard,
-  ListScreen,
+  SearchListScreen,
   SyncBadge,
   getRecordSubtitle,
-  useRecordSearch,
   useSyncedList,
 } from '../../components';
 import { useAppNavigation } from '../../navigation/param-list';
@@ -13,8 +11,7 @@ import { useRecords } from '../../sync';
 
 export function ContactsTabScreen(): ReactElement {
   const navigation = useAppNavigation();
-  const [query, setQuery] = useState('');
-  const contacts = useRecordSearch('contacts', useRecords('contacts'), query);
+  const contacts = useRecords('contacts');
   const openForm = (): void => navigation.navigate('ContactForm', {});
   const listProps = useSyncedList({
     icon: 'people-outline',
@@ -23,10 +20,10 @@ export function ContactsTabScreen(): ReactElement {
     action: { label: 'Create contact', onPress: openForm },
   });
   return (
-    <ListScreen
+    <SearchListScreen
       {...listProps}
-      items={contacts}
-      getKey={(contact) => contact.id}
+      resource="contacts"
+      records={contacts}
       renderItem={(contact) => (
         <ListCard
           hasInitials
@@ -37,7 +34,7 @@ export function ContactsTabScreen(): ReactElement {
           <SyncBadge id={contact.id} />
         </ListCard>
       )}
-      search={{ placeholder: 'Search contacts', value: query, onChange: setQuery }}
+      placeholder="Search contacts"
       action={{ label: 'Add contact', onPress: openForm }}
     />
   );

@@ -1,9 +1,8 @@
 import type { Pollutant } from '@siltline/domain/loads';
 import { getDefinition } from '@siltline/domain/resources';
 import type { RecordOf, ResourceName } from '@siltline/domain/schemas';
-import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { ListCard, ListScreen, SyncBadge, useRecordSearch, useSyncedList } from '../../components';
+import { ListCard, SearchListScreen, SyncBadge, useSyncedList } from '../../components';
 import type { EmptyStateProps } from '../../components';
 import { useOpenRecord } from '../../navigation/use-open-record';
 import { useRecords } from '../../sync';
@@ -29,13 +28,12 @@ export function PollutantRecordList<Name extends ResourceName>({
 }: PollutantRecordListProps<Name>): ReactElement {
   const definition = getDefinition(resource);
   const openRecord = useOpenRecord();
-  const [query, setQuery] = useState('');
-  const records = useRecordSearch(resource, useRecords(resource), query);
+  const records = useRecords(resource);
   const syncedList = useSyncedList(empty);
   return (
-    <ListScreen
-      items={records}
-      getKey={(record) => record.id}
+    <SearchListScreen
+      resource={resource}
+      records={records}
       renderItem={(record) => (
         <ListCard
           title={definition.getDisplayName(record)}
@@ -50,7 +48,7 @@ export function PollutantRecordList<Name extends ResourceName>({
         </ListCard>
       )}
       {...syncedList}
-      search={{ placeholder: `Search ${definition.label}s`, value: query, onChange: setQuery }}
+      placeholder={`Search ${definition.label}s`}
       action={{ label: `Add ${definition.label}`, onPress: onCreate }}
     />
   );

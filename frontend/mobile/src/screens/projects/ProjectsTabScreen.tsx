@@ -1,15 +1,14 @@
 import { PROJECT_STATUSES } from '@siltline/domain/schemas';
-import type { ProjectStatus } from '@siltline/domain/schemas';
-import { useMemo, useState } from 'react';
+import type { Project, ProjectStatus } from '@siltline/domain/schemas';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import {
   Chip,
   ChipGroup,
-  ListScreen,
+  SearchListScreen,
   NO_MATCHES_STATE,
   createFilterOptions,
   useCanWrite,
-  useRecordSearch,
   useSyncedList,
 } from '../../components';
 import { useAppNavigation } from '../../navigation/param-list';
@@ -23,16 +22,13 @@ export function ProjectsTabScreen(): ReactElement {
   const navigation = useAppNavigation();
   const user = useCurrentUser();
   const canCreate = useCanWrite('projects', 'create');
-  const [query, setQuery] = useState('');
   const [status, setStatus] = useState<ProjectStatus | null>(null);
   const [isAssignedOnly, setIsAssignedOnly] = useState(false);
-  const allProjects = useRecords('projects');
-  const hasProjects = allProjects.length > 0;
-  const projects = useRecordSearch('projects', allProjects, query).filter(
-    (project) =>
-      (status === null || project.status === status) &&
-      (!isAssignedOnly || project.assignedInspectorId === user.id),
-  );
+  const projects = useRecords('projects');
+  const hasProjects = projects.length > 0;
+  const matchesFilters = (project: Project): boolean =>
+    (status === null || project.status === status) &&
+    (!isAssignedOnly || project.assignedInspectorId === user.id);
   const setupSteps = useSetupSteps();
   const openForm = (): void => navigation.navigate('ProjectForm', {});
 
@@ -49,33 +45,27 @@ export function ProjectsTabScreen(): ReactElement {
         },
   );
 
-  // A keystroke in the search does not render the chips again.
-  const filterChips = useMemo(
-    () => (
-      <ChipGroup options={STATUS_OPTIONS} value={status} onChange={setStatus}>
-        <Chip
-          label="Assigned to me"
-          icon="person-outline"
-          isSelected={isAssignedOnly}
-          onPress={() => setIsAssignedOnly(!isAssignedOnly)}
-        />
-      </ChipGroup>
-    ),
-    [status, isAssignedOnly],
-  );
-
   return (
-    <ListScreen
+    <SearchListScreen
       {...listProps}
-      items={projects}
-      getKey={(project) => project.id}
+      resource="projects"
+      records={projects}
+      refineMatches={(matches) => matches.filter(matchesFilters)}
       renderItem={(project) => <ProjectCard project={project} />}
-      header={
-        query === '' &&
-        setupSteps.some((step) => !step.isComplete) && <SetupCard steps={setupSteps} />
+      header={setupSteps.some((step) => !step.isComplete) && <SetupCard steps={setupSteps} />}
+      placeholder="Search name or permit"
+      filters={
+        hasProjects && (
+          <ChipGroup options={STATUS_OPTIONS} value={status} onChange={setStatus}>
+            <Chip
+              label="Assigned to me"
+              icon="person-outline"
+              isSelected={isAssignedOnly}
+              onPress={() => setIsAssignedOnly(!isAssignedOnly)}
+            />
+          </ChipGroup>
+        )
       }
-      search={{ placeholder: 'Search name or permit', value: query, onChange: setQuery }}
-      filters={hasProjects && filterChips}
       action={canCreate ? { label: 'Add project', onPress: openForm } : undefined}
     />
   );

@@ -1,27 +1,24 @@
 import { formatEnumValue } from '@siltline/domain/text';
-import { useState } from 'react';
 import type { ReactElement } from 'react';
 import {
   Badge,
   ListCard,
-  ListScreen,
+  SearchListScreen,
   NO_MATCHES_STATE,
   SyncBadge,
-  useRecordSearch,
   useSyncedList,
 } from '../../components';
 import type { ScreenProps } from '../../navigation/param-list';
 import { useRecords } from '../../sync';
 
 export function UsersScreen({ navigation }: ScreenProps<'Users'>): ReactElement {
-  const [query, setQuery] = useState('');
-  const users = useRecordSearch('users', useRecords('users'), query);
+  const users = useRecords('users');
   const listProps = useSyncedList(NO_MATCHES_STATE);
   return (
-    <ListScreen
+    <SearchListScreen
       {...listProps}
-      items={users}
-      getKey={(user) => user.id}
+      resource="users"
+      records={users}
       renderItem={({ id, displayName, email, role, active }) => (
         <ListCard
           hasInitials
@@ -37,7 +34,7 @@ export function UsersScreen({ navigation }: ScreenProps<'Users'>): ReactElement 
           onPress={() => navigation.navigate('UserForm', { id })}
         />
       )}
-      search={{ placeholder: 'Search users', value: query, onChange: setQuery }}
+      placeholder="Search users"
       action={{
         label: 'Invite a user',
         icon: 'person-add-outline',

@@ -11,6 +11,7 @@ import type { Answer, ChecklistItem } from '@siltline/domain/schemas';
 import { getStatusAppearance } from '@siltline/theme';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { StatusBadge, TextInput } from '../../../components';
 import { OptionButton } from './OptionButton';
 import { useTypedText } from './use-typed-text';
@@ -38,10 +39,11 @@ interface AnswerButtonProps {
   onPress: () => void;
 }
 
-function AnswerButton({ question, answer, ...props }: AnswerButtonProps): ReactElement {
+function AnswerButton({ question, answer, onPress, ...props }: AnswerButtonProps): ReactElement {
   const { item, bmp } = question;
   const appearance = getStatusAppearance(answer);
   const label = props.label ?? appearance.label;
+  const selectAnswer = useLatestCallback(onPress);
   return (
     <OptionButton
       {...appearance}
@@ -49,6 +51,7 @@ function AnswerButton({ question, answer, ...props }: AnswerButtonProps): ReactE
       isCompact={item.answerType !== 'choice'}
       selectedIcon={ANSWER_ICONS[answer]}
       isSelected={question.answer === answer}
+      onPress={selectAnswer}
       {...props}
     />
   );

@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import type { ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { shallow } from 'zustand/shallow';
+import { useDrawDistance } from '../../../components';
 import { BulkPassButton } from './BulkPassButton';
 import { ChecklistToolbar } from './ChecklistToolbar';
 import { GroupHeading } from './GroupHeading';
@@ -23,6 +24,7 @@ import { TypedTextsContext } from './use-typed-text';
 
 /** Keeps the caret clear of the toolbar, which sits above the keyboard, with room for an error line. */
 const KEYBOARD_OFFSET = 128;
+const ROW_CLASSES = 'px-4 pt-3';
 
 function renderScrollView(props: ScrollViewProps): ReactElement {
   return <KeyboardAwareScrollView {...props} bottomOffset={KEYBOARD_OFFSET} />;
@@ -32,7 +34,11 @@ type MemoizedItemProps = ChecklistItemProps & Pick<ChecklistProps, 'ItemComponen
 
 /** Every answer rebuilds each `question`, but the fields of the others keep their identity. */
 const MemoizedItem = memo(
-  ({ ItemComponent, ...props }: MemoizedItemProps) => <ItemComponent {...props} />,
+  ({ ItemComponent, ...props }: MemoizedItemProps) => (
+    <View className={ROW_CLASSES}>
+      <ItemComponent {...props} />
+    </View>
+  ),
   ({ question: previousQuestion, ...previousProps }, { question, ...props }) =>
     shallow(previousQuestion, question) && shallow(previousProps, props),
 );
@@ -56,6 +62,7 @@ export function Checklist(props: ChecklistProps): ReactElement {
   const rows = useMemo(() => buildRows(groups), [groups]);
   const listRef = useRef<FlashListRef<ChecklistRow>>(null);
   const { scroller, targetKey } = useChecklistScroller(listRef, rows);
+  const drawDistanceProps = useDrawDistance();
   const [bulkPassesByRowKey, setBulkPassesByRowKey] = useState<Record<string, ResponseChange[]>>(
     {},
   );
@@ -76,10 +83,12 @@ export function Checklist(props: ChecklistProps): ReactElement {
     switch (row.type) {
       case 'group_start':
         return (
-          <GroupHeading
-            title={getGroupTitle(row.group)}
-            progressText={describeGroupProgress(row.group)}
-          />
+          <View className={ROW_CLASSES}>
+            <GroupHeading
+              title={getGroupTitle(row.group)}
+              progressText={describeGroupProgress(row.group)}
+            />
+          </View>
         );
       case 'question':
         return (
@@ -95,18 +104,20 @@ export function Checklist(props: ChecklistProps): ReactElement {
         );
       case 'group_end':
         return (
-          <BulkPassButton
-            group={row.group}
-            appliedChanges={bulkPassesByRowKey[row.key]}
-            onPass={(changes) => {
-              setBulkPassesByRowKey({ ...bulkPassesByRowKey, [row.key]: changes });
-              changeResponses(changes);
-            }}
-            onUndo={(changes) => {
-              setBulkPassesByRowKey({ ...bulkPassesByRowKey, [row.key]: [] });
-              onChange(changes);
-            }}
-          />
+          <View className={ROW_CLASSES}>
+            <BulkPassButton
+              group={row.group}
+              appliedChanges={bulkPassesByRowKey[row.key]}
+              onPass={(changes) => {
+                setBulkPassesByRowKey({ ...bulkPassesByRowKey, [row.key]: changes });
+                changeResponses(changes);
+              }}
+              onUndo={(changes) => {
+                setBulkPassesByRowKey({ ...bulkPassesByRowKey, [row.key]: [] });
+                onChange(changes);
+              }}
+            />
+          </View>
         );
     }
   }
@@ -116,11 +127,12 @@ export function Checklist(props: ChecklistProps): ReactElement {
       <ProgressHeader groups={groups} badge={props.badge} />
       <TypedTextsContext value={typedTexts}>
         <FlashList
+          {...drawDistanceProps}
           ref={listRef}
           data={rows}
           keyExtractor={(row) => row.key}
           getItemType={(row) => row.type}
-          renderItem={({ item }) => <View className="px-4 pt-3">{renderRow(item)}</View>}
+          renderItem={({ item }) => renderRow(item)}
           renderScrollComponent={renderScrollView}
           ListHeaderComponent={header ? <View className="gap-3 px-4 pt-4">{header}</View> : null}
           ListFooterComponent={<View className="gap-3 p-4">{footer}</View>}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 import { AppText, Icon } from '../../../components';
@@ -11,7 +12,7 @@ interface ItemActionProps extends Required<Action> {
 }
 
 /** A text button that is narrow enough for three in a row on a small phone. */
-export function ItemAction({
+export const ItemAction = memo(function ItemAction({
   label,
   icon,
   itemText,
@@ -33,4 +34,4 @@ export function ItemAction({
       </AppText>
     </Pressable>
   );
-}
+});

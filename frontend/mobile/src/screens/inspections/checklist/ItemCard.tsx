@@ -1,9 +1,10 @@
 import { createResponseChange, describeMissingEvidence } from '@siltline/domain/checklists';
 import type { Question, ResponseChange } from '@siltline/domain/checklists';
 import { joinDetails } from '@siltline/domain/text';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { AppText, Badge, CARD_SHADOW, Notice, TextInput } from '../../../components';
 import { usePalette } from '../../../theme/use-palette';
 import { AnswerInput } from './AnswerInput';
@@ -43,12 +44,18 @@ export function ItemCard(props: ItemCardProps): ReactElement {
   const [note, setNote] = useTypedText(`note/${responseKey}`, response?.note ?? '');
   const [wasNoteOpened, setWasNoteOpened] = useState(note !== '');
   const [isGuidanceOpen, setIsGuidanceOpen] = useState(false);
+  const toggleGuidance = useLatestCallback(() => setIsGuidanceOpen(!isGuidanceOpen));
+  const openNote = useLatestCallback(() => setWasNoteOpened(true));
+  const takePhoto = useLatestCallback(props.onTakePhoto);
 
   const isNoteOpen = wasNoteOpened || (answer === 'fail' && Boolean(item.requiresNoteOnFail));
   const missingInput = describeMissingInput(question);
   const error = saveError ?? (showsErrors ? missingInput : null);
   const message = error ?? (question.isAnswered ? missingInput : null);
   const defaultBorderColor = isTarget && !question.isAnswered ? palette.primary : palette.card;
+  const borderColor = error ? palette.danger : defaultBorderColor;
+  // NativeWind resolves all classes again for a new `style` object.
+  const style = useMemo(() => ({ ...CARD_SHADOW, borderColor }), [borderColor]);
   const subtitle = joinDetails(bmp?.name, item.regulationReference);
 
   function changeNote(text: string): void {
@@ -61,7 +68,7 @@ export function ItemCard(props: ItemCardProps): ReactElement {
     <View
       testID={`item ${responseKey}`}
       className="gap-3 rounded-2xl border-2 bg-card px-4 pb-1 pt-4"
-      style={{ ...CARD_SHADOW, borderColor: error ? palette.danger : defaultBorderColor }}
+      style={style}
     >
       <View className="gap-1.5">
         <AppText variant="heading">{item.text}</AppText>
@@ -93,23 +100,18 @@ export function ItemCard(props: ItemCardProps): ReactElement {
             label="Guidance"
             icon={isGuidanceOpen ? 'chevron-up-outline' : 'help-circle-outline'}
             itemText={item.text}
-            onPress={() => setIsGuidanceOpen(!isGuidanceOpen)}
+            onPress={toggleGuidance}
           />
         )}
         {!isNoteOpen && (
-          <ItemAction
-            label="Note"
-            icon="create-outline"
-            itemText={item.text}
-            onPress={() => setWasNoteOpened(true)}
-          />
+          <ItemAction label="Note" icon="create-outline" itemText={item.text} onPress={openNote} />
         )}
         <ItemAction
           label="Photo"
           icon="camera-outline"
           itemText={item.text}
           disabled={props.isCameraBusy}
-          onPress={props.onTakePhoto}
+          onPress={takePhoto}
         />
       </View>
       {isGuidanceOpen && <AppText className="-mt-2 pb-3">{item.guidance}</AppText>}

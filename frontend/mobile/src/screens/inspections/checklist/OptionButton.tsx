@@ -1,4 +1,5 @@
 import type { Tone } from '@siltline/theme';
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { Pressable, Text, View } from 'react-native';
 import { Icon } from '../../../components';
@@ -18,7 +19,7 @@ interface OptionButtonProps {
 }
 
 /** A radio button for gloves and sunlight: 56 dp high, with a solid fill when selected. */
-export function OptionButton({
+export const OptionButton = memo(function OptionButton({
   label,
   description,
   accessibilityLabel,
@@ -57,4 +58,4 @@ export function OptionButton({
       </View>
     </Pressable>
   );
-}
+});

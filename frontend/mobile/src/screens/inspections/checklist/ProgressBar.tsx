@@ -1,9 +1,14 @@
 import type { Progress } from '@siltline/domain/checklists';
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 /** Decorative: the same figures always appear as text beside it. */
-export function ProgressBar({ answeredCount, failedCount, totalCount }: Progress): ReactElement {
+export const ProgressBar = memo(function ProgressBar({
+  answeredCount,
+  failedCount,
+  totalCount,
+}: Progress): ReactElement {
   return (
     <View aria-hidden className="h-2 flex-row overflow-hidden rounded-full bg-neutral-border">
       <View className="bg-primary" style={{ flexGrow: answeredCount - failedCount }} />
@@ -11,4 +16,4 @@ export function ProgressBar({ answeredCount, failedCount, totalCount }: Progress
       <View style={{ flexGrow: totalCount - answeredCount }} />
     </View>
   );
-}
+});

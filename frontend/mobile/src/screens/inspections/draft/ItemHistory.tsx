@@ -3,6 +3,7 @@ import type { Finding } from '@siltline/domain/checklists';
 import { formatDate, getLocalDate } from '@siltline/domain/dates';
 import { isWorkItemOpen, isWorkItemOverdue } from '@siltline/domain/schemas';
 import type { ChecklistItem, WorkItem } from '@siltline/domain/schemas';
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { AppText, Icon } from '../../../components';
@@ -10,7 +11,7 @@ import { useOpenRecord } from '../../../navigation/use-open-record';
 import { useSettings, useToday } from '../../../sync';
 import { usePalette } from '../../../theme/use-palette';
 
-export function PreviousFinding({
+export const PreviousFinding = memo(function PreviousFinding({
   finding,
   item,
 }: {
@@ -44,7 +45,7 @@ export function PreviousFinding({
       </View>
     </View>
   );
-}
+});
 
 export function WorkItemLink({ workItem }: { workItem: WorkItem }): ReactElement {
   const openRecord = useOpenRecord();

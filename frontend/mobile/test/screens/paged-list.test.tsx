@@ -1,0 +1,39 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Text, View } from 'react-native';
+import { PagedList } from '../../src/components/PagedList';
+
+const HEIGHT = 100;
+const NAMES = Array.from({ length: 250 }, (_, index) => `Row ${index}`);
+
+function scrollToRow(index: number) {
+  fireEvent.scroll(screen.getByTestId('list'), {
+    nativeEvent: { contentOffset: { x: 0, y: index * HEIGHT } },
+  });
+}
+
+beforeEach(() => {
+  // Jest lays nothing out. This makes the list as high as one row.
+  jest
+    .spyOn(View.prototype, 'measureLayout')
+    .mockImplementation((_ancestor, onSuccess) => onSuccess(0, 0, 390, HEIGHT));
+  render(<PagedList testID="list" data={NAMES} renderItem={({ item }) => <Text>{item}</Text>} />);
+});
+
+it('renders only one row beyond the visible ones at first', () => {
+  expect(screen.getAllByText(/^Row/).map(({ props }) => props.children)).toEqual([
+    'Row 0',
+    'Row 1',
+  ]);
+});
+
+it('renders rows ahead once it is scrolled', () => {
+  scrollToRow(1);
+
+  expect(screen.getByText('Row 4')).toBeOnTheScreen();
+});
+
+it('reaches the last row through its pages', () => {
+  for (const index of [99, 199, 249]) scrollToRow(index);
+
+  expect(screen.getByText('Row 249')).toBeOnTheScreen();
+});
