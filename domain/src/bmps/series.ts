@@ -5,9 +5,11 @@ export function selectConnectedBmps<Item extends Pick<Bmp, 'id' | 'downstreamBmp
   bmps: readonly Item[],
   bmpIds: Iterable<string>,
 ): Item[] {
-  const neighborIdsById = new Map<string, Set<string>>();
+  const neighborIdsById = new Map<string, string[]>();
   function addNeighbor(id: string, neighborId: string): void {
-    neighborIdsById.set(id, (neighborIdsById.get(id) ?? new Set<string>()).add(neighborId));
+    const neighborIds = neighborIdsById.get(id);
+    if (neighborIds) neighborIds.push(neighborId);
+    else neighborIdsById.set(id, [neighborId]);
   }
   for (const { id, downstreamBmpId } of bmps) {
     if (!downstreamBmpId) continue;

@@ -1,22 +1,17 @@
 import { selectConnectedBmps } from '../bmps';
 import { calculateCreditsAtRisk, createDrainageNetwork } from '../credits';
-import type { Position } from '../geometry';
 import { POLLUTANTS, mapPollutants, roundLoadLb } from '../loads';
 import { findDueEntries } from './entries';
-import type { DueEntry, DueInputs } from './entries';
+import type { DueEntry, DueInputs, DueScope } from './entries';
 import type { DueState } from './schedules';
 
 export const DUE_ORDERS = ['urgency', 'credit_at_risk', 'distance'] as const;
 export type DueOrder = (typeof DUE_ORDERS)[number];
 
-export interface DueQuery {
+export interface DueQuery extends DueScope {
   order: DueOrder;
-  /** Keeps the sites and BMPs of the projects assigned to this user. */
-  inspectorId?: string;
   kind?: DueEntry['kind'];
   state?: DueState;
-  /** Where distances are measured from. */
-  origin?: Position;
   /** Leaves `creditAtRiskLb` as `null`, unless it decides the order. */
   omitsCredit?: boolean;
   offset?: number;
@@ -90,15 +85,14 @@ function selectPage(
   return omitsCredit ? page : addCreditsAtRisk(page, inputs);
 }
 
-/** Construction sites and BMPs that are overdue or due soon, and BMPs with open work items. */
-export function buildDueList(inputs: DueInputs, query: DueQuery): DuePage {
-  const { inspectorId, kind, state, origin, offset = 0 } = query;
-  const projects = inputs.projects.filter(
-    (project) => !inspectorId || project.assignedInspectorId === inspectorId,
-  );
-  const candidates = findDueEntries({ ...inputs, projects }, origin).filter(
-    (entry) => !kind || entry.kind === kind,
-  );
+/** Filters, orders and pages the result of `findDueEntries`, which a caller can keep meanwhile. */
+export function createDuePage(
+  allEntries: readonly DueEntry[],
+  inputs: DueInputs,
+  query: Omit<DueQuery, keyof DueScope>,
+): DuePage {
+  const { kind, state, offset = 0 } = query;
+  const candidates = allEntries.filter((entry) => !kind || entry.kind === kind);
   const countsByState = { overdue: 0, due_soon: 0, needs_repair: 0 };
   for (const entry of candidates) countsByState[entry.state] += 1;
 
@@ -110,4 +104,9 @@ export function buildDueList(inputs: DueInputs, query: DueQuery): DuePage {
     totalCount: entries.length,
     countsByState,
   };
+}
+
+/** Construction sites and BMPs that are overdue or due soon, and BMPs with open work items. */
+export function buildDueList(inputs: DueInputs, query: DueQuery): DuePage {
+  return createDuePage(findDueEntries(inputs, query), inputs, query);
 }

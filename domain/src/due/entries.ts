@@ -50,7 +50,7 @@ function measureDistance(origin?: Position, geometry?: Geometry | null): number 
 function createEntry(
   project: DueProject,
   bmp: DueBmp | null,
-  schedule: DueSchedule,
+  { state, daysUntilDue, reasons }: DueSchedule,
   origin?: Position,
 ): DueEntry {
   const { id, name } = bmp ?? project;
@@ -63,19 +63,31 @@ function createEntry(
     inspectorId: project.assignedInspectorId,
     creditAtRiskLb: null,
     distanceMeters: measureDistance(origin, bmp?.location ?? project.boundary ?? project.location),
-    ...schedule,
+    state,
+    daysUntilDue,
+    reasons,
   };
 }
 
+export interface DueScope {
+  /** Keeps the sites and BMPs of the projects assigned to this user. */
+  inspectorId?: string;
+  /** Where distances are measured from. */
+  origin?: Position;
+}
+
 /** Every site and BMP that needs a visit, unsorted and without `creditAtRiskLb`. */
-export function findDueEntries(inputs: DueInputs, origin?: Position): DueEntry[] {
+export function findDueEntries(inputs: DueInputs, { inspectorId, origin }: DueScope): DueEntry[] {
   const { factors, settings, today, openWorkItemCounts } = inputs;
+  const projects = inputs.projects.filter(
+    (project) => !inspectorId || project.assignedInspectorId === inspectorId,
+  );
   const entries: DueEntry[] = [];
-  for (const project of inputs.projects) {
+  for (const project of projects) {
     const schedule = findSiteSchedule(project, settings, today);
     if (schedule) entries.push(createEntry(project, null, schedule, origin));
   }
-  const projectsById = new Map(inputs.projects.map((project) => [project.id, project]));
+  const projectsById = new Map(projects.map((project) => [project.id, project]));
   for (const bmp of inputs.bmps) {
     const project = projectsById.get(bmp.projectId);
     if (!project) continue;

@@ -41,12 +41,12 @@ export function findBmpSchedule(
   context: MaintenanceContext,
   dueSoonDays: number,
 ): DueSchedule | null {
+  const daysUntilDue = countDaysUntilDue(bmp, context.factors, context.today);
+  const isDue = daysUntilDue !== null && daysUntilDue <= dueSoonDays;
+  if (!isDue && context.openWorkItemCount === 0) return null;
   const { status, maintenanceReasons: reasons } = getMaintenanceState(bmp, context);
   if (status === 'removed') return null;
-  const daysUntilDue = countDaysUntilDue(bmp, context.factors, context.today);
-  if (daysUntilDue === null || daysUntilDue > dueSoonDays) {
-    return reasons.length > 0 ? { state: 'needs_repair', daysUntilDue, reasons } : null;
-  }
+  if (!isDue) return { state: 'needs_repair', daysUntilDue, reasons };
   return daysUntilDue < 0
     ? { state: 'overdue', daysUntilDue, reasons }
     : {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { calculateCredits, createDrainageNetwork, sumLoads } from '../credits';
+import { createDrainageNetwork, isInService, sumCredits } from '../credits';
 import type { CreditInputs, PollutantTotals } from '../credits';
 import { selectConnectedBmps } from '../bmps';
 import type { CalendarDate } from '../dates';
@@ -85,8 +85,8 @@ export function previewFactorChange(
   const currentFactors = createLoadFactors(inputs.bmpTypes, inputs.loadingRates);
   const { factors: changedFactors, affectedBmps } = applyChange(inputs, change);
 
-  const sumCredits = (group: readonly PreviewBmp[], factors: LoadFactors): PollutantTotals =>
-    sumLoads(calculateCredits(createDrainageNetwork(group, factors), today).values());
+  const sumGroupCredits = (group: readonly PreviewBmp[], factors: LoadFactors): PollutantTotals =>
+    sumCredits(createDrainageNetwork(group, factors), (bmp) => isInService(bmp, today));
   const countOverdue = (factors: LoadFactors): number =>
     affectedBmps.filter((bmp) => (countDaysUntilDue(bmp, factors, today) ?? 0) < 0).length;
 
@@ -97,12 +97,12 @@ export function previewFactorChange(
       affectedBmps.map((bmp) => bmp.id),
     ),
   );
-  const others = sumCredits(
+  const others = sumGroupCredits(
     bmps.filter((bmp) => !connectedBmps.has(bmp)),
     currentFactors,
   );
-  const before = sumCredits([...connectedBmps], currentFactors);
-  const after = sumCredits([...connectedBmps], changedFactors);
+  const before = sumGroupCredits([...connectedBmps], currentFactors);
+  const after = sumGroupCredits([...connectedBmps], changedFactors);
   return {
     affectedBmpCount: affectedBmps.length,
     totals: POLLUTANTS.map(({ key, label }) => {

@@ -1,4 +1,4 @@
-import { buildDueList } from '@siltline/domain/due';
+import { createDuePage, findDueEntries } from '@siltline/domain/due';
 import type { DuePage, DueQuery } from '@siltline/domain/due';
 import { countOpenWorkItemsByBmpId } from '@siltline/domain/maintenance';
 import { useMemo } from 'react';
@@ -25,8 +25,12 @@ export function useDueList({ order, inspectorId, kind, state, origin }: DueQuery
     [bmps, projects, workItems, factors, settings, today],
   );
   const inputs = useFocusedValue(latestInputs);
+  const entries = useMemo(
+    () => findDueEntries(inputs, { inspectorId, origin }),
+    [inputs, inspectorId, origin],
+  );
   return useMemo(
-    () => buildDueList(inputs, { order, inspectorId, kind, state, origin, omitsCredit: true }),
-    [inputs, order, inspectorId, kind, state, origin],
+    () => createDuePage(entries, inputs, { order, kind, state, omitsCredit: true }),
+    [entries, inputs, order, kind, state],
   );
 }
