@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button as PaperButton, IconButton as PaperIconButton } from 'react-native-paper';
 import { usePalette } from '../theme/use-palette';
 import type { IconName } from './Icon';
@@ -26,6 +26,11 @@ interface ButtonProps extends Action {
   accessibilityLabel?: string;
 }
 
+/** Paper's own spinner builds its animation in JavaScript, which takes longer than most saves. */
+function renderSpinner({ color }: { color: string }): ReactElement {
+  return <ActivityIndicator color={color} />;
+}
+
 export function Button({
   label,
   icon,
@@ -39,9 +44,8 @@ export function Button({
   return (
     <PaperButton
       mode={PAPER_MODES[variant]}
-      icon={icon}
+      icon={isLoading ? renderSpinner : icon}
       textColor={variant === 'danger' ? palette.danger : undefined}
-      loading={isLoading}
       disabled={disabled || isLoading}
       accessibilityLabel={accessibilityLabel}
       onPress={() => onPress()}

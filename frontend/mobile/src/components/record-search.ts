@@ -3,6 +3,7 @@ import { getDefinition } from '@siltline/domain/resources';
 import type { RecordOf, ResourceName } from '@siltline/domain/schemas';
 import { formatEnumValue, joinDetails, normalizeText } from '@siltline/domain/text';
 import { useMemo } from 'react';
+import { compareTexts } from './compare-texts';
 
 /** The texts that tell records of the same name apart. The first two are shown, and all are searched. */
 const DETAIL_GETTERS: { [Name in ResourceName]?: (record: RecordOf<Name>) => (string | null)[] } = {
@@ -50,9 +51,7 @@ export function useRecordSearch<Name extends ResourceName, Item extends RecordOf
     () =>
       records
         .map((record) => ({ record, text: getSearchText(resource, record) }))
-        .sort((first, second) =>
-          first.text < second.text ? -1 : Number(first.text > second.text),
-        ),
+        .sort((first, second) => compareTexts(first.text, second.text)),
     [resource, records],
   );
   return useMemo(() => {

@@ -1,14 +1,14 @@
-import { countDaysBetween, formatDate } from '@siltline/domain/dates';
+import { formatDate } from '@siltline/domain/dates';
 import type { Complaint } from '@siltline/domain/schemas';
 import { joinDetails } from '@siltline/domain/text';
 import type { ReactElement } from 'react';
-import { ListCard, StatusBadge, SyncBadge } from '../../components';
+import { ListCard, StatusBadge, SyncBadge, compareTexts } from '../../components';
 import { useOpenRecord } from '../../navigation/use-open-record';
 import { useRecord } from '../../sync';
 
 export function sortNewestFirst(complaints: readonly Complaint[]): Complaint[] {
   return [...complaints].sort((first, second) =>
-    countDaysBetween(first.receivedDate, second.receivedDate),
+    compareTexts(second.receivedDate, first.receivedDate),
   );
 }
 

@@ -1,6 +1,6 @@
-import { countDaysBetween } from '@siltline/domain/dates';
 import type { WorkItem } from '@siltline/domain/schemas';
+import { compareTexts } from '../../components';
 
 export function sortByDueDate(workItems: readonly WorkItem[]): WorkItem[] {
-  return [...workItems].sort((first, second) => countDaysBetween(second.dueDate, first.dueDate));
+  return [...workItems].sort((first, second) => compareTexts(first.dueDate, second.dueDate));
 }
