@@ -1,4 +1,4 @@
-import { createLocalTimeConverter } from '@siltline/domain/dates';
+import { getLocalDateTime } from '@siltline/domain/dates';
 import { getDefinition } from '@siltline/domain/resources';
 import type { ResourceName } from '@siltline/domain/schemas';
 import { capitalizeText, formatEnumValue, formatFieldName } from '@siltline/domain/text';
@@ -49,9 +49,7 @@ export function selectTextFormatter(
   columnType: string,
   timeZone: string,
 ): (text: string) => string {
-  if (columnType.startsWith('timestamp')) {
-    const convertToLocalTime = createLocalTimeConverter(timeZone);
-    return (timestamp) => convertToLocalTime(timestamp).replace('T', ' ');
-  }
+  if (columnType.startsWith('timestamp'))
+    return (timestamp) => getLocalDateTime(timestamp, timeZone).replace('T', ' ');
   return isEnumField(resource, field) ? formatEnumValue : String;
 }

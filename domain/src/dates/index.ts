@@ -12,44 +12,41 @@ const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ')
 /** Returns minutes east of UTC, or `NaN` for an unknown `timeZone`. */
 export type OffsetLookup = (timeZone: string, instant: Date) => number;
 
-let getOffsetMinutes: OffsetLookup = tzOffset;
+const MAX_CACHED_OFFSET_COUNT = 20_000;
+const midnightOffsetsByKey = new Map<string, number>();
+
+/** `dayIndex` counts UTC days from 1970. */
+function getMidnightOffset(timeZone: string, dayIndex: number): number {
+  const key = `${dayIndex} ${timeZone}`;
+  let offsetMinutes = midnightOffsetsByKey.get(key);
+  if (offsetMinutes === undefined) {
+    if (midnightOffsetsByKey.size >= MAX_CACHED_OFFSET_COUNT) midnightOffsetsByKey.clear();
+    offsetMinutes = tzOffset(timeZone, new Date(dayIndex * millisecondsInDay));
+    midnightOffsetsByKey.set(key, offsetMinutes);
+  }
+  return offsetMinutes;
+}
+
+/** `Intl` is slow, so it is asked about `instant` itself only on a day when the offset changes. */
+function getIntlOffset(timeZone: string, instant: Date): number {
+  const dayIndex = Math.floor(instant.getTime() / millisecondsInDay);
+  const offsetMinutes = getMidnightOffset(timeZone, dayIndex);
+  const isConstant = offsetMinutes === getMidnightOffset(timeZone, dayIndex + 1);
+  return isConstant ? offsetMinutes : tzOffset(timeZone, instant);
+}
+
+let getOffsetMinutes: OffsetLookup = getIntlOffset;
 
 /** Replaces the default, which uses `Intl`. For the entry point of a runtime whose `Intl` is incomplete. */
 export function setOffsetLookup(lookup: OffsetLookup): void {
   getOffsetMinutes = lookup;
 }
 
-function formatWallClockTime(instantMs: number, offsetMinutes: number): string {
-  return new Date(instantMs + offsetMinutes * millisecondsInMinute).toISOString().slice(0, 16);
-}
-
 /** Returns the wall-clock time of `instant` in `timeZone` as `YYYY-MM-DDTHH:mm`. */
 export function getLocalDateTime(instant: Timestamp, timeZone: string): string {
   const date = new Date(instant);
-  return formatWallClockTime(date.getTime(), getOffsetMinutes(timeZone, date));
-}
-
-/** `getLocalDateTime` for many instants. It looks up one offset a day, because a lookup is slow. */
-export function createLocalTimeConverter(timeZone: string): (instant: Timestamp) => string {
-  const offsetsByDayIndex = new Map<number, number>();
-
-  function getMidnightOffset(dayIndex: number): number {
-    const offsetMinutes =
-      offsetsByDayIndex.get(dayIndex) ??
-      getOffsetMinutes(timeZone, new Date(dayIndex * millisecondsInDay));
-    offsetsByDayIndex.set(dayIndex, offsetMinutes);
-    return offsetMinutes;
-  }
-
-  return (instant) => {
-    const instantMs = Date.parse(instant);
-    const dayIndex = Math.floor(instantMs / millisecondsInDay);
-    const offsetMinutes = getMidnightOffset(dayIndex);
-    const hasOffsetChange = offsetMinutes !== getMidnightOffset(dayIndex + 1);
-    return hasOffsetChange
-      ? getLocalDateTime(instant, timeZone)
-      : formatWallClockTime(instantMs, offsetMinutes);
-  };
+  const offsetMs = getOffsetMinutes(timeZone, date) * millisecondsInMinute;
+  return new Date(date.getTime() + offsetMs).toISOString().slice(0, 16);
 }
 
 export function getLocalDate(instant: Timestamp, timeZone: string): CalendarDate {
