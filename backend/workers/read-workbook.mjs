@@ -1,5 +1,5 @@
 /**
- * Reads the XLSX file in `workerData.bytes` and posts `{ sheets }` or `{ exceededLimit }`. This is
+ * Reads the XLSX file at `workerData.filePath` and posts `{ sheets }` or `{ exceededLimit }`. This is
  * plain JavaScript, so that the sources and the production build start the same file.
  */
 import { parentPort, workerData } from 'node:worker_threads';
@@ -9,20 +9,17 @@ import { findExceededLimit } from './workbook-size.mjs';
 /** The library returns the zoneless date of a cell as a UTC `Date`. */
 function convertCell(cell) {
   if (cell instanceof Date) return cell.toJSON()?.slice(0, 10) ?? '#DATE!';
-  return typeof cell === 'number' ? cell : String(cell ?? '');
+  return Number.isFinite(cell) ? cell : String(cell ?? '');
 }
 
-async function readWorkbook({ bytes, limits }) {
-  const exceededLimit = await findExceededLimit(
-    Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length),
-    limits,
-  );
+async function readWorkbook({ filePath, limits }) {
+  const exceededLimit = await findExceededLimit(filePath, limits);
   if (exceededLimit) return { exceededLimit };
-  const sheets = (await readExcelFile(bytes)).map(({ sheet, data }) => ({
+  const sheets = (await readExcelFile(filePath)).map(({ sheet, data }) => ({
     name: sheet,
     rows: data.flatMap((cells, index) =>
       cells.some((cell) => cell !== null)
-        ? { rowNumber: index + 1, cells: cells.map(convertCell) }
+        ? { rowNumber: index + 1, cellsJson: JSON.stringify(cells.map(convertCell)) }
         : [],
     ),
   }));

@@ -27,10 +27,10 @@ async function measureSheet(stream) {
 }
 
 /** Returns `'size'`, `'rows'`, `'cells'` or `null`. It streams the workbook in little memory. */
-export async function findExceededLimit(bytes, { maxByteCount, maxRowCount, maxCellCount }) {
+export async function findExceededLimit(filePath, { maxByteCount, maxRowCount, maxCellCount }) {
   let byteCount = 0;
   let cellCount = 0;
-  const archive = await yauzl.fromBufferPromise(bytes);
+  const archive = await yauzl.openPromise(filePath);
   for await (const entry of archive.eachEntry()) {
     // yauzl fails the stream of an entry that is larger than it declares.
     byteCount += entry.uncompressedSize;

@@ -59,6 +59,14 @@ export class Database {
     return new RecordStore(new SqlClient(this.readPool), this.catalog, organizationId);
   }
 
+  /** By the clock that also sets `updatedAt`, which this process's own may differ from. */
+  async readCurrentTime(): Promise<Timestamp> {
+    const [{ now }] = (await new SqlClient(this.readPool).queryRawRows(
+      sql`SELECT ${formatTimestampSql(sql`clock_timestamp()`)} AS now`,
+    )) as [{ now: Timestamp }];
+    return now;
+  }
+
   /** Whether half of the read pool is free, so that a transaction that starts now does not wait. */
   hasSpareReadConnections(): boolean {
     const { totalCount, idleCount, waitingCount, options } = this.readPool;

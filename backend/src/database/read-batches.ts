@@ -1,9 +1,7 @@
+import { mapAhead } from './batches';
 import { sql } from './sql';
 import type { Sql } from './sql';
 import type { SqlClient } from './sql-client';
-
-/** PostgreSQL prepares this many batches while the caller works on the current one. */
-const READ_AHEAD_COUNT = 2;
 
 /** Each batch stays a PostgreSQL array literal, which takes less memory than its parsed ids. */
 async function listIdBatches(client: SqlClient, idQuery: Sql, size: number): Promise<string[]> {
@@ -26,13 +24,5 @@ export async function* readBatches<Batch>(
   batchSize: number,
   readBatch: (idArray: string) => Promise<Batch>,
 ): AsyncGenerator<Batch> {
-  const pendingBatches: Promise<Batch>[] = [];
-  for (const idArray of await listIdBatches(client, idQuery, batchSize)) {
-    const batch = readBatch(idArray);
-    // The error is thrown when the batch is yielded. Until then it must not count as unhandled.
-    batch.catch(() => undefined);
-    pendingBatches.push(batch);
-    if (pendingBatches.length > READ_AHEAD_COUNT) yield* pendingBatches.splice(0, 1);
-  }
-  yield* pendingBatches;
+  yield* mapAhead(await listIdBatches(client, idQuery, batchSize), readBatch);
 }

@@ -3,10 +3,15 @@ import type { AnyRecord, ResourceName } from '@siltline/domain/schemas';
 import type { RecordStore } from './record-store';
 import { getTableName } from './record-tables';
 import type { RecordColumn } from './record-tables';
-import { raw, sql } from './sql';
+import { empty, raw, sql } from './sql';
 import type { Sql } from './sql';
 
-interface Upsert {
+export interface SaveOptions {
+  /** Skips the search for stored records, so the statement fails if an id exists. */
+  areAllNew?: boolean;
+}
+
+interface Upsert extends SaveOptions {
   resource: ResourceName;
   records: AnyRecord[];
   userId: string | null;
@@ -29,10 +34,15 @@ function buildPreviousValues(columns: RecordColumn[]): Sql {
  */
 export function buildUpsertStatement(
   { catalog, organizationId }: RecordStore,
-  { resource, records, userId, now }: Upsert,
+  { resource, records, userId, now, areAllNew }: Upsert,
 ): Sql {
   const table = getTableName(resource);
   const columns = catalog[resource];
+  const previousValues = sql`(
+    SELECT ${buildPreviousValues(columns)} FROM ${table} record WHERE record.id = incoming.id)`;
+  const conflictClause = sql`
+    ON CONFLICT (id) DO UPDATE SET ${raw(columns.map(({ name }) => `${name} = excluded.${name}`).join())}
+    WHERE record.organization_id = excluded.organization_id`;
   return sql`
     WITH incoming AS (
       SELECT * FROM json_to_recordset(${JSON.stringify(records)}::json)
@@ -41,11 +51,10 @@ export function buildUpsertStatement(
       INSERT INTO record_history
         (organization_id, resource, record_id, changed_at, changed_by, previous_values)
       SELECT ${organizationId}::uuid, ${resource}, incoming.id, ${now}::timestamptz, ${userId}::uuid,
-        (SELECT ${buildPreviousValues(columns)} FROM ${table} record WHERE record.id = incoming.id)
+        ${areAllNew ? sql`NULL` : previousValues}
       FROM incoming
     )
     INSERT INTO ${table} AS record (organization_id, ${raw(columns.map(({ name }) => name).join())})
     SELECT ${organizationId}::uuid, incoming.* FROM incoming
-    ON CONFLICT (id) DO UPDATE SET ${raw(columns.map(({ name }) => `${name} = excluded.${name}`).join())}
-    WHERE record.organization_id = excluded.organization_id`;
+    ${areAllNew ? empty : conflictClause}`;
 }

@@ -5,6 +5,7 @@ import type { AnyRecord, ResourceName, Settings } from '@siltline/domain/schemas
 import { splitIntoBatches } from './batches';
 import type { RecordStore } from './record-store';
 import { buildUpsertStatement } from './upsert-statement';
+import type { SaveOptions } from './upsert-statement';
 
 const UPSERT_BATCH_SIZE = 1000;
 const MAX_PREPARED_RECORD_COUNT = 10;
@@ -28,10 +29,14 @@ export class WriteTransaction {
   ) {}
 
   /** Inserts or replaces whole records with `updatedAt` set to `now`, and stores their history. */
-  async saveRecords(writes: Iterable<RecordWrite>, userId: string | null): Promise<void> {
+  async saveRecords(
+    writes: Iterable<RecordWrite>,
+    userId: string | null,
+    options: SaveOptions = {},
+  ): Promise<void> {
     const saves = [...groupByResource(writes)].flatMap(([resource, recordsById]) =>
       Array.from(splitIntoBatches([...recordsById.values()], UPSERT_BATCH_SIZE), (batch) =>
-        this.saveBatch(resource, batch, userId),
+        this.saveBatch(resource, batch, userId, options),
       ),
     );
     await Promise.all(saves);
@@ -41,11 +46,12 @@ export class WriteTransaction {
     resource: ResourceName,
     batch: AnyRecord[],
     userId: string | null,
+    options: SaveOptions,
   ): Promise<void> {
     const { store, now } = this;
     const records = batch.map((record) => ({ ...record, updatedAt: now }));
     const savedCount = await store.client.executeStatement(
-      buildUpsertStatement(store, { resource, records, userId, now }),
+      buildUpsertStatement(store, { resource, records, userId, now, ...options }),
       // A cached plan would outlive the table size that it was made for during a bulk save.
       { isPrepared: records.length <= MAX_PREPARED_RECORD_COUNT },
     );

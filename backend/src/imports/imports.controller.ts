@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import {
   Body,
   Controller,
@@ -29,6 +30,7 @@ import { CurrentActor, Roles } from '../auth/decorators';
 import { CSV_CONTENT_TYPE } from '../csv/format-csv';
 import { toOpenApiSchema } from '../http/openapi-decorators';
 import { UploadLimitInterceptor } from '../http/upload-limit.interceptor';
+import { ImportQueueInterceptor } from './import-queue.interceptor';
 import { ImportsService } from './imports.service';
 import { readSheets } from './readers/read-sheets';
 import type { ImportFile } from './readers/read-sheets';
@@ -68,6 +70,7 @@ function PostImportFile(path: string, summary: string, optionsSchema: z.ZodType)
     limits: { fileSize: MAX_IMPORT_BYTES, fields: 10 },
     defParamCharset: 'utf8',
   }),
+  new ImportQueueInterceptor(),
 )
 @Controller('imports')
 export class ImportsController {
@@ -115,7 +118,7 @@ export class ImportsController {
     @Body('options') optionsJson: unknown,
   ): Promise<FileAnalysis> {
     const options = parseOptions(sourceOptionsSchema, optionsJson);
-    return analyzeSheets(await readSheets(file, options), options);
+    return analyzeSheets(await readSheets(file, options), options, setImmediate);
   }
 
   @PostImportFile(

@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import { Injectable } from '@nestjs/common';
+import type { Timestamp } from '@siltline/domain/dates';
 import { createForbiddenError } from '@siltline/domain/errors';
 import {
   canImport,
@@ -9,28 +9,71 @@ import {
   planImport,
 } from '@siltline/domain/imports';
 import type {
+  ImportEvaluation,
   ImportOptions,
   ImportPlan,
   ImportProgress,
   ImportResult,
 } from '@siltline/domain/imports';
 import type { MemoryRepository } from '@siltline/domain/repository';
+import { v7 as generateOrderedId } from 'uuid';
 import type { Actor } from '../auth/actor';
-import { splitIntoBatches } from '../database/batches';
+import { mapAhead, splitIntoBatches } from '../database/batches';
 import { Database } from '../database/database';
-import { loadRepository } from './load-repository';
+import type { WriteTransaction } from '../database/write-transaction';
 import { readSheets } from './readers/read-sheets';
 import type { ImportFile } from './readers/read-sheets';
+import { haveInputsChanged, loadStoredInputs } from './stored-inputs';
 
 export type ProgressListener = (progress: ImportProgress) => void;
 
+interface ImportRun {
+  actor: Actor;
+  plan: ImportPlan;
+  onProgress?: ProgressListener;
+}
+
 const WRITES_PER_PROGRESS_REPORT = 1000;
+
+function evaluateRows(
+  { actor: { user, settings }, plan, onProgress }: ImportRun,
+  repository: MemoryRepository,
+  now: Timestamp,
+): Promise<ImportEvaluation> {
+  // PostgreSQL adds ascending ids to its indexes faster than random ones.
+  const environment = { user, now, timeZone: settings.timeZone, generateId: generateOrderedId };
+  return evaluateImport(plan, repository, environment, (completedCount) => {
+    onProgress?.({ phase: 'checking', completedCount, totalCount: plan.table.rows.length });
+    // Lets other requests run between batches of rows.
+    return setImmediate();
+  });
+}
+
+async function saveEvaluation(
+  { actor, onProgress }: ImportRun,
+  transaction: WriteTransaction,
+  { writes, result }: ImportEvaluation,
+): Promise<ImportResult> {
+  const savedCounts = mapAhead(
+    splitIntoBatches(writes, WRITES_PER_PROGRESS_REPORT),
+    async (batch) => {
+      const areAllNew = batch.every(({ previous }) => previous === null);
+      await transaction.saveRecords(batch, actor.user.id, { areAllNew });
+      return batch.length;
+    },
+  );
+  let completedCount = 0;
+  for await (const savedCount of savedCounts) {
+    completedCount += savedCount;
+    onProgress?.({ phase: 'saving', completedCount, totalCount: writes.length });
+  }
+  return result;
+}
 
 @Injectable()
 export class ImportsService {
   constructor(private readonly database: Database) {}
 
-  /** Reads the file before any transaction starts, so that a refused file delays no other write. */
   async createPlan(
     { user, settings, today }: Actor,
     file: ImportFile | undefined,
@@ -42,49 +85,42 @@ export class ImportsService {
       );
     }
     const sheets = await readSheets(file, options);
-    await setImmediate();
-    return planImport(sheets, options, { today, timeZone: settings.timeZone });
+    return planImport(sheets, options, { today, timeZone: settings.timeZone }, setImmediate);
   }
 
   async runImport(
-    { organizationId, user, settings }: Actor,
+    actor: Actor,
     plan: ImportPlan,
     onProgress?: ProgressListener,
   ): Promise<ImportResult> {
-    const evaluateRows = (
-      repository: MemoryRepository,
-      now: string,
-    ): ReturnType<typeof evaluateImport> =>
-      evaluateImport(
-        plan,
-        repository,
-        { user, now, timeZone: settings.timeZone, generateId: randomUUID },
-        (completedCount) => {
-          onProgress?.({ phase: 'checking', completedCount, totalCount: plan.table.rows.length });
-          // Lets other requests run between batches of rows.
-          return setImmediate();
-        },
-      );
+    const run = { actor, plan, onProgress };
+    return (await this.importOptimistically(run)) ?? this.importExclusively(run);
+  }
 
-    if (plan.options.dryRun) {
-      const repository = await this.database.runReadTransaction(organizationId, (store) =>
-        loadRepository(store, plan),
-      );
-      return (await evaluateRows(repository, new Date().toISOString())).result;
-    }
+  /**
+   * Checks the rows against a snapshot, so that other writes wait only for the saving. Returns
+   * `null`, and saves nothing, when one of those writes has changed what the check read.
+   */
+  private async importOptimistically(run: ImportRun): Promise<ImportResult | null> {
+    const { organizationId } = run.actor;
+    const { inputs, repository } = await this.database.runReadTransaction(organizationId, (store) =>
+      loadStoredInputs(store, run.plan),
+    );
+    const evaluation = await evaluateRows(run, repository, await this.database.readCurrentTime());
+    if (run.plan.options.dryRun || evaluation.writes.length === 0) return evaluation.result;
 
     return this.database.runWriteTransaction(organizationId, async (transaction) => {
-      const { result, writes } = await evaluateRows(
-        await loadRepository(transaction.store, plan),
-        transaction.now,
-      );
-      let completedCount = 0;
-      for (const batch of splitIntoBatches(writes, WRITES_PER_PROGRESS_REPORT)) {
-        await transaction.saveRecords(batch, user.id);
-        completedCount += batch.length;
-        onProgress?.({ phase: 'saving', completedCount, totalCount: writes.length });
-      }
-      return result;
+      if (await haveInputsChanged(transaction.store, inputs)) return null;
+      return saveEvaluation(run, transaction, evaluation);
+    });
+  }
+
+  /** Makes other writes wait for the checking too, so that nothing can change in between. */
+  private importExclusively(run: ImportRun): Promise<ImportResult> {
+    return this.database.runWriteTransaction(run.actor.organizationId, async (transaction) => {
+      const { repository } = await loadStoredInputs(transaction.store, run.plan);
+      const evaluation = await evaluateRows(run, repository, transaction.now);
+      return saveEvaluation(run, transaction, evaluation);
     });
   }
 }

@@ -1,5 +1,5 @@
 import type { ImportPlan, ImportResult } from '@siltline/domain/imports';
-import { getFieldLabel } from '@siltline/domain/imports';
+import { getFieldLabel, readCells } from '@siltline/domain/imports';
 import { formatCsv } from '../csv/format-csv';
 
 /** Keeps the file's own columns, so that the corrected rows import with the same options. */
@@ -14,9 +14,9 @@ export function formatRejectedRows(
   }
   return formatCsv(
     ['Original row', 'Reason for rejection', ...table.headers],
-    table.rows.flatMap(({ rowNumber, cells }) => {
-      const reasons = reasonsByRowNumber.get(rowNumber);
-      return reasons ? [[rowNumber, reasons.join(' '), ...cells]] : [];
+    table.rows.flatMap((row) => {
+      const reasons = reasonsByRowNumber.get(row.rowNumber);
+      return reasons ? [[row.rowNumber, reasons.join(' '), ...readCells(row)]] : [];
     }),
   );
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 import { withConnection } from '@siltline/dev/testing/postgres';
 import { startServer } from '@siltline/dev/testing/server';
@@ -46,6 +47,21 @@ describe('an import in progress', () => {
 
     expect(await phoneWrite).toMatchObject({ name: 'Renamed', notes: 'From the field' });
     expect(await countBmps(inspector)).toBe(1201);
+  }, 60_000);
+
+  it('saves a write once when its client times out and sends it again', async () => {
+    const { admin, inspector, createBmp } = await createImportOrganization();
+    const bmp = await createBmp({ name: 'Last', externalId: 'LAST' });
+    const ids = { id: randomUUID(), mutationId: randomUUID() };
+    const sendWrite = () =>
+      inspector.create('complaints', { receivedDate: '2026-01-05', description: 'Mud' }, ids);
+
+    await runDuringImport(admin, bmp, () =>
+      expect(sendWrite().timeout(300)).rejects.toThrow('Timeout'),
+    );
+
+    expect((await sendWrite()).ok).toBe(true);
+    expect(await inspector.listRecords('complaints')).toMatchObject([{ id: ids.id }]);
   }, 60_000);
 
   it('leaves nothing when the server is killed, and can be repeated', async () => {

@@ -1,10 +1,13 @@
 import { isBlank } from '../schemas';
 import { cleanText, toKeyword, toMatchKey } from './cells/text';
+import type { Cell } from './cells/text';
 import { getImportDefinition } from './definitions';
 import type { ImportField } from './definitions';
 import type { ImportResource, SourceOptions } from './options';
+import { readCells, scanRows } from './source-row';
+import type { SourceRow, YieldControl } from './source-row';
 import { HEADER_SEARCH_ROW_COUNT, findTable } from './table';
-import type { Sheet, SourceRow } from './table';
+import type { Sheet } from './table';
 
 const MAX_DISTINCT_VALUE_COUNT = 200;
 const MAX_SAMPLE_LENGTH = 300;
@@ -65,29 +68,44 @@ export function suggestColumnMappings(
   return mappings;
 }
 
-function summarizeColumn(header: string, columnIndex: number, rows: SourceRow[]): ColumnSummary {
-  const seenCells = new Set<unknown>();
-  const valuesByKey = new Map<string, string>();
-  for (const { cells } of rows) {
-    const cell = cells[columnIndex] ?? '';
-    if (seenCells.has(cell)) continue;
-    seenCells.add(cell);
-    const text = cleanText(String(cell).slice(0, MAX_SAMPLE_LENGTH));
-    if (text && !valuesByKey.has(toMatchKey(text))) valuesByKey.set(toMatchKey(text), text);
-    if (valuesByKey.size > MAX_DISTINCT_VALUE_COUNT) break;
-  }
-  return {
+/** Keeps one value more than `MAX_DISTINCT_VALUE_COUNT`, which shows that there are more. */
+function addDistinctValue(valuesByKey: Map<string, string>, cell: Cell): void {
+  if (valuesByKey.size > MAX_DISTINCT_VALUE_COUNT) return;
+  const text = cleanText(String(cell).slice(0, MAX_SAMPLE_LENGTH));
+  if (text && !valuesByKey.has(toMatchKey(text))) valuesByKey.set(toMatchKey(text), text);
+}
+
+async function summarizeColumns(
+  headers: string[],
+  rows: SourceRow[],
+  yieldControl?: YieldControl,
+): Promise<ColumnSummary[]> {
+  const columns = headers.map((header, index) => ({
+    header,
+    index,
+    valuesByKey: new Map<string, string>(),
+  }));
+  await scanRows(rows, yieldControl, (cells) => {
+    for (const { index, valuesByKey } of columns) addDistinctValue(valuesByKey, cells[index] ?? '');
+  });
+  return columns.map(({ header, valuesByKey }) => ({
     header,
     distinctValues: [...valuesByKey.values()].slice(0, MAX_DISTINCT_VALUE_COUNT),
     hasMoreValues: valuesByKey.size > MAX_DISTINCT_VALUE_COUNT,
-  };
+  }));
 }
 
 function listFilledCells(row: SourceRow): string[] {
-  return row.cells.filter((cell) => !isBlank(cell)).map(cleanText);
+  return readCells(row)
+    .filter((cell) => !isBlank(cell))
+    .map(cleanText);
 }
 
-export function analyzeSheets(sheets: Sheet[], options: SourceOptions): FileAnalysis {
+export async function analyzeSheets(
+  sheets: Sheet[],
+  options: SourceOptions,
+  yieldControl?: YieldControl,
+): Promise<FileAnalysis> {
   // A header has recognized names, and more words than a title or a row of numbers and dates.
   const { sheet, headers, headerRowNumber, rows } = findTable(
     sheets,
@@ -110,7 +128,7 @@ export function analyzeSheets(sheets: Sheet[], options: SourceOptions): FileAnal
       text: listFilledCells(row).join(', ').slice(0, MAX_SAMPLE_LENGTH),
     })),
     rowCount: rows.length,
-    columns: headers.map((header, index) => summarizeColumn(header, index, rows)),
+    columns: await summarizeColumns(headers, rows, yieldControl),
     suggestedMappings: suggestColumnMappings(options.resource, headers),
   };
 }

@@ -8,7 +8,7 @@ import { getImportDefinition } from './definitions';
 import type { ImportField } from './definitions';
 import type { ImportOptions, ImportResource } from './options';
 import { findColumnIndex } from './table';
-import type { SourceRow, Table } from './table';
+import type { Table } from './table';
 
 /** A column of the file that is mapped to a field. */
 export interface Column {
@@ -87,7 +87,7 @@ export function getAreaUnit(columns: Column[], options: ImportOptions): CellArea
 }
 
 /** The cell after `valueMappings` is applied. */
-export function getCell(row: SourceRow, { index, mappedValues }: Column): Cell {
-  const cell = row.cells[index] ?? '';
+export function getCell(cells: Cell[], { index, mappedValues }: Column): Cell {
+  const cell = cells[index] ?? '';
   return mappedValues.size > 0 ? (mappedValues.get(toMatchKey(cell)) ?? cell) : cell;
 }

@@ -5,11 +5,17 @@ import { toMatchKey } from './cells/text';
 import type { Cell } from './cells/text';
 import { getCell } from './columns';
 import type { Column } from './columns';
-import type { ImportField } from './definitions';
 import type { Conventions } from './options';
-import type { SourceRow } from './table';
+import { scanRows } from './source-row';
+import type { SourceRow, YieldControl } from './source-row';
 
-type ListCells = (...kinds: ImportField['kind'][]) => Cell[];
+const INFERRED_KINDS = ['date', 'number', 'percent', 'area', 'coordinate'] as const;
+
+type ListCells = (...kinds: (typeof INFERRED_KINDS)[number][]) => Cell[];
+
+function hasKind({ field }: Column, kinds: readonly string[]): boolean {
+  return kinds.includes(field.kind);
+}
 
 function inferDateOrder(listCells: ListCells, stated: Conventions): Conventions['dateOrder'] {
   const dates = listCells('date').flatMap((cell) => {
@@ -60,15 +66,22 @@ function inferPercentScale(listCells: ListCells, stated: Conventions): Conventio
 }
 
 /** A `stated` convention takes precedence. One that no cell depends on is left `undefined`. */
-export function inferConventions(
+export async function inferConventions(
   rows: SourceRow[],
   columns: Column[],
   stated: Conventions,
-): Conventions {
+  yieldControl?: YieldControl,
+): Promise<Conventions> {
+  const samples = columns
+    .filter((column) => hasKind(column, INFERRED_KINDS))
+    .map((column) => ({ column, distinctCells: new Set<Cell>() }));
+  await scanRows(rows, yieldControl, (cells) => {
+    for (const { column, distinctCells } of samples) distinctCells.add(getCell(cells, column));
+  });
   const listCells: ListCells = (...kinds) =>
-    columns
-      .filter(({ field }) => kinds.includes(field.kind))
-      .flatMap((column) => [...new Set(rows.map((row) => getCell(row, column)))]);
+    samples
+      .filter(({ column }) => hasKind(column, kinds))
+      .flatMap(({ distinctCells }) => [...distinctCells]);
   return {
     dateOrder: inferDateOrder(listCells, stated),
     decimalSeparator: inferDecimalSeparator(listCells, stated),

@@ -11,6 +11,11 @@ import { createRowImporter } from './row-importer';
 import { countUpdatedFields, findOutlierRowNumbers, sumAreas } from './summary';
 import type { AcceptedRow } from './summary';
 
+export interface ImportEvaluation {
+  result: ImportResult;
+  writes: ImportWrite[];
+}
+
 const STEPS_PER_PROGRESS_REPORT = 100;
 
 /** Names each stored field as the options do: `bmpTypeId` becomes `bmpTypeName` unless they use it. */
@@ -40,7 +45,7 @@ export async function evaluateImport(
   repository: MemoryRepository,
   environment: ImportEnvironment,
   onProgress?: (completedRowCount: number) => Promise<void>,
-): Promise<{ result: ImportResult; writes: ImportWrite[] }> {
+): Promise<ImportEvaluation> {
   const { linkField } = plan;
   const { resource } = plan.options;
   const changeSet = createChangeSet(repository, environment);

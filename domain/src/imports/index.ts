@@ -1,7 +1,7 @@
 export * from './analysis';
 export { findHeaderUnit } from './cells/areas';
 export { findChoice } from './cells/parse-cell';
-export { toMatchKey } from './cells/text';
+export { IRREGULAR_TEXT_PATTERN, toMatchKey } from './cells/text';
 export type { Cell } from './cells/text';
 export type { ImportEnvironment, ImportWrite } from './change-set';
 export * from './definitions';
@@ -11,4 +11,5 @@ export * from './key-filter';
 export * from './options';
 export * from './plan';
 export * from './result';
+export * from './source-row';
 export * from './table';

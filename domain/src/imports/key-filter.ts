@@ -2,6 +2,8 @@ import { cleanText, toMatchKey } from './cells/text';
 import { getCell } from './columns';
 import type { ImportPlan } from './plan';
 import { getRecordKey, listKeyVariants } from './record-index';
+import { scanRows } from './source-row';
+import type { YieldControl } from './source-row';
 
 export interface KeyFilter {
   /** The fields that `isNamedInFile` reads. */
@@ -13,7 +15,10 @@ export interface KeyFilter {
 }
 
 /** Lets the caller of `evaluateImport` leave out the stored records that the file does not name. */
-export function createKeyFilter(plan: ImportPlan): KeyFilter {
+export async function createKeyFilter(
+  plan: ImportPlan,
+  yieldControl?: YieldControl,
+): Promise<KeyFilter> {
   const { definition, table, columns, defaultValues, linkField } = plan;
   const { keyField, secondaryKeyFields = [] } = definition;
   const keyFields = [
@@ -25,13 +30,15 @@ export function createKeyFilter(plan: ImportPlan): KeyFilter {
     ]),
   ];
   const keys = new Set<string>();
-  for (const name of keyFields.concat(linkField?.name ?? [])) {
-    const column = columns.find(({ field }) => field.name === name);
-    const texts = new Set(column && table.rows.map((row) => cleanText(getCell(row, column))));
-    for (const text of texts.add(String(defaultValues[name] ?? ''))) {
-      for (const key of listKeyVariants(toMatchKey(text))) keys.add(key);
-    }
-  }
+  const addKeys = (text: string): void => {
+    for (const key of listKeyVariants(toMatchKey(text))) keys.add(key);
+  };
+  const names = keyFields.concat(linkField?.name ?? []);
+  for (const name of names) addKeys(String(defaultValues[name] ?? ''));
+  const keyColumns = columns.filter(({ field }) => names.includes(field.name));
+  await scanRows(table.rows, yieldControl, (cells) => {
+    for (const column of keyColumns) addKeys(cleanText(getCell(cells, column)));
+  });
   keys.delete('');
   return {
     keyFields,

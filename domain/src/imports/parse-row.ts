@@ -9,7 +9,9 @@ import type { Cell, CellResult } from './cells/text';
 import { getCell } from './columns';
 import type { Column } from './columns';
 import { getRecordField } from './definitions';
-import type { SourceRow, Table } from './table';
+import { readCells } from './source-row';
+import type { SourceRow } from './source-row';
+import type { Table } from './table';
 
 /** A row's values and problems, by stored field. An empty cell's value is `null`. */
 export interface ParsedRow {
@@ -20,7 +22,8 @@ export interface ParsedRow {
 }
 
 const TOTALS_LABEL_PATTERN = /^((grand)?totals?|sum)$/;
-const MAX_CACHED_CELL_COUNT = 5000;
+/** The days of about 50 years. */
+const MAX_CACHED_DATE_COUNT = 20_000;
 
 export function addCellProblems(
   row: ParsedRow,
@@ -31,14 +34,18 @@ export function addCellProblems(
   if (warning) row.warnings[field] = warning;
 }
 
-function findStructureError(row: SourceRow, { headers, rows, sheet }: Table): string | undefined {
+function findStructureError(
+  row: SourceRow,
+  cells: Cell[],
+  { headers, rows, sheet }: Table,
+): string | undefined {
   if (row.error || sheet.isLayer) return row.error;
-  if (!row.cells.slice(headers.length).every(isBlank)) {
-    return `This row has ${row.cells.length} cells, but the header has ${headers.length}. Put quotation marks around a value that contains the separator.`;
+  if (!cells.slice(headers.length).every(isBlank)) {
+    return `This row has ${cells.length} cells, but the header has ${headers.length}. Put quotation marks around a value that contains the separator.`;
   }
   const isTotalsRow =
     row === rows.at(-1) &&
-    TOTALS_LABEL_PATTERN.test(toKeyword(row.cells.find((cell) => !isBlank(cell)) ?? ''));
+    TOTALS_LABEL_PATTERN.test(toKeyword(cells.find((cell) => !isBlank(cell)) ?? ''));
   return isTotalsRow ? 'This row holds totals, not a record.' : undefined;
 }
 
@@ -67,19 +74,25 @@ export function createRowParser(
   columns: Column[],
   context: CellContext,
 ): (row: SourceRow) => ParsedRow {
-  // Dates, types and statuses repeat down a column, and a date is slow to parse.
-  const cachedColumns = columns.map((column) => ({ column, cache: new Map<Cell, CellResult>() }));
+  const datesByCell = new Map<Cell, CellResult>();
+
+  // Dates repeat within a file, and are slow to parse.
+  function parseCachedCell(cell: Cell, { field }: Column): CellResult {
+    if (field.kind !== 'date') return parseCell(cell, field, context);
+    const result = datesByCell.get(cell) ?? parseCell(cell, field, context);
+    if (datesByCell.size < MAX_CACHED_DATE_COUNT) datesByCell.set(cell, result);
+    return result;
+  }
 
   return (sourceRow) => {
     const row: ParsedRow = { rowNumber: sourceRow.rowNumber, values: {}, errors: {}, warnings: {} };
-    const structureError = findStructureError(sourceRow, table);
+    const cells = readCells(sourceRow);
+    const structureError = findStructureError(sourceRow, cells, table);
     if (structureError) return { ...row, errors: { row: structureError } };
 
     const coordinates: FieldValues = {};
-    for (const { column, cache } of cachedColumns) {
-      const cell = getCell(sourceRow, column);
-      const result = cache.get(cell) ?? parseCell(cell, column.field, context);
-      if (cache.size < MAX_CACHED_CELL_COUNT) cache.set(cell, result);
+    for (const column of columns) {
+      const result = parseCachedCell(getCell(cells, column), column);
       const field = getRecordField(column.field);
       const values = column.field.kind === 'coordinate' ? coordinates : row.values;
       values[field] = result.value;

@@ -10,8 +10,9 @@ import type { ImportDefinition, ImportField } from './definitions';
 import type { Conventions, ImportOptions } from './options';
 import { createRowParser } from './parse-row';
 import type { ParsedRow } from './parse-row';
+import type { SourceRow, YieldControl } from './source-row';
 import { findColumnIndex, findTable } from './table';
-import type { Sheet, SourceRow, Table } from './table';
+import type { Sheet, Table } from './table';
 
 /** Everything about an import that follows from the file and the options alone. */
 export interface ImportPlan {
@@ -30,11 +31,12 @@ export interface ImportPlan {
 }
 
 /** @throws DomainError when the options do not fit the file. */
-export function planImport(
+export async function planImport(
   sheets: Sheet[],
   options: ImportOptions,
   { today, timeZone }: DateContext,
-): ImportPlan {
+  yieldControl?: YieldControl,
+): Promise<ImportPlan> {
   const { resource } = options;
   const definition = getImportDefinition(resource);
   const mappedHeaders = Object.entries(options.columnMappings)
@@ -47,7 +49,7 @@ export function planImport(
   );
   const columns = bindColumns(table, options);
   const areaUnit = getAreaUnit(columns, options);
-  const conventions = inferConventions(table.rows, columns, options);
+  const conventions = await inferConventions(table.rows, columns, options, yieldControl);
   const defaultEntries = Object.entries(options.defaultValues)
     .map(([name, value]) => [
       getRecordField(getImportField(resource, name, 'defaultValues')),

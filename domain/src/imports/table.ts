@@ -5,13 +5,8 @@ import { cleanText, quoteCell, toKeyword, toMatchKey } from './cells/text';
 import type { Cell } from './cells/text';
 import { MAX_IMPORT_ROW_COUNT } from './options';
 import type { SourceOptions } from './options';
-
-export interface SourceRow {
-  rowNumber: number;
-  cells: Cell[];
-  /** Why the row could not be split into cells. */
-  error?: string;
-}
+import { readCells } from './source-row';
+import type { SourceRow } from './source-row';
 
 /** A worksheet, a CSV file or a GeoJSON layer, without its empty rows. */
 export interface Sheet {
@@ -103,7 +98,7 @@ export function findTable(
 ): Table {
   const candidates = selectSheets(sheets, options.sheetName).flatMap((sheet) =>
     listHeaderCandidates(sheet, options.headerRowNumber).map((row) => {
-      const headers = createHeaders(row.cells);
+      const headers = createHeaders(readCells(row));
       return { sheet, headers, headerRowNumber: row.rowNumber, score: scoreHeaders(headers, row) };
     }),
   );

@@ -45,16 +45,16 @@ describe('analyzeSheets', () => {
     ),
   ];
 
-  it('finds the sheet and the header below a title', () => {
-    expect(analyzeSheets(sheets, { resource: 'bmps' })).toMatchObject({
+  it('finds the sheet and the header below a title', async () => {
+    expect(await analyzeSheets(sheets, { resource: 'bmps' })).toMatchObject({
       sheetName: 'BMPs',
       headerRowNumber: 2,
       rowCount: 3,
     });
   });
 
-  it('gives every column a distinct name and lists its different values', () => {
-    const { columns } = analyzeSheets(sheets, { resource: 'bmps' });
+  it('gives every column a distinct name and lists its different values', async () => {
+    const { columns } = await analyzeSheets(sheets, { resource: 'bmps' });
 
     expect(columns.map(({ header }) => header)).toEqual([
       'Name',
@@ -66,8 +66,8 @@ describe('analyzeSheets', () => {
     expect(columns[1].distinctValues).toEqual(['Pond', 'Swale']);
   });
 
-  it('uses the sheet and header row that the user chose', () => {
-    const analysis = analyzeSheets(sheets, {
+  it('uses the sheet and header row that the user chose', async () => {
+    const analysis = await analyzeSheets(sheets, {
       resource: 'bmps',
       sheetName: 'BMPs',
       headerRowNumber: 1,

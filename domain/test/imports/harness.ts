@@ -1,11 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { evaluateImport, importOptionsSchema, planImport } from '../../src/imports';
+import {
+  createSourceRow,
+  evaluateImport,
+  importOptionsSchema,
+  planImport,
+} from '../../src/imports';
 import { NOW, TODAY, createTestOrganization } from '../organization';
 
 const TIME_ZONE = 'America/Los_Angeles';
 
 export function createSheet(rows, name = 'Sheet1') {
-  return { name, rows: rows.map((cells, index) => ({ rowNumber: index + 1, cells })) };
+  return { name, rows: rows.map((cells, index) => createSourceRow(index + 1, cells)) };
 }
 
 /** An organization with the project SW-1, the type Bioretention and the land use Residential. */
@@ -24,7 +29,7 @@ export async function createImportFixture() {
       ...rows.map((row) => headers.map((header) => row[header] ?? '')),
     ]);
     const columnMappings = Object.fromEntries(headers.map((header) => [header, header]));
-    const plan = planImport(
+    const plan = await planImport(
       [sheet],
       importOptionsSchema.parse({ resource, columnMappings, ...options }),
       { today: TODAY, timeZone: TIME_ZONE },

@@ -1,16 +1,19 @@
+import { readFile } from 'node:fs/promises';
+import { setImmediate } from 'node:timers/promises';
 import {
   HEADER_SEARCH_ROW_COUNT,
   MAX_IMPORT_ROW_COUNT,
   checkCellCount,
-  checkColumnCount,
   createFileError,
   createRowLimitError,
+  createSourceRow,
 } from '@siltline/domain/imports';
 import type { Sheet, SourceOptions, SourceRow } from '@siltline/domain/imports';
 import { isBlank } from '@siltline/domain/schemas';
 import { formatCount } from '@siltline/domain/text';
 import Papa from 'papaparse';
 import { countBytes } from '../../http/count-bytes';
+import { parseCsvChunks } from './csv-chunks';
 import { decodeText } from './decode-text';
 
 /** Bounds the empty rows, which a spreadsheet may write down to its last one. */
@@ -31,7 +34,28 @@ function decodeLines(bytes: Buffer): string {
   return decodeText(bytes).replace(/\r\n?/g, '\n');
 }
 
-export function readCsv(bytes: Buffer, options: SourceOptions): Sheet[] {
+async function parseSheets(text: string, delimiter: string): Promise<Sheet[]> {
+  const rows: SourceRow[] = [];
+  let rowNumber = 0;
+  for (const chunk of parseCsvChunks(text, delimiter)) {
+    for (const { data: cells, errors } of chunk) {
+      rowNumber += 1;
+      const error = errors.length > 0 ? describeQuoteError(cells) : undefined;
+      if (error || !cells.every(isBlank)) rows.push(createSourceRow(rowNumber, cells, error));
+    }
+    if (
+      rows.length > MAX_IMPORT_ROW_COUNT + HEADER_SEARCH_ROW_COUNT ||
+      rowNumber > MAX_SPREADSHEET_ROW_COUNT + 1
+    ) {
+      throw createRowLimitError();
+    }
+    await setImmediate();
+  }
+  return [{ name: 'CSV', rows }];
+}
+
+export async function readCsv(filePath: string, options: SourceOptions): Promise<Sheet[]> {
+  const bytes = await readFile(filePath);
   const sample = decodeLines(bytes.subarray(0, SAMPLE_BYTE_COUNT));
   if (CONTROL_CHARACTER_PATTERN.test(sample.slice(0, 16))) {
     throw createFileError(
@@ -46,24 +70,5 @@ export function readCsv(bytes: Buffer, options: SourceOptions): Sheet[] {
   }).meta;
   if (countBytes(bytes, '\n') > MAX_SPREADSHEET_ROW_COUNT) throw createRowLimitError();
   checkCellCount(countBytes(bytes, delimiter));
-
-  const rows: SourceRow[] = [];
-  let rowNumber = 0;
-  Papa.parse<string[]>(decodeLines(bytes), {
-    delimiter,
-    fastMode: false,
-    step({ data: cells, errors }) {
-      rowNumber += 1;
-      if (
-        rows.length > MAX_IMPORT_ROW_COUNT + HEADER_SEARCH_ROW_COUNT ||
-        rowNumber > MAX_SPREADSHEET_ROW_COUNT + 1
-      ) {
-        throw createRowLimitError();
-      }
-      checkColumnCount(cells.length);
-      if (errors.length > 0) rows.push({ rowNumber, cells, error: describeQuoteError(cells) });
-      else if (!cells.every(isBlank)) rows.push({ rowNumber, cells });
-    },
-  });
-  return [{ name: 'CSV', rows }];
+  return parseSheets(decodeLines(bytes), delimiter);
 }

@@ -1,11 +1,14 @@
+import { readFile } from 'node:fs/promises';
+import { setImmediate } from 'node:timers/promises';
 import {
   MAX_IMPORT_ROW_COUNT,
   checkCellCount,
   checkColumnCount,
   createFileError,
   createRowLimitError,
+  createSourceRow,
 } from '@siltline/domain/imports';
-import type { Cell, Sheet, SourceRow } from '@siltline/domain/imports';
+import type { Cell, Sheet } from '@siltline/domain/imports';
 import { formatCount } from '@siltline/domain/text';
 import { z } from 'zod';
 import { countBytes } from '../../http/count-bytes';
@@ -13,6 +16,7 @@ import { decodeText } from './decode-text';
 
 /** JSON objects and arrays. 50 MB of vertices with six decimals are about 2,200,000 arrays. */
 const MAX_CONTAINER_COUNT = 2_500_000;
+const FEATURES_PER_YIELD = 200;
 
 const featureSchema = z.object({
   type: z.literal('Feature'),
@@ -38,7 +42,15 @@ function checkJsonSize(bytes: Buffer): void {
   checkCellCount(countBytes(bytes, ','));
 }
 
-function parseJson(text: string): unknown {
+// The bytes and then the text are each local to a function, so that they are freed once used.
+async function readJsonText(filePath: string): Promise<string> {
+  const bytes = await readFile(filePath);
+  checkJsonSize(bytes);
+  return decodeText(bytes);
+}
+
+async function readJsonFile(filePath: string): Promise<unknown> {
+  const text = await readJsonText(filePath);
   try {
     return JSON.parse(text);
   } catch (error) {
@@ -48,7 +60,8 @@ function parseJson(text: string): unknown {
 
 function convertValue(value: unknown): Cell {
   if (value == null) return '';
-  if (typeof value === 'string' || typeof value === 'number') return value;
+  if (typeof value === 'string') return value;
+  if (typeof value === 'number') return Number.isFinite(value) ? value : String(value);
   try {
     return JSON.stringify(value);
   } catch {
@@ -57,9 +70,8 @@ function convertValue(value: unknown): Cell {
 }
 
 /** Reads a layer as its attribute table, with one more column for the geometry. */
-export function readGeoJson(bytes: Buffer): Sheet[] {
-  checkJsonSize(bytes);
-  const { data: entries } = featuresSchema.safeParse(parseJson(decodeText(bytes)));
+export async function readGeoJson(filePath: string): Promise<Sheet[]> {
+  const { data: entries } = featuresSchema.safeParse(await readJsonFile(filePath));
   if (!entries)
     throw createFileError(
       'This file is JSON, but not a GeoJSON FeatureCollection. Export the layer as GeoJSON.',
@@ -70,18 +82,12 @@ export function readGeoJson(bytes: Buffer): Sheet[] {
   const names = [...new Set(features.flatMap((feature) => Object.keys(feature?.properties ?? {})))];
   checkColumnCount(names.length);
   checkCellCount(names.length * features.length);
-  const rows = features.map((feature, index): SourceRow => ({
-    rowNumber: index + 1,
-    cells: [...names.map((name) => feature?.properties?.[name]), feature?.geometry].map(
-      convertValue,
-    ),
-    error: feature ? undefined : 'This is not a GeoJSON feature.',
-  }));
-  return [
-    {
-      name: 'GeoJSON',
-      isLayer: true,
-      rows: [{ rowNumber: 0, cells: [...names, 'geometry'] }, ...rows],
-    },
-  ];
+  const rows = [createSourceRow(0, [...names, 'geometry'])];
+  for (const feature of features) {
+    if (rows.length % FEATURES_PER_YIELD === 0) await setImmediate();
+    const values = [...names.map((name) => feature?.properties?.[name]), feature?.geometry];
+    const error = feature ? undefined : 'This is not a GeoJSON feature.';
+    rows.push(createSourceRow(rows.length, values.map(convertValue), error));
+  }
+  return [{ name: 'GeoJSON', isLayer: true, rows }];
 }

@@ -6,7 +6,8 @@ import { readWorkbook } from './workbook';
 
 export interface ImportFile {
   originalname: string;
-  buffer: Buffer;
+  path: string;
+  size: number;
 }
 
 const READERS = { csv: readCsv, xlsx: readWorkbook, geojson: readGeoJson };
@@ -18,6 +19,6 @@ export async function readSheets(
   if (!file) throw createFileError('Choose a file to import.');
   const format = findFileFormat(file.originalname);
   if (!format) throw createFileError(describeUnsupportedFile(file.originalname));
-  if (file.buffer.length === 0) throw createFileError('This file is empty.');
-  return READERS[format](file.buffer, options);
+  if (file.size === 0) throw createFileError('This file is empty.');
+  return READERS[format](file.path, options);
 }

@@ -28,9 +28,9 @@ function createTooLargeError(): DomainError {
 }
 
 /** A worker thread keeps the event loop free, and contains a workbook that exhausts the heap. */
-export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
+export async function readWorkbook(filePath: string): Promise<Sheet[]> {
   const worker = new Worker(path.join(BACKEND_DIRECTORY, 'workers', 'read-workbook.mjs'), {
-    workerData: { bytes, limits: LIMITS },
+    workerData: { filePath, limits: LIMITS },
     resourceLimits: { maxOldGenerationSizeMb: MAX_WORKER_HEAP_MEGABYTES },
     execArgv: [],
   });

@@ -13,6 +13,7 @@ export interface DateContext extends Pick<Conventions, 'dateOrder'> {
 /** Captures the first number, the separator and the second number of a date such as 3/4/2024. */
 export const NUMERIC_DATE_PATTERN = /^(\d{1,2})([-/. ]) ?(\d{1,2})\2 ?\d{2}/;
 
+const ISO_DATE_PATTERN = /^[12]\d{3}-\d\d-\d\d$/;
 const INSTANT_PATTERN = /^(\d{4}[-/]\d\d[-/]\d\d)[t ]([\d:.]+) ?(z|utc|[+-]\d\d(?::?\d\d)?)$/;
 const TIME_SUFFIX_PATTERN = /(t|,? )\d{1,2}:\d\d(:\d\d(\.\d+)?)?( ?[ap]m)?$/;
 const SPREADSHEET_EPOCH = '1899-12-30';
@@ -38,6 +39,8 @@ function selectFormats(text: string, { dateOrder = 'month_first' }: DateContext)
 }
 
 function parseDateText(text: string, context: DateContext): CalendarDate | null {
+  // `parse` below reads this most common form too, but is much slower.
+  if (ISO_DATE_PATTERN.test(text)) return isValid(parseISO(text)) ? text : null;
   const isSpreadsheetSerial = /^\d{5}([.,]\d+)?$/.test(text);
   if (isSpreadsheetSerial) return addCalendarDays(SPREADSHEET_EPOCH, parseInt(text, 10));
   const isEpochMilliseconds = /^-?\d{11,13}$/.test(text);

@@ -1,4 +1,4 @@
-/** A number is one that the file stores as such, so no decimal separator applies to it. */
+/** A number is a finite one that the file stores as such, so no decimal separator applies to it. */
 export type Cell = string | number;
 
 /** `value` is `null` for an empty cell, and absent for a cell that could not be used. */
@@ -10,6 +10,8 @@ export interface CellResult<Value = unknown> {
 
 // CSV exports put an apostrophe before text that a spreadsheet would run as a formula.
 const FORMULA_ESCAPE_PATTERN = /^'(?='*[=+\-@])/;
+/** Finds all that `toMatchKey` may change besides the case of ASCII letters. PostgreSQL runs it too. */
+export const IRREGULAR_TEXT_PATTERN = /[^ -~]|^[ ']| $| {2}/;
 const MAX_QUOTED_LENGTH = 60;
 
 export function cleanMultilineText(cell: Cell): string {
@@ -22,12 +24,16 @@ export function cleanMultilineText(cell: Cell): string {
 
 /** Also replaces each run of spaces and line breaks with one space. */
 export function cleanText(cell: Cell): string {
-  return cleanMultilineText(cell).replace(/\s+/g, ' ');
+  const text = String(cell);
+  return IRREGULAR_TEXT_PATTERN.test(text) ? cleanMultilineText(text).replace(/\s+/g, ' ') : text;
 }
 
 /** The form in which keys and names are compared. Punctuation is significant: 1-12 is not 11-2. */
 export function toMatchKey(cell: Cell): string {
-  return cleanText(cell).normalize('NFKC').toLowerCase();
+  const text = String(cell);
+  return (
+    IRREGULAR_TEXT_PATTERN.test(text) ? cleanText(text).normalize('NFKC') : text
+  ).toLowerCase();
 }
 
 /** The form in which headers, units and enum values are compared: letters and digits only. */

@@ -1,0 +1,97 @@
+import { setImmediate } from 'node:timers/promises';
+import { isDeepStrictEqual } from 'node:util';
+import type { Timestamp } from '@siltline/domain/dates';
+import { createKeyFilter } from '@siltline/domain/imports';
+import type { ImportPlan } from '@siltline/domain/imports';
+import { createMemoryRepository } from '@siltline/domain/repository';
+import type { MemoryRepository } from '@siltline/domain/repository';
+import { getFieldValue } from '@siltline/domain/schemas';
+import type { AnyRecord } from '@siltline/domain/schemas';
+import { readClock } from '../changes/clock';
+import { readRecordPages } from '../database/record-pages';
+import type { RecordSelection } from '../database/record-pages';
+import type { RecordStore } from '../database/record-store';
+import { getTableName } from '../database/record-tables';
+import { sql } from '../database/sql';
+import { listInputSelections, selectRecordKeys } from './input-selections';
+
+interface LoadedSelection extends RecordSelection {
+  records: AnyRecord[];
+}
+
+/** Everything that the result of an import depends on besides its plan, as of `readTime`. */
+export interface StoredInputs {
+  readTime: Timestamp;
+  selections: LoadedSelection[];
+}
+
+async function loadSelection(
+  store: RecordStore,
+  selection: RecordSelection,
+): Promise<LoadedSelection> {
+  const records: AnyRecord[] = [];
+  for await (const page of readRecordPages(store, selection)) records.push(...page);
+  return { ...selection, records };
+}
+
+/**
+ * Copies what an import reads into memory, so that checking a row needs no query. `store` must be
+ * in a transaction.
+ */
+export async function loadStoredInputs(
+  store: RecordStore,
+  plan: ImportPlan,
+): Promise<{ inputs: StoredInputs; repository: MemoryRepository }> {
+  const { linkField } = plan;
+  const filter = await createKeyFilter(plan, setImmediate);
+  const { time: readTime } = await readClock(store);
+  const repository = createMemoryRepository();
+
+  const keys = await loadSelection(store, selectRecordKeys(plan, filter));
+  for (const record of keys.records) {
+    if (linkField && getFieldValue(record, linkField.name))
+      repository.putRecord(keys.resource, record);
+  }
+
+  const namedIds = keys.records.filter(filter.isNamedInFile).map(({ id }) => id);
+  const selections = [keys];
+  for (const selection of listInputSelections(plan, namedIds)) {
+    const loadedSelection = await loadSelection(store, selection);
+    for (const record of loadedSelection.records) repository.putRecord(selection.resource, record);
+    selections.push(loadedSelection);
+  }
+  return { inputs: { readTime, selections }, repository };
+}
+
+async function hasSelectionChanged(
+  store: RecordStore,
+  { resource, fields, condition = sql`TRUE`, records }: LoadedSelection,
+  readTime: Timestamp,
+): Promise<boolean> {
+  const isWrittenSince = sql`record.updated_at > ${readTime}::timestamptz`;
+  const writtenRows = await store.queryRows<{ id: string }>(
+    sql`SELECT id FROM ${getTableName(resource)} record
+        WHERE organization_id = ${store.organizationId}::uuid AND ${isWrittenSince}`,
+  );
+  if (writtenRows.length === 0) return false;
+
+  const writtenIds = new Set(writtenRows.map(({ id }) => id));
+  const previousRecords = records.filter(({ id }) => writtenIds.has(id));
+  const { records: currentRecords } = await loadSelection(store, {
+    resource,
+    fields,
+    condition: sql`${isWrittenSince} AND (${condition})`,
+  });
+  return !isDeepStrictEqual(currentRecords, previousRecords);
+}
+
+/** Whether `loadStoredInputs` would now read other values. It compares only records written since. */
+export async function haveInputsChanged(
+  store: RecordStore,
+  { readTime, selections }: StoredInputs,
+): Promise<boolean> {
+  for (const selection of selections) {
+    if (await hasSelectionChanged(store, selection, readTime)) return true;
+  }
+  return false;
+}

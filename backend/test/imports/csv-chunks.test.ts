@@ -1,0 +1,34 @@
+import fc from 'fast-check';
+import Papa from 'papaparse';
+import { parseCsvChunks } from '../../src/imports/readers/csv-chunks';
+
+const parseCells = (text) => [...parseCsvChunks(text, ',')].flat().map(({ data }) => data);
+
+describe('parseCsvChunks', () => {
+  it('gives the cells of the whole text, wherever a chunk ends', () => {
+    const ending = fc.string({
+      unit: fc.constantFrom('a', ',', '"', '\n', ' '),
+      minLength: 12,
+      maxLength: 30,
+    });
+    fc.assert(
+      fc.property(ending, (characters) => {
+        // The first chunk ends after ten of `characters`.
+        const text = `${'x'.repeat(199_989)}\n${characters}`;
+
+        expect(parseCells(text).slice(1)).toEqual(Papa.parse(characters, { delimiter: ',' }).data);
+      }),
+      { numRuns: 2000 },
+    );
+  });
+
+  it('keeps a cell that spans several chunks', () => {
+    const notes = 'Clear, "dry"\n'.repeat(100_000);
+    const rows = [
+      ['A', notes],
+      ['B', ''],
+    ];
+
+    expect(parseCells(Papa.unparse(rows, { newline: '\n' }))).toEqual(rows);
+  });
+});
