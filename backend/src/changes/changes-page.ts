@@ -2,7 +2,7 @@ import type { ResourceName } from '@siltline/domain/schemas';
 import { encodeCursor } from './cursor';
 import type { Cursor } from './cursor';
 
-const TARGET_PAGE_LENGTH = 4 * 1024 * 1024;
+const TARGET_PAGE_LENGTH = 2 * 1024 * 1024;
 
 /** Assembles a `ChangesResponse` from JSON text that PostgreSQL built, without parsing it. */
 export class ChangesPage {

@@ -9,7 +9,9 @@ import type { Cursor } from './cursor';
 import { readPage } from './read-page';
 import type { PageResult } from './read-page';
 
-const MAX_PREFETCHED_PAGE_COUNT = 4;
+/** With one page, PostgreSQL would be idle whenever the phone takes longer than it for a page. */
+const PREFETCH_DEPTH = 3;
+const MAX_PREFETCHED_PAGE_COUNT = 9;
 const PREFETCH_TTL_MS = 30_000;
 
 function getPrefetchKey({ user }: Actor, cursor: Cursor): string {
@@ -34,7 +36,7 @@ export class ChangesService {
 
     const prefetchedPage = cursor && (await this.takePrefetchedPage(actor, cursor));
     const { page, nextCursor } = prefetchedPage ?? (await this.loadPage(actor, cursor));
-    if (nextCursor.pass) this.prefetchPage(actor, nextCursor);
+    void this.prefetchPages(actor, nextCursor, PREFETCH_DEPTH);
     return page.toJson(nextCursor, nextCursor.since === null || nextCursor.since < clock.time);
   }
 
@@ -45,14 +47,20 @@ export class ChangesService {
   }
 
   /**
-   * Builds the next page while the phone downloads this one. A write that the page misses is later
-   * than its pass, so the following pass sends it.
+   * Builds the next `pageCount` pages of a pass, one after another, while the phone downloads this
+   * one. A write that a page misses is later than its pass, so the following pass sends it.
    */
-  private prefetchPage(actor: Actor, cursor: Cursor): void {
-    this.prefetchedPages.set(
-      getPrefetchKey(actor, cursor),
-      this.loadPage(actor, cursor).catch(() => null),
-    );
+  private async prefetchPages(actor: Actor, cursor: Cursor, pageCount: number): Promise<void> {
+    if (!cursor.pass || pageCount === 0) return;
+    const key = getPrefetchKey(actor, cursor);
+    if (!this.prefetchedPages.has(key)) {
+      this.prefetchedPages.set(
+        key,
+        this.loadPage(actor, cursor).catch(() => null),
+      );
+    }
+    const result = await this.prefetchedPages.get(key);
+    if (result) await this.prefetchPages(actor, result.nextCursor, pageCount - 1);
   }
 
   private takePrefetchedPage(actor: Actor, cursor: Cursor): Promise<PageResult | null> | undefined {
