@@ -1,7 +1,7 @@
 import type { KeyValueStorage } from '@siltline/mobile/src/sync/dependencies';
 
 /** Android's limit for reading one value. */
-const MAX_VALUE_LENGTH = 2 * 1024 * 1024;
+const MAX_VALUE_BYTES = 2 * 1024 * 1024;
 
 export interface FakeStorage extends KeyValueStorage {
   values: Map<string, string>;
@@ -15,7 +15,7 @@ export interface FakeStorage extends KeyValueStorage {
 export function createFakeStorage(values = new Map<string, string>()): FakeStorage {
   function readValue(key: string): string | null {
     const value = values.get(key) ?? null;
-    if (value && value.length > MAX_VALUE_LENGTH)
+    if (value && new TextEncoder().encode(value).length > MAX_VALUE_BYTES)
       throw new Error('Row too big to fit into CursorWindow');
     return value;
   }

@@ -9,6 +9,7 @@ import { getErrorMessage } from '../error-message';
 import { createMutex } from '../mutex';
 import { loadUploadQueue } from '../photos/upload-queue';
 import { createAccountStorage } from '../storage/account-storage';
+import { createChunkedStorage } from '../storage/chunked-storage';
 import { createDeviceStorage } from '../storage/device-storage';
 import { getAccountPrefix } from '../storage/keys';
 import { MIGRATIONS, migrateStorage } from '../storage/migrations';
@@ -51,8 +52,10 @@ const INITIAL_STATE: SessionState = {
   account: null,
 };
 
-export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
-  const { storage, tokenStorage, files, httpAdapter } = dependencies;
+export function createSyncEngine(deviceDependencies: SyncDependencies): SyncEngine {
+  const { tokenStorage, files, httpAdapter, generateId } = deviceDependencies;
+  const storage = createChunkedStorage(deviceDependencies.storage, generateId);
+  const dependencies = { ...deviceDependencies, storage };
   const store = createStore(() => INITIAL_STATE);
   const deviceStorage = createDeviceStorage(dependencies);
   const runExclusive = createMutex();

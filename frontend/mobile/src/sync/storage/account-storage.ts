@@ -1,5 +1,6 @@
 import { createRuleError } from '@siltline/domain/errors';
 import type { KeyValueStorage } from '../dependencies';
+import { isOversized } from './chunked-storage';
 import type { DeviceStorage } from './device-storage';
 
 /** JSON values of one server and user. Keys are relative to the account's prefix. */
@@ -14,21 +15,21 @@ export interface AccountStorage extends Pick<
   readTexts(prefix: string): Promise<[key: string, text: string][]>;
   writeValue(key: string, value: unknown): Promise<void>;
   writeCacheValue(key: string, value: unknown): Promise<void>;
+  /** `text` must be JSON. */
+  writeCacheText(key: string, text: string): Promise<void>;
   removeValue(key: string): Promise<void>;
   removeValues(prefix: string): Promise<void>;
   /** Refuses later access, so a response that arrives after sign-out cannot change stored data. */
   close(): void;
 }
 
-/** Android writes a larger value but cannot read it, and the account would then not open. */
-const MAX_VALUE_BYTES = 2_000_000;
-
 /** The native side holds a copy of every value of one read, and a cache can have hundreds of megabytes. */
 const KEYS_PER_READ = 100;
 
+/** Unsent work has to fit into one request, which the server limits to 2 MB. */
 function serializeWithinLimit(value: unknown): string {
   const text = JSON.stringify(value);
-  if (new TextEncoder().encode(text).length <= MAX_VALUE_BYTES) return text;
+  if (!isOversized(text)) return text;
   throw createRuleError(
     'value_too_large',
     'This is too large to save on a phone, where one change can hold 2 MB. Shorten it, or use the office app.',
@@ -76,6 +77,7 @@ export function createAccountStorage(
       deviceStorage.writeText(getFullKey(key), serializeWithinLimit(value)),
     writeCacheValue: async (key, value) =>
       deviceStorage.writeCacheText(getFullKey(key), JSON.stringify(value)),
+    writeCacheText: async (key, text) => deviceStorage.writeCacheText(getFullKey(key), text),
     removeValue: async (key) => storage.removeItem(getFullKey(key)),
     async removeValues(prefix) {
       const keys = await listKeys(prefix);

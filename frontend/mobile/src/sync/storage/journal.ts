@@ -6,8 +6,6 @@ import { JOURNAL_PREFIX } from './keys';
 
 /** How long sent mutations and uploaded files stay on the phone. */
 export const RETENTION_DAYS = 30;
-/** In characters. Android cannot read a value of more than 2 MB. */
-const MAX_BATCH_LENGTH = 512 * 1024;
 
 /** The mutations that the server accepted, kept in case it is restored from an older backup. */
 export interface Journal {
@@ -29,13 +27,6 @@ function sortKeys(keys: Iterable<string>): string[] {
   );
 }
 
-function splitByJsonLength(mutations: QueuedMutation[]): QueuedMutation[][] {
-  if (mutations.length === 1 || JSON.stringify(mutations).length <= MAX_BATCH_LENGTH)
-    return [mutations];
-  const middleIndex = Math.floor(mutations.length / 2);
-  return [mutations.slice(0, middleIndex), mutations.slice(middleIndex)].flatMap(splitByJsonLength);
-}
-
 /** Removes a damaged batch, which would otherwise stop every later sync. */
 async function readBatches(storage: AccountStorage): Promise<Map<string, QueuedMutation[]>> {
   const batches = new Map<string, QueuedMutation[]>();
@@ -55,12 +46,10 @@ export function createJournal(storage: AccountStorage): Journal {
   return {
     async appendMutations(mutations, date) {
       keys ??= sortKeys(await storage.listKeys(JOURNAL_PREFIX));
-      for (const batch of splitByJsonLength(mutations)) {
-        const lastKey = keys.at(-1);
-        const key = `${JOURNAL_PREFIX}${lastKey ? parseKey(lastKey).batchNumber + 1 : 1}/${date}`;
-        await storage.writeCacheValue(key, batch);
-        keys.push(key);
-      }
+      const lastKey = keys.at(-1);
+      const key = `${JOURNAL_PREFIX}${lastKey ? parseKey(lastKey).batchNumber + 1 : 1}/${date}`;
+      await storage.writeCacheValue(key, mutations);
+      keys.push(key);
 
       const oldestDate = addCalendarDays(date, -RETENTION_DAYS);
       while (keys[0] && parseKey(keys[0]).date < oldestDate) {

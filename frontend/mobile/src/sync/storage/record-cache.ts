@@ -4,7 +4,8 @@ import type { AnyRecord, RecordOf, ResourceName } from '@siltline/domain/schemas
 import type { AccountStorage } from './account-storage';
 import { CHECKPOINT_KEY, SHARD_PREFIX } from './keys';
 import { createShardedTable } from './sharded-table';
-import type { ShardedTable } from './sharded-table';
+import type { ShardedTable, StoredShard } from './sharded-table';
+import { createValueInterner } from './value-interner';
 
 export interface Checkpoint {
   cursor: string | null;
@@ -72,11 +73,14 @@ export async function loadRecordCache(storage: AccountStorage): Promise<RecordCa
   /** `null` when the shards on disk do not belong to `tables`. */
   let savedGeneration = checkpoint.cursor === null ? null : storage.getCacheGeneration();
   let isCorrupt = false;
+  const internValues = createValueInterner();
 
   function parseShard({ stored, unparsedShards }: Table): void {
     const { shardIndex, text } = unparsedShards.shift()!;
     try {
-      stored.loadShard(shardIndex, JSON.parse(text));
+      const shard: StoredShard = JSON.parse(text);
+      shard.records.forEach(internValues);
+      stored.loadShard(shardIndex, shard);
     } catch {
       isCorrupt = true;
     }
@@ -107,7 +111,9 @@ export async function loadRecordCache(storage: AccountStorage): Promise<RecordCa
     const { stored, transient } = getTable(resource);
     const record = selectNewerRecord(resource, incomingRecord);
     if (record.deletedAt) return evictRecord(resource, record);
-    if (stored.getRecord(record.id) !== record) stored.putRecord(record);
+    if (stored.getRecord(record.id) === record) return;
+    internValues(record);
+    stored.putRecord(record);
     transient.delete(record.id);
   }
 
@@ -146,8 +152,8 @@ export async function loadRecordCache(storage: AccountStorage): Promise<RecordCa
         savedGeneration = generation;
       }
       for (const resource of RESOURCE_NAMES) {
-        await tables[resource].stored.saveDirtyShards((shardIndex, shard) =>
-          storage.writeCacheValue(`${SHARD_PREFIX}${resource}/${shardIndex}`, shard),
+        await tables[resource].stored.saveDirtyShards((shardIndex, text) =>
+          storage.writeCacheText(`${SHARD_PREFIX}${resource}/${shardIndex}`, text),
         );
       }
       if (generation === storage.getCacheGeneration()) {

@@ -1,14 +1,11 @@
 import type { AnyRecord } from '@siltline/domain/schemas';
 
-/**
- * Lengths are characters of JSON. A character takes up to three bytes, and Android cannot read a
- * value of more than 2 MB.
- */
+/** In characters of JSON. */
 const TARGET_SHARD_LENGTH = 128 * 1024;
-const MAX_SHARD_LENGTH = 512 * 1024;
 
 interface Shard {
   recordsById: Map<string, AnyRecord>;
+  /** As of the last save. */
   jsonLength: number;
   isDirty: boolean;
 }
@@ -29,72 +26,73 @@ export interface ShardedTable {
   removeRecord(id: string): void;
   loadShard(shardIndex: number, storedShard: StoredShard): void;
   markAllDirty(): void;
-  saveDirtyShards(
-    saveShard: (shardIndex: number, shard: StoredShard) => Promise<void>,
-  ): Promise<void>;
+  /** `saveShard` receives a `StoredShard` as JSON. */
+  saveDirtyShards(saveShard: (shardIndex: number, text: string) => Promise<void>): Promise<void>;
+}
+
+function createShard(): Shard {
+  return { recordsById: new Map(), jsonLength: 0, isDirty: false };
 }
 
 export function createShardedTable(): ShardedTable {
   const shards: Shard[] = [];
   const shardsByRecordId = new Map<string, Shard>();
-  let openShard: Shard | undefined;
+  /** Holds new records until they are saved, because only serializing one gives its length. */
+  const stagingShard = createShard();
 
   function getShard(shardIndex: number): Shard {
-    while (shards.length <= shardIndex) {
-      shards.push({ recordsById: new Map(), jsonLength: 0, isDirty: false });
-    }
+    while (shards.length <= shardIndex) shards.push(createShard());
     return shards[shardIndex]!;
   }
 
-  function findOpenShard(jsonLength: number): Shard {
-    const hasCapacity = (shard: Shard, maxLength: number): boolean =>
-      shard.recordsById.size === 0 || shard.jsonLength + jsonLength <= maxLength;
-    if (!openShard || !hasCapacity(openShard, TARGET_SHARD_LENGTH)) {
-      openShard =
-        shards.find((shard) => hasCapacity(shard, TARGET_SHARD_LENGTH / 2)) ??
-        getShard(shards.length);
-    }
-    return openShard;
+  function addToShard(shard: Shard, record: AnyRecord): void {
+    shard.recordsById.set(record.id, record);
+    shardsByRecordId.set(record.id, shard);
   }
 
-  function removeFromShard(shard: Shard, id: string): void {
-    shard.jsonLength -= JSON.stringify(shard.recordsById.get(id)).length;
+  function removeRecord(id: string): void {
+    const shard = shardsByRecordId.get(id);
+    if (!shard) return;
     shard.recordsById.delete(id);
     shard.isDirty = true;
+    shardsByRecordId.delete(id);
+  }
+
+  /** Fills `shard` from `stagingShard`, and returns it as JSON. */
+  function fillAndSerializeShard(shard: Shard): string {
+    const texts = [...shard.recordsById.values()].map((record) => JSON.stringify(record));
+    shard.jsonLength = texts.reduce((total, text) => total + text.length, 0);
+    for (const record of stagingShard.recordsById.values()) {
+      if (shard.jsonLength >= TARGET_SHARD_LENGTH) break;
+      stagingShard.recordsById.delete(record.id);
+      addToShard(shard, record);
+      const text = JSON.stringify(record);
+      texts.push(text);
+      shard.jsonLength += text.length;
+    }
+    return `{"jsonLength":${shard.jsonLength},"records":[${texts.join(',')}]}`;
   }
 
   return {
     getRecord: (id) => shardsByRecordId.get(id)?.recordsById.get(id),
-    listRecords: () => shards.flatMap((shard) => [...shard.recordsById.values()]),
+    listRecords: () =>
+      [...shards, stagingShard].flatMap((shard) => [...shard.recordsById.values()]),
+    removeRecord,
 
     putRecord(record) {
-      const jsonLength = JSON.stringify(record).length;
-      let shard = shardsByRecordId.get(record.id);
-      if (shard) removeFromShard(shard, record.id);
-      if (!shard || shard.jsonLength + jsonLength > MAX_SHARD_LENGTH)
-        shard = findOpenShard(jsonLength);
-      shard.recordsById.set(record.id, record);
-      shard.jsonLength += jsonLength;
+      const shard = shardsByRecordId.get(record.id) ?? stagingShard;
+      addToShard(shard, record);
       shard.isDirty = true;
-      shardsByRecordId.set(record.id, shard);
-    },
-
-    removeRecord(id) {
-      const shard = shardsByRecordId.get(id);
-      if (shard) removeFromShard(shard, id);
-      shardsByRecordId.delete(id);
     },
 
     loadShard(shardIndex, { jsonLength, records }) {
       const shard = getShard(shardIndex);
       shard.jsonLength = jsonLength;
       for (const record of records) {
-        // A record is in two shards when the app was killed while it moved. The checkpoint was not
-        // written then, so the next pull replaces whichever copy is kept.
-        const otherShard = shardsByRecordId.get(record.id);
-        if (otherShard) removeFromShard(otherShard, record.id);
-        shard.recordsById.set(record.id, record);
-        shardsByRecordId.set(record.id, shard);
+        // Format 1 allows a record in two shards if it changed after the checkpoint. The next pull
+        // replaces whichever copy is kept.
+        removeRecord(record.id);
+        addToShard(shard, record);
       }
     },
 
@@ -103,14 +101,19 @@ export function createShardedTable(): ShardedTable {
     },
 
     async saveDirtyShards(saveShard) {
-      for (const [shardIndex, shard] of shards.entries()) {
-        if (!shard.isDirty) continue;
+      const hasStagedRecords = (): boolean => stagingShard.recordsById.size > 0;
+      let previousWrite: Promise<void> | undefined;
+      for (let shardIndex = 0; shardIndex < shards.length || hasStagedRecords(); shardIndex += 1) {
+        const shard = getShard(shardIndex);
+        const receivesRecords = hasStagedRecords() && shard.jsonLength < TARGET_SHARD_LENGTH / 2;
+        if (!shard.isDirty && !receivesRecords) continue;
         shard.isDirty = false;
-        await saveShard(shardIndex, {
-          jsonLength: shard.jsonLength,
-          records: [...shard.recordsById.values()],
-        });
+        // A shard is serialized while the one before it is being written.
+        const text = fillAndSerializeShard(shard);
+        await previousWrite;
+        previousWrite = saveShard(shardIndex, text);
       }
+      await previousWrite;
     },
   };
 }

@@ -1,5 +1,6 @@
 import { createMutex } from '../mutex';
 import type { AccountStorage } from './account-storage';
+import { splitIntoChunks } from './chunked-storage';
 import { DRAFT_PREFIX, RESULT_PREFIX } from './keys';
 
 /** JSON values that screens keep for the signed-in account. */
@@ -12,9 +13,6 @@ export interface StoredValues {
   loadCachedResult<Value>(name: string): Promise<Value | null>;
   saveCachedResult(name: string, value: unknown): Promise<void>;
 }
-
-/** In characters. Android cannot read a value of more than 2 MB. */
-const CHUNK_LENGTH = 256 * 1024;
 
 function getResultPrefix(name: string): string {
   return `${RESULT_PREFIX}${encodeURIComponent(name)}/`;
@@ -30,12 +28,10 @@ async function readChunks(storage: AccountStorage, prefix: string): Promise<stri
 /** The count is written last, so an interrupted write reads as no result. */
 async function writeChunks(storage: AccountStorage, prefix: string, text: string): Promise<void> {
   await storage.removeValues(prefix);
-  const chunkCount = Math.ceil(text.length / CHUNK_LENGTH);
-  for (let index = 0; index < chunkCount; index += 1) {
-    const chunk = text.slice(index * CHUNK_LENGTH, (index + 1) * CHUNK_LENGTH);
+  const chunks = splitIntoChunks(text);
+  for (const [index, chunk] of chunks.entries())
     await storage.writeCacheValue(prefix + index, chunk);
-  }
-  await storage.writeCacheValue(`${prefix}count`, chunkCount);
+  await storage.writeCacheValue(`${prefix}count`, chunks.length);
 }
 
 export async function loadStoredValues(storage: AccountStorage): Promise<StoredValues> {
