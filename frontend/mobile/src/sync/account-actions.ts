@@ -3,6 +3,7 @@ import type { AccountActions } from './account';
 import type { AccountContext } from './account-context';
 import { discardUpload, retryUploads } from './photos/failed-uploads';
 import { savePhoto } from './photos/photo-files';
+import { replaceReference, saveAsNewRecord } from './queue/deleted-records';
 import { discardMutations, retryMutations } from './queue/rejections';
 import { enqueueMutation, prepareCreation, saveDeletion, saveUpdate } from './queue/save-record';
 
@@ -64,5 +65,10 @@ export function createAccountActions(
         await discardMutations(context, id);
         await discardUpload(context, id);
       }),
+
+    saveAsNewRecord: (resource, id) => runAndSync(() => saveAsNewRecord(context, { resource, id })),
+
+    replaceReference: (deletedId, newId) =>
+      runAndSync(() => replaceReference(context, deletedId, newId)),
   };
 }

@@ -35,6 +35,10 @@ export interface AccountActions {
   retryRecord(id: string): Promise<void>;
   /** Drops a record's rejected changes, or a photo's failed file. */
   discardRecord(id: string): Promise<void>;
+  /** Moves the unsent work on a record that someone deleted to a copy of that record. */
+  saveAsNewRecord(resource: ResourceName, id: string): Promise<void>;
+  /** Moves all unsent work that refers to a deleted record, such as a project, to another one. */
+  replaceReference(deletedId: string, newId: string): Promise<void>;
 }
 
 /** The signed-in user's data. The object is the same until sign-out. */

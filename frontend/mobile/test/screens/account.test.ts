@@ -1,4 +1,5 @@
 import {
+  API_KINDS,
   chooseOption,
   createOffice,
   createPhone,
@@ -12,6 +13,12 @@ import {
   signIn,
   startPhone,
 } from '../support';
+import {
+  BMP_CHECKLIST,
+  createSite,
+  openProjectInspections,
+  submitInspection,
+} from './inspection-fixtures';
 import type { Office } from '../support';
 
 let office: Office;
@@ -156,6 +163,87 @@ describe('needs attention', () => {
     await pressInOrder('1 change needs attention', 'Retry');
 
     expect(await office.listRecords('photo-records')).toMatchObject([{ url: expect.any(String) }]);
+  });
+});
+
+describe.each(API_KINDS)('work on a record that the office deleted, on the %s', (apiKind) => {
+  const OUTLET_NOTE = 'Blocked by a log';
+
+  async function startBmpInspection() {
+    const site = await createSite(BMP_CHECKLIST, apiKind);
+    const bmp = await site.createBmp('Pond A');
+    const phone = await startPhone(site.office, 'inspector');
+    await phone.setOnline(false);
+    await openProjectInspections();
+    await pressInOrder('Start inspection', 'Select its only BMP', 'Start');
+    return { ...site, bmp, phone };
+  }
+
+  async function submitFailureWithPhoto() {
+    await pressInOrder(/^Fail: Outlet/, /^Note: Outlet/);
+    await enterText('Note', OUTLET_NOTE);
+    await press(/^Photo: Outlet/);
+    await submitInspection();
+  }
+
+  async function expectSubmittedFailure({ listRecords }, bmp) {
+    const [photo] = await listRecords('photo-records');
+    expect(photo.url).not.toBeNull();
+    expect(await listRecords('inspections')).toMatchObject([
+      {
+        status: 'submitted',
+        projectId: bmp.projectId,
+        responses: [{ bmpId: bmp.id, answer: 'fail', note: OUTLET_NOTE, photoIds: [photo.id] }],
+      },
+    ]);
+    expect(screen.getByText('Everything is synced')).toBeVisible();
+  }
+
+  it('moves an inspection to another project and BMP', async () => {
+    const { office, phone, project, bmp, createBmp } = await startBmpInspection();
+    await submitFailureWithPhoto();
+    const otherProject = await office.createProject({ name: 'Elm Court' });
+    const otherBmp = await createBmp('Pond B', { projectId: otherProject.id });
+    await office.deleteRecord('bmps', bmp.id);
+    await office.deleteRecord('projects', project.id);
+    await phone.setOnline(true);
+
+    await press('1 change needs attention');
+    await pressInOrder('Choose another project', /Elm Court/, 'Move');
+    await pressInOrder('Choose another BMP', /Pond B/, 'Move');
+
+    await expectSubmittedFailure(office, otherBmp);
+  });
+
+  it('saves a deleted draft as a new inspection', async () => {
+    const { office, phone, bmp } = await startBmpInspection();
+    await phone.setOnline(true);
+    await phone.setOnline(false);
+    await submitFailureWithPhoto();
+    const [draft] = await office.listRecords('inspections');
+    await office.deleteRecord('inspections', draft.id);
+    await phone.setOnline(true);
+
+    await pressInOrder('2 changes need attention', 'Save as a new inspection');
+
+    await expectSubmittedFailure(office, bmp);
+  });
+
+  it('keeps a work item of a deleted draft', async () => {
+    const { office, phone } = await startBmpInspection();
+    await press(/^Fail: Outlet/);
+    await phone.setOnline(true);
+    await phone.setOnline(false);
+    await pressInOrder('Create work item', 'Save');
+    const [draft] = await office.listRecords('inspections');
+    await office.deleteRecord('inspections', draft.id);
+    await phone.setOnline(true);
+
+    await pressInOrder('1 change needs attention', 'Keep without its inspection');
+
+    expect(await office.listRecords('work-items')).toMatchObject([
+      { description: 'Clear the outlet.', inspectionId: null },
+    ]);
   });
 });
 

@@ -17,6 +17,7 @@ import { useAppNavigation } from '../../navigation/param-list';
 import { getFormRoute } from '../../navigation/use-open-record';
 import { useAccount, useRecord, useSettings } from '../../sync';
 import type { UnsyncedItem } from '../../sync';
+import { KeepWorkButton } from './KeepWorkButton';
 
 const OPERATION_LABELS = { create: 'New', update: 'Edited', delete: 'Deleted', upload: 'New' };
 
@@ -73,6 +74,7 @@ export function UnsyncedItemCard({ item }: { item: UnsyncedItem }): ReactElement
       badges={<Badge {...SYNC_BADGES[error ? 'needs_attention' : 'local']} />}
     >
       {error && <AppText>{error.message}</AppText>}
+      {error && <KeepWorkButton item={item} />}
       {error && <RecoveryButtons item={item} />}
     </ListCard>
   );

@@ -22,12 +22,17 @@ async function fetchPhotoRecord(context: AccountContext, id: string): Promise<bo
 
 async function isFileNeeded(
   context: AccountContext,
-  { photoId, uploadedAt }: Upload,
+  { photoId, parent, uploadedAt }: Upload,
 ): Promise<boolean> {
   const { cache, queue, store } = context;
   if (queue.listAffectingMutations(photoId).length > 0) return true;
   const photo = cache.getRecord('photo-records', photoId);
-  if (photo?.deletedAt) return false;
+  if (photo?.deletedAt) {
+    // Unsent work on a deleted parent can be saved as a new record, with this photo.
+    const isDeletedWithParent =
+      cache.getRecord(parent.resource, parent.id)?.deletedAt === photo.deletedAt;
+    return isDeletedWithParent && store.getState().syncStatesById.has(parent.id);
+  }
   if (!uploadedAt) return photo !== null || fetchPhotoRecord(context, photoId);
   if (countDaysBetween(uploadedAt.slice(0, 10), store.getState().today) > RETENTION_DAYS)
     return false;

@@ -29,7 +29,7 @@ export interface UploadQueue {
   addUpload(upload: Upload): Promise<void>;
   /** Does nothing when the upload has been removed. */
   updateUpload(photoId: string, values: Partial<Upload>): Promise<void>;
-  /** Also deletes the file. */
+  /** Also deletes the file, unless a copy of the photo uses it. */
   removeUpload(photoId: string): Promise<void>;
   /** Frees the space of the files that the server already has. */
   removeFinishedUploads(): Promise<void>;
@@ -48,7 +48,10 @@ export async function loadUploadQueue(
     if (!upload) return;
     await storage.removeValue(UPLOAD_PREFIX + photoId);
     uploadsById.delete(photoId);
-    await files.deleteDocument(upload.localPath);
+    const isShared = [...uploadsById.values()].some(
+      (other) => other.localPath === upload.localPath,
+    );
+    if (!isShared) await files.deleteDocument(upload.localPath);
   }
 
   return {

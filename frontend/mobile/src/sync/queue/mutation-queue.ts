@@ -17,6 +17,8 @@ export interface MutationQueue {
   /** Without `recordId`, the pending mutations of every record. */
   listPendingMutations(recordId?: string): QueuedMutation[];
   getNextSequence(): number;
+  /** The sequence that puts a mutation ahead of all others. */
+  getFrontSequence(): number;
   /** Adds `mutation`, or replaces the one with its `sequence`, once it is on disk. */
   saveMutation(mutation: QueuedMutation): Promise<void>;
   removeMutation(mutation: QueuedMutation): Promise<void>;
@@ -90,6 +92,7 @@ export async function loadMutationQueue(storage: AccountStorage): Promise<Mutati
       return candidates.filter(({ mutationId }) => !acknowledgedRecords.has(mutationId));
     },
     getNextSequence: () => (mutations.at(-1)?.sequence ?? 0) + 1,
+    getFrontSequence: () => (mutations[0]?.sequence ?? 1) - 1,
 
     async saveMutation(mutation) {
       await storage.writeValue(getKey(mutation), mutation);

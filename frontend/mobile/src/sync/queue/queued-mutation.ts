@@ -40,6 +40,18 @@ export function listMentionedIds({ changes }: Mutation): string[] {
   return [...new Set(JSON.stringify(changes).match(UUID_PATTERN))];
 }
 
+/** New ids by old id. `null` removes the entries with that id from lists of ids or URLs. */
+export type IdReplacements = ReadonlyMap<string, string | null>;
+
+export function replaceIds<Value>(value: Value, replacements: IdReplacements): Value {
+  const isRemoved = (entry: unknown): boolean =>
+    typeof entry === 'string' && replacements.get(entry.match(UUID_PATTERN)?.[0] ?? '') === null;
+  const text = JSON.stringify(value, (_key, nested: unknown) =>
+    Array.isArray(nested) ? nested.filter((entry) => !isRemoved(entry)) : nested,
+  );
+  return JSON.parse(text.replace(UUID_PATTERN, (id) => replacements.get(id) ?? id));
+}
+
 export function listAffectedRecords(mutations: readonly QueuedMutation[]): RecordKey[] {
   const keys = mutations.flatMap((mutation): RecordKey[] => [mutation, ...mutation.sideEffects]);
   return [...new Map(keys.map((key) => [key.id, key])).values()];

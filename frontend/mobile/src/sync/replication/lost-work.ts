@@ -52,7 +52,7 @@ async function prependMutations(queue: MutationQueue, mutations: QueuedMutation[
   );
   for (const mutation of [...mutations].reverse()) {
     if (queuedIds.has(mutation.mutationId)) continue;
-    const sequence = (queue.listMutations()[0]?.sequence ?? 1) - 1;
+    const sequence = queue.getFrontSequence();
     queue.sealMutation(mutation);
     await queue.saveMutation({ ...mutation, sequence, rejection: LOST_IN_RESTORE_ERROR });
   }

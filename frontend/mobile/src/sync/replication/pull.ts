@@ -11,6 +11,14 @@ function mayAddHistory({ store }: AccountContext, { changes }: ChangesResponse):
   return Boolean(changes.inspections?.some((inspection) => !isOwnDraft(inspection, user)));
 }
 
+/** Unsent work on a deleted record can be saved as a new record, from its tombstone and its photos'. */
+function evictTombstones({ cache, store }: AccountContext): void {
+  const { syncStatesById } = store.getState();
+  cache.evictTombstones((record) =>
+    syncStatesById.has('parentId' in record ? record.parentId : record.id),
+  );
+}
+
 async function moveAcknowledgedToJournal(context: AccountContext): Promise<void> {
   const { cache, queue, journal, runExclusive } = context;
   const mutations = queue.listMutations().filter(queue.getAcknowledgedRecord);
@@ -52,6 +60,7 @@ export async function pullChanges(context: AccountContext): Promise<void> {
     hasHistory ||= mayAddHistory(context, page);
   });
 
+  evictTombstones(context);
   if (hasHistory) evictHistory(context);
   cache.updateCheckpoint({ lastSyncedAt: dependencies.clock.getNow().toISOString() });
   await cache.flush();

@@ -15,8 +15,9 @@ export interface Checkpoint {
 
 /** The server's records, as last seen. */
 export interface RecordCache {
-  /** Also returns a record that was deleted since the app started. */
+  /** Also returns a record that was evicted since the app started. */
   getRecord<Name extends ResourceName>(resource: Name, id: string): RecordOf<Name> | null;
+  /** Includes tombstones, until they are evicted. */
   listStoredRecords<Name extends ResourceName>(resource: Name): RecordOf<Name>[];
   /** Ignores a record that is older than the cached one. */
   putRecord(resource: ResourceName, record: AnyRecord): void;
@@ -24,6 +25,7 @@ export interface RecordCache {
   putTransientRecord(resource: ResourceName, record: AnyRecord): void;
   /** Removes a record from disk. It stays readable until the app ends. */
   evictRecord(resource: ResourceName, record: AnyRecord): void;
+  evictTombstones(isNeeded: (tombstone: AnyRecord) => boolean): void;
   /** Parses one shard before its first use. Returns `false` when none was left. */
   parseNextShard(): boolean;
   /** Whether a shard could not be parsed, so that everything must be pulled again. */
@@ -110,7 +112,6 @@ export async function loadRecordCache(storage: AccountStorage): Promise<RecordCa
   function putRecord(resource: ResourceName, incomingRecord: AnyRecord): void {
     const { stored, transient } = getTable(resource);
     const record = selectNewerRecord(resource, incomingRecord);
-    if (record.deletedAt) return evictRecord(resource, record);
     if (stored.getRecord(record.id) === record) return;
     internValues(record);
     stored.putRecord(record);
@@ -128,6 +129,14 @@ export async function loadRecordCache(storage: AccountStorage): Promise<RecordCa
       const { stored, transient } = getTable(resource);
       if (stored.getRecord(record.id)) putRecord(resource, record);
       else transient.set(record.id, selectNewerRecord(resource, record));
+    },
+
+    evictTombstones(isNeeded) {
+      for (const resource of RESOURCE_NAMES) {
+        for (const tombstone of tables[resource].stored.listTombstones()) {
+          if (!isNeeded(tombstone)) evictRecord(resource, tombstone);
+        }
+      }
     },
 
     parseNextShard() {

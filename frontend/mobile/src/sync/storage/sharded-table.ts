@@ -22,6 +22,7 @@ export interface StoredShard {
 export interface ShardedTable {
   getRecord(id: string): AnyRecord | undefined;
   listRecords(): AnyRecord[];
+  listTombstones(): AnyRecord[];
   putRecord(record: AnyRecord): void;
   removeRecord(id: string): void;
   loadShard(shardIndex: number, storedShard: StoredShard): void;
@@ -37,6 +38,7 @@ function createShard(): Shard {
 export function createShardedTable(): ShardedTable {
   const shards: Shard[] = [];
   const shardsByRecordId = new Map<string, Shard>();
+  const tombstonesById = new Map<string, AnyRecord>();
   /** Holds new records until they are saved, because only serializing one gives its length. */
   const stagingShard = createShard();
 
@@ -48,6 +50,7 @@ export function createShardedTable(): ShardedTable {
   function addToShard(shard: Shard, record: AnyRecord): void {
     shard.recordsById.set(record.id, record);
     shardsByRecordId.set(record.id, shard);
+    if (record.deletedAt) tombstonesById.set(record.id, record);
   }
 
   function removeRecord(id: string): void {
@@ -56,6 +59,7 @@ export function createShardedTable(): ShardedTable {
     shard.recordsById.delete(id);
     shard.isDirty = true;
     shardsByRecordId.delete(id);
+    tombstonesById.delete(id);
   }
 
   /** Fills `shard` from `stagingShard`, and returns it as JSON. */
@@ -77,6 +81,7 @@ export function createShardedTable(): ShardedTable {
     getRecord: (id) => shardsByRecordId.get(id)?.recordsById.get(id),
     listRecords: () =>
       [...shards, stagingShard].flatMap((shard) => [...shard.recordsById.values()]),
+    listTombstones: () => [...tombstonesById.values()],
     removeRecord,
 
     putRecord(record) {

@@ -1,0 +1,179 @@
+import { createAgencyWithPhone } from './agency';
+
+const SENT_BYTES = Uint8Array.of(0xff, 0xd8, 0xff, 1);
+const UNSENT_BYTES = Uint8Array.of(0xff, 0xd8, 0xff, 2);
+
+/** The office deletes a draft with one sent photo, while its inspector adds another and submits it. */
+async function createDeletedDraft() {
+  const agency = await createAgencyWithPhone();
+  const { phone, server, draftValues } = agency;
+  const { id } = await phone.account.createRecord('inspections', {
+    ...draftValues,
+    weather: 'Rain',
+  });
+  const sentPhoto = await phone.addPhoto('inspection', id, SENT_BYTES);
+  await phone.saveAnswer(id, 'item-0', 'pass', { photoIds: [sentPhoto.id] });
+  await phone.account.syncNow();
+  const unsentPhoto = await phone.addPhoto('inspection', id, UNSENT_BYTES);
+  await phone.saveAnswer(id, 'item-1', 'fail', { note: 'Torn', photoIds: [unsentPhoto.id] });
+  await phone.account.updateRecord('inspections', id, { status: 'submitted' });
+  await server.deleteRecord('inspections', id);
+  await phone.account.syncNow();
+  return { ...agency, id };
+}
+
+function expectCompleteCopy({ phone, server, organization }) {
+  const inspections = server.listRecords('inspections');
+  expect(inspections).toMatchObject([
+    { status: 'submitted', weather: 'Rain', responses: [{ answer: 'pass' }, { note: 'Torn' }] },
+  ]);
+  const photoIds = inspections[0].responses.flatMap((response) => response.photoIds);
+  expect(photoIds.map((id) => [...organization.photoFiles.get(id).bytes])).toEqual([
+    [...SENT_BYTES],
+    [...UNSENT_BYTES],
+  ]);
+  expect(phone.getState().unsyncedItems).toEqual([]);
+}
+
+describe('unsent work on a deleted record', () => {
+  it('is saved as a new record with its sent values and photos, also after a restart', async () => {
+    const agency = await createDeletedDraft();
+    const { phone, id } = agency;
+    await phone.restartApp();
+    await phone.waitUntilIdle();
+
+    await phone.account.saveAsNewRecord('inspections', id);
+    await phone.account.syncNow();
+
+    expectCompleteCopy(agency);
+  });
+
+  it('becomes one copy, wherever saving it is interrupted and repeated', async () => {
+    let outcome = 'killed';
+    for (let writeCount = 0; outcome === 'killed'; writeCount += 1) {
+      const agency = await createDeletedDraft();
+      const { phone, id } = agency;
+      const saveCopy = () => phone.account.saveAsNewRecord('inspections', id);
+      outcome = await Promise.race([phone.killAfterWrites(writeCount), saveCopy()]);
+      await phone.restartApp();
+      await phone.waitUntilIdle();
+
+      if (outcome === 'killed') await saveCopy();
+      await phone.account.syncNow();
+
+      expectCompleteCopy(agency);
+    }
+  });
+
+  it('is saved in another project when its project was deleted too', async () => {
+    const agency = await createDeletedDraft();
+    const { phone, server, project, bmp, id } = agency;
+    const other = await server.createRecord('projects', { name: 'Oak', permitNo: 'SW-2' });
+    await server.deleteRecord('bmps', bmp.id);
+    await server.deleteRecord('projects', project.id);
+    await phone.account.syncNow();
+
+    await phone.account.saveAsNewRecord('inspections', id);
+    await phone.account.syncNow();
+    await phone.account.replaceReference(project.id, other.id);
+    await phone.account.syncNow();
+
+    expectCompleteCopy(agency);
+    expect(server.listRecords('inspections')[0].projectId).toBe(other.id);
+  });
+
+  it('is saved without a photo whose file is not on this phone', async () => {
+    const { phone, server, draftValues, inspector } = await createAgencyWithPhone();
+    const { id } = await server.createRecord('inspections', draftValues, inspector);
+    const photo = await server.createRecord('photo-records', {
+      parentType: 'inspection',
+      parentId: id,
+    });
+    await server.updateRecord('inspections', id, { overviewPhotoIds: [photo.id] });
+    await phone.account.syncNow();
+    await phone.saveAnswer(id, 'item-0', 'fail', { photoIds: [photo.id] });
+    await server.deleteRecord('inspections', id);
+    await phone.account.syncNow();
+
+    await phone.account.saveAsNewRecord('inspections', id);
+    await phone.account.syncNow();
+
+    expect(server.listRecords('inspections')).toMatchObject([
+      { overviewPhotoIds: [], responses: [{ answer: 'fail', photoIds: [] }] },
+    ]);
+  });
+
+  it('is saved when it is only a photo', async () => {
+    const { phone, server, project } = await createAgencyWithPhone();
+    const values = { projectId: project.id, description: 'Fix the fence', dueDate: '2099-01-01' };
+    const { id } = await server.createRecord('work-items', values);
+    await phone.account.syncNow();
+    const photo = await phone.addPhoto('work_item', id);
+    await server.deleteRecord('work-items', id);
+    await phone.account.syncNow();
+
+    await phone.account.saveAsNewRecord('work-items', id);
+    await phone.account.syncNow();
+
+    const { parentId, url } = server.getRecord('photo-records', photo.id);
+    expect(server.listRecords('work-items')).toMatchObject([{ ...values, id: parentId }]);
+    expect(url).not.toBeNull();
+  });
+
+  it('leaves neither the record nor its files once it is discarded', async () => {
+    const { phone, id } = await createDeletedDraft();
+
+    for (const item of phone.getState().unsyncedItems) {
+      await phone.account.discardRecord(item.id);
+      await phone.account.syncNow();
+    }
+
+    const shards = [...phone.storage.values].filter(([key]) => key.includes('cache/records/'));
+    expect(shards.join()).not.toContain(id);
+    expect(phone.files.listDocumentPaths()).toEqual([]);
+  });
+});
+
+describe('unsent work that refers to a deleted project', () => {
+  async function createDeletedProject() {
+    const agency = await createAgencyWithPhone('reviewer');
+    const { phone, server, passedValues } = agency;
+    const { id: projectId } = await server.createRecord('projects', {
+      name: 'Oak',
+      permitNo: 'SW-2',
+    });
+    await phone.account.syncNow();
+    await phone.account.updateRecord('projects', projectId, { address: '1 Oak Road' });
+    const { id } = await phone.account.createRecord('inspections', { ...passedValues, projectId });
+    await phone.account.createRecord('work-items', {
+      projectId,
+      inspectionId: id,
+      description: 'Fix the fence',
+      dueDate: '2099-01-01',
+    });
+    await phone.account.createRecord('comments', { projectId, text: 'Met the owner' });
+    await server.deleteRecord('projects', projectId);
+    await phone.account.syncNow();
+    return { ...agency, deletedId: projectId };
+  }
+
+  it('moves to another project together', async () => {
+    const { phone, server, project, deletedId } = await createDeletedProject();
+
+    await phone.account.replaceReference(deletedId, project.id);
+    await phone.account.syncNow();
+
+    for (const resource of ['inspections', 'work-items', 'comments'])
+      expect(server.listRecords(resource)).toMatchObject([{ projectId: project.id }]);
+  });
+
+  it('does not apply an edit of the deleted project to the other one', async () => {
+    const { phone, server, project, deletedId } = await createDeletedProject();
+
+    await phone.account.replaceReference(deletedId, project.id);
+    await phone.account.syncNow();
+
+    expect(server.getRecord('projects', project.id)).toEqual(project);
+    expect(phone.getSyncState(deletedId)).toBe('needs_attention');
+  });
+});
