@@ -3,6 +3,7 @@ import { startServer } from '@siltline/dev/testing/server';
 import { getSharedServer } from '@siltline/dev/testing/shared-server';
 import { normalizeText } from '@siltline/domain/text';
 import { createOrganization } from './harness';
+import { createImportOrganization, postFile } from './imports/harness';
 import { createProject } from './record-fixtures';
 
 let database, cLocaleServer;
@@ -24,6 +25,7 @@ describe.each([
     ['ΟΔΟΣ', 'οδος', true],
     ['οδοσ', 'ΟΔΟΣ', true],
     ['izmir-1', 'İZMİR-1', true],
+    ['İZMİR-1', 'izmir-1', true],
     ['canon-1', 'cañon-1', false],
   ])(
     'compares the permit numbers %s and %s as the phone does',
@@ -37,4 +39,51 @@ describe.each([
       expect(response.status).toBe(isDuplicate ? 409 : 201);
     },
   );
+
+  describe.each([
+    ['CAÑON Ridge', 'cañon', 1],
+    ['cañon Ridge', 'CAÑON', 1],
+    ['ΟΔΟΣ 5', 'οδος', 1],
+    ['οδος 5', 'ΟΔΟΣ', 1],
+    ['İZMİR Plaza', 'izmir', 1],
+    ['Cañon Ridge', 'canon', 0],
+  ])('with the project %s, a search for %s', (name, search, expectedCount) => {
+    let admin;
+    beforeAll(async () => {
+      ({ admin } = await createOrganization({}, getServer()));
+      const project = await createProject(admin, { name });
+      await admin.createRecord('complaints', {
+        receivedDate: '2026-01-05',
+        description: 'Mud',
+        projectId: project.id,
+      });
+    });
+
+    it.each(['projects', 'complaints'])(`lists ${expectedCount} of the %s`, async (resource) => {
+      expect(await admin.listRecords(resource, { search })).toHaveLength(expectedCount);
+    });
+
+    it(`finds ${expectedCount} across records`, async () => {
+      expect((await admin.get('/search', { q: search })).body.items).toHaveLength(expectedCount);
+    });
+  });
+
+  it('ranks a name that starts with the search text first', async () => {
+    const { admin } = await createOrganization({}, getServer());
+    await createProject(admin, { name: 'Ancienne école' });
+    await createProject(admin, { name: 'École Street' });
+
+    const { body } = await admin.get('/search', { q: 'école' });
+
+    expect(body.items).toMatchObject([{ name: 'École Street' }, { name: 'Ancienne école' }]);
+  });
+
+  it('matches an imported key to a stored one in another letter case', async () => {
+    const { admin, createBmp } = await createImportOrganization(getServer());
+    await createBmp({ name: 'Swale', externalId: 'CAÑON-1' });
+
+    const { body } = await postFile(admin, 'ID,BMP name,Area\ncañon-1,Pond,1');
+
+    expect(body).toMatchObject({ createdCount: 0, updatedCount: 1 });
+  });
 });

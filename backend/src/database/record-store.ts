@@ -1,6 +1,6 @@
 import type { RecordReader } from '@siltline/domain/repository';
 import type { FieldOf, RecordOf, ResourceName } from '@siltline/domain/schemas';
-import { normalizeText } from '@siltline/domain/text';
+import { buildCaseInsensitiveMatch } from './letter-case';
 import { buildSelectList, getColumnName, getTableName } from './record-tables';
 import type { ColumnCatalog, RecordColumn } from './record-tables';
 import { sql } from './sql';
@@ -97,20 +97,12 @@ export class RecordStore implements RecordReader {
     );
   }
 
-  async findByText<Name extends ResourceName>(
+  findByText<Name extends ResourceName>(
     resource: Name,
     field: FieldOf<Name>,
     text: string,
   ): Promise<RecordOf<Name>[]> {
-    const column = getColumnName(field);
-    const normalizedText = normalizeText(text);
-    const indexedMatch = sql`lower(${column}) IN (lower(${text.trim()}), ${normalizedText})`;
-    // Outside ASCII, `lower` depends on the database's locale, so `normalizeText` decides.
-    const condition = /\P{ASCII}/u.test(text)
-      ? sql`${indexedMatch} OR ${column} ~ '[^[:ascii:]]'`
-      : indexedMatch;
-    const candidates = await this.findRecords(resource, condition, PREPARED);
-    return candidates.filter((record) => normalizeText(String(record[field])) === normalizedText);
+    return this.findRecords(resource, buildCaseInsensitiveMatch(getColumnName(field), text));
   }
 
   async isIdTaken(resource: ResourceName, id: string): Promise<boolean> {

@@ -1,4 +1,6 @@
 import type { FieldOf, ResourceName } from '@siltline/domain/schemas';
+import { normalizeText } from '@siltline/domain/text';
+import { buildLowercaseSql } from '../database/letter-case';
 import { getColumnName, getTableName } from '../database/record-tables';
 import { join, sql } from '../database/sql';
 import type { Sql } from '../database/sql';
@@ -34,7 +36,8 @@ const SEARCH_FIELDS: { [Name in ResourceName]: FieldOf<Name>[] } = {
 function buildTextMatch(fields: string[], alias: string, word: string): Sql {
   if (fields.length === 0) return sql`FALSE`;
   const columns = join(fields.map((field) => getColumnName(field, alias)));
-  return sql`strpos(lower(concat_ws(' ', ${columns})), lower(${word})) > 0`;
+  const text = buildLowercaseSql(sql`concat_ws(' ', ${columns})`, word);
+  return sql`strpos(${text}, ${word}) > 0`;
 }
 
 function buildWordMatch(organizationId: string, resource: ResourceName, word: string): Sql {
@@ -56,7 +59,7 @@ export function buildSearchCondition(
   resource: ResourceName,
   searchText: string,
 ): Sql {
-  const words = searchText.split(/\s+/, MAX_SEARCH_WORD_COUNT);
+  const words = normalizeText(searchText).split(/\s+/, MAX_SEARCH_WORD_COUNT);
   return join(
     words.map((word) => buildWordMatch(organizationId, resource, word)),
     ' AND ',

@@ -3,10 +3,12 @@ import { ApiOperation, ApiTags } from '@nestjs/swagger';
 import { parseInput } from '@siltline/domain/errors';
 import { createOptionalTextSchema } from '@siltline/domain/schemas';
 import type { RecordLink, ResourceName } from '@siltline/domain/schemas';
+import { normalizeText } from '@siltline/domain/text';
 import { z } from 'zod';
 import type { Actor } from '../auth/actor';
 import { CurrentActor } from '../auth/decorators';
 import { Database } from '../database/database';
+import { buildLowercaseSql } from '../database/letter-case';
 import { getTableName } from '../database/record-tables';
 import { sql } from '../database/sql';
 import type { Sql } from '../database/sql';
@@ -37,17 +39,18 @@ export class SearchController {
     @CurrentActor() { organizationId }: Actor,
     @Query() query: unknown,
   ): Promise<{ items: SearchResult[] }> {
-    const searchText = parseInput(searchQuerySchema, query).q;
+    const searchText = normalizeText(parseInput(searchQuerySchema, query).q);
     if (!searchText) return { items: [] };
 
     const store = this.database.getRecordStore(organizationId);
+    const lowercaseName = buildLowercaseSql(sql`record.name`, searchText);
     const searches = SEARCHED_RESOURCES.map(({ resource, detail }) =>
       store.queryRows<SearchResult>(
         sql`SELECT ${resource}::text AS resource, id, name, ${detail} AS detail
             FROM ${getTableName(resource)} record
             WHERE organization_id = ${organizationId}::uuid AND deleted_at IS NULL
               AND ${buildSearchCondition(organizationId, resource, searchText)}
-            ORDER BY starts_with(lower(name), lower(${searchText})) DESC, lower(name), id
+            ORDER BY starts_with(${lowercaseName}, ${searchText}) DESC, lower(name), id
             LIMIT ${MAX_RESULTS_PER_RESOURCE}`,
       ),
     );
