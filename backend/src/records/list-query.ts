@@ -98,10 +98,13 @@ function buildOrder(context: ReadContext, sort: string): { targetJoin: Sql; orde
   // NULLS LAST on a column without nulls would keep PostgreSQL from reading its index backward.
   const suffix = sql`${direction} ${isNullable ? sql`NULLS LAST` : empty}, record.id ${direction}`;
   if (target && nameField) {
-    return {
-      targetJoin: sql`LEFT JOIN ${getTableName(target)} target ON target.id = ${expression}`,
-      order: sql`lower(${getColumnName(nameField, 'target')}) ${suffix}`,
-    };
+    // With an inner join to sorted targets, PostgreSQL reads only the records of the first few.
+    const targetJoin = sql`${isNullable ? sql`LEFT` : empty} JOIN (
+      SELECT id, lower(${getColumnName(nameField, 'target')}) AS sort_key
+      FROM ${getTableName(target)} target
+      WHERE organization_id = ${context.store.organizationId}::uuid
+      ${isNullable ? empty : sql`ORDER BY sort_key ${direction}`}) target ON target.id = ${expression}`;
+    return { targetJoin, order: sql`target.sort_key ${suffix}` };
   }
   const sortKey = type === 'text' ? sql`lower(${expression})` : expression;
   return { targetJoin: empty, order: sql`${sortKey} ${suffix}` };
