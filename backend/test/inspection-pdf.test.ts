@@ -151,6 +151,17 @@ it('prints a photo with its time and position, beside those that it cannot show'
   );
 });
 
+it("prints an answer's photo", async () => {
+  const { inspector, addPhoto, submitDraft, requestPdf } = await createDraft();
+  const photo = await addPhoto();
+  await inspector.uploadFile(photo.id, Buffer.from(FAKE_PHOTO_BYTES));
+  await submitDraft({ responses: [{ key: 'fence', answer: 'pass', photoIds: [photo.id] }] });
+
+  const response = await requestPdf();
+
+  expect(response.body.toString('latin1').match(/\/DCTDecode/g)).toHaveLength(1);
+});
+
 it('continues a long note across pages, and marks each page of a draft', async () => {
   const { inspector, id, requestPdf } = await createDraft();
   await inspector.updateRecord('inspections', id, {

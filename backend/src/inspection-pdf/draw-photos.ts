@@ -1,23 +1,25 @@
 import { describePhoto } from '@siltline/domain/checklists';
 import type { PhotoRecord } from '@siltline/domain/schemas';
-import { resizeImage } from '../photos/resize-image';
 import { PDF_COLORS, reserveHeight } from '../pdf/render-pdf';
 import type { Pdf } from '../pdf/render-pdf';
 import { setTextStyle } from './draw-text';
+import type { ResizedPhotos } from './resize-photos';
 
 export interface PhotoSource {
   photos: PhotoRecord[];
   timeZone: string;
-  getFilePath: (photoId: string) => string;
+  resizedPhotos: ResizedPhotos;
 }
 
 const COLUMN_COUNT = 3;
 /** In points. */
 const FRAME = { width: 160, height: 120, gap: 12, captionHeight: 30 };
-/** Sharp when printed or enlarged on screen, and small enough to email dozens. */
-const MAX_SIZE_PIXELS = 1000;
 
 export const PHOTO_ROW_HEIGHT = FRAME.height + FRAME.captionHeight;
+
+export function findPhotos(photos: PhotoRecord[], photoIds: readonly string[]): PhotoRecord[] {
+  return photoIds.flatMap((photoId) => photos.find(({ id }) => id === photoId) ?? []);
+}
 
 async function drawPhoto(
   pdf: Pdf,
@@ -26,10 +28,7 @@ async function drawPhoto(
   source: PhotoSource,
 ): Promise<void> {
   const { width, height } = FRAME;
-  const isImage = photo.contentType?.startsWith('image/');
-  const filePath = source.getFilePath(photo.id);
-  // One missing or undecodable file must not prevent printing the rest.
-  const jpeg = isImage ? await resizeImage(filePath, MAX_SIZE_PIXELS).catch(() => null) : null;
+  const jpeg = await source.resizedPhotos.get(photo.id);
   pdf.rect(x, y, width, height).fill(PDF_COLORS.fill);
   setTextStyle(pdf, 'caption');
   if (jpeg) {
@@ -46,9 +45,7 @@ export async function drawPhotos(
   photoIds: readonly string[],
   source: PhotoSource,
 ): Promise<void> {
-  const photos = photoIds.flatMap(
-    (photoId) => source.photos.find(({ id }) => id === photoId) ?? [],
-  );
+  const photos = findPhotos(source.photos, photoIds);
   for (let startIndex = 0; startIndex < photos.length; startIndex += COLUMN_COUNT) {
     reserveHeight(pdf, PHOTO_ROW_HEIGHT);
     const { y } = pdf;

@@ -5,7 +5,8 @@ import { Database } from '../database/database';
 import { PDF_CONTENT_TYPE } from '../pdf/render-pdf';
 import { PhotoStorage } from '../photos/photo-storage';
 import { loadPrintedInspection } from './load-printed-inspection';
-import { renderInspectionPdf } from './render-inspection-pdf';
+import { listPrintedPhotos, renderInspectionPdf } from './render-inspection-pdf';
+import { resizePhotos } from './resize-photos';
 
 @Injectable()
 export class InspectionPdfService {
@@ -27,7 +28,9 @@ export class InspectionPdfService {
       ...inspection,
       inspectionId: id,
       printedAt: new Date().toISOString(),
-      getFilePath: (photoId) => this.photoStorage.getFilePath(organizationId, photoId),
+      resizedPhotos: resizePhotos(listPrintedPhotos(inspection), (photoId) =>
+        this.photoStorage.getFilePath(organizationId, photoId),
+      ),
     });
     const { permitNo } = inspection.currentProject;
     const fileName = getPdfFileName(inspection.content, { permitNo, timeZone, submissionNumber });

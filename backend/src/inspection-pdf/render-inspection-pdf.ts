@@ -13,9 +13,10 @@ import {
 } from '@siltline/domain/checklists';
 import { formatDate, formatTimestamp, getLocalDate } from '@siltline/domain/dates';
 import type { Timestamp } from '@siltline/domain/dates';
+import type { PhotoRecord } from '@siltline/domain/schemas';
 import { renderPdf } from '../pdf/render-pdf';
 import type { Pdf } from '../pdf/render-pdf';
-import { PHOTO_ROW_HEIGHT, drawPhotos } from './draw-photos';
+import { PHOTO_ROW_HEIGHT, drawPhotos, findPhotos } from './draw-photos';
 import type { PhotoSource } from './draw-photos';
 import { drawHeading, drawParagraphs, drawRow, drawTable, measureRow } from './draw-text';
 import type { PrintedInspection } from './load-printed-inspection';
@@ -131,6 +132,12 @@ function getTitle({ content, project, timeZone }: InspectionDocument): string {
   const subject = `${project.permitNo}, ${formatDate(getLocalDate(content.date, timeZone))}`;
   if (content.status === 'draft') return `DRAFT inspection ${subject}`;
   return 'reopenedAt' in content ? `REOPENED inspection ${subject}` : `Inspection ${subject}`;
+}
+
+/** In the order of the pages. An inspection's other photos belong to its other submissions. */
+export function listPrintedPhotos({ content, groups, photos }: PrintedInspection): PhotoRecord[] {
+  const answerPhotoIds = listQuestions(groups).flatMap(({ response }) => response?.photoIds ?? []);
+  return findPhotos(photos, [...content.overviewPhotoIds, ...answerPhotoIds]);
 }
 
 export function renderInspectionPdf(document: InspectionDocument): Promise<Buffer> {
