@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 import type { ReactElement, Ref } from 'react';
 import { useDrawDistance } from './use-draw-distance';
 
-const PAGE_SIZE = 100;
+const PAGE_SIZE = 50;
 /** In list heights, so that the next page is there before a fling reaches it. */
 const NEXT_PAGE_THRESHOLD = 5;
 

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '../../navigation/param-list';
 import { useAccount, useRecord } from '../../sync';
@@ -8,7 +8,7 @@ import type { RecordInputProps } from './RecordInput';
 export type ContactInputProps = Omit<RecordInputProps<'contacts'>, 'resource' | 'onCreate'>;
 
 /** Chooses a contact, or opens the contact form and selects the contact that it creates. */
-export function ContactInput(props: ContactInputProps): ReactElement {
+export const ContactInput = memo(function ContactInput(props: ContactInputProps): ReactElement {
   const { onChange } = props;
   const account = useAccount();
   const navigation = useAppNavigation();
@@ -28,4 +28,4 @@ export function ContactInput(props: ContactInputProps): ReactElement {
   }
 
   return <RecordInput {...props} resource="contacts" onCreate={openContactForm} />;
-}
+});

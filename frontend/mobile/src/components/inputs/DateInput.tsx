@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { formatDate } from '@siltline/domain/dates';
 import type { CalendarDate } from '@siltline/domain/dates';
 import { formatISO, parseISO } from 'date-fns';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useToday } from '../../sync';
@@ -18,7 +18,7 @@ export interface DateInputProps extends InputFrameProps {
 }
 
 /** Opens a dialog on Android, and a calendar below the input on iOS. */
-export function DateInput({
+export const DateInput = memo(function DateInput({
   placeholder = 'Choose a date',
   value,
   onChange,
@@ -66,4 +66,4 @@ export function DateInput({
       )}
     </InputFrame>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { usePalette } from '../../theme/use-palette';
@@ -17,7 +17,7 @@ export interface SelectInputProps extends InputFrameProps {
 }
 
 /** A choice among a few options. The iOS picker is a tall wheel, so there it opens on demand. */
-export function SelectInput({
+export const SelectInput = memo(function SelectInput({
   options,
   placeholder = 'Choose…',
   value,
@@ -72,4 +72,4 @@ export function SelectInput({
       </View>
     </InputFrame>
   );
-}
+});

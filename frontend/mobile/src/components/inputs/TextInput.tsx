@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { TextInput as NativeTextInput, View } from 'react-native';
 import type { TextInputProps as NativeTextInputProps } from 'react-native';
 import { TextInput as PaperTextInput } from 'react-native-paper';
@@ -32,7 +32,7 @@ export interface TextInputProps
   unit?: string;
 }
 
-export function TextInput(props: TextInputProps): ReactElement {
+export const TextInput = memo(function TextInput(props: TextInputProps): ReactElement {
   const {
     label,
     hint,
@@ -106,4 +106,4 @@ export function TextInput(props: TextInputProps): ReactElement {
       />
     </InputFrame>
   );
-}
+});

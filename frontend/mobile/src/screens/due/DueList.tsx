@@ -25,7 +25,7 @@ function groupBmpIdsByProject(entries: DueEntry[]): Map<string, string[]> {
   return idsByProjectId;
 }
 
-export function DueList(): ReactElement {
+export const DueList = memo(function DueList(): ReactElement {
   const user = useCurrentUser();
   const { dueSoonDays } = useSettings();
   const hasAssignedProjects = useRecordsBy('projects', 'assignedInspectorId', user.id).length > 0;
@@ -122,4 +122,4 @@ export function DueList(): ReactElement {
       }
     />
   );
-}
+});

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { FlashListRef } from '@shopify/flash-list';
 import { describeGroupProgress, getGroupTitle } from '@siltline/domain/checklists';
 import type { QuestionGroup, ResponseChange } from '@siltline/domain/checklists';
@@ -6,11 +5,9 @@ import { getResponseKey } from '@siltline/domain/schemas';
 import { memo, useCallback, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import type { ComponentType, ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
-import type { ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { shallow } from 'zustand/shallow';
-import { useDrawDistance } from '../../../components';
 import { BulkPassButton } from './BulkPassButton';
+import { ChecklistRowList } from './ChecklistRowList';
 import { ChecklistToolbar } from './ChecklistToolbar';
 import { GroupHeading } from './GroupHeading';
 import type { ChecklistItemProps } from './ItemCard';
@@ -22,13 +19,7 @@ import { useChecklistScroller } from './use-checklist-scroller';
 import type { ChecklistScroller } from './use-checklist-scroller';
 import { TypedTextsContext } from './use-typed-text';
 
-/** Keeps the caret clear of the toolbar, which sits above the keyboard, with room for an error line. */
-const KEYBOARD_OFFSET = 128;
 const ROW_CLASSES = 'px-4 pt-3';
-
-function renderScrollView(props: ScrollViewProps): ReactElement {
-  return <KeyboardAwareScrollView {...props} bottomOffset={KEYBOARD_OFFSET} />;
-}
 
 type MemoizedItemProps = ChecklistItemProps & Pick<ChecklistProps, 'ItemComponent'>;
 
@@ -60,9 +51,8 @@ interface ChecklistProps extends Pick<ChecklistItemProps, 'showsErrors' | 'onCha
 export function Checklist(props: ChecklistProps): ReactElement {
   const { groups, ItemComponent, showsErrors, header, footer, onChange } = props;
   const rows = useMemo(() => buildRows(groups), [groups]);
-  const listRef = useRef<FlashListRef<ChecklistRow>>(null);
+  const listRef = useRef<FlashListRef<string>>(null);
   const { scroller, targetKey } = useChecklistScroller(listRef, rows);
-  const drawDistanceProps = useDrawDistance();
   const [bulkPassesByRowKey, setBulkPassesByRowKey] = useState<Record<string, ResponseChange[]>>(
     {},
   );
@@ -126,18 +116,12 @@ export function Checklist(props: ChecklistProps): ReactElement {
     <View className="flex-1 bg-page">
       <ProgressHeader groups={groups} badge={props.badge} />
       <TypedTextsContext value={typedTexts}>
-        <FlashList
-          {...drawDistanceProps}
+        <ChecklistRowList
           ref={listRef}
-          data={rows}
-          keyExtractor={(row) => row.key}
-          getItemType={(row) => row.type}
-          renderItem={({ item }) => renderRow(item)}
-          renderScrollComponent={renderScrollView}
-          ListHeaderComponent={header ? <View className="gap-3 px-4 pt-4">{header}</View> : null}
-          ListFooterComponent={<View className="gap-3 p-4">{footer}</View>}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
+          rows={rows}
+          renderRow={renderRow}
+          header={header}
+          footer={footer}
           onLoad={props.onLoad}
         />
       </TypedTextsContext>

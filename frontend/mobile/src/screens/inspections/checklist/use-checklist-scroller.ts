@@ -20,7 +20,7 @@ export interface ChecklistScroller {
 
 /** `scroller` keeps its identity. `targetKey` is the response key of the last question scrolled to. */
 export function useChecklistScroller(
-  listRef: RefObject<FlashListRef<ChecklistRow> | null>,
+  listRef: RefObject<FlashListRef<string> | null>,
   rows: ChecklistRow[],
 ): { scroller: ChecklistScroller; targetKey: string | null } {
   const [targetKey, setTargetKey] = useState<string | null>(null);

@@ -2,7 +2,7 @@ import { findPreviousFindings, getSubjectBmpIds } from '@siltline/domain/checkli
 import type { Finding } from '@siltline/domain/checklists';
 import { isCompletedInspection } from '@siltline/domain/schemas';
 import type { Inspection, TemplateVersion } from '@siltline/domain/schemas';
-import { createContext, useContext, useMemo, useState } from 'react';
+import { createContext, useCallback, useContext, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { TextInputProps } from '../../../components';
@@ -72,12 +72,12 @@ export function useDraftText(
 ): Pick<TextInputProps, 'value' | 'error' | 'onChange'> {
   const { editor } = useDraft();
   const [text, setText] = useState(String(savedValue ?? ''));
-  return {
-    value: text,
-    error: useSaveError(field),
-    onChange(newText) {
+  const onChange = useCallback(
+    (newText: string) => {
       setText(newText);
       void editor.saveField(field, newText);
     },
-  };
+    [editor, field],
+  );
+  return { value: text, error: useSaveError(field), onChange };
 }
