@@ -78,11 +78,16 @@ describe.each([
     expect(body.items).toMatchObject([{ name: 'École Street' }, { name: 'Ancienne école' }]);
   });
 
-  it('matches an imported key to a stored one in another letter case', async () => {
+  it.each([
+    ['cañon-1', 'CAÑON-1'],
+    ['izmir-1', 'İZMİR-1'],
+    ['İZMİR-1', 'izmir-1'],
+    ['οδοσ', 'ΟΔΟΣ'],
+  ])('matches the imported key %s to the stored key %s', async (importedKey, storedKey) => {
     const { admin, createBmp } = await createImportOrganization(getServer());
-    await createBmp({ name: 'Swale', externalId: 'CAÑON-1' });
+    await createBmp({ name: 'Swale', externalId: storedKey });
 
-    const { body } = await postFile(admin, 'ID,BMP name,Area\ncañon-1,Pond,1');
+    const { body } = await postFile(admin, `ID,BMP name,Area\n${importedKey},Pond,1`);
 
     expect(body).toMatchObject({ createdCount: 0, updatedCount: 1 });
   });

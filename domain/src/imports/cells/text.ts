@@ -1,3 +1,5 @@
+import { normalizeText } from '../../text';
+
 /** A number is a finite one that the file stores as such, so no decimal separator applies to it. */
 export type Cell = string | number;
 
@@ -31,9 +33,8 @@ export function cleanText(cell: Cell): string {
 /** The form in which keys and names are compared. Punctuation is significant: 1-12 is not 11-2. */
 export function toMatchKey(cell: Cell): string {
   const text = String(cell);
-  return (
-    IRREGULAR_TEXT_PATTERN.test(text) ? cleanText(text).normalize('NFKC') : text
-  ).toLowerCase();
+  if (!IRREGULAR_TEXT_PATTERN.test(text)) return text.toLowerCase();
+  return normalizeText(cleanText(text).normalize('NFKC'));
 }
 
 /** The form in which headers, units and enum values are compared: letters and digits only. */
