@@ -15,7 +15,6 @@ import type {
   ImportProgress,
   ImportResult,
 } from '@siltline/domain/imports';
-import type { MemoryRepository } from '@siltline/domain/repository';
 import { v7 as generateOrderedId } from 'uuid';
 import type { Actor } from '../auth/actor';
 import { mapAhead, splitIntoBatches } from '../database/batches';
@@ -23,7 +22,8 @@ import { Database } from '../database/database';
 import type { WriteTransaction } from '../database/write-transaction';
 import { readSheets } from './readers/read-sheets';
 import type { ImportFile } from './readers/read-sheets';
-import { haveInputsChanged, loadStoredInputs } from './stored-inputs';
+import { createInputRepository, haveInputsChanged, loadStoredInputs } from './stored-inputs';
+import type { StoredInputs } from './stored-inputs';
 
 export type ProgressListener = (progress: ImportProgress) => void;
 
@@ -37,12 +37,12 @@ const WRITES_PER_PROGRESS_REPORT = 1000;
 
 function evaluateRows(
   { actor: { user, settings }, plan, onProgress }: ImportRun,
-  repository: MemoryRepository,
+  inputs: StoredInputs,
   now: Timestamp,
 ): Promise<ImportEvaluation> {
   // PostgreSQL adds ascending ids to its indexes faster than random ones.
   const environment = { user, now, timeZone: settings.timeZone, generateId: generateOrderedId };
-  return evaluateImport(plan, repository, environment, (completedCount) => {
+  return evaluateImport(plan, createInputRepository(inputs), environment, (completedCount) => {
     onProgress?.({ phase: 'checking', completedCount, totalCount: plan.table.rows.length });
     // Lets other requests run between batches of rows.
     return setImmediate();
@@ -103,10 +103,10 @@ export class ImportsService {
    */
   private async importOptimistically(run: ImportRun): Promise<ImportResult | null> {
     const { organizationId } = run.actor;
-    const { inputs, repository } = await this.database.runReadTransaction(organizationId, (store) =>
+    const inputs = await this.database.runReadTransaction(organizationId, (store) =>
       loadStoredInputs(store, run.plan),
     );
-    const evaluation = await evaluateRows(run, repository, await this.database.readCurrentTime());
+    const evaluation = await evaluateRows(run, inputs, await this.database.readCurrentTime());
     if (run.plan.options.dryRun || evaluation.writes.length === 0) return evaluation.result;
 
     return this.database.runWriteTransaction(organizationId, async (transaction) => {
@@ -118,8 +118,8 @@ export class ImportsService {
   /** Makes other writes wait for the checking too, so that nothing can change in between. */
   private importExclusively(run: ImportRun): Promise<ImportResult> {
     return this.database.runWriteTransaction(run.actor.organizationId, async (transaction) => {
-      const { repository } = await loadStoredInputs(transaction.store, run.plan);
-      const evaluation = await evaluateRows(run, repository, transaction.now);
+      const inputs = await loadStoredInputs(transaction.store, run.plan);
+      const evaluation = await evaluateRows(run, inputs, transaction.now);
       return saveEvaluation(run, transaction, evaluation);
     });
   }

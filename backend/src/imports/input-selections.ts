@@ -46,7 +46,8 @@ function listKeyConditions({ keyFields, keys }: KeyFilter): Sql[] {
   const storableKeys = [...keys].filter((key) => !key.includes('\0'));
   return keyFields.map((field) => {
     const text = sql`${getColumnName(field)}::text COLLATE "C"`;
-    return sql`lower(${text}) = ANY(${storableKeys}::text[]) OR ${text} ~ ${IRREGULAR_TEXT_PATTERN.source}`;
+    const match = sql`lower(${text}) = ANY(${storableKeys}::text[])`;
+    return field === 'id' ? match : sql`${match} OR ${text} ~ ${IRREGULAR_TEXT_PATTERN.source}`;
   });
 }
 

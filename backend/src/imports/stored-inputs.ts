@@ -5,7 +5,6 @@ import { createKeyFilter } from '@siltline/domain/imports';
 import type { ImportPlan } from '@siltline/domain/imports';
 import { createMemoryRepository } from '@siltline/domain/repository';
 import type { MemoryRepository } from '@siltline/domain/repository';
-import { getFieldValue } from '@siltline/domain/schemas';
 import type { AnyRecord } from '@siltline/domain/schemas';
 import { readClock } from '../changes/clock';
 import { readRecordPages } from '../database/record-pages';
@@ -34,6 +33,24 @@ async function loadSelection(
   return { ...selection, records };
 }
 
+/** Returns the ids of the stored records that the file names, and the keys of the other ones read. */
+async function scanRecordKeys(
+  store: RecordStore,
+  plan: ImportPlan,
+): Promise<{ namedIds: string[]; otherKeys: LoadedSelection }> {
+  const filter = await createKeyFilter(plan, setImmediate);
+  const selection = selectRecordKeys(plan, filter);
+  const namedIds: string[] = [];
+  const records: AnyRecord[] = [];
+  for await (const page of readRecordPages(store, selection)) {
+    for (const record of page) {
+      if (filter.isNamedInFile(record)) namedIds.push(record.id);
+      else records.push(record);
+    }
+  }
+  return { namedIds, otherKeys: { ...selection, records } };
+}
+
 /**
  * Copies what an import reads into memory, so that checking a row needs no query. `store` must be
  * in a transaction.
@@ -41,26 +58,21 @@ async function loadSelection(
 export async function loadStoredInputs(
   store: RecordStore,
   plan: ImportPlan,
-): Promise<{ inputs: StoredInputs; repository: MemoryRepository }> {
-  const { linkField } = plan;
-  const filter = await createKeyFilter(plan, setImmediate);
+): Promise<StoredInputs> {
   const { time: readTime } = await readClock(store);
+  const { namedIds, otherKeys } = await scanRecordKeys(store, plan);
+  const selections = [otherKeys];
+  for (const selection of listInputSelections(plan, namedIds))
+    selections.push(await loadSelection(store, selection));
+  return { readTime, selections };
+}
+
+export function createInputRepository({ selections }: StoredInputs): MemoryRepository {
   const repository = createMemoryRepository();
-
-  const keys = await loadSelection(store, selectRecordKeys(plan, filter));
-  for (const record of keys.records) {
-    if (linkField && getFieldValue(record, linkField.name))
-      repository.putRecord(keys.resource, record);
+  for (const { resource, records } of selections) {
+    for (const record of records) repository.putRecord(resource, record);
   }
-
-  const namedIds = keys.records.filter(filter.isNamedInFile).map(({ id }) => id);
-  const selections = [keys];
-  for (const selection of listInputSelections(plan, namedIds)) {
-    const loadedSelection = await loadSelection(store, selection);
-    for (const record of loadedSelection.records) repository.putRecord(selection.resource, record);
-    selections.push(loadedSelection);
-  }
-  return { inputs: { readTime, selections }, repository };
+  return repository;
 }
 
 async function hasSelectionChanged(

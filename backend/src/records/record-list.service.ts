@@ -15,7 +15,8 @@ import type { ParsedListQuery } from './list-query';
 import { createViews } from './views';
 import type { ReadContext } from './views';
 
-const STREAM_BATCH_SIZE = 500;
+// Larger batches outlive V8's young generation, which makes them costly to collect.
+const STREAM_BATCH_SIZE = 200;
 
 /** Reads the records in the order of `idArray`, a `uuid[]` expression. */
 function selectRecords<Name extends ResourceName>(

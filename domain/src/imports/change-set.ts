@@ -18,7 +18,7 @@ export type SaveResult =
 /** Applies mutations to a repository, and keeps one write for each record that they change. */
 export interface ChangeSet {
   repository: MemoryRepository;
-  writesByKey: ReadonlyMap<string, ImportWrite>;
+  listWrites(): ImportWrite[];
   /** Creates a record when `id` is `undefined`. */
   saveRecord(
     resource: ResourceName,
@@ -32,21 +32,22 @@ export function createChangeSet(
   environment: ImportEnvironment,
 ): ChangeSet {
   const writeEnvironment = { ...environment, reader: createMemoryReader(repository) };
-  const writesByKey = new Map<string, ImportWrite>();
+  const writesByResource = new Map<ResourceName, Map<string, ImportWrite>>();
 
   function addWrite(resource: ResourceName, record: AnyRecord): void {
-    const key = `${resource}/${record.id}`;
-    const earlierWrite = writesByKey.get(key);
+    const writesById = writesByResource.get(resource) ?? new Map<string, ImportWrite>();
+    writesByResource.set(resource, writesById);
+    const earlierWrite = writesById.get(record.id);
     const previous = earlierWrite
       ? earlierWrite.previous
       : repository.getRecord(resource, record.id);
-    writesByKey.set(key, { resource, record, previous } as ImportWrite);
+    writesById.set(record.id, { resource, record, previous } as ImportWrite);
     repository.putRecord(resource, record);
   }
 
   return {
     repository,
-    writesByKey,
+    listWrites: () => [...writesByResource.values()].flatMap((writes) => [...writes.values()]),
     async saveRecord(resource, id, changes) {
       try {
         const { record, isChanged, sideEffects } = await evaluateMutation(

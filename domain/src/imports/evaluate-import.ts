@@ -2,7 +2,8 @@ import type { FieldErrors } from '../errors';
 import type { MemoryRepository } from '../repository';
 import { toMatchKey } from './cells/text';
 import { createChangeSet } from './change-set';
-import type { ImportEnvironment, ImportWrite } from './change-set';
+import type { ChangeSet, ImportEnvironment, ImportWrite } from './change-set';
+import type { ImportField } from './definitions';
 import { saveLinks } from './links';
 import type { PendingLink } from './links';
 import type { ImportPlan } from './plan';
@@ -14,6 +15,12 @@ import type { AcceptedRow } from './summary';
 export interface ImportEvaluation {
   result: ImportResult;
   writes: ImportWrite[];
+}
+
+interface ImportedRows extends Pick<ImportResult, 'rowErrors' | 'rowWarnings' | 'createdValues'> {
+  acceptedRows: AcceptedRow[];
+  links: PendingLink[];
+  recordIdsByFileId: Map<string, string>;
 }
 
 const STEPS_PER_PROGRESS_REPORT = 100;
@@ -34,36 +41,24 @@ function listProblems(
   });
 }
 
-/**
- * Passes every row of `plan` through the write rules, and returns the records to save.
- *
- * @param repository A disposable copy of the records that the rules read. It is modified.
- * @param onProgress Awaited at short intervals, so that the caller can yield to other work.
- */
-export async function evaluateImport(
-  plan: ImportPlan,
-  repository: MemoryRepository,
-  environment: ImportEnvironment,
-  onProgress?: (completedRowCount: number) => Promise<void>,
-): Promise<ImportEvaluation> {
-  const { linkField } = plan;
-  const { resource } = plan.options;
-  const changeSet = createChangeSet(repository, environment);
-  const importer = createRowImporter(plan, changeSet);
-  const areaField = plan.columns.find(({ field }) => field.kind === 'area')?.field;
+function findAreaField({ columns }: ImportPlan): ImportField | undefined {
+  return columns.find(({ field }) => field.kind === 'area')?.field;
+}
 
+/** Applies each row to `changeSet`, apart from its link to another record of the same resource. */
+async function importRows(
+  plan: ImportPlan,
+  changeSet: ChangeSet,
+  onStep: () => Promise<void>,
+): Promise<ImportedRows> {
+  const { linkField } = plan;
+  const importer = createRowImporter(plan, changeSet);
+  const areaField = findAreaField(plan);
   const acceptedRows: AcceptedRow[] = [];
   const rowErrors: RowProblem[] = [];
-  let rowWarnings: RowProblem[] = [];
+  const rowWarnings: RowProblem[] = [];
   const links: PendingLink[] = [];
   const recordIdsByFileId = new Map<string, string>();
-  let stepCount = 0;
-
-  async function onStep(): Promise<void> {
-    stepCount += 1;
-    if (stepCount % STEPS_PER_PROGRESS_REPORT === 0)
-      await onProgress?.(Math.min(stepCount, plan.table.rows.length));
-  }
 
   for (const sourceRow of plan.table.rows) {
     await onStep();
@@ -88,18 +83,47 @@ export async function evaluateImport(
       recordIdsByFileId.set(toMatchKey(String(values.id)), record.id);
   }
 
-  if (linkField?.lookup && links.length > 0) {
-    const context = {
-      field: linkField.name,
-      lookup: linkField.lookup,
-      changeSet,
-      recordIdsByFileId,
-      onStep,
-    };
-    rowWarnings = rowWarnings.concat(await saveLinks(links, context));
+  const createdValues = importer.getCreatedValues();
+  return { acceptedRows, rowErrors, rowWarnings, links, recordIdsByFileId, createdValues };
+}
+
+/**
+ * Passes every row of `plan` through the write rules, and returns the records to save.
+ *
+ * @param repository A disposable copy of the records that the rules read. It is modified.
+ * @param onProgress Awaited at short intervals, so that the caller can yield to other work.
+ */
+export async function evaluateImport(
+  plan: ImportPlan,
+  repository: MemoryRepository,
+  environment: ImportEnvironment,
+  onProgress?: (completedRowCount: number) => Promise<void>,
+): Promise<ImportEvaluation> {
+  const { linkField } = plan;
+  const { resource } = plan.options;
+  const changeSet = createChangeSet(repository, environment);
+  let stepCount = 0;
+
+  async function onStep(): Promise<void> {
+    stepCount += 1;
+    if (stepCount % STEPS_PER_PROGRESS_REPORT === 0)
+      await onProgress?.(Math.min(stepCount, plan.table.rows.length));
   }
 
-  const writes = [...changeSet.writesByKey.values()];
+  const { acceptedRows, rowErrors, rowWarnings, links, recordIdsByFileId, createdValues } =
+    await importRows(plan, changeSet, onStep);
+  const linkWarnings =
+    linkField?.lookup && links.length > 0
+      ? await saveLinks(links, {
+          field: linkField.name,
+          lookup: linkField.lookup,
+          changeSet,
+          recordIdsByFileId,
+          onStep,
+        })
+      : [];
+
+  const writes = changeSet.listWrites();
   const rowWrites = writes.filter((write) => write.resource === resource);
   const createdCount = rowWrites.filter(({ previous }) => !previous).length;
   const result: ImportResult = {
@@ -108,11 +132,13 @@ export async function evaluateImport(
     unchangedCount: acceptedRows.length - rowWrites.length,
     rejectedCount: plan.table.rows.length - acceptedRows.length,
     rowErrors,
-    rowWarnings: rowWarnings.sort((first, second) => first.rowNumber - second.rowNumber),
+    rowWarnings: rowWarnings
+      .concat(linkWarnings)
+      .sort((first, second) => first.rowNumber - second.rowNumber),
     updatedFieldCounts: countUpdatedFields(rowWrites),
-    area: areaField ? sumAreas(acceptedRows) : null,
+    area: findAreaField(plan) ? sumAreas(acceptedRows) : null,
     conventions: plan.conventions,
-    createdValues: importer.getCreatedValues(),
+    createdValues,
     outlierRowNumbers: findOutlierRowNumbers(acceptedRows),
   };
   return { result, writes };
