@@ -1,4 +1,7 @@
-import { createEmptyOrganization } from '@siltline/dev/testing/organization';
+import {
+  createEmptyOrganization,
+  createTestOrganization,
+} from '@siltline/dev/testing/organization';
 import { getSharedServer } from '@siltline/dev/testing/shared-server';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { clickButton, fillFields, getDialog } from './support/forms';
@@ -102,4 +105,19 @@ test('signs out a deactivated user', async ({ page, api, organization }) => {
   await page.goto('/app/projects');
 
   await expect(page.getByText('Your account was deactivated.')).toBeVisible();
+});
+
+test("shows the next user nothing of the previous user's", async ({ page, api }) => {
+  const otherOrganization = await createTestOrganization(getSharedServer());
+  await api.createProject({ name: 'Mill Creek' });
+  await page.goto('/app/projects');
+  await expect(page.getByRole('link', { name: 'Mill Creek' })).toBeVisible();
+  await clickButton(page, 'Sign out');
+  // While this request stays unanswered, only a cache could fill the table.
+  await page.route('**/projects?*', () => undefined);
+
+  await signIn(page, otherOrganization.admin);
+
+  await expect(page.getByRole('heading', { name: 'Projects' })).toBeVisible();
+  await expect(page.getByRole('main')).not.toContainText('Mill Creek');
 });
