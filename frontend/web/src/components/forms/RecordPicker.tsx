@@ -1,5 +1,5 @@
 import type { ListQuery } from '@siltline/domain/api';
-import { getDefinition } from '@siltline/domain/resources';
+import { getMetadata } from '@siltline/domain/resources';
 import type { FieldOf, ResourceName } from '@siltline/domain/schemas';
 import { useState } from 'react';
 import type { ComponentProps, ReactElement } from 'react';
@@ -59,7 +59,7 @@ export function RecordPicker({
   if (onCreate && page) {
     options.push({
       id: CREATE_OPTION_ID,
-      label: `+ New ${getDefinition(resource).label}`,
+      label: `+ New ${getMetadata(resource).label}`,
       description: search,
     });
   }
