@@ -232,3 +232,17 @@ test('adds a starter, retires it and duplicates it', async ({ page, api }) => {
     { name: 'Final stabilization (copy)', version: 1, active: true },
   ]);
 });
+
+test('edits and previews the end of a checklist of 500 items', async ({ page, api }) => {
+  const items = Array.from({ length: 500 }, (_, index) => ({
+    key: `item-${index}`,
+    text: `Item ${index + 1}`,
+  }));
+  await openEditor(page, api, { sections: [], items });
+
+  await page.getByLabel('Move up: Item 500').click();
+
+  const questions = page.getByLabel('Preview').getByLabel(/^Item/);
+  await expect(questions).toHaveCount(500);
+  await expect(questions.last()).toContainText('Item 499');
+});

@@ -7,9 +7,8 @@ interface InspectionPhotosProps {
 }
 
 /** All instances for one inspection share a single request. */
-export function InspectionPhotos({ inspectionId, photoIds }: InspectionPhotosProps): ReactNode {
+function LoadedPhotos({ inspectionId, photoIds }: InspectionPhotosProps): ReactNode {
   const query = useAllRecords('photo-records', { parentId: inspectionId });
-  if (photoIds.length === 0) return null;
   return (
     <div className="mt-3">
       <QueryState query={query}>
@@ -21,4 +20,9 @@ export function InspectionPhotos({ inspectionId, photoIds }: InspectionPhotosPro
       </QueryState>
     </div>
   );
+}
+
+/** Most answers have no photo, and so need not subscribe to the request. */
+export function InspectionPhotos(props: InspectionPhotosProps): ReactNode {
+  return props.photoIds.length > 0 && <LoadedPhotos {...props} />;
 }

@@ -1,4 +1,5 @@
 import { Draggable, Droppable } from '@hello-pangea/dnd';
+import type { ChecklistItem } from '@siltline/domain/schemas';
 import {
   createItemRow,
   createNewItemForm,
@@ -6,7 +7,7 @@ import {
   listSectionItems,
 } from '@siltline/domain/templates';
 import clsx from 'clsx';
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { IoAddOutline, IoClipboardOutline } from 'react-icons/io5';
 import { v4 as generateKey } from 'uuid';
@@ -22,11 +23,16 @@ export function getItemListId(sectionKey = ''): string {
   return `items:${sectionKey}`;
 }
 
-// A `Droppable` renders again whenever a drag enters or leaves it.
-const DraggableItems = memo(function DraggableItems({ sectionKey }: ItemListProps) {
-  const rows = listSectionItems(useEditor().content, sectionKey).map(createItemRow);
-  return rows.map((row, index) => (
-    <Draggable key={row.key} draggableId={row.key} index={index}>
+const DraggableItem = memo(function DraggableItem({
+  item,
+  index,
+}: {
+  item: ChecklistItem;
+  index: number;
+}) {
+  const row = useMemo(() => createItemRow(item), [item]);
+  return (
+    <Draggable draggableId={row.key} index={index}>
       {({ innerRef, draggableProps, dragHandleProps }, { isDragging }) => (
         <div
           ref={innerRef}
@@ -37,11 +43,12 @@ const DraggableItems = memo(function DraggableItems({ sectionKey }: ItemListProp
         </div>
       )}
     </Draggable>
-  ));
+  );
 });
 
 export function ItemList({ sectionKey }: ItemListProps): ReactElement {
   const { content, openForm } = useEditor();
+  const items = listSectionItems(content, sectionKey);
   return (
     <Droppable droppableId={getItemListId(sectionKey)} type="item">
       {({ innerRef, droppableProps, placeholder }, { isDraggingOver }) => (
@@ -50,7 +57,9 @@ export function ItemList({ sectionKey }: ItemListProps): ReactElement {
           {...droppableProps}
           className={clsx(isDraggingOver && 'bg-primary-tint')}
         >
-          <DraggableItems sectionKey={sectionKey} />
+          {items.map((item, index) => (
+            <DraggableItem key={item.key} item={item} index={index} />
+          ))}
           {placeholder}
           <div className="flex items-center gap-1 bg-card p-2">
             <Button

@@ -8,7 +8,7 @@ import {
   moveSection,
 } from '@siltline/domain/templates';
 import clsx from 'clsx';
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { IoAddOutline } from 'react-icons/io5';
 import { v4 as generateKey } from 'uuid';
 import { Button } from '../../../components';
@@ -18,8 +18,8 @@ import { Row } from './Row';
 
 const GROUP_CLASSES = 'mb-4 overflow-clip rounded-2xl border bg-card';
 
-export function Outline(): ReactElement {
-  const { content, setContent, openForm } = useEditor();
+export const Outline = memo(function Outline() {
+  const { content, updateContent, openForm } = useEditor();
 
   function moveDroppedRow({ draggableId, source, destination }: DropResult): void {
     const row = listOutlineRows(content).find(({ key }) => key === draggableId);
@@ -27,7 +27,7 @@ export function Outline(): ReactElement {
     const { droppableId, index } = destination;
     if (droppableId === source.droppableId && index === source.index) return;
     const sectionKey = content.sections.find(({ key }) => getItemListId(key) === droppableId)?.key;
-    setContent(
+    updateContent(() =>
       row.kind === 'section'
         ? moveSection(content, row.section, index)
         : moveItem(content, row.item, { sectionKey, index }),
@@ -76,4 +76,4 @@ export function Outline(): ReactElement {
       </div>
     </DragDropContext>
   );
-}
+});

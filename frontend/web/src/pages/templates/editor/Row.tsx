@@ -1,43 +1,35 @@
 import type { DraggableProvidedDragHandleProps } from '@hello-pangea/dnd';
-import {
-  createRowForm,
-  describeRow,
-  duplicateRow,
-  getRemovalConfirmation,
-  removeRow,
-  shiftRow,
-} from '@siltline/domain/templates';
+import { createRowForm, describeRow, getRemovalConfirmation } from '@siltline/domain/templates';
 import type { OutlineRow } from '@siltline/domain/templates';
 import clsx from 'clsx';
+import { memo } from 'react';
 import type { ReactElement } from 'react';
-import {
-  IoArrowDownOutline,
-  IoArrowUpOutline,
-  IoCopyOutline,
-  IoReorderTwoOutline,
-  IoTrashOutline,
-} from 'react-icons/io5';
-import { v4 as generateKey } from 'uuid';
-import { IconButton, useConfirm } from '../../../components';
+import { IoReorderTwoOutline } from 'react-icons/io5';
 import { useBmpTypes } from '../BmpTypesProvider';
 import { useEditor } from './editor-context';
+import type { EditorActions } from './editor-context';
+import { RowButtons } from './RowButtons';
+import type { RowButtonsProps } from './RowButtons';
 
 interface RowProps {
   row: OutlineRow;
   dragHandleProps: DraggableProvidedDragHandleProps | null;
 }
 
-export function Row({ row, dragHandleProps }: RowProps): ReactElement {
-  const { content, errors, setContent, openForm } = useEditor();
-  const bmpTypes = useBmpTypes();
-  const confirm = useConfirm();
-  const errorMessage = errors.find((error) => error.row?.key === row.key)?.message;
-  const isSection = row.kind === 'section';
+interface RowViewProps extends RowProps, RowButtonsProps, EditorActions {
+  caption: string;
+  hasError: boolean;
+}
 
-  async function requestRemoval(): Promise<void> {
-    const confirmation = getRemovalConfirmation(content, row);
-    if (!confirmation || (await confirm(confirmation))) setContent(removeRow(content, row));
-  }
+const RowView = memo(function RowView({
+  row,
+  dragHandleProps,
+  caption,
+  hasError,
+  openForm,
+  ...buttonProps
+}: RowViewProps) {
+  const isSection = row.kind === 'section';
 
   return (
     <div
@@ -66,38 +58,28 @@ export function Row({ row, dragHandleProps }: RowProps): ReactElement {
         <span
           className={clsx(
             'block text-caption',
-            errorMessage ? 'font-medium text-danger' : 'text-secondary',
+            hasError ? 'font-medium text-danger' : 'text-secondary',
           )}
         >
-          {errorMessage ?? describeRow(row, content, bmpTypes)}
+          {caption}
         </span>
       </button>
-      <div className="flex group-focus-within:opacity-100 group-hover:opacity-100 [@media(hover:hover)]:opacity-0">
-        <IconButton
-          icon={IoArrowUpOutline}
-          label={`Move up: ${row.title}`}
-          title="Move up"
-          onClick={() => setContent(shiftRow(content, row, -1))}
-        />
-        <IconButton
-          icon={IoArrowDownOutline}
-          label={`Move down: ${row.title}`}
-          title="Move down"
-          onClick={() => setContent(shiftRow(content, row, 1))}
-        />
-        <IconButton
-          icon={IoCopyOutline}
-          label={`Duplicate: ${row.title}`}
-          title="Duplicate"
-          onClick={() => setContent(duplicateRow(content, row, generateKey))}
-        />
-        <IconButton
-          icon={IoTrashOutline}
-          label={`Remove: ${row.title}`}
-          title="Remove"
-          onClick={requestRemoval}
-        />
-      </div>
+      <RowButtons row={row} {...buttonProps} />
     </div>
+  );
+});
+
+/** Reads what the row shows from the content, so that `RowView` renders only when that changes. */
+export function Row({ row, dragHandleProps }: RowProps): ReactElement {
+  const { content, errors, updateContent, openForm } = useEditor();
+  const bmpTypes = useBmpTypes();
+  const rowError = errors.find((error) => error.row?.key === row.key);
+  return (
+    <RowView
+      {...{ row, dragHandleProps, updateContent, openForm }}
+      caption={rowError?.message ?? describeRow(row, content, bmpTypes)}
+      hasError={rowError !== undefined}
+      removalConfirmation={getRemovalConfirmation(content, row)}
+    />
   );
 }

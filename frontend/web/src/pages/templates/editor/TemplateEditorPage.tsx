@@ -24,7 +24,7 @@ import { BmpTypesProvider, useBmpTypes } from '../BmpTypesProvider';
 import { PreviewLayout } from '../preview/PreviewLayout';
 import { DetailsCard } from './DetailsCard';
 import { EditorContext } from './editor-context';
-import type { Editor } from './editor-context';
+import type { Editor, EditorActions } from './editor-context';
 import { ErrorsDialog } from './ErrorsDialog';
 import { Outline } from './Outline';
 import { useTemplateDraft } from './use-template-draft';
@@ -40,16 +40,22 @@ function TemplateEditor({ template }: { template: Template | null }): ReactEleme
   const showToast = useToast();
   const { draft, form, undoStack, dispatch, releaseDraft } = useTemplateDraft(template);
   const [isSaving, setIsSaving] = useState(false);
-  const { content } = draft;
-  const changes = compareTemplates(draft.base, content, useBmpTypes());
-  const editor = useMemo<Editor>(
+  const { base, content } = draft;
+  const bmpTypes = useBmpTypes();
+  const changes = useMemo(
+    () => compareTemplates(base, content, bmpTypes),
+    [base, content, bmpTypes],
+  );
+  const actions = useMemo<EditorActions>(
     () => ({
-      content,
-      errors: listOutlineErrors(content),
-      setContent: (editedContent) => dispatch({ type: 'edit', content: editedContent }),
+      updateContent: (applyEdit) => dispatch({ type: 'update', applyEdit }),
       openForm: (newForm) => dispatch({ type: 'openForm', form: newForm }),
     }),
-    [content, dispatch],
+    [dispatch],
+  );
+  const editor = useMemo<Editor>(
+    () => ({ ...actions, content, errors: listOutlineErrors(content) }),
+    [actions, content],
   );
 
   function requestSave(): void {

@@ -3,11 +3,17 @@ import type { EditorForm, OutlineError } from '@siltline/domain/templates';
 import { createContext } from 'react';
 import { useRequiredContext } from '../../../components/ui/use-required-context';
 
-export interface Editor {
+export type ContentEdit = (content: TemplateContent) => TemplateContent;
+
+/** These keep their identity through edits, so that an unchanged row is not rendered again. */
+export interface EditorActions {
+  updateContent: (applyEdit: ContentEdit) => void;
+  openForm: (form: EditorForm) => void;
+}
+
+export interface Editor extends EditorActions {
   content: TemplateContent;
   errors: readonly OutlineError[];
-  setContent: (content: TemplateContent) => void;
-  openForm: (form: EditorForm) => void;
 }
 
 export const EditorContext = createContext<Editor | null>(null);

@@ -28,11 +28,11 @@ export function EditorFormDialog({
   onClose,
 }: EditorFormDialogProps): ReactElement {
   const { kind, title, initialValues, restoredValues } = editorForm;
-  const { content, setContent } = useEditor();
+  const { content, updateContent } = useEditor();
   const storedForm = useStoredForm(templateId);
   const form = useSchemaForm(createFormSchema(kind, content, generateKey), {
     defaultValues: restoredValues ?? initialValues,
-    onSubmit: async (editedContent) => setContent(editedContent),
+    onSubmit: async (editedContent) => updateContent(() => editedContent),
   });
   const isDraftRestored = restoredValues !== undefined;
   const Fields = FIELDS_BY_KIND[kind];

@@ -11,7 +11,7 @@ import {
 import type { ResponseChange } from '@siltline/domain/checklists';
 import type { ChecklistResponse, TemplateContent } from '@siltline/domain/schemas';
 import { createExampleBmps } from '@siltline/domain/templates';
-import { memo, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { StatusBadge } from '../../../components';
 import { useBmpTypes } from '../BmpTypesProvider';
 import { QuestionCard } from './QuestionCard';
@@ -26,9 +26,10 @@ export const ChecklistPreview = memo(function ChecklistPreview({
   const inspectedBmps = createExampleBmps(content, useBmpTypes());
   const groups = buildQuestionGroups(content, { responses, inspectedBmps });
 
-  function changeResponse(change: ResponseChange): void {
-    setResponses(applyResponseChanges(responses, [change]));
-  }
+  const changeResponse = useCallback(
+    (change: ResponseChange) => setResponses((current) => applyResponseChanges(current, [change])),
+    [],
+  );
 
   return (
     <>

@@ -1,8 +1,13 @@
 import type { TemplateContent } from '@siltline/domain/schemas';
+import { getOrderedItems } from '@siltline/domain/templates';
+import { useDeferredValue } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { IoPhonePortraitOutline } from 'react-icons/io5';
 import { EmptyState } from '../../../components';
 import { ChecklistPreview } from './ChecklistPreview';
+
+/** Enough to fill the panel. */
+const INITIAL_ITEM_COUNT = 20;
 
 interface PreviewLayoutProps {
   title: string;
@@ -12,6 +17,11 @@ interface PreviewLayoutProps {
 
 /** `children`, beside a panel of a phone's width that shows `content` as an inspector gets it. */
 export function PreviewLayout({ title, content, children }: PreviewLayoutProps): ReactElement {
+  // A long preview renders in the background, so that it delays neither the page nor an edit.
+  const previewContent = useDeferredValue(content, {
+    ...content,
+    items: getOrderedItems(content).slice(0, INITIAL_ITEM_COUNT),
+  });
   return (
     <div className="grid grid-cols-1 items-start gap-6 lg:grid-cols-[minmax(0,1fr)_22.5rem]">
       <div className="space-y-4">{children}</div>
@@ -20,8 +30,8 @@ export function PreviewLayout({ title, content, children }: PreviewLayoutProps):
         className="top-20 flex max-h-[calc(100dvh-6rem)] flex-col overflow-clip rounded-2xl border bg-page shadow-soft lg:sticky"
       >
         <h2 className="bg-card px-4 pb-1 pt-4 text-heading">{title}</h2>
-        {content.items.length > 0 ? (
-          <ChecklistPreview content={content} />
+        {previewContent.items.length > 0 ? (
+          <ChecklistPreview content={previewContent} />
         ) : (
           <div className="bg-card">
             <EmptyState

@@ -1,11 +1,20 @@
 import { describeMissingEvidence } from '@siltline/domain/checklists';
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { IoCameraOutline, IoConstructOutline, IoCreateOutline } from 'react-icons/io5';
 import { Badge, Button, Notice, useToast } from '../../../components';
 import { AnswerInput } from './AnswerInput';
 import type { AnswerInputProps } from './AnswerInput';
 
-export function QuestionCard({ question, onChange }: AnswerInputProps): ReactElement {
+/** Questions are built anew for each render. Their other fields follow from these and the `key`. */
+function arePropsEqual(previous: AnswerInputProps, next: AnswerInputProps): boolean {
+  return (
+    previous.question.item === next.question.item &&
+    previous.question.response === next.question.response &&
+    previous.onChange === next.onChange
+  );
+}
+
+export const QuestionCard = memo(function QuestionCard({ question, onChange }: AnswerInputProps) {
   const { item } = question;
   const missingEvidence = describeMissingEvidence(question);
   const showToast = useToast();
@@ -49,4 +58,4 @@ export function QuestionCard({ question, onChange }: AnswerInputProps): ReactEle
       )}
     </div>
   );
-}
+}, arePropsEqual);
