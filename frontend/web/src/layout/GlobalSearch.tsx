@@ -63,7 +63,7 @@ export function GlobalSearch(): ReactElement {
       />
       <kbd
         aria-hidden
-        className="pointer-events-none absolute right-3 top-2.5 rounded-md border bg-card px-1.5 font-sans text-caption text-secondary group-focus-within:hidden"
+        className="pointer-events-none absolute right-3 top-2.5 rounded-md border bg-card px-1.5 font-sans text-caption text-secondary group-focus-within:hidden max-sm:hidden"
       >
         /
       </kbd>

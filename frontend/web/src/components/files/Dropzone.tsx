@@ -34,13 +34,13 @@ export function Dropzone({
       <div
         {...getRootProps()}
         className={clsx(
-          'relative flex items-center gap-3 rounded-xl border-2 border-dashed p-4',
+          'relative flex flex-wrap items-center gap-3 rounded-xl border-2 border-dashed p-4',
           isDragActive && 'border-primary bg-primary-tint',
         )}
       >
         <input {...getInputProps({ 'aria-label': label })} />
         <IoCloudUploadOutline aria-hidden size={26} className="shrink-0 text-primary" />
-        <div className="min-w-0 flex-1">
+        <div className="min-w-0 flex-1 basis-40">
           <p className="font-medium">Drop {noun} here</p>
           <p className="text-caption text-secondary">{hint}</p>
         </div>

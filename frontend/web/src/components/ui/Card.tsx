@@ -31,15 +31,15 @@ export function Card({
       {title && (
         <div
           className={clsx(
-            'flex items-start justify-between gap-3 px-card pt-card',
+            'flex flex-wrap items-start justify-between gap-3 px-card pt-card',
             isFlush && 'pb-3',
           )}
         >
-          <div className="min-w-0">
+          <div className="min-w-0 flex-1 basis-32">
             <h2 className="text-heading">{title}</h2>
             {description && <p className="mt-0.5 text-caption text-secondary">{description}</p>}
           </div>
-          {actions && <div className="-my-1 flex shrink-0 items-center gap-2">{actions}</div>}
+          {actions && <div className="-my-1 flex flex-wrap items-center gap-2">{actions}</div>}
         </div>
       )}
       <div className={clsx(!isFlush && ['p-card', title && 'pt-3'])}>{children}</div>

@@ -24,7 +24,7 @@ export function PageHeader({
       {backLink && (
         <Link
           to={backLink.path}
-          className="link -ml-1 mb-1.5 flex w-fit max-w-xl items-center gap-0.5 text-caption print:hidden"
+          className="link -ml-1 mb-1.5 flex w-fit max-w-[min(36rem,100%)] items-center gap-0.5 text-caption print:hidden"
         >
           <IoChevronBackOutline aria-hidden className="shrink-0" />
           <span className="truncate">{backLink.label}</span>

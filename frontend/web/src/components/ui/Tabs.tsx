@@ -2,7 +2,7 @@ import clsx from 'clsx';
 import type { ReactElement } from 'react';
 import { NavLink } from 'react-router';
 
-const TAB_LIST_CLASSES = 'mb-4 flex gap-1 overflow-x-auto border-b print:hidden';
+const TAB_LIST_CLASSES = 'mb-4 flex flex-wrap gap-x-1 border-b print:hidden';
 
 function getTabClasses({ isActive }: { isActive: boolean }): string {
   return clsx(

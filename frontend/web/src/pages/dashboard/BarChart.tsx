@@ -15,8 +15,9 @@ Chart.defaults.font.family = CHART_FONT_FAMILY;
 const MAX_LABEL_LENGTH = 28;
 const LABEL_CHARACTER_WIDTH = 8;
 
-function shortenLabel(label: string): string {
-  return label.length > MAX_LABEL_LENGTH ? `${label.slice(0, MAX_LABEL_LENGTH - 1)}…` : label;
+function shortenLabel(label: string, maxWidth: number): string {
+  const maxLength = Math.min(MAX_LABEL_LENGTH, Math.floor(maxWidth / LABEL_CHARACTER_WIDTH));
+  return label.length > maxLength ? `${label.slice(0, maxLength - 1)}…` : label;
 }
 
 function buildOptions(chart: ChartDefinition, palette: Palette): ChartOptions<'bar'> {
@@ -36,7 +37,14 @@ function buildOptions(chart: ChartDefinition, palette: Palette): ChartOptions<'b
         stacked: true,
         grid: { display: false },
         border: { color: palette.border },
-        ticks: { color, autoSkip: !isHorizontal, maxRotation: 0 },
+        ticks: {
+          color,
+          autoSkip: !isHorizontal,
+          maxRotation: 0,
+          callback(index) {
+            return bars[Number(index)]?.label.map((line) => shortenLabel(line, this.maxWidth));
+          },
+        },
       },
       [isHorizontal ? 'x' : 'y']: {
         stacked: true,
@@ -88,7 +96,7 @@ export function BarChart({ chart }: { chart: ChartDefinition }): ReactElement {
       // Chart.js reads `plugins` only when it creates the chart.
       key={JSON.stringify([chart.bars, palette.text])}
       aria-hidden
-      data={{ labels: chart.bars.map((bar) => bar.label.map(shortenLabel)), datasets }}
+      data={{ labels: chart.bars.map((bar) => bar.label), datasets }}
       plugins={[createTotalLabelsPlugin(chart, palette)]}
       options={{
         ...buildOptions(chart, palette),

@@ -44,12 +44,12 @@ function DashboardContent({ dashboard }: { dashboard: Dashboard }): ReactElement
         value={pollutant.key}
         onChange={(key) => setValues({ pollutant: key })}
       />
-      <div className="grid gap-4 lg:grid-cols-2">
+      <div className="grid gap-4 xl:grid-cols-2">
         <ChartCard chart={buildTargetChart(dashboard, pollutant)} />
         <ChartCard chart={buildCreditChart(dashboard, pollutant)} />
         <ChartCard chart={buildRepairChart(dashboard, pollutant)} />
         <ChartCard chart={buildOverdueChart(dashboard)} />
-        <ChartCard chart={buildResultChart(dashboard)} className="lg:col-span-2" />
+        <ChartCard chart={buildResultChart(dashboard)} className="xl:col-span-2" />
       </div>
     </>
   );

@@ -28,7 +28,7 @@ export function getSeriesFill(
   return fill === 'solid' ? colors.border : colors.fill;
 }
 
-/** Writes each bar's `totalText` past its end. */
+/** Writes each bar's `totalText` past its end, unless it would reach into the next column. */
 export function createTotalLabelsPlugin(
   { bars, series, isHorizontal }: ChartDefinition,
   palette: Palette,
@@ -45,8 +45,10 @@ export function createTotalLabelsPlugin(
       context.lineJoin = 'round';
       context.textAlign = isHorizontal ? 'left' : 'center';
       context.textBaseline = isHorizontal ? 'middle' : 'alphabetic';
+      const maxTextWidth = isHorizontal ? Infinity : chart.chartArea.width / bars.length;
       for (const [index, end] of chart.getDatasetMeta(series.length - 1).data.entries()) {
         const text = bars[index]?.totalText ?? '';
+        if (context.measureText(text).width > maxTextWidth) continue;
         const [x, y] = isHorizontal ? [end.x + LABEL_GAP, end.y] : [end.x, end.y - LABEL_GAP];
         // The outline hides a grid line behind the text.
         context.strokeText(text, x, y);

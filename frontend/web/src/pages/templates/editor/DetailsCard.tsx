@@ -8,8 +8,8 @@ export function DetailsCard(): ReactElement {
   const { content, openForm } = useEditor();
   return (
     <Card>
-      <div className="flex items-center gap-3">
-        <div className="min-w-0 flex-1">
+      <div className="flex flex-wrap items-center gap-3">
+        <div className="min-w-0 flex-1 basis-48">
           <h2 className="text-heading">{content.name || 'Untitled checklist'}</h2>
           <p className="mt-0.5 text-caption text-secondary">
             {content.certificationStatement ? 'Certification required' : 'No certification'}

@@ -89,7 +89,7 @@ export function VersionTable({
               </td>
               <td>
                 {getAuthorName(version, users)}
-                <div className="whitespace-nowrap text-caption text-secondary">
+                <div className="text-caption text-secondary xl:whitespace-nowrap">
                   {formatTimestamp(version.createdAt, timeZone)}
                 </div>
               </td>

@@ -33,7 +33,7 @@ export const ChecklistPreview = memo(function ChecklistPreview({
 
   return (
     <>
-      <div className="flex justify-between gap-2 border-b bg-card px-4 pb-3 text-caption">
+      <div className="flex flex-wrap justify-between gap-x-2 border-b bg-card px-4 pb-3 text-caption">
         <span className="font-semibold">
           {describeProgress(calculateProgress(listQuestions(groups)))}
         </span>

@@ -23,7 +23,7 @@ export function PreviewLayout({ title, content, children }: PreviewLayoutProps):
     items: getOrderedItems(content).slice(0, INITIAL_ITEM_COUNT),
   });
   return (
-    <div className="grid grid-cols-1 items-start gap-6 lg:grid-cols-[minmax(0,1fr)_22.5rem]">
+    <div className="grid grid-cols-1 items-start gap-6 lg:grid-cols-[minmax(0,1fr)_17rem] xl:grid-cols-[minmax(0,1fr)_22.5rem]">
       <div className="space-y-4">{children}</div>
       <section
         aria-label={title}
