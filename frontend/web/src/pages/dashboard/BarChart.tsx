@@ -7,7 +7,12 @@ import { useNavigate } from 'react-router';
 import { usePalette } from '../../components';
 import { getTargetPath } from '../reports/paths';
 import type { ChartDefinition } from './chart-definition';
-import { CHART_FONT_FAMILY, createTotalLabelsPlugin, getSeriesFill } from './chart-drawing';
+import {
+  CHART_FONT_FAMILY,
+  COMPACT_NUMBER_FORMAT,
+  createTotalLabelsPlugin,
+  getSeriesFill,
+} from './chart-drawing';
 
 Chart.register(BarElement, CategoryScale, Legend, LinearScale, Tooltip);
 Chart.defaults.font.family = CHART_FONT_FAMILY;
@@ -55,9 +60,7 @@ function buildOptions(chart: ChartDefinition, palette: Palette): ChartOptions<'b
           color,
           precision: 0,
           maxTicksLimit: 6,
-          format: goal
-            ? { style: 'unit', unit: 'percent' }
-            : { notation: 'compact', maximumSignificantDigits: 3 },
+          format: goal ? { style: 'unit', unit: 'percent' } : COMPACT_NUMBER_FORMAT,
         },
       },
     },

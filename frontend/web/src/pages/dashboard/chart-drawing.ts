@@ -1,8 +1,9 @@
 import type { Palette } from '@siltline/theme';
 import type { Plugin } from 'chart.js';
-import type { ChartDefinition, ChartSeries } from './chart-definition';
+import type { ChartBar, ChartDefinition, ChartSeries } from './chart-definition';
 
 export const CHART_FONT_FAMILY = 'ui-sans-serif, system-ui, sans-serif';
+export const COMPACT_NUMBER_FORMAT = { notation: 'compact', maximumSignificantDigits: 3 } as const;
 
 const HATCH_SIZE = 8;
 const LABEL_GAP = 6;
@@ -28,7 +29,14 @@ export function getSeriesFill(
   return fill === 'solid' ? colors.border : colors.fill;
 }
 
-/** Writes each bar's `totalText` past its end, unless it would reach into the next column. */
+/** A total wider than `maxWidth` is rounded, as in "265M". */
+function fitTotalText(context: CanvasRenderingContext2D, bar: ChartBar, maxWidth: number): string {
+  if (context.measureText(bar.totalText).width <= maxWidth) return bar.totalText;
+  const total = bar.values.reduce((sum, value) => sum + value, 0);
+  return total.toLocaleString('en-US', COMPACT_NUMBER_FORMAT);
+}
+
+/** Writes each bar's `totalText` past its end. */
 export function createTotalLabelsPlugin(
   { bars, series, isHorizontal }: ChartDefinition,
   palette: Palette,
@@ -47,8 +55,7 @@ export function createTotalLabelsPlugin(
       context.textBaseline = isHorizontal ? 'middle' : 'alphabetic';
       const maxTextWidth = isHorizontal ? Infinity : chart.chartArea.width / bars.length;
       for (const [index, end] of chart.getDatasetMeta(series.length - 1).data.entries()) {
-        const text = bars[index]?.totalText ?? '';
-        if (context.measureText(text).width > maxTextWidth) continue;
+        const text = fitTotalText(context, bars[index]!, maxTextWidth);
         const [x, y] = isHorizontal ? [end.x + LABEL_GAP, end.y] : [end.x, end.y - LABEL_GAP];
         // The outline hides a grid line behind the text.
         context.strokeText(text, x, y);
