@@ -3,12 +3,14 @@ import type { CalendarDate } from '@siltline/domain/dates';
 import { canWrite } from '@siltline/domain/resources';
 import type { Operation } from '@siltline/domain/resources';
 import type { ResourceName, Settings, User } from '@siltline/domain/schemas';
+import { useQuery } from '@tanstack/react-query';
 import { createContext, useMemo } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { useAllRecords, useRecord } from '../components/data/queries';
+import { createAllRecordsQuery, useRecord } from '../components/data/queries';
 import { useInvalidateQueries } from '../components/data/use-record-mutations';
 import { ErrorState, LoadingState } from '../components/ui/States';
 import { useRequiredContext } from '../components/ui/use-required-context';
+import { useApiClient } from './authentication';
 
 interface Session {
   user: User;
@@ -43,7 +45,11 @@ export function SessionProvider({
 }): ReactElement {
   const invalidateQueries = useInvalidateQueries();
   const userQuery = useRecord('users', userId);
-  const settingsQuery = useAllRecords('settings');
+  // Settings that are already cached come from `prefetchSession`, and are current.
+  const settingsQuery = useQuery({
+    ...createAllRecordsQuery(useApiClient(), 'settings'),
+    refetchOnMount: false,
+  });
   const user = userQuery.data;
   const settings = settingsQuery.data?.[0];
   const session = useMemo(() => user && settings && { user, settings }, [user, settings]);
