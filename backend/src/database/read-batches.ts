@@ -3,6 +3,9 @@ import { sql } from './sql';
 import type { Sql } from './sql';
 import type { SqlClient } from './sql-client';
 
+/** Larger batches outlive V8's young generation, which makes them costly to collect. */
+export const DEFAULT_BATCH_SIZE = 200;
+
 /** Each batch stays a PostgreSQL array literal, which takes less memory than its parsed ids. */
 async function listIdBatches(client: SqlClient, idQuery: Sql, size: number): Promise<string[]> {
   const rows = await client.queryRawRows<{ ids: string }>(

@@ -1,11 +1,12 @@
 import type { AnyRecord, ResourceName } from '@siltline/domain/schemas';
-import { readBatches } from './read-batches';
+import { DEFAULT_BATCH_SIZE, readBatches } from './read-batches';
 import type { RecordStore } from './record-store';
 import { buildSelectList, getTableName } from './record-tables';
 import { sql } from './sql';
 import type { Sql } from './sql';
 
-const DEFAULT_PAGE_SIZE = 500;
+/** For a selection of a few fields, whose rows are small. */
+const FIELD_PAGE_SIZE = 2000;
 
 /** `selectList` and `condition` refer to `table` as `record`. */
 export interface RowSelection {
@@ -25,7 +26,7 @@ export interface RecordSelection {
 /** Reads the organization's rows in the order of their ids. `condition` is evaluated once. */
 export function readPages<Row extends object>(
   store: RecordStore,
-  { table, selectList, condition = sql`TRUE`, pageSize = DEFAULT_PAGE_SIZE }: RowSelection,
+  { table, selectList, condition = sql`TRUE`, pageSize = DEFAULT_BATCH_SIZE }: RowSelection,
 ): AsyncGenerator<Row[]> {
   const idQuery = sql`SELECT record.id FROM ${table} record
     WHERE record.organization_id = ${store.organizationId}::uuid AND (${condition})
@@ -48,5 +49,6 @@ export function readRecordPages(
     table: getTableName(resource),
     selectList: buildSelectList(columns),
     condition: sql`record.deleted_at IS NULL AND (${condition})`,
+    pageSize: fields && FIELD_PAGE_SIZE,
   });
 }

@@ -133,8 +133,8 @@ export class ImportsController {
   ): Promise<StreamableFile> {
     const options = { ...parseOptions(importOptionsSchema, optionsJson), dryRun: true };
     const plan = await this.imports.createPlan(actor, file, options);
-    const csv = formatRejectedRows(plan, await this.imports.runImport(actor, plan));
-    return new StreamableFile(Buffer.from(csv), {
+    const csv = await formatRejectedRows(plan, await this.imports.runImport(actor, plan));
+    return new StreamableFile(csv, {
       type: CSV_CONTENT_TYPE,
       disposition: 'attachment; filename="rejected-rows.csv"',
     });

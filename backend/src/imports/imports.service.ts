@@ -43,7 +43,7 @@ function evaluateRows(
   // PostgreSQL adds ascending ids to its indexes faster than random ones.
   const environment = { user, now, timeZone: settings.timeZone, generateId: generateOrderedId };
   return evaluateImport(plan, createInputRepository(inputs), environment, (completedCount) => {
-    onProgress?.({ phase: 'checking', completedCount, totalCount: plan.table.rows.length });
+    onProgress?.({ phase: 'checking', completedCount, totalCount: plan.table.rowNumbers.length });
     // Lets other requests run between batches of rows.
     return setImmediate();
   });

@@ -4,7 +4,7 @@ import { parseInput } from '@siltline/domain/errors';
 import type { RecordOf, ResourceName, ViewOf } from '@siltline/domain/schemas';
 import type { Actor } from '../auth/actor';
 import { Database } from '../database/database';
-import { readBatches } from '../database/read-batches';
+import { DEFAULT_BATCH_SIZE, readBatches } from '../database/read-batches';
 import { buildSelectList, getTableName } from '../database/record-tables';
 import type { RecordColumn } from '../database/record-tables';
 import { sql } from '../database/sql';
@@ -14,9 +14,6 @@ import { buildCountQuery, buildIdQuery, listQuerySchema } from './list-query';
 import type { ParsedListQuery } from './list-query';
 import { createViews } from './views';
 import type { ReadContext } from './views';
-
-// Larger batches outlive V8's young generation, which makes them costly to collect.
-const STREAM_BATCH_SIZE = 200;
 
 /** Reads the records in the order of `idArray`, a `uuid[]` expression. */
 function selectRecords<Name extends ResourceName>(
@@ -82,8 +79,12 @@ export class RecordListService {
     const query = parseInput(listQuerySchema, rawQuery);
     const store = this.database.getRecordStore(organizationId);
     const context = { store, resource, today };
-    return readBatches(store.client, buildIdQuery(context, query), STREAM_BATCH_SIZE, async (ids) =>
-      createViews(context, await selectRecords(context, sql`${ids}::uuid[]`, columns)),
+    return readBatches(
+      store.client,
+      buildIdQuery(context, query),
+      DEFAULT_BATCH_SIZE,
+      async (ids) =>
+        createViews(context, await selectRecords(context, sql`${ids}::uuid[]`, columns)),
     );
   }
 }

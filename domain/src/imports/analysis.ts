@@ -4,9 +4,9 @@ import type { Cell } from './cells/text';
 import { getImportDefinition } from './definitions';
 import type { ImportField } from './definitions';
 import type { ImportResource, SourceOptions } from './options';
-import { readCells, scanRows } from './source-row';
+import { scanRows } from './source-row';
 import type { SourceRow, YieldControl } from './source-row';
-import { HEADER_SEARCH_ROW_COUNT, findTable } from './table';
+import { findTable, listLeadingRows } from './table';
 import type { Sheet } from './table';
 
 const MAX_DISTINCT_VALUE_COUNT = 200;
@@ -77,7 +77,7 @@ function addDistinctValue(valuesByKey: Map<string, string>, cell: Cell): void {
 
 async function summarizeColumns(
   headers: string[],
-  rows: SourceRow[],
+  rows: Iterable<SourceRow>,
   yieldControl?: YieldControl,
 ): Promise<ColumnSummary[]> {
   const columns = headers.map((header, index) => ({
@@ -85,7 +85,7 @@ async function summarizeColumns(
     index,
     valuesByKey: new Map<string, string>(),
   }));
-  await scanRows(rows, yieldControl, (cells) => {
+  await scanRows(rows, yieldControl, ({ cells }) => {
     for (const { index, valuesByKey } of columns) addDistinctValue(valuesByKey, cells[index] ?? '');
   });
   return columns.map(({ header, valuesByKey }) => ({
@@ -96,9 +96,7 @@ async function summarizeColumns(
 }
 
 function listFilledCells(row: SourceRow): string[] {
-  return readCells(row)
-    .filter((cell) => !isBlank(cell))
-    .map(cleanText);
+  return row.cells.filter((cell) => !isBlank(cell)).map(cleanText);
 }
 
 export async function analyzeSheets(
@@ -107,7 +105,7 @@ export async function analyzeSheets(
   yieldControl?: YieldControl,
 ): Promise<FileAnalysis> {
   // A header has recognized names, and more words than a title or a row of numbers and dates.
-  const { sheet, headers, headerRowNumber, rows } = findTable(
+  const { sheet, headers, headerRowNumber, rowNumbers, readRows } = findTable(
     sheets,
     options,
     (candidates, row) => {
@@ -120,15 +118,15 @@ export async function analyzeSheets(
     },
   );
   return {
-    sheetNames: sheets.filter((other) => other.rows.length > 0).map(({ name }) => name),
+    sheetNames: sheets.filter((other) => other.rowNumbers.length > 0).map(({ name }) => name),
     sheetName: sheet.name,
     headerRowNumber,
-    leadingRows: sheet.rows.slice(0, sheet.isLayer ? 0 : HEADER_SEARCH_ROW_COUNT).map((row) => ({
+    leadingRows: (sheet.isLayer ? [] : listLeadingRows(sheet)).map((row) => ({
       rowNumber: row.rowNumber,
       text: listFilledCells(row).join(', ').slice(0, MAX_SAMPLE_LENGTH),
     })),
-    rowCount: rows.length,
-    columns: await summarizeColumns(headers, rows, yieldControl),
+    rowCount: rowNumbers.length,
+    columns: await summarizeColumns(headers, readRows(), yieldControl),
     suggestedMappings: suggestColumnMappings(options.resource, headers),
   };
 }

@@ -67,7 +67,7 @@ function inferPercentScale(listCells: ListCells, stated: Conventions): Conventio
 
 /** A `stated` convention takes precedence. One that no cell depends on is left `undefined`. */
 export async function inferConventions(
-  rows: SourceRow[],
+  rows: Iterable<SourceRow>,
   columns: Column[],
   stated: Conventions,
   yieldControl?: YieldControl,
@@ -75,7 +75,7 @@ export async function inferConventions(
   const samples = columns
     .filter((column) => hasKind(column, INFERRED_KINDS))
     .map((column) => ({ column, distinctCells: new Set<Cell>() }));
-  await scanRows(rows, yieldControl, (cells) => {
+  await scanRows(rows, yieldControl, ({ cells }) => {
     for (const { column, distinctCells } of samples) distinctCells.add(getCell(cells, column));
   });
   const listCells: ListCells = (...kinds) =>

@@ -60,7 +60,7 @@ async function importRows(
   const links: PendingLink[] = [];
   const recordIdsByFileId = new Map<string, string>();
 
-  for (const sourceRow of plan.table.rows) {
+  for (const sourceRow of plan.table.readRows()) {
     await onStep();
     const row = plan.parseRow(sourceRow);
     const { rowNumber, values } = row;
@@ -107,7 +107,7 @@ export async function evaluateImport(
   async function onStep(): Promise<void> {
     stepCount += 1;
     if (stepCount % STEPS_PER_PROGRESS_REPORT === 0)
-      await onProgress?.(Math.min(stepCount, plan.table.rows.length));
+      await onProgress?.(Math.min(stepCount, plan.table.rowNumbers.length));
   }
 
   const { acceptedRows, rowErrors, rowWarnings, links, recordIdsByFileId, createdValues } =
@@ -130,7 +130,7 @@ export async function evaluateImport(
     createdCount,
     updatedCount: rowWrites.length - createdCount,
     unchangedCount: acceptedRows.length - rowWrites.length,
-    rejectedCount: plan.table.rows.length - acceptedRows.length,
+    rejectedCount: plan.table.rowNumbers.length - acceptedRows.length,
     rowErrors,
     rowWarnings: rowWarnings
       .concat(linkWarnings)

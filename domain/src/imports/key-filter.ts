@@ -36,7 +36,7 @@ export async function createKeyFilter(
   const names = keyFields.concat(linkField?.name ?? []);
   for (const name of names) addKeys(String(defaultValues[name] ?? ''));
   const keyColumns = columns.filter(({ field }) => names.includes(field.name));
-  await scanRows(table.rows, yieldControl, (cells) => {
+  await scanRows(table.readRows(), yieldControl, ({ cells }) => {
     for (const column of keyColumns) addKeys(cleanText(getCell(cells, column)));
   });
   keys.delete('');

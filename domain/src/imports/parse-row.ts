@@ -9,7 +9,6 @@ import type { Cell, CellResult } from './cells/text';
 import { getCell } from './columns';
 import type { Column } from './columns';
 import { getRecordField } from './definitions';
-import { readCells } from './source-row';
 import type { SourceRow } from './source-row';
 import type { Table } from './table';
 
@@ -35,16 +34,15 @@ export function addCellProblems(
 }
 
 function findStructureError(
-  row: SourceRow,
-  cells: Cell[],
-  { headers, rows, sheet }: Table,
+  { rowNumber, cells, error }: SourceRow,
+  { headers, rowNumbers, sheet }: Table,
 ): string | undefined {
-  if (row.error || sheet.isLayer) return row.error;
+  if (error || sheet.isLayer) return error;
   if (!cells.slice(headers.length).every(isBlank)) {
     return `This row has ${cells.length} cells, but the header has ${headers.length}. Put quotation marks around a value that contains the separator.`;
   }
   const isTotalsRow =
-    row === rows.at(-1) &&
+    rowNumber === rowNumbers.at(-1) &&
     TOTALS_LABEL_PATTERN.test(toKeyword(cells.find((cell) => !isBlank(cell)) ?? ''));
   return isTotalsRow ? 'This row holds totals, not a record.' : undefined;
 }
@@ -86,13 +84,12 @@ export function createRowParser(
 
   return (sourceRow) => {
     const row: ParsedRow = { rowNumber: sourceRow.rowNumber, values: {}, errors: {}, warnings: {} };
-    const cells = readCells(sourceRow);
-    const structureError = findStructureError(sourceRow, cells, table);
+    const structureError = findStructureError(sourceRow, table);
     if (structureError) return { ...row, errors: { row: structureError } };
 
     const coordinates: FieldValues = {};
     for (const column of columns) {
-      const result = parseCachedCell(getCell(cells, column), column);
+      const result = parseCachedCell(getCell(sourceRow.cells, column), column);
       const field = getRecordField(column.field);
       const values = column.field.kind === 'coordinate' ? coordinates : row.values;
       values[field] = result.value;

@@ -49,7 +49,7 @@ export async function planImport(
   );
   const columns = bindColumns(table, options);
   const areaUnit = getAreaUnit(columns, options);
-  const conventions = await inferConventions(table.rows, columns, options, yieldControl);
+  const conventions = await inferConventions(table.readRows(), columns, options, yieldControl);
   const defaultEntries = Object.entries(options.defaultValues)
     .map(([name, value]) => [
       getRecordField(getImportField(resource, name, 'defaultValues')),

@@ -5,23 +5,21 @@ import { cleanText, quoteCell, toKeyword, toMatchKey } from './cells/text';
 import type { Cell } from './cells/text';
 import { MAX_IMPORT_ROW_COUNT } from './options';
 import type { SourceOptions } from './options';
-import { readCells } from './source-row';
-import type { SourceRow } from './source-row';
+import { sliceRows } from './source-row';
+import type { RowSource, SourceRow } from './source-row';
 
 /** A worksheet, a CSV file or a GeoJSON layer, without its empty rows. */
-export interface Sheet {
+export interface Sheet extends RowSource {
   name: string;
-  rows: SourceRow[];
   /** In a GeoJSON layer, the header is row 0 and the last column holds the geometry. */
   isLayer?: boolean;
 }
 
-export interface Table {
+export interface Table extends RowSource {
   sheet: Sheet;
   headerRowNumber: number;
   /** Distinct and never empty. */
   headers: string[];
-  rows: SourceRow[];
 }
 
 /** The number of leading rows that are searched for the header. */
@@ -81,13 +79,14 @@ function selectSheets(sheets: Sheet[], sheetName: string | undefined): Sheet[] {
   });
 }
 
-function listHeaderCandidates(
-  { rows, isLayer }: Sheet,
-  headerRowNumber: number | undefined,
-): SourceRow[] {
-  if (isLayer) return rows.slice(0, 1);
-  if (headerRowNumber === undefined) return rows.slice(0, HEADER_SEARCH_ROW_COUNT);
-  return rows.filter((row) => row.rowNumber === headerRowNumber);
+export function listLeadingRows(sheet: Sheet): SourceRow[] {
+  return [...sliceRows(sheet, 0, sheet.isLayer ? 1 : HEADER_SEARCH_ROW_COUNT).readRows()];
+}
+
+function listHeaderCandidates(sheet: Sheet, headerRowNumber: number | undefined): SourceRow[] {
+  if (sheet.isLayer || headerRowNumber === undefined) return listLeadingRows(sheet);
+  const index = sheet.rowNumbers.indexOf(headerRowNumber);
+  return index < 0 ? [] : [...sliceRows(sheet, index, index + 1).readRows()];
 }
 
 /** Returns the table under the first of the rows that `scoreHeaders` rates highest. */
@@ -98,7 +97,7 @@ export function findTable(
 ): Table {
   const candidates = selectSheets(sheets, options.sheetName).flatMap((sheet) =>
     listHeaderCandidates(sheet, options.headerRowNumber).map((row) => {
-      const headers = createHeaders(readCells(row));
+      const headers = createHeaders(row.cells);
       return { sheet, headers, headerRowNumber: row.rowNumber, score: scoreHeaders(headers, row) };
     }),
   );
@@ -111,7 +110,7 @@ export function findTable(
   if (!best) throw createFileError('This file is empty.');
 
   const { sheet, headers, headerRowNumber } = best;
-  const rows = sheet.rows.filter((row) => row.rowNumber > headerRowNumber);
-  if (rows.length > MAX_IMPORT_ROW_COUNT) throw createRowLimitError();
-  return { sheet, headers, headerRowNumber, rows };
+  const dataRows = sliceRows(sheet, sheet.rowNumbers.indexOf(headerRowNumber) + 1);
+  if (dataRows.rowNumbers.length > MAX_IMPORT_ROW_COUNT) throw createRowLimitError();
+  return { sheet, headers, headerRowNumber, ...dataRows };
 }

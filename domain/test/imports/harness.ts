@@ -1,16 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import {
-  createSourceRow,
-  evaluateImport,
-  importOptionsSchema,
-  planImport,
-} from '../../src/imports';
+import { evaluateImport, importOptionsSchema, planImport } from '../../src/imports';
 import { NOW, TODAY, createTestOrganization } from '../organization';
 
 const TIME_ZONE = 'America/Los_Angeles';
 
 export function createSheet(rows, name = 'Sheet1') {
-  return { name, rows: rows.map((cells, index) => createSourceRow(index + 1, cells)) };
+  const sourceRows = rows.map((cells, index) => ({ rowNumber: index + 1, cells }));
+  return {
+    name,
+    rowNumbers: sourceRows.map(({ rowNumber }) => rowNumber),
+    readRows: () => sourceRows,
+  };
 }
 
 /** An organization with the project SW-1, the type Bioretention and the land use Residential. */

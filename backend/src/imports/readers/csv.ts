@@ -6,14 +6,13 @@ import {
   checkCellCount,
   createFileError,
   createRowLimitError,
-  createSourceRow,
+  scanRows,
 } from '@siltline/domain/imports';
 import type { Sheet, SourceOptions, SourceRow } from '@siltline/domain/imports';
 import { isBlank } from '@siltline/domain/schemas';
-import { formatCount } from '@siltline/domain/text';
 import Papa from 'papaparse';
 import { countBytes } from '../../http/count-bytes';
-import { parseCsvChunks } from './csv-chunks';
+import { parseCsvRows } from './csv-rows';
 import { decodeText } from './decode-text';
 
 /** Bounds the empty rows, which a spreadsheet may write down to its last one. */
@@ -24,34 +23,25 @@ const TITLE_PATTERN = /^(?:(?:[^,;\t|\n]|, ){0,500}\n){1,50}/;
 /** Finds the signature of a renamed workbook or image. */
 const CONTROL_CHARACTER_PATTERN = /(?!\s)\p{Cc}/u;
 
-function describeQuoteError(cells: string[]): string {
-  const lineCount = cells.join().trim().split('\n').length - 1;
-  const effect = lineCount > 0 ? `, so it takes in the next ${formatCount(lineCount, 'line')}` : '';
-  return `This row has a quotation mark without its pair${effect}. Correct it in the original file.`;
-}
-
 function decodeLines(bytes: Buffer): string {
   return decodeText(bytes).replace(/\r\n?/g, '\n');
 }
 
-async function parseSheets(text: string, delimiter: string): Promise<Sheet[]> {
-  const rows: SourceRow[] = [];
-  let rowNumber = 0;
-  for (const chunk of parseCsvChunks(text, delimiter)) {
-    for (const { data: cells, errors } of chunk) {
-      rowNumber += 1;
-      const error = errors.length > 0 ? describeQuoteError(cells) : undefined;
-      if (error || !cells.every(isBlank)) rows.push(createSourceRow(rowNumber, cells, error));
+async function createSheets(text: string, delimiter: string): Promise<Sheet[]> {
+  function* readRows(): Generator<SourceRow> {
+    for (const row of parseCsvRows(text, delimiter)) {
+      if (row.rowNumber > MAX_SPREADSHEET_ROW_COUNT + 1) throw createRowLimitError();
+      if (row.error || !row.cells.every(isBlank)) yield row;
     }
-    if (
-      rows.length > MAX_IMPORT_ROW_COUNT + HEADER_SEARCH_ROW_COUNT ||
-      rowNumber > MAX_SPREADSHEET_ROW_COUNT + 1
-    ) {
-      throw createRowLimitError();
-    }
-    await setImmediate();
   }
-  return [{ name: 'CSV', rows }];
+
+  const rowNumbers: number[] = [];
+  await scanRows(readRows(), setImmediate, ({ rowNumber }) => {
+    if (rowNumbers.length > MAX_IMPORT_ROW_COUNT + HEADER_SEARCH_ROW_COUNT)
+      throw createRowLimitError();
+    rowNumbers.push(rowNumber);
+  });
+  return [{ name: 'CSV', rowNumbers, readRows }];
 }
 
 export async function readCsv(filePath: string, options: SourceOptions): Promise<Sheet[]> {
@@ -70,5 +60,5 @@ export async function readCsv(filePath: string, options: SourceOptions): Promise
   }).meta;
   if (countBytes(bytes, '\n') > MAX_SPREADSHEET_ROW_COUNT) throw createRowLimitError();
   checkCellCount(countBytes(bytes, delimiter));
-  return parseSheets(decodeLines(bytes), delimiter);
+  return createSheets(decodeLines(bytes), delimiter);
 }

@@ -6,13 +6,14 @@ import {
   checkColumnCount,
   createFileError,
   createRowLimitError,
-  createSourceRow,
 } from '@siltline/domain/imports';
 import type { Cell, Sheet } from '@siltline/domain/imports';
 import { formatCount } from '@siltline/domain/text';
 import { z } from 'zod';
 import { countBytes } from '../../http/count-bytes';
 import { decodeText } from './decode-text';
+import { createRowSource } from './serialized-rows';
+import type { SerializedRow } from './serialized-rows';
 
 /** JSON objects and arrays. 50 MB of vertices with six decimals are about 2,200,000 arrays. */
 const MAX_CONTAINER_COUNT = 2_500_000;
@@ -82,12 +83,18 @@ export async function readGeoJson(filePath: string): Promise<Sheet[]> {
   const names = [...new Set(features.flatMap((feature) => Object.keys(feature?.properties ?? {})))];
   checkColumnCount(names.length);
   checkCellCount(names.length * features.length);
-  const rows = [createSourceRow(0, [...names, 'geometry'])];
+  const rows: SerializedRow[] = [
+    { rowNumber: 0, cellsJson: JSON.stringify([...names, 'geometry']) },
+  ];
   for (const feature of features) {
     if (rows.length % FEATURES_PER_YIELD === 0) await setImmediate();
     const values = [...names.map((name) => feature?.properties?.[name]), feature?.geometry];
     const error = feature ? undefined : 'This is not a GeoJSON feature.';
-    rows.push(createSourceRow(rows.length, values.map(convertValue), error));
+    rows.push({
+      rowNumber: rows.length,
+      cellsJson: JSON.stringify(values.map(convertValue)),
+      error,
+    });
   }
-  return [{ name: 'GeoJSON', isLayer: true, rows }];
+  return [{ name: 'GeoJSON', isLayer: true, ...createRowSource(rows) }];
 }

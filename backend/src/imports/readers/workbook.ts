@@ -12,6 +12,8 @@ import {
 } from '@siltline/domain/imports';
 import type { Sheet } from '@siltline/domain/imports';
 import { BACKEND_DIRECTORY } from '../../paths';
+import { createRowSource } from './serialized-rows';
+import type { SerializedRow } from './serialized-rows';
 
 const MAX_UNCOMPRESSED_MEGABYTES = 150;
 const MAX_WORKER_HEAP_MEGABYTES = 400;
@@ -47,5 +49,8 @@ export async function readWorkbook(filePath: string): Promise<Sheet[]> {
   if (exceededLimit === 'rows') throw createRowLimitError();
   if (exceededLimit === 'cells') throw createCellLimitError();
   if (exceededLimit === 'size') throw createTooLargeError();
-  return sheets;
+  return (sheets as { name: string; rows: SerializedRow[] }[]).map(({ name, rows }) => ({
+    name,
+    ...createRowSource(rows),
+  }));
 }

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
-import { parseCsvChunks } from '../../src/imports/readers/csv-chunks';
+import { parseCsvRows } from '../../src/imports/readers/csv-rows';
 
-const parseCells = (text) => [...parseCsvChunks(text, ',')].flat().map(({ data }) => data);
+const parseCells = (text) => Array.from(parseCsvRows(text, ','), ({ cells }) => cells);
 
-describe('parseCsvChunks', () => {
+describe('parseCsvRows', () => {
   it('gives the cells of the whole text, wherever a chunk ends', () => {
     const ending = fc.string({
       unit: fc.constantFrom('a', ',', '"', '\n', ' '),
