@@ -39,8 +39,10 @@ export function createShardedTable(): ShardedTable {
   const shards: Shard[] = [];
   const shardsByRecordId = new Map<string, Shard>();
   const tombstonesById = new Map<string, AnyRecord>();
-  /** Holds new records until they are saved, because only serializing one gives its length. */
+  /** Holds new records until they are saved. */
   const stagingShard = createShard();
+  /** In the shard that was saved last. */
+  let averageRecordLength: number | undefined;
 
   function getShard(shardIndex: number): Shard {
     while (shards.length <= shardIndex) shards.push(createShard());
@@ -62,19 +64,22 @@ export function createShardedTable(): ShardedTable {
     tombstonesById.delete(id);
   }
 
-  /** Fills `shard` from `stagingShard`, and returns it as JSON. */
-  function fillAndSerializeShard(shard: Shard): string {
-    const texts = [...shard.recordsById.values()].map((record) => JSON.stringify(record));
-    shard.jsonLength = texts.reduce((total, text) => total + text.length, 0);
+  /** Lengths are estimated, because measuring each record costs as much as serializing the shard. */
+  function fillShard(shard: Shard): void {
     for (const record of stagingShard.recordsById.values()) {
-      if (shard.jsonLength >= TARGET_SHARD_LENGTH) break;
+      if (shard.jsonLength >= TARGET_SHARD_LENGTH) return;
       stagingShard.recordsById.delete(record.id);
       addToShard(shard, record);
-      const text = JSON.stringify(record);
-      texts.push(text);
-      shard.jsonLength += text.length;
+      shard.jsonLength += averageRecordLength ?? JSON.stringify(record).length;
     }
-    return `{"jsonLength":${shard.jsonLength},"records":[${texts.join(',')}]}`;
+  }
+
+  function serializeShard(shard: Shard): string {
+    const records = [...shard.recordsById.values()];
+    const recordsJson = JSON.stringify(records);
+    shard.jsonLength = recordsJson.length;
+    if (records.length > 0) averageRecordLength = recordsJson.length / records.length;
+    return `{"jsonLength":${recordsJson.length},"records":${recordsJson}}`;
   }
 
   return {
@@ -112,9 +117,10 @@ export function createShardedTable(): ShardedTable {
         const shard = getShard(shardIndex);
         const receivesRecords = hasStagedRecords() && shard.jsonLength < TARGET_SHARD_LENGTH / 2;
         if (!shard.isDirty && !receivesRecords) continue;
+        if (receivesRecords) fillShard(shard);
         shard.isDirty = false;
         // A shard is serialized while the one before it is being written.
-        const text = fillAndSerializeShard(shard);
+        const text = serializeShard(shard);
         await previousWrite;
         previousWrite = saveShard(shardIndex, text);
       }
