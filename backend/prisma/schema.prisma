@@ -22,6 +22,7 @@ model Organization {
   appliedMutations AppliedMutation[]
   recordHistory    RecordHistory[]
   reportSnapshots  ReportSnapshot[]
+  snapshotBatches  ReportSnapshotBatch[]
   settings         Settings[]
   users            User[]
   bmpTypes         BmpType[]
@@ -138,15 +139,38 @@ model ReportSnapshot {
   name           String
   reportType     String   @map("report_type")
   query          Json
+  /// The report without its rows.
   result         Json
+  /// The load inputs without their BMPs.
   inputs         Json?
+  /// The summary that this report was filed with, because it lists the records behind its counts.
+  parentId       String?  @map("parent_id") @db.Uuid
   createdBy      String   @map("created_by") @db.Uuid
   createdAt      DateTime @default(now()) @map("created_at") @db.Timestamptz(3)
 
-  tenant Organization @relation(fields: [organizationId], references: [id])
+  tenant  Organization          @relation(fields: [organizationId], references: [id])
+  parent  ReportSnapshot?       @relation("sources", fields: [parentId], references: [id], onDelete: Restrict)
+  sources ReportSnapshot[]      @relation("sources")
+  batches ReportSnapshotBatch[]
 
   @@index([organizationId, createdAt])
   @@map("report_snapshots")
+}
+
+/// A part of a snapshot's rows or BMPs, which can be too many for one value. Ordered by `id`.
+model ReportSnapshotBatch {
+  id             Int    @id @default(autoincrement())
+  organizationId String @map("organization_id") @db.Uuid
+  snapshotId     String @map("snapshot_id") @db.Uuid
+  /// `rows` or `bmps`.
+  kind           String
+  items          Json
+
+  tenant   Organization   @relation(fields: [organizationId], references: [id])
+  snapshot ReportSnapshot @relation(fields: [snapshotId], references: [id])
+
+  @@index([snapshotId])
+  @@map("report_snapshot_batches")
 }
 
 /// Password attempts since the last success. `keyHash` covers the client address and the email.

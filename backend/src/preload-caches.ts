@@ -6,6 +6,7 @@ import { Database } from './database/database';
 import { MapService } from './map/map.service';
 import { requireRecord } from './records/require-record';
 import { DashboardService } from './reports/dashboard.service';
+import { ReportsService } from './reports/reports.service';
 
 /** Fewer BMPs load within a request, without a noticeable delay. */
 export const MIN_PRELOAD_BMP_COUNT = 2000;
@@ -24,6 +25,7 @@ async function preloadOrganization(
     app.get(DashboardService).getDashboard(context),
   ]);
   await map.selectFeatures(context, { bbox: bounds, zoom: 0, layers: [...MAP_LAYERS] });
+  await app.get(ReportsService).getReport(context, 'load-changes', {});
 }
 
 /**

@@ -1,28 +1,79 @@
-import { REPORTS, getReportView, parseReportContext } from '@siltline/domain/reports';
-import type { ReportSnapshot, SnapshotRequest } from '@siltline/domain/reports';
+import { randomUUID } from 'node:crypto';
+import {
+  REPORTS,
+  getReportView,
+  listSourceViews,
+  parseReportContext,
+} from '@siltline/domain/reports';
+import type {
+  BmpInventory,
+  ReportSnapshot,
+  ReportType,
+  SnapshotRequest,
+} from '@siltline/domain/reports';
 import type { Actor } from '../auth/actor';
 import type { Database } from '../database/database';
 import { BmpInventoryCache } from './inventory-cache';
-import { getSnapshot, insertSnapshot } from './queries/snapshots';
+import type { ReportScope } from './queries/scope';
+import { getSnapshot, insertSnapshot, isSnapshotIdTaken } from './queries/snapshots';
+import type { SnapshotIdentity } from './queries/snapshots';
 import { runReportTransaction } from './report-transaction';
-import { encodeJson, runReport } from './run-report';
+import { runReport } from './run-report';
+import type { BatchedReport } from './run-report';
+
+/** Includes the rows behind every figure, also those that the report does not list by default. */
+function runWithAllRows(reportType: ReportType, scope: ReportScope): Promise<BatchedReport> {
+  const view = getReportView(reportType, scope.parameters.groupBy);
+  return runReport(reportType, scope, {}, { ...view, where: {} });
+}
+
+async function saveSources(
+  parentType: ReportType,
+  parent: SnapshotIdentity,
+  scope: ReportScope,
+): Promise<void> {
+  for (const { reportType, view } of listSourceViews(parentType)) {
+    const identity = { ...parent, id: randomUUID(), parentId: parent.id };
+    const parameters = { ...scope.parameters, groupBy: view.groupBy };
+    // One connection reads the next batch while the other saves this one.
+    await scope.readInParallel(async (store) => {
+      const report = await runWithAllRows(reportType, { ...scope, store, parameters });
+      await insertSnapshot(scope.store, identity, report, null);
+    });
+  }
+}
+
+/** Returns the inventory that it saved with the report. */
+async function saveReport(
+  reportType: ReportType,
+  identity: SnapshotIdentity,
+  scope: ReportScope,
+): Promise<BmpInventory | null> {
+  const report = await runWithAllRows(reportType, scope);
+  const inventory = REPORTS[reportType].usesLoads ? await scope.readInventory() : null;
+  await insertSnapshot(scope.store, identity, report, inventory);
+  await saveSources(reportType, identity, scope);
+  return inventory;
+}
 
 /** A snapshot is not a synced record, so saving it does not take the organization's write lock. */
-export function fileReport(
+export async function fileReport(
   database: Database,
   { organizationId, user, settings, today }: Actor,
   { id, name, reportType, parameters }: SnapshotRequest,
   inventoryCache = new BmpInventoryCache(),
 ): Promise<ReportSnapshot> {
   const context = parseReportContext(reportType, parameters, settings, today);
-  const viewOfAllRows = { ...getReportView(reportType, context.parameters.groupBy), where: {} };
-  return runReportTransaction(database, inventoryCache, organizationId, async (transaction) => {
-    const { store } = transaction;
-    const scope = { ...context, ...transaction };
-    const report = await runReport(reportType, scope, {}, viewOfAllRows);
-    const result = Buffer.concat(await encodeJson(report));
-    const inputs = REPORTS[reportType].usesLoads ? await scope.readInventory() : null;
-    await insertSnapshot(store, { id, name, userId: user.id }, { header: report, result, inputs });
-    return getSnapshot(store, id);
-  });
+  const identity = { id, name, parentId: null, userId: user.id };
+  const store = database.getRecordStore(organizationId);
+  if (await isSnapshotIdTaken(store, id)) return getSnapshot(store, id);
+
+  const inventory = await runReportTransaction(
+    database,
+    inventoryCache,
+    organizationId,
+    (transaction) => saveReport(reportType, identity, { ...context, ...transaction }),
+  );
+  if (inventory) inventoryCache.setFiledInventory(store, id, inventory);
+  return getSnapshot(store, id);
 }

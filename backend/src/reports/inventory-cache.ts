@@ -11,7 +11,7 @@ interface CacheEntry {
   /** Lets requests that arrive together share one refresh. */
   mutex: Mutex;
   version?: InventoryVersion & { epoch: string };
-  /** The filed inventory that was read last. */
+  /** The filed inventory that was read or saved last. */
   filed?: { snapshotId: string; inventory: BmpInventory | null };
 }
 
@@ -46,6 +46,11 @@ export class BmpInventoryCache {
       }
       return entry.filed.inventory;
     });
+  }
+
+  /** `snapshotId` must be committed. */
+  setFiledInventory(store: RecordStore, snapshotId: string, inventory: BmpInventory): void {
+    this.getEntry(store).filed = { snapshotId, inventory };
   }
 
   private getEntry({ organizationId }: RecordStore): CacheEntry {

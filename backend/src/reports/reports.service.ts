@@ -2,7 +2,8 @@ import { Injectable } from '@nestjs/common';
 import type { StreamableFile } from '@nestjs/common';
 import { getReportView, parseReportContext, parseRowSelection } from '@siltline/domain/reports';
 import type { ReportSnapshot, ReportType, SnapshotRequest } from '@siltline/domain/reports';
-import type { Actor } from '../auth/actor';
+import { Mutex } from 'async-mutex';
+import type { Actor, OrganizationContext } from '../auth/actor';
 import { Database } from '../database/database';
 import { fileReport } from './file-report';
 import { BmpInventoryCache } from './inventory-cache';
@@ -15,23 +16,33 @@ import { runReport } from './run-report';
 
 @Injectable()
 export class ReportsService {
+  /** A request that is repeated while the first still runs waits, and then finds its snapshot. */
+  private readonly filingMutex = new Mutex();
+
   constructor(
     private readonly database: Database,
     private readonly inventoryCache: BmpInventoryCache,
   ) {}
 
-  getReport(actor: Actor, reportType: ReportType, query: unknown): Promise<StreamableFile> {
-    const context = parseReportContext(reportType, query, actor.settings, actor.today);
+  getReport(
+    organization: OrganizationContext,
+    reportType: ReportType,
+    query: unknown,
+  ): Promise<StreamableFile> {
+    const { settings, today } = organization;
+    const context = parseReportContext(reportType, query, settings, today);
     const selection = parseRowSelection(reportType, context.parameters.groupBy, query);
     const format = parseFormat(reportType, query);
-    return this.runTransaction(actor, async (transaction) => {
+    return this.runTransaction(organization, async (transaction) => {
       const report = await runReport(reportType, { ...context, ...transaction }, selection);
-      return encodeReport(report, format, actor.settings);
+      return encodeReport(report, format, settings);
     });
   }
 
   fileReport(actor: Actor, request: SnapshotRequest): Promise<ReportSnapshot> {
-    return fileReport(this.database, actor, request, this.inventoryCache);
+    return this.filingMutex.runExclusive(() =>
+      fileReport(this.database, actor, request, this.inventoryCache),
+    );
   }
 
   listSnapshots(actor: Actor): Promise<ReportSnapshot[]> {
@@ -51,7 +62,7 @@ export class ReportsService {
   }
 
   private runTransaction<Result>(
-    { organizationId }: Actor,
+    { organizationId }: OrganizationContext,
     callback: (transaction: ReportTransaction) => Promise<Result>,
   ): Promise<Result> {
     return runReportTransaction(this.database, this.inventoryCache, organizationId, callback);

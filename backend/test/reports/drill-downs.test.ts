@@ -25,8 +25,9 @@ beforeAll(async () => {
   client = createClient(await signIn(getSharedServer(), { email, password }));
 }, 60_000);
 
-async function getReport({ reportType, query }) {
-  return (await client.get(`/reports/${reportType}`, query).expect(200)).body;
+async function getReport({ reportType, query, snapshotId }: any) {
+  const path = snapshotId ? `/report-snapshots/${snapshotId}` : `/reports/${reportType}`;
+  return (await client.get(path, query).expect(200)).body;
 }
 
 /** A workload row stands for several inspections. Any other row is one record. */
@@ -75,6 +76,17 @@ describe('in the sample town', () => {
     for (const row of report.rows.filter((row) => row.pollutant === 'sediment' && row[key])) {
       const { totals } = await getReport(getCellTarget(report, row, key));
       expect(roundLoadLb(toFixedPoint(totals[totalKey]))).toBe(row[key]);
+    }
+    expect.hasAssertions();
+  });
+
+  it('each count of the filed annual summary opens that many filed records', async () => {
+    const [{ id }] = (await client.get('/report-snapshots')).body.items;
+    const report = await getReport({ snapshotId: id });
+
+    for (const row of report.rows.filter((row) => row.value && !row.unit)) {
+      const { snapshot, rows } = await getReport(getCellTarget(report, row, 'value'));
+      expect([row.key, snapshot.parentId, rows.length]).toEqual([row.key, id, row.value]);
     }
     expect.hasAssertions();
   });

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { getCellTarget } from '@siltline/domain/reports';
 import { MARCH, YEAR, createAgency, pickCells } from './fixtures';
 
 describe('report snapshots', () => {
@@ -46,6 +47,59 @@ describe('report snapshots', () => {
     expect((await admin.get('/reports/load-changes', { snapshotId: snapshot.id })).status).toBe(
       404,
     );
+  });
+});
+
+describe('a filed annual summary', () => {
+  let agency;
+  let summary;
+
+  beforeAll(async () => {
+    agency = await createAgency();
+    await agency.createBmp('Garden');
+    await agency.submitInspection('2025-05-01');
+    const { id } = await agency.fileReport('annual-summary');
+    await agency.submitInspection('2025-06-01');
+    summary = (await agency.inspector.get(`/report-snapshots/${id}`)).body;
+  });
+
+  function getMeasureTarget(key) {
+    return getCellTarget(
+      summary,
+      summary.rows.find((row) => row.key === key),
+      'value',
+    );
+  }
+
+  it('opens a count as the records that it counted, without one submitted later', async () => {
+    const { snapshotId, query } = getMeasureTarget('siteInspections');
+
+    const { body } = await agency.inspector.get(`/report-snapshots/${snapshotId}`, query);
+
+    expect(pickCells(body, 'date')).toEqual(['2025-05-01']);
+  });
+
+  it('is listed without the reports that were filed with it', async () => {
+    expect((await agency.admin.get('/report-snapshots')).body.items).toEqual([summary.snapshot]);
+  });
+
+  it('is the baseline when its list of BMPs is compared with today', async () => {
+    const { snapshotId } = getMeasureTarget('bmpsInService');
+
+    const { parameters, totals } = await agency.getReport('load-changes', { snapshotId });
+
+    expect([parameters.snapshotId, totals.filedSedimentLb]).toEqual([summary.snapshot.id, 1360]);
+  });
+
+  it('is filed once when its request is repeated before the answer', async () => {
+    const { fileReport } = await createAgency();
+    const id = randomUUID();
+
+    const [first, second] = await Promise.all(
+      [1, 2].map(() => fileReport('annual-summary', {}, id)),
+    );
+
+    expect(second).toEqual(first);
   });
 });
 

@@ -66,10 +66,23 @@ export function getSubsetLabel(report: Report, subset: string | undefined): stri
   return getView(report).figures.find((figure) => figure.key === subset)?.label;
 }
 
+function findFiledTarget(
+  { snapshot }: Report,
+  { reportType, query }: ReportTarget,
+): ReportTarget | null {
+  const view = getReportView(reportType, query.groupBy);
+  const source = snapshot?.sources.find(
+    (item) => getReportView(item.reportType, item.groupBy) === view,
+  );
+  if (!source) return null;
+  return { reportType, query: query.subset ? { subset: query.subset } : {}, snapshotId: source.id };
+}
+
 /** The report behind one cell. A cell that is empty or zero has none. */
 export function getCellTarget(report: Report, row: ReportRow, key: string): ReportTarget | null {
   const target = row[key] ? getView(report).getDrillDown?.(row, key) : null;
-  return target ? inheritParameters(report, target) : null;
+  if (!target) return null;
+  return findFiledTarget(report, target) ?? inheritParameters(report, target);
 }
 
 /** A row opens its record, or else the report behind its first linked cell. */

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { OFFICE_STAFF } from '../resources';
 import { createRequiredTextSchema, idSchema } from '../schemas';
-import { REPORTS } from './catalog';
+import { REPORTS, getReportView } from './catalog';
+import type { ReportView } from './catalog';
 import { reportParametersSchema } from './query';
 import { REPORT_TYPES } from './types';
-import type { ReportSnapshot } from './types';
+import type { ReportSnapshot, ReportType } from './types';
 
 export const snapshotNameSchema = z.object({
   name: createRequiredTextSchema('Enter a name for the filed report.'),
@@ -24,7 +25,20 @@ export const FILING_ROLES = OFFICE_STAFF;
 export const FILING_NOTICE =
   'A filed report keeps all its rows and inputs as they are now. It cannot be changed or deleted.';
 
-export const FILED_NOTICE = "These figures never change. Links in the rows open today's records.";
+export const FILED_NOTICE = 'These figures never change. A linked record opens as it is today.';
+
+/** The views that are filed together with a report, each once. */
+export function listSourceViews(
+  reportType: ReportType,
+): { reportType: ReportType; view: ReportView }[] {
+  const typesByView = new Map(
+    REPORTS[reportType].sources?.map((source) => [
+      getReportView(source.reportType, source.query.groupBy),
+      source.reportType,
+    ]),
+  );
+  return Array.from(typesByView, ([view, sourceType]) => ({ reportType: sourceType, view }));
+}
 
 /** The snapshots that `load-changes` can compare with, as the options of a select. */
 export function listBaselineOptions(

@@ -142,6 +142,10 @@ export interface ReportSnapshot {
   parameters: ReportParameters;
   createdAt: Timestamp;
   createdByName: string;
+  /** The summary that this report was filed with. */
+  parentId: string | null;
+  /** The reports that were filed with this one, because they list the records behind its values. */
+  sources: { id: string; reportType: ReportType; groupBy: string }[];
 }
 
 export interface ReportContext {

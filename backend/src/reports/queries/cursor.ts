@@ -19,9 +19,10 @@ async function* readBatches<Row>(store: RecordStore, firstBatch: Row[]): AsyncGe
       batch = await nextBatch;
     }
   }
+  await store.client.executeStatement(sql`CLOSE report_cursor`);
 }
 
-/** Runs `query` as far as its first batch. A transaction can open one cursor. */
+/** Runs `query` as far as its first batch. A transaction reads one cursor at a time. */
 export async function openCursor<Row>(
   store: RecordStore,
   query: Sql,

@@ -11,6 +11,7 @@ import type { Sql } from '../../database/sql';
 import type { ReportTransaction } from '../report-transaction';
 import type { BatchedReport } from '../run-report';
 import { openCursor } from './cursor';
+import { buildItemQuery } from './snapshot-batches';
 import { buildSnapshotValue } from './snapshots';
 import { buildSortTerm } from './sql-table';
 
@@ -33,12 +34,12 @@ export async function readFiledPage(
   { subset, sort, limit, offset = 0 }: RowSelection,
 ): Promise<BatchedReport> {
   const result = buildSnapshotValue(store, snapshotId, 'result');
-  const rows = sql`jsonb_array_elements(${result} -> 'rows') WITH ORDINALITY AS filed (cells, ordinal)
+  const rows = sql`(${buildItemQuery(store, snapshotId, 'rows')}) AS filed (cells)
     WHERE cells @> ${JSON.stringify(getRowCondition(view, subset))}::jsonb`;
-  const headerQuery = sql`
-    SELECT ${result} - 'rows' AS header, (SELECT count(*) FROM ${rows}) AS "rowCount"`;
+  const headerQuery = sql`SELECT ${result} AS header, (SELECT count(*) FROM ${rows}) AS "rowCount"`;
   const pageQuery = sql`SELECT cells FROM ${rows}
-    ORDER BY ${buildSortTerm(view, sort, buildCellValue)} ordinal LIMIT ${limit ?? null} OFFSET ${offset}`;
+    ORDER BY ${buildSortTerm(view, sort, buildCellValue)} batch_id, ordinal
+    LIMIT ${limit ?? null} OFFSET ${offset}`;
   const [[summary], batches] = await Promise.all([
     readInParallel((parallelStore) =>
       parallelStore.queryRows<{ header: Omit<Report, 'rows'>; rowCount: number }>(headerQuery),

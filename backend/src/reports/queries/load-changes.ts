@@ -15,7 +15,9 @@ export async function addBaselineDefaults({
     : await listSnapshots(store, sql`snapshot.inputs IS NOT NULL`);
   if (!snapshot) return parameters;
   const { projectId, watershedId, bmpTypeId } = snapshot.parameters;
-  return { projectId, watershedId, bmpTypeId, ...parameters, snapshotId: snapshot.id };
+  // A summary holds the load inputs for the reports that were filed with it.
+  const snapshotId = snapshot.parentId ?? snapshot.id;
+  return { projectId, watershedId, bmpTypeId, ...parameters, snapshotId };
 }
 
 export async function readLoadChanges(scope: ReportScope): Promise<ReportData> {

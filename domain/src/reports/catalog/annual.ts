@@ -19,6 +19,7 @@ export const annualSummary: ReportDefinition = {
   period: 'range',
   filters: ['projectId'],
   usesLoads: true,
+  sources: ANNUAL_MEASURES,
   hasPdf: true,
   emptyMessage: 'Nothing was recorded in this range.',
   views: [

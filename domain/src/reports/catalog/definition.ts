@@ -60,6 +60,8 @@ export interface ReportDefinition {
   emptyMessage: string;
   /** Whether a snapshot keeps the load inputs, so that `load-changes` can compare with it. */
   usesLoads?: boolean;
+  /** The reports whose totals are this one's values. They are filed with it. */
+  sources?: readonly ReportTarget[];
   hasPdf?: boolean;
 }
 
