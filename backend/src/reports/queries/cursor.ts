@@ -1,3 +1,4 @@
+import type { RowSelection } from '@siltline/domain/reports';
 import type { RecordStore } from '../../database/record-store';
 import { raw, sql } from '../../database/sql';
 import type { Sql } from '../../database/sql';
@@ -31,4 +32,16 @@ export async function openCursor<Row>(
   await store.client.executeStatement(sql`SET LOCAL cursor_tuple_fraction = 1`);
   await store.client.executeStatement(sql`DECLARE report_cursor NO SCROLL CURSOR FOR ${query}`);
   return readBatches(store, await fetchBatch<Row>(store));
+}
+
+/** A page that fits one batch needs no cursor, and so lets PostgreSQL use parallel workers. */
+export async function readPageBatches<Row>(
+  store: RecordStore,
+  orderedQuery: Sql,
+  { limit, offset = 0 }: RowSelection,
+): Promise<AsyncIterable<Row[]> | Row[][]> {
+  if (limit === 0) return [];
+  const query = sql`${orderedQuery} LIMIT ${limit ?? null} OFFSET ${offset}`;
+  if (limit === undefined || limit > ROW_BATCH_SIZE) return openCursor(store, query);
+  return [await store.client.queryRawRows<Row>(query)];
 }

@@ -10,10 +10,14 @@ import { sql } from '../../database/sql';
 import type { Sql } from '../../database/sql';
 import type { ReportTransaction } from '../report-transaction';
 import type { BatchedReport } from '../run-report';
-import { openCursor } from './cursor';
+import { readPageBatches } from './cursor';
 import { buildItemQuery } from './snapshot-batches';
 import { buildSnapshotValue } from './snapshots';
 import { buildSortTerm } from './sql-table';
+
+interface FiledRow {
+  cells: ReportRow;
+}
 
 function buildCellValue(column: ReportColumn): Sql {
   const text = sql`(cells ->> ${column.key}::text)`;
@@ -21,7 +25,7 @@ function buildCellValue(column: ReportColumn): Sql {
 }
 
 async function* unwrapRows(
-  batches: AsyncIterable<{ cells: ReportRow }[]>,
+  batches: AsyncIterable<FiledRow[]> | FiledRow[][],
 ): AsyncGenerator<ReportRow[]> {
   for await (const batch of batches) yield batch.map(({ cells }) => cells);
 }
@@ -31,20 +35,19 @@ export async function readFiledPage(
   { store, readInParallel }: ReportTransaction,
   snapshotId: string,
   view: ReportView,
-  { subset, sort, limit, offset = 0 }: RowSelection,
+  { subset, sort, ...page }: RowSelection,
 ): Promise<BatchedReport> {
   const result = buildSnapshotValue(store, snapshotId, 'result');
   const rows = sql`(${buildItemQuery(store, snapshotId, 'rows')}) AS filed (cells)
     WHERE cells @> ${JSON.stringify(getRowCondition(view, subset))}::jsonb`;
   const headerQuery = sql`SELECT ${result} AS header, (SELECT count(*) FROM ${rows}) AS "rowCount"`;
-  const pageQuery = sql`SELECT cells FROM ${rows}
-    ORDER BY ${buildSortTerm(view, sort, buildCellValue)} batch_id, ordinal
-    LIMIT ${limit ?? null} OFFSET ${offset}`;
+  const orderedQuery = sql`SELECT cells FROM ${rows}
+    ORDER BY ${buildSortTerm(view, sort, buildCellValue)} batch_id, ordinal`;
   const [[summary], batches] = await Promise.all([
     readInParallel((parallelStore) =>
       parallelStore.queryRows<{ header: Omit<Report, 'rows'>; rowCount: number }>(headerQuery),
     ),
-    openCursor<{ cells: ReportRow }>(store, pageQuery),
+    readPageBatches<FiledRow>(store, orderedQuery, page),
   ]);
   if (!summary) throw new Error(`Report snapshot ${snapshotId} does not exist`);
   return { ...summary.header, rowCount: summary.rowCount, rowBatches: unwrapRows(batches) };

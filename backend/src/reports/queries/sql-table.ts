@@ -9,7 +9,7 @@ import type {
 import { empty, join, raw, sql } from '../../database/sql';
 import type { Sql } from '../../database/sql';
 import type { ReportTransaction } from '../report-transaction';
-import { openCursor } from './cursor';
+import { readPageBatches } from './cursor';
 
 /** A report that PostgreSQL counts, sorts and pages, because it can have too many rows to load. */
 export interface SqlTable {
@@ -58,7 +58,7 @@ export async function selectSqlPage(
   { store, readInParallel }: ReportTransaction,
   view: ReportView,
   { query, order, indexOrder, aggregates }: SqlTable,
-  { subset, sort, limit, offset = 0 }: RowSelection,
+  { subset, sort, ...page }: RowSelection,
 ): Promise<BatchedPage> {
   const condition = buildRowCondition(getRowCondition(view, subset));
   const expressions = { ...aggregates };
@@ -76,10 +76,9 @@ export async function selectSqlPage(
       ? sql`SELECT * FROM (${query} ORDER BY ${indexOrder}) report_row WHERE ${condition}`
       : sql`SELECT * FROM (${query}) report_row WHERE ${condition}
             ORDER BY ${buildSortTerm(view, sort)} ${order}`;
-  const pageQuery = sql`${orderedQuery} LIMIT ${limit ?? null} OFFSET ${offset}`;
   const [[{ rowCount, ...totals } = {}], rowBatches] = await Promise.all([
     readInParallel((parallelStore) => parallelStore.queryRows<ReportRow>(totalsQuery)),
-    limit === 0 ? [] : openCursor<ReportRow>(store, pageQuery),
+    readPageBatches<ReportRow>(store, orderedQuery, page),
   ]);
   return { totals, rowCount: Number(rowCount), rowBatches };
 }
