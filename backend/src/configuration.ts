@@ -18,7 +18,7 @@ const environmentSchema = z.object({
   STORAGE_DIRECTORY: z.string('must be the directory for photos and plan files').min(1),
   PORT: createIntegerSchema(1, 65_535),
   HOST: z.string().optional(),
-  DATABASE_POOL_SIZE: createIntegerSchema(1, 100).default(8),
+  DATABASE_POOL_SIZE: createIntegerSchema(1, 100).default(10),
   TRUSTED_PROXY_COUNT: createIntegerSchema(0, 10).default(0),
   WEB_DIRECTORY: z.string().default(path.join(BACKEND_DIRECTORY, '../frontend/web/dist')),
 });

@@ -17,6 +17,8 @@ import { WriteTransaction } from './write-transaction';
  */
 const MAX_WRITE_TRANSACTION_COUNT = 2;
 
+const RESERVED_READ_CONNECTION_COUNT = 2;
+
 /** Locks the clock row until the transaction ends, and returns a time later than its last value. */
 async function advanceClock(client: SqlClient, organizationId: string): Promise<Timestamp> {
   const [clock] = await client.queryRawRows<{ now: Timestamp }>(
@@ -67,10 +69,10 @@ export class Database {
     return now;
   }
 
-  /** Whether half of the read pool is free, so that a transaction that starts now does not wait. */
+  /** Whether a transaction can start at once and still leave connections for other requests. */
   hasSpareReadConnections(): boolean {
     const { totalCount, idleCount, waitingCount, options } = this.readPool;
-    return totalCount - idleCount + waitingCount <= options.max / 2;
+    return totalCount - idleCount + waitingCount < options.max - RESERVED_READ_CONNECTION_COUNT;
   }
 
   /** Every query of `callback` sees the same snapshot. */

@@ -12,26 +12,33 @@ const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ')
 /** Returns minutes east of UTC, or `NaN` for an unknown `timeZone`. */
 export type OffsetLookup = (timeZone: string, instant: Date) => number;
 
-const MAX_CACHED_OFFSET_COUNT = 20_000;
-const midnightOffsetsByKey = new Map<string, number>();
+const MAX_MEMOIZED_COUNT = 20_000;
+
+/** An agency's records share a few thousand days, so each is converted once. */
+function memoizeByKey<Key, Value>(calculate: (key: Key) => Value): (key: Key) => Value {
+  const valuesByKey = new Map<Key, Value>();
+  return (key) => {
+    let value = valuesByKey.get(key);
+    if (value === undefined) {
+      if (valuesByKey.size >= MAX_MEMOIZED_COUNT) valuesByKey.clear();
+      value = calculate(key);
+      valuesByKey.set(key, value);
+    }
+    return value;
+  };
+}
 
 /** `dayIndex` counts UTC days from 1970. */
-function getMidnightOffset(timeZone: string, dayIndex: number): number {
-  const key = `${dayIndex} ${timeZone}`;
-  let offsetMinutes = midnightOffsetsByKey.get(key);
-  if (offsetMinutes === undefined) {
-    if (midnightOffsetsByKey.size >= MAX_CACHED_OFFSET_COUNT) midnightOffsetsByKey.clear();
-    offsetMinutes = tzOffset(timeZone, new Date(dayIndex * millisecondsInDay));
-    midnightOffsetsByKey.set(key, offsetMinutes);
-  }
-  return offsetMinutes;
-}
+const getMidnightOffsetLookup = memoizeByKey((timeZone: string) =>
+  memoizeByKey((dayIndex: number) => tzOffset(timeZone, new Date(dayIndex * millisecondsInDay))),
+);
 
 /** `Intl` is slow, so it is asked about `instant` itself only on a day when the offset changes. */
 function getIntlOffset(timeZone: string, instant: Date): number {
   const dayIndex = Math.floor(instant.getTime() / millisecondsInDay);
-  const offsetMinutes = getMidnightOffset(timeZone, dayIndex);
-  const isConstant = offsetMinutes === getMidnightOffset(timeZone, dayIndex + 1);
+  const getMidnightOffset = getMidnightOffsetLookup(timeZone);
+  const offsetMinutes = getMidnightOffset(dayIndex);
+  const isConstant = offsetMinutes === getMidnightOffset(dayIndex + 1);
   return isConstant ? offsetMinutes : tzOffset(timeZone, instant);
 }
 
@@ -63,13 +70,15 @@ export function getTimestamp(date: CalendarDate, time: string, timeZone: string)
 }
 
 /** `Date.parse` reads a date-only string as UTC, so no time zone can shift the day. */
+const getDayIndex = memoizeByKey((date: CalendarDate) => Date.parse(date) / millisecondsInDay);
+
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
+  return new Date((getDayIndex(date) + dayCount) * millisecondsInDay).toISOString().slice(0, 10);
 }
 
 /** The result is negative when `endDate` is before `startDate`. */
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
-  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
+  return getDayIndex(endDate) - getDayIndex(startDate);
 }
 
 /** Formats `2026-03-05` as "Mar 5, 2026". */

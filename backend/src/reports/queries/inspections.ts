@@ -37,7 +37,9 @@ export function buildInspectionCondition({ store, parameters, settings }: Report
 
 function buildVisitTable(scope: ReportScope): SqlTable {
   const date = buildLocalDate(sql`inspection.date`, scope.settings.timeZone);
-  const phase = buildPhase(sql`inspection.date`, sql`inspection.bmp_ids`, scope);
+  // Few rows need their BMPs. Looking those up lets PostgreSQL count from an index alone.
+  const bmpIds = sql`(SELECT bmp_ids FROM inspections WHERE id = inspection.id)::uuid[]`;
+  const phase = buildPhase(sql`inspection.date`, bmpIds, scope);
   const { itemKey } = scope.parameters;
   const hasFailedItem = itemKey ? sql`${itemKey}::text = ANY(failed_item_keys)` : sql`FALSE`;
   return {
