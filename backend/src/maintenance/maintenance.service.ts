@@ -1,49 +1,41 @@
 import { Injectable } from '@nestjs/common';
 import { explainCredit } from '@siltline/domain/bmps';
 import type { CreditExplanation } from '@siltline/domain/bmps';
-import { buildDueList } from '@siltline/domain/due';
-import type { DuePage } from '@siltline/domain/due';
+import { addDistances, createDuePage } from '@siltline/domain/due';
+import type { DueEntry, DuePage } from '@siltline/domain/due';
 import { createNotFoundError, createValidationError } from '@siltline/domain/errors';
-import { getRepresentativePosition } from '@siltline/domain/geometry';
-import type { Position } from '@siltline/domain/geometry';
 import { previewFactorChange } from '@siltline/domain/load-factors';
 import type { FactorChange, FactorChangePreview } from '@siltline/domain/load-factors';
+import { findInventoryDueEntries } from '@siltline/domain/reports';
 import type { Actor } from '../auth/actor';
 import { Database } from '../database/database';
-import type { RecordStore } from '../database/record-store';
+import { MapService } from '../map/map.service';
+import { requireRecord } from '../records/require-record';
 import { BmpInventoryCache } from '../reports/inventory-cache';
 import { formatDueCsv } from './due-csv';
 import type { DueRequest } from './due-query';
-import { readDueInputs, readLoadFactors, readSeries } from './queries';
-
-async function readProjectPosition(store: RecordStore, projectId: string): Promise<Position> {
-  const project = await store.getRecord('projects', projectId);
-  if (!project) throw createNotFoundError('project');
-  const geometry = project.boundary ?? project.location;
-  if (!geometry) {
-    throw createValidationError({
-      originProjectId: 'This project is not on the map. Choose another.',
-    });
-  }
-  return getRepresentativePosition(geometry);
-}
+import { readLoadFactors, readSeries, readSiteEntries } from './queries';
 
 @Injectable()
 export class MaintenanceService {
   constructor(
     private readonly database: Database,
     private readonly inventoryCache: BmpInventoryCache,
+    private readonly map: MapService,
   ) {}
 
-  getDueList(actor: Actor, { originProjectId, ...query }: DueRequest): Promise<DuePage> {
-    return this.database.runReadTransaction(actor.organizationId, async (store) => {
-      const origin = originProjectId
-        ? await readProjectPosition(store, originProjectId)
-        : undefined;
-      const inventory = await this.inventoryCache.readInventory(store);
-      const inputs = await readDueInputs(store, inventory, actor, origin !== undefined);
-      return buildDueList(inputs, { ...query, origin });
-    });
+  async getDueList(actor: Actor, { originProjectId, ...query }: DueRequest): Promise<DuePage> {
+    const { organizationId, settings, today } = actor;
+    const [siteEntries, inventory] = await this.database.runReadTransaction(
+      organizationId,
+      (store) =>
+        Promise.all([readSiteEntries(store, actor), this.inventoryCache.readInventory(store)]),
+    );
+    const entries = siteEntries.concat(
+      findInventoryDueEntries(inventory, { today, dueSoonDays: settings.dueSoonDays }),
+    );
+    if (!originProjectId) return createDuePage(entries, query);
+    return createDuePage(await this.measureDistances(actor, entries, originProjectId), query);
   }
 
   async getDueCsv(actor: Actor, request: DueRequest): Promise<string> {
@@ -68,5 +60,25 @@ export class MaintenanceService {
       const { bmps, bmpTypes, loadingRates } = await this.inventoryCache.readInventory(store);
       return previewFactorChange({ bmps, bmpTypes, loadingRates, today }, change);
     });
+  }
+
+  private async measureDistances(
+    actor: Actor,
+    entries: DueEntry[],
+    originProjectId: string,
+  ): Promise<DueEntry[]> {
+    await requireRecord(
+      this.database.getRecordStore(actor.organizationId),
+      'projects',
+      originProjectId,
+    );
+    const positionsById = await this.map.getPositions(actor);
+    const origin = positionsById.get(originProjectId);
+    if (!origin) {
+      throw createValidationError({
+        originProjectId: 'This project is not on the map. Choose another.',
+      });
+    }
+    return addDistances(entries, origin, (id) => positionsById.get(id));
   }
 }

@@ -2,5 +2,5 @@ import { Module } from '@nestjs/common';
 import { MapController } from './map.controller';
 import { MapService } from './map.service';
 
-@Module({ controllers: [MapController], providers: [MapService] })
+@Module({ controllers: [MapController], providers: [MapService], exports: [MapService] })
 export class MapModule {}

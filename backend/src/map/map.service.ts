@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import type { Position } from '@siltline/domain/geometry';
 import { createViewportFeatures, getSelectedIds } from '@siltline/domain/map';
 import type {
   MapOverview,
@@ -47,6 +48,12 @@ export class MapService {
       workItems,
       today,
     });
+  }
+
+  /** The position of every mapped record, by its id. */
+  async getPositions({ organizationId }: OrganizationContext): Promise<Map<string, Position>> {
+    const { placements } = await this.getPlacementSet(organizationId);
+    return new Map(placements.map(({ id, position }) => [id, position]));
   }
 
   private getPlacementSet(organizationId: string): Promise<PlacementSet> {

@@ -1,21 +1,13 @@
 import type { CreditInputs } from '../credits';
 import type { CalendarDate } from '../dates';
-import { calculateDistanceMeters, getRepresentativePosition } from '../geometry';
-import type { Geometry, Position } from '../geometry';
 import type { ByPollutant, LoadFactors } from '../loads';
 import type { MaintenanceInputs, SiteScheduleInputs } from '../maintenance';
 import type { Bmp, Project } from '../schemas';
 import { findBmpSchedule, findSiteSchedule } from './schedules';
 import type { DueSchedule, DueSettings } from './schedules';
 
-/** Geometry is needed only to measure distance. */
-type DueBmp = CreditInputs &
-  MaintenanceInputs &
-  Pick<Bmp, 'name' | 'projectId'> &
-  Partial<Pick<Bmp, 'location'>>;
-type DueProject = SiteScheduleInputs &
-  Pick<Project, 'id' | 'name' | 'assignedInspectorId'> &
-  Partial<Pick<Project, 'boundary' | 'location'>>;
+type DueBmp = CreditInputs & MaintenanceInputs & Pick<Bmp, 'name' | 'projectId'>;
+type DueProject = SiteScheduleInputs & Pick<Project, 'id' | 'name' | 'assignedInspectorId'>;
 
 export interface DueInputs {
   bmps: readonly DueBmp[];
@@ -41,17 +33,10 @@ export interface DueEntry extends DueSchedule {
   distanceMeters: number | null;
 }
 
-function measureDistance(origin?: Position, geometry?: Geometry | null): number | null {
-  return origin && geometry
-    ? Math.round(calculateDistanceMeters(origin, getRepresentativePosition(geometry)))
-    : null;
-}
-
-function createEntry(
-  project: DueProject,
-  bmp: DueBmp | null,
+export function createDueEntry(
+  project: Pick<Project, 'id' | 'name' | 'assignedInspectorId'>,
+  bmp: Pick<Bmp, 'id' | 'name'> | null,
   { state, daysUntilDue, reasons }: DueSchedule,
-  origin?: Position,
 ): DueEntry {
   const { id, name } = bmp ?? project;
   return {
@@ -62,31 +47,30 @@ function createEntry(
     projectName: project.name,
     inspectorId: project.assignedInspectorId,
     creditAtRiskLb: null,
-    distanceMeters: measureDistance(origin, bmp?.location ?? project.boundary ?? project.location),
+    distanceMeters: null,
     state,
     daysUntilDue,
     reasons,
   };
 }
 
-export interface DueScope {
-  /** Keeps the sites and BMPs of the projects assigned to this user. */
-  inspectorId?: string;
-  /** Where distances are measured from. */
-  origin?: Position;
-}
-
-/** Every site and BMP that needs a visit, unsorted and without `creditAtRiskLb`. */
-export function findDueEntries(inputs: DueInputs, { inspectorId, origin }: DueScope): DueEntry[] {
-  const { factors, settings, today, openWorkItemCounts } = inputs;
-  const projects = inputs.projects.filter(
-    (project) => !inspectorId || project.assignedInspectorId === inspectorId,
-  );
+export function findSiteEntries(
+  projects: readonly DueProject[],
+  settings: DueSettings,
+  today: CalendarDate,
+): DueEntry[] {
   const entries: DueEntry[] = [];
   for (const project of projects) {
     const schedule = findSiteSchedule(project, settings, today);
-    if (schedule) entries.push(createEntry(project, null, schedule, origin));
+    if (schedule) entries.push(createDueEntry(project, null, schedule));
   }
+  return entries;
+}
+
+/** The sites and BMPs of `inputs.projects` that need a visit, without credits or distances. */
+export function findDueEntries(inputs: DueInputs): DueEntry[] {
+  const { projects, factors, settings, today, openWorkItemCounts } = inputs;
+  const entries = findSiteEntries(projects, settings, today);
   const projectsById = new Map(projects.map((project) => [project.id, project]));
   for (const bmp of inputs.bmps) {
     const project = projectsById.get(bmp.projectId);
@@ -97,7 +81,7 @@ export function findDueEntries(inputs: DueInputs, { inspectorId, origin }: DueSc
       { factors, today, openWorkItemCount },
       settings.dueSoonDays,
     );
-    if (schedule) entries.push(createEntry(project, bmp, schedule, origin));
+    if (schedule) entries.push(createDueEntry(project, bmp, schedule));
   }
   return entries;
 }

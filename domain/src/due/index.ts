@@ -1,5 +1,5 @@
 export * from './distance';
 export * from './due-list';
-export { DUE_KINDS, findDueEntries } from './entries';
-export type { DueEntry, DueInputs } from './entries';
+export * from './entries';
+export * from './entry-details';
 export * from './schedules';
