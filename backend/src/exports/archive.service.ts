@@ -15,6 +15,7 @@ import type { RecordStore } from '../database/record-store';
 import { formatTimestampSql, sql } from '../database/sql';
 import { PhotoStorage } from '../photos/photo-storage';
 import { ExportsService } from './exports.service';
+import { streamSnapshotLines } from './snapshot-lines';
 
 type StoredFile = Pick<PhotoRecord, 'id' | 'fileName' | 'contentType'>;
 type AddEntry = (
@@ -27,12 +28,6 @@ const HISTORY: RowSelection = {
   table: sql`record_history`,
   selectList: sql`id, resource, record_id AS "recordId", changed_by AS "changedBy",
     ${formatTimestampSql(sql`changed_at`)} AS "changedAt", previous_values AS "previousValues"`,
-};
-const SNAPSHOTS: RowSelection = {
-  table: sql`report_snapshots`,
-  selectList: sql`id, name, report_type AS "reportType", query, result, created_by AS "createdBy",
-    ${formatTimestampSql(sql`created_at`)} AS "createdAt"`,
-  pageSize: 1,
 };
 
 async function* formatJsonLines(pages: AsyncIterable<object[]>): AsyncGenerator<string> {
@@ -88,7 +83,7 @@ export class ArchiveService {
       );
     }
     await addEntry('records/history.jsonl', formatJsonLines(readPages(store, HISTORY)));
-    await addEntry('records/report-snapshots.jsonl', formatJsonLines(readPages(store, SNAPSHOTS)));
+    await addEntry('records/report-snapshots.jsonl', streamSnapshotLines(store));
     return store.listFields(
       'photo-records',
       ['id', 'fileName', 'contentType'],

@@ -13,7 +13,7 @@ import { z } from 'zod';
 import { CSV_CONTENT_TYPE, formatCsv, formatCsvRows } from '../csv/format-csv';
 import { PDF_CONTENT_TYPE } from '../pdf/render-pdf';
 import { renderAnnualSummaryPdf } from './annual-summary-pdf';
-import { collectRows, encodeJson } from './run-report';
+import { collectRows, streamJson } from './run-report';
 import type { BatchedReport } from './run-report';
 
 export const formatSchema = z.object({
@@ -27,6 +27,12 @@ export function parseFormat(reportType: ReportType, query: unknown): ReportForma
     throw createValidationError({ format: 'This report has no PDF. Choose json or csv.' });
   }
   return format;
+}
+
+async function encodeJson(report: BatchedReport): Promise<Buffer[]> {
+  const chunks: Buffer[] = [];
+  for await (const chunk of streamJson(report)) chunks.push(chunk);
+  return chunks;
 }
 
 async function encodeCsv({ rowBatches, columns }: BatchedReport): Promise<Buffer[]> {

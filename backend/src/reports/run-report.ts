@@ -49,11 +49,16 @@ export async function collectRows({ rowBatches, ...header }: BatchedReport): Pro
 }
 
 /** Encodes one batch at a time: as objects, 400,000 rows take several times their size as bytes. */
-export async function encodeJson({ rowBatches, ...header }: BatchedReport): Promise<Buffer[]> {
-  const chunks = [Buffer.from(`${JSON.stringify(header).slice(0, -1)},"rows":[`)];
+export async function* streamJson({
+  rowBatches,
+  ...header
+}: BatchedReport): AsyncGenerator<Buffer> {
+  yield Buffer.from(`${JSON.stringify(header).slice(0, -1)},"rows":[`);
+  let isFirstBatch = true;
   for await (const rows of rowBatches) {
-    if (chunks.length > 1) chunks.push(Buffer.from(','));
-    chunks.push(Buffer.from(JSON.stringify(rows)).subarray(1, -1));
+    if (!isFirstBatch) yield Buffer.from(',');
+    yield Buffer.from(JSON.stringify(rows)).subarray(1, -1);
+    isFirstBatch = false;
   }
-  return [...chunks, Buffer.from(']}')];
+  yield Buffer.from(']}');
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import { getSharedServer } from '@siltline/dev/testing/shared-server';
 import { strFromU8, unzipSync } from 'fflate';
@@ -62,6 +63,24 @@ describe('GET /exports/archive', () => {
       parseLines(files['records/history.jsonl']).filter(({ resource }) => resource === 'bmps'),
     ).toHaveLength(2100);
     expect(strFromU8(files['tables/bmps.csv']).trim().split('\n')).toHaveLength(2101);
+  }, 60_000);
+
+  it('holds a filed report with the rows of all its batches, as the API returns them', async () => {
+    const { admin } = await createImportOrganization();
+    await postFile(admin, ['ID', ...Array(2100).keys()].join('\n'), {
+      columnMappings: { externalId: 'ID' },
+    });
+    const request = { id: randomUUID(), name: 'Filed', reportType: 'bmp-loads', parameters: {} };
+    await admin.post('/report-snapshots', request).expect(201);
+    const { rows } = (await admin.get('/reports/bmp-loads')).body;
+
+    const files = unzipSync(await downloadFile(admin, '/exports/archive'));
+
+    expect(rows).toHaveLength(2100);
+    expect((await admin.get(`/report-snapshots/${request.id}`)).body.rows).toEqual(rows);
+    expect(parseLines(files['records/report-snapshots.jsonl'])).toMatchObject([
+      { name: 'Filed', result: { rows } },
+    ]);
   }, 60_000);
 
   it('lists a photo whose file is lost instead of failing', async () => {

@@ -55,6 +55,17 @@ describe.each(readdirSync(FIXTURES_DIRECTORY))('after migrations, the data of %s
     });
   });
 
+  it("has the filed report's load inputs on the server", async () => {
+    const request = {
+      path: '/reports/load-changes',
+      query: { snapshotId: serverFixture.reportId },
+    };
+
+    expect(await office.api.requestJson(request)).toMatchObject({
+      totals: { filedSedimentLb: 1360 },
+    });
+  });
+
   it('has every record, draft and result on the phone, offline', async () => {
     const { account } = await openPhoneOffline();
 
