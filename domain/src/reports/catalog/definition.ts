@@ -36,6 +36,8 @@ export interface ReportView {
   /** The row field whose value is the heading of the row's section. */
   sectionKey?: string;
   totalsLabel?: string;
+  /** Replaces the report's own. */
+  emptyMessage?: string;
   getRecord?: (row: ReportRow) => RecordTarget | null;
   /** The report behind a cell. It inherits the range and filters that it does not set. */
   getDrillDown?: (row: ReportRow, columnKey: string) => ReportTarget | null;

@@ -54,3 +54,7 @@ export function getReportView(reportType: ReportType, groupBy?: string): ReportV
   const { views } = REPORTS[reportType];
   return views.find((view) => view.groupBy === groupBy) ?? views[0];
 }
+
+export function getEmptyMessage(reportType: ReportType, groupBy?: string): string {
+  return getReportView(reportType, groupBy).emptyMessage ?? REPORTS[reportType].emptyMessage;
+}

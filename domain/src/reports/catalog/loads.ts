@@ -164,6 +164,7 @@ export const targetProgress: ReportDefinition = {
         createCountFigure('plannedCount', 'BMPs not yet in service', { isPlanned: true }),
         createCountFigure('unknownCount', 'Credit unknown', { isUnknown: true }),
       ],
+      emptyMessage: 'No BMP in a watershed is waiting to be built.',
       getRecord: getBmp,
     },
   ],

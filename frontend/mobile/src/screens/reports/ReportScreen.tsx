@@ -1,4 +1,10 @@
-import { FILING_ROLES, REPORTS, listSections, suggestSnapshotName } from '@siltline/domain/reports';
+import {
+  FILING_ROLES,
+  REPORTS,
+  getEmptyMessage,
+  listSections,
+  suggestSnapshotName,
+} from '@siltline/domain/reports';
 import type { Report, ReportQuery } from '@siltline/domain/reports';
 import { formatCount } from '@siltline/domain/text';
 import { useState } from 'react';
@@ -37,7 +43,7 @@ function renderTables(report: Report, showsTotals: boolean): ReactElement[] {
 
 export function ReportScreen({ route, navigation }: ScreenProps<'Report'>): ReactElement {
   const { reportType, snapshotId } = route.params;
-  const { title, emptyMessage } = REPORTS[reportType];
+  const { title } = REPORTS[reportType];
   const { timeZone } = useSettings();
   const canFile = FILING_ROLES.includes(useCurrentUser().role) && !snapshotId;
   const [query, setQuery] = useState({ ...route.params.query, limit: PAGE_SIZE });
@@ -105,7 +111,9 @@ export function ReportScreen({ route, navigation }: ScreenProps<'Report'>): Reac
       empty={{
         icon: 'file-tray-outline',
         title: 'Nothing to report',
-        message: result.query.subset ? undefined : emptyMessage,
+        message: result.query.subset
+          ? undefined
+          : getEmptyMessage(reportType, result.value.parameters.groupBy),
       }}
       filters={controls}
       footer={<ShareButtons report={report} path={path} query={result.query} />}

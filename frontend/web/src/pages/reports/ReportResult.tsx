@@ -1,4 +1,9 @@
-import { REPORTS, getSubsetLabel, listFigures, listSections } from '@siltline/domain/reports';
+import {
+  getEmptyMessage,
+  getSubsetLabel,
+  listFigures,
+  listSections,
+} from '@siltline/domain/reports';
 import type { Report } from '@siltline/domain/reports';
 import { formatCount } from '@siltline/domain/text';
 import type { ReactElement } from 'react';
@@ -28,7 +33,9 @@ function RowsCard({ report }: { report: Report }): ReactElement {
       ) : (
         <EmptyState
           title="Nothing to report"
-          description={!subsetLabel && REPORTS[report.reportType].emptyMessage}
+          description={
+            !subsetLabel && getEmptyMessage(report.reportType, report.parameters.groupBy)
+          }
         />
       )}
     </Card>
