@@ -11,10 +11,6 @@ export const bboxSchema = z
   .regex(/^-?\d{1,4}(\.\d+)?(,-?\d{1,4}(\.\d+)?){3}$/, BBOX_MESSAGE)
   .transform((text) => text.split(',').map(Number) as Bounds);
 
-export function formatBbox(bounds: Bounds): string {
-  return bounds.map((degrees) => degrees.toFixed(7)).join();
-}
-
 /** The query of `GET /map/features`, which answers with `ViewportFeatures`. */
 export const viewportQuerySchema = z.object({
   bbox: bboxSchema,

@@ -5,6 +5,7 @@ export { getVertexKey, listVertices } from './drawing-shape';
 export type { DrawingMode, Shape, Vertex, VertexAddress } from './drawing-shape';
 export * from './drawing-summary';
 export * from './features';
+export * from './format-bbox';
 export * from './hit-test';
 export * from './initial-bounds';
 export * from './layers';

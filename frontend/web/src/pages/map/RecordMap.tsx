@@ -1,4 +1,9 @@
-import { describeGeometry, getDisplayBounds, getRecordGeometry } from '@siltline/domain/map';
+import {
+  describeGeometry,
+  formatBbox,
+  getDisplayBounds,
+  getRecordGeometry,
+} from '@siltline/domain/map';
 import type { MapLayer } from '@siltline/domain/map';
 import type { ViewOf } from '@siltline/domain/schemas';
 import type { ReactNode } from 'react';
@@ -23,7 +28,10 @@ export function RecordMap({ resource, record }: RecordMapProps): ReactNode {
       />
       <div className="mt-2 flex flex-wrap justify-between gap-x-4">
         <span className="tabular-nums">{describeGeometry(geometry)}</span>
-        <Link className="link print:hidden" to={`/map?bbox=${getDisplayBounds(geometry).join()}`}>
+        <Link
+          className="link print:hidden"
+          to={`/map?bbox=${formatBbox(getDisplayBounds(geometry))}`}
+        >
           Show on the map
         </Link>
       </div>
