@@ -112,3 +112,16 @@ test('downloads the archive', async ({ page }) => {
   expect(archive.includes('records/projects.jsonl')).toBe(true);
   await expectAccessible(page);
 });
+
+test('keeps the matched columns when the connection drops', async ({ page, context }) => {
+  await page.goto('/app/imports');
+  await chooseFile(page, 'inventory.csv', INVENTORY_CSV);
+  await page.getByLabel('Area unit').selectOption('Square feet');
+  await context.setOffline(true);
+
+  await clickButton(page, 'Continue');
+  await expect(page.getByRole('button', { name: 'Preview' })).toBeVisible();
+  await clickButton(page, 'Back');
+
+  await expect(page.getByLabel('Area unit').locator('option:checked')).toHaveText('Square feet');
+});

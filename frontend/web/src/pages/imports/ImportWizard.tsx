@@ -9,17 +9,24 @@ import type { ImportOptions, ImportResult, SourceOptions } from '@siltline/domai
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { Notice, getErrorMessage, useApiClient, useUnsavedChangesGuard } from '../../components';
-import { ColumnsStep } from './ColumnsStep';
+import {
+  LazyBoundary,
+  LoadingState,
+  Notice,
+  createLazyComponent,
+  getErrorMessage,
+  useApiClient,
+  useUnsavedChangesGuard,
+} from '../../components';
 import { createDraft } from './draft';
 import type { ImportDraft } from './draft';
 import { FileStep } from './FileStep';
-import { PreviewStep } from './PreviewStep';
 import { analyzeFile } from './requests';
 import { ResultStep } from './ResultStep';
 import { StepList } from './StepList';
 import type { Step } from './StepList';
-import { ValuesStep } from './ValuesStep';
+
+const DraftSteps = createLazyComponent(() => import('./DraftSteps'), 'DraftSteps');
 
 /** Returns a copy in memory, because a browser cannot upload a file again once it changes on disk. */
 async function loadFile(file: File): Promise<File> {
@@ -67,31 +74,18 @@ export function ImportWizard({ onRestart }: { onRestart: () => void }): ReactEle
           onNext={() => showStep('Columns')}
         />
       )}
-      {draft && step === 'Columns' && (
-        <ColumnsStep
-          draft={draft}
-          isReading={analysis.isPending}
-          onSourceChange={(source) => analysis.mutate({ file: draft.file, source })}
-          onOptionsChange={changeOptions}
-          onBack={() => showStep('File')}
-          onNext={() => showStep('Values')}
-        />
-      )}
-      {draft && step === 'Values' && (
-        <ValuesStep
-          draft={draft}
-          onOptionsChange={changeOptions}
-          onBack={() => showStep('Columns')}
-          onNext={() => showStep('Preview')}
-        />
-      )}
-      {draft && step === 'Preview' && (
-        <PreviewStep
-          draft={draft}
-          onOptionsChange={changeOptions}
-          onBack={() => showStep('Values')}
-          onImported={setResult}
-        />
+      {draft && step !== 'File' && (
+        <LazyBoundary fallback={<LoadingState />}>
+          <DraftSteps
+            step={step}
+            draft={draft}
+            isReading={analysis.isPending}
+            onStepChange={showStep}
+            onSourceChange={(source) => analysis.mutate({ file: draft.file, source })}
+            onOptionsChange={changeOptions}
+            onImported={setResult}
+          />
+        </LazyBoundary>
       )}
     </div>
   );

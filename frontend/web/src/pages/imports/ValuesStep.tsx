@@ -1,12 +1,11 @@
 import { getImportDefinition } from '@siltline/domain/imports';
 import type { ReactElement } from 'react';
-import { Button, LazyBoundary, LoadingState, createLazyComponent } from '../../components';
+import { Button } from '../../components';
+import { DefaultsCard } from './DefaultsCard';
 import type { DraftProps } from './draft';
 import { StepActions } from './StepActions';
 import type { StepNavigationProps } from './StepActions';
 import { ValueMappingCard } from './ValueMappingCard';
-
-const DefaultsCard = createLazyComponent(() => import('./DefaultsCard'), 'DefaultsCard');
 
 export function ValuesStep({
   onBack,
@@ -18,8 +17,7 @@ export function ValuesStep({
     ({ choices, lookup }) => choices ?? lookup?.createValues,
   );
   return (
-    <LazyBoundary fallback={<LoadingState />}>
-      {' '}
+    <>
       <DefaultsCard {...draftProps} />
       {fields.map((field) => {
         const column = analysis.columns.find(
@@ -33,6 +31,6 @@ export function ValuesStep({
           Preview
         </Button>
       </StepActions>
-    </LazyBoundary>
+    </>
   );
 }
