@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { IoMenuOutline } from 'react-icons/io5';
 import { Outlet, ScrollRestoration, useMatches, useNavigation } from 'react-router';
 import { IconButton } from '../components/ui/Button';
+import { LoadingBar } from '../components/ui/LoadingBar';
 import { canOpenPage } from '../routing/page-definition';
 import type { PageDefinition } from '../routing/page-definition';
 import { useSession } from '../session/SessionProvider';
@@ -45,9 +46,7 @@ export function AppLayout(): ReactElement {
           <GlobalSearch />
           <AccountControls />
         </div>
-        {isNavigating && (
-          <div className="absolute inset-x-0 top-14 h-0.5 bg-primary motion-safe:animate-pulse" />
-        )}
+        {isNavigating && <LoadingBar />}
         <OfflineNotice />
       </header>
       <main id="main" className="isolate mx-auto max-w-[100rem] p-4 lg:p-6">
