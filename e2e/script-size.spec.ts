@@ -4,6 +4,8 @@ import { PAGE_PATHS } from './support/page-paths';
 import { test } from './support/sample-town';
 
 const MAX_SCRIPT_KILOBYTES = 250;
+/** Most of a page's time is the wait for an idle network, which tabs spend in parallel. */
+const TAB_COUNT = 6;
 
 // Over plain HTTP a browser accepts only gzip, which is larger than Brotli.
 test.use({ extraHTTPHeaders: { 'Accept-Encoding': 'gzip' } });
@@ -15,18 +17,23 @@ async function resolvePath(api, path) {
 }
 
 test(`loads every page with less than ${MAX_SCRIPT_KILOBYTES} kB of JavaScript`, async ({
-  browser,
+  context,
   api,
 }) => {
-  test.setTimeout(600_000);
+  test.setTimeout(300_000);
+  const remainingPaths = PAGE_PATHS.values();
 
-  for (const path of PAGE_PATHS) {
-    // A page of its own context starts with an empty cache.
-    const page = await browser.newPage();
-    const scripts = await openPage(page, `/app${await resolvePath(api, path)}`);
-    await page.close();
+  // The tabs share a cache. A cached script still reports its encoded size, so it counts in full.
+  async function checkRemainingPages() {
+    for (const path of remainingPaths) {
+      const page = await context.newPage();
+      const scripts = await openPage(page, `/app${await resolvePath(api, path)}`);
+      await page.close();
 
-    expect(scripts.scriptEncoding).toBe('gzip');
-    expect.soft(scripts.scriptKilobytes, path).toBeLessThan(MAX_SCRIPT_KILOBYTES);
+      expect(scripts.scriptEncoding).toBe('gzip');
+      expect.soft(scripts.scriptKilobytes, path).toBeLessThan(MAX_SCRIPT_KILOBYTES);
+    }
   }
+
+  await Promise.all(Array.from({ length: TAB_COUNT }, checkRemainingPages));
 });
