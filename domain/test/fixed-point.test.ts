@@ -1,12 +1,12 @@
 import Big from 'big.js';
 import fc from 'fast-check';
-import { multiplyFixedPoint, roundLoadLb, toDecimal, toFixedPoint } from '../src/loads';
+import { multiplyByRatio, roundLoadLb, toDecimal, toFixedPoint, toRatio } from '../src/loads';
 
 describe('fixed-point amounts', () => {
   it('multiply an area and a rate without losing a digit', () => {
     const quantityArbitrary = fc.double({ min: 0.001, max: 100_000, noNaN: true });
     const property = fc.property(quantityArbitrary, quantityArbitrary, (acres, rate) => {
-      const product = multiplyFixedPoint(toFixedPoint(acres), toFixedPoint(rate));
+      const product = multiplyByRatio(toFixedPoint(rate), toRatio(acres));
 
       expect(toDecimal(product).toFixed()).toBe(new Big(acres).times(rate).toFixed());
     });

@@ -8,8 +8,10 @@ import {
   formatDrainageAcres,
   formatLoad,
   formatQuantity,
+  multiplyByRatio,
   roundLoadLb,
   toDecimal,
+  toFixedPoint,
 } from '../loads';
 import type { LoadFactors, Pollutant } from '../loads';
 import { isRemovedBy } from '../maintenance';
@@ -49,11 +51,12 @@ function describeSeriesFormula(
   const generatedLb = node.generatedLb[key];
   const removalFraction = node.removalFraction[key];
   if (generatedLb === null || removalFraction === null) return null;
+  const removalPercent = toDecimal(multiplyByRatio(toFixedPoint(100), removalFraction));
   const generated = `${formatLoad(roundLoadLb(generatedLb))} generated`;
   const removed = `${formatLoad(roundLoadLb(upstreamLb[key]))} removed upstream`;
   return upstreamLb[key] > generatedLb
     ? `${removed} leaves nothing of ${generated}`
-    : `(${generated} − ${removed}) × ${formatQuantity(toDecimal(removalFraction * 100n))}%`;
+    : `(${generated} − ${removed}) × ${formatQuantity(removalPercent)}%`;
 }
 
 function summarizeCredit(

@@ -1,5 +1,5 @@
 import type { CalendarDate } from '../dates';
-import { mapPollutants, multiplyFixedPoint } from '../loads';
+import { mapPollutants, multiplyByRatio } from '../loads';
 import type { PollutantAmounts } from '../loads';
 import { isRemovedBy } from '../maintenance/flags';
 import type { Bmp } from '../schemas';
@@ -30,7 +30,7 @@ function calculateSeriesCredit(
     const fraction = node.removalFraction[key];
     if (generatedLb === null || fraction === null) return null;
     const inflowLb = generatedLb - upstreamLb[key];
-    return inflowLb > 0n ? multiplyFixedPoint(inflowLb, fraction) : 0n;
+    return inflowLb > 0n ? multiplyByRatio(inflowLb, fraction) : 0n;
   });
 }
 

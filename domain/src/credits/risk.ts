@@ -1,6 +1,6 @@
 import type { CalendarDate } from '../dates';
-import { ONE, mapPollutants, multiplyFixedPoint } from '../loads';
-import type { FixedPoint, Pollutant, PollutantAmounts } from '../loads';
+import { ONE, mapPollutants, multiplyByRatio, multiplyFixedPoint } from '../loads';
+import type { FixedPoint, Pollutant, PollutantAmounts, Ratio } from '../loads';
 import { subtractAmounts } from './amounts';
 import type { KnownAmounts } from './amounts';
 import { isInService, routeLoads, sumCredits } from './credits';
@@ -13,7 +13,7 @@ import type { DrainageNetwork, DrainageNode } from './network';
  */
 interface FlowPath {
   remainingFraction: FixedPoint;
-  clampedBmp: { excessLb: FixedPoint; removalFraction: FixedPoint; outflowPath: FlowPath } | null;
+  clampedBmp: { excessLb: FixedPoint; removalFraction: Ratio; outflowPath: FlowPath } | null;
 }
 
 const OUTFALL_PATH: FlowPath = { remainingFraction: ONE, clampedBmp: null };
@@ -36,10 +36,9 @@ function traceFlowPaths(
       const clampedBmp = { excessLb: upstreamLb - generatedLb, removalFraction, outflowPath };
       paths.set(node, { remainingFraction: ONE, clampedBmp });
     } else {
-      const remainingFraction = multiplyFixedPoint(
-        ONE - removalFraction,
-        outflowPath.remainingFraction,
-      );
+      const remainingFraction =
+        outflowPath.remainingFraction -
+        multiplyByRatio(outflowPath.remainingFraction, removalFraction);
       paths.set(node, { remainingFraction, clampedBmp: outflowPath.clampedBmp });
     }
   }
@@ -50,7 +49,7 @@ function calculateDischargeLb(extraLoadLb: FixedPoint, path: FlowPath): FixedPoi
   let loadLb = multiplyFixedPoint(extraLoadLb, path.remainingFraction);
   for (let bmp = path.clampedBmp; bmp && loadLb > 0n; bmp = bmp.outflowPath.clampedBmp) {
     const treatableLb = loadLb > bmp.excessLb ? loadLb - bmp.excessLb : 0n;
-    const outflowLb = loadLb - multiplyFixedPoint(treatableLb, bmp.removalFraction);
+    const outflowLb = loadLb - multiplyByRatio(treatableLb, bmp.removalFraction);
     loadLb = multiplyFixedPoint(outflowLb, bmp.outflowPath.remainingFraction);
   }
   return loadLb;

@@ -1,14 +1,17 @@
 import Big from 'big.js';
 import type { BaseRecord, Bmp, BmpType, BmpView, LoadingRate } from '../schemas';
 import { groupDigits, normalizeText } from '../text';
-import { createRounder, multiplyFixedPoint, toFixedPoint } from './fixed-point';
-import type { FixedPoint } from './fixed-point';
+import { createRounder, multiplyByRatio, toFixedPoint, toRatio } from './fixed-point';
+import type { FixedPoint, Ratio } from './fixed-point';
 import { mapPollutants } from './pollutants';
-import type { Pollutant, PollutantAmounts } from './pollutants';
+import type { ByPollutant, Pollutant, PollutantAmounts } from './pollutants';
 
 export type DrainageArea = Pick<Bmp, 'drainageAcres' | 'landUse' | 'additionalLandUses'>;
 export type LoadInputs = DrainageArea & Pick<Bmp, 'bmpTypeId'>;
 export type BmpLoads = Pick<BmpView, Pollutant['loadField']>;
+
+/** From 0 to 1, or `null` when unknown. */
+type RemovalFractions = ByPollutant<Ratio | null>;
 
 /** An organization's efficiencies and rates, indexed for many estimates. */
 export interface LoadFactors {
@@ -17,22 +20,21 @@ export interface LoadFactors {
   ratesByLandUse: ReadonlyMap<string, RateValues>;
   /** The same rates in lb/ac/yr, converted once. */
   exactRatesByLandUse: ReadonlyMap<string, PollutantAmounts>;
-  removalFractionsByTypeId: ReadonlyMap<string, PollutantAmounts>;
+  removalFractionsByTypeId: ReadonlyMap<string, RemovalFractions>;
 }
 
 /** An amount is `null` when one of its inputs is unknown. */
 export interface ExactLoads {
   /** What the drainage area generates. */
   generatedLb: PollutantAmounts;
-  /** From 0 to 1. */
-  removalFraction: PollutantAmounts;
+  removalFraction: RemovalFractions;
   /** What the BMP removes on its own. */
   loadLb: PollutantAmounts;
 }
 
 type RateValues = Omit<LoadingRate, keyof BaseRecord>;
 
-const UNKNOWN_AMOUNTS: PollutantAmounts = mapPollutants(() => null);
+const UNKNOWN_AMOUNTS: ByPollutant<null> = mapPollutants(() => null);
 
 function parseRates(rate: RateValues): PollutantAmounts {
   return mapPollutants(({ rateField }) =>
@@ -40,9 +42,9 @@ function parseRates(rate: RateValues): PollutantAmounts {
   );
 }
 
-function parseRemovalFractions(bmpType: BmpType): PollutantAmounts {
+function parseRemovalFractions(bmpType: BmpType): RemovalFractions {
   return mapPollutants(({ removalField }) =>
-    bmpType[removalField] == null ? null : toFixedPoint(bmpType[removalField]) / 100n,
+    bmpType[removalField] == null ? null : toRatio(new Big(bmpType[removalField]).times('0.01')),
   );
 }
 
@@ -79,8 +81,8 @@ export function splitDrainageArea(
     : additionalLandUses;
 }
 
-function multiplyAmounts(first: FixedPoint | null, second: FixedPoint | null): FixedPoint | null {
-  return first === null || second === null ? null : multiplyFixedPoint(first, second);
+function multiplyAmount(amount: FixedPoint | null, ratio: Ratio | null): FixedPoint | null {
+  return amount === null || ratio === null ? null : multiplyByRatio(amount, ratio);
 }
 
 function addAmounts(first: FixedPoint | null, second: FixedPoint | null): FixedPoint | null {
@@ -90,8 +92,8 @@ function addAmounts(first: FixedPoint | null, second: FixedPoint | null): FixedP
 function calculateGeneratedLb(area: DrainageArea, factors: LoadFactors): PollutantAmounts {
   const parts = splitDrainageArea(area).map(({ landUse, acres }) => {
     const rates = factors.exactRatesByLandUse.get(normalizeText(landUse ?? '')) ?? UNKNOWN_AMOUNTS;
-    const exactAcres = toFixedPoint(acres);
-    return mapPollutants(({ key }) => multiplyAmounts(exactAcres, rates[key]));
+    const exactAcres = toRatio(acres);
+    return mapPollutants(({ key }) => multiplyAmount(rates[key], exactAcres));
   });
   if (parts.length === 0) return UNKNOWN_AMOUNTS;
   return parts.reduce((sum, part) => mapPollutants(({ key }) => addAmounts(sum[key], part[key])));
@@ -100,9 +102,7 @@ function calculateGeneratedLb(area: DrainageArea, factors: LoadFactors): Polluta
 export function calculateExactLoads(bmp: LoadInputs, factors: LoadFactors): ExactLoads {
   const generatedLb = calculateGeneratedLb(bmp, factors);
   const removalFraction = factors.removalFractionsByTypeId.get(bmp.bmpTypeId) ?? UNKNOWN_AMOUNTS;
-  const loadLb = mapPollutants(({ key }) =>
-    multiplyAmounts(generatedLb[key], removalFraction[key]),
-  );
+  const loadLb = mapPollutants(({ key }) => multiplyAmount(generatedLb[key], removalFraction[key]));
   return { generatedLb, removalFraction, loadLb };
 }
 

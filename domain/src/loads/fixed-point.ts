@@ -16,14 +16,31 @@ function getPowerOfTen(exponent: number): bigint {
 
 export const ONE: FixedPoint = getPowerOfTen(DECIMAL_PLACES);
 
-/** Reads a number as the decimal that it prints as. Drops the digits past the 40th decimal place. */
-export function toFixedPoint(value: Big | number): FixedPoint {
+/** An input such as acres or an efficiency. Its few digits make it fast to multiply by. */
+export interface Ratio {
+  numerator: bigint;
+  denominator: bigint;
+}
+
+/** Reads a number as the decimal that it prints as. */
+export function toRatio(value: Big | number): Ratio {
   const match = /^(-?\d+)\.?(\d*)(?:e(.+))?$/.exec(value.toString());
   if (!match) throw new RangeError(`value must be finite, but is ${value}`);
   const [, integerDigits = '', fractionDigits = '', exponent = '0'] = match;
   const digits = BigInt(integerDigits + fractionDigits);
-  const shift = DECIMAL_PLACES + Number(exponent) - fractionDigits.length;
-  return shift < 0 ? digits / getPowerOfTen(-shift) : digits * getPowerOfTen(shift);
+  const decimalPlaces = fractionDigits.length - Number(exponent);
+  return decimalPlaces < 0
+    ? { numerator: digits * getPowerOfTen(-decimalPlaces), denominator: 1n }
+    : { numerator: digits, denominator: getPowerOfTen(decimalPlaces) };
+}
+
+/** Drops the digits past the 40th decimal place. */
+export function multiplyByRatio(value: FixedPoint, { numerator, denominator }: Ratio): FixedPoint {
+  return (value * numerator) / denominator;
+}
+
+export function toFixedPoint(value: Big | number): FixedPoint {
+  return multiplyByRatio(ONE, toRatio(value));
 }
 
 export function toDecimal(value: FixedPoint): Big {

@@ -1,3 +1,5 @@
+import { hasUnknownAmount } from '../../credits';
+import type { DrainageNode } from '../../credits';
 import { listMissingLoadInputs } from '../../loads';
 import type { LoadFactors } from '../../loads';
 import { getIntervalDays } from '../../maintenance';
@@ -28,23 +30,26 @@ function describeDateGaps(bmp: InventoryBmp, factors: LoadFactors): string {
   return sentences.join(' ');
 }
 
-function findBmpGaps(bmp: InventoryBmp, factors: LoadFactors): Gaps {
+function findBmpGaps({ bmp, loadLb }: DrainageNode<InventoryBmp>, factors: LoadFactors): Gaps {
   if (bmp.status === 'removed') {
     return bmp.removedDate ? {} : { date: 'The removal date is missing, so no year credits it.' };
   }
   return {
-    input: listMissingLoadInputs(bmp, factors).join(' '),
+    input: hasUnknownAmount(loadLb) ? listMissingLoadInputs(bmp, factors).join(' ') : '',
     date: bmp.status === 'installed' ? describeDateGaps(bmp, factors) : '',
     location: bmp.hasLocation ? '' : 'The location is missing.',
   };
 }
 
-function findIncompleteBmps({ bmps, factors }: Partition, filters: ReportFilters): IncompleteBmp[] {
+function findIncompleteBmps(
+  { network, factors }: Partition,
+  filters: ReportFilters,
+): IncompleteBmp[] {
   const incompleteBmps: IncompleteBmp[] = [];
-  for (const bmp of bmps) {
-    if (!matchesFilters(bmp, filters)) continue;
-    const { id, name, projectId, projectName } = bmp;
-    const gaps = findBmpGaps(bmp, factors);
+  for (const node of network) {
+    if (!matchesFilters(node.bmp, filters)) continue;
+    const { id, name, projectId, projectName } = node.bmp;
+    const gaps = findBmpGaps(node, factors);
     if (Object.values(gaps).some(Boolean)) {
       incompleteBmps.push({ id, name, projectId, projectName, ...gaps });
     }
