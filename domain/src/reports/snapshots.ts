@@ -22,6 +22,9 @@ export type SnapshotRequest = z.output<typeof snapshotRequestSchema>;
 
 export const FILING_ROLES = OFFICE_STAFF;
 
+/** A large agency's annual summary is filed with several hundred thousand rows. */
+export const FILING_TIMEOUT_MS = 2 * 60_000;
+
 export const FILING_NOTICE =
   'A filed report keeps all its rows and inputs as they are now. It cannot be changed or deleted.';
 

@@ -1,4 +1,4 @@
-import { FILING_NOTICE, snapshotNameSchema } from '@siltline/domain/reports';
+import { FILING_NOTICE, FILING_TIMEOUT_MS, snapshotNameSchema } from '@siltline/domain/reports';
 import type { SnapshotRequest } from '@siltline/domain/reports';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
@@ -21,7 +21,12 @@ export function FileReportScreen({ route, navigation }: ScreenProps<'FileReport'
 
   async function fileReport({ name }: { name: string }): Promise<void> {
     const body: SnapshotRequest = { ...route.params, id, name };
-    await apiClient.requestJson({ method: 'POST', path: '/report-snapshots', body });
+    await apiClient.requestJson({
+      method: 'POST',
+      path: '/report-snapshots',
+      body,
+      timeoutMs: FILING_TIMEOUT_MS,
+    });
     disableDiscardGuard();
     navigation.replace('Report', { reportType: body.reportType, snapshotId: id });
   }

@@ -1,4 +1,9 @@
-import { FILING_NOTICE, snapshotNameSchema, suggestSnapshotName } from '@siltline/domain/reports';
+import {
+  FILING_NOTICE,
+  FILING_TIMEOUT_MS,
+  snapshotNameSchema,
+  suggestSnapshotName,
+} from '@siltline/domain/reports';
 import type { Report, ReportSnapshot, SnapshotRequest } from '@siltline/domain/reports';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
@@ -35,6 +40,7 @@ export function FileReportDialog({ report, onClose }: FileReportDialogProps): Re
         method: 'POST',
         path: '/report-snapshots',
         body,
+        timeoutMs: FILING_TIMEOUT_MS,
       });
       await navigate(getFiledReportPath(id));
       await invalidateQueries();
