@@ -36,5 +36,5 @@ export async function fileAnnualReport(town: SampleTown, database: Database): Pr
     UPDATE report_snapshots
     SET created_at = ${filedAt}::timestamptz,
         result = result || ${JSON.stringify({ generatedAt: filedAt })}::jsonb
-    WHERE id = ${SNAPSHOT_ID}::uuid`;
+    WHERE ${SNAPSHOT_ID}::uuid IN (id, parent_id)`;
 }

@@ -7,6 +7,7 @@ import {
 } from '@siltline/domain/reports';
 import type {
   BmpInventory,
+  ReportHeader,
   ReportSnapshot,
   ReportType,
   SnapshotRequest,
@@ -28,7 +29,7 @@ function runWithAllRows(reportType: ReportType, scope: ReportScope): Promise<Bat
 }
 
 async function saveSources(
-  parentType: ReportType,
+  { reportType: parentType, generatedAt }: ReportHeader,
   parent: SnapshotIdentity,
   scope: ReportScope,
 ): Promise<void> {
@@ -38,7 +39,7 @@ async function saveSources(
     // One connection reads the next batch while the other saves this one.
     await scope.readInParallel(async (store) => {
       const report = await runWithAllRows(reportType, { ...scope, store, parameters });
-      await insertSnapshot(scope.store, identity, report, null);
+      await insertSnapshot(scope.store, identity, { ...report, generatedAt }, null);
     });
   }
 }
@@ -52,7 +53,7 @@ async function saveReport(
   const report = await runWithAllRows(reportType, scope);
   const inventory = REPORTS[reportType].usesLoads ? await scope.readInventory() : null;
   await insertSnapshot(scope.store, identity, report, inventory);
-  await saveSources(reportType, identity, scope);
+  await saveSources(report, identity, scope);
   return inventory;
 }
 

@@ -79,6 +79,14 @@ describe('a filed annual summary', () => {
     expect(pickCells(body, 'date')).toEqual(['2025-05-01']);
   });
 
+  it('gives its lists its own time of filing', async () => {
+    const { snapshotId } = getMeasureTarget('siteInspections');
+
+    const { body } = await agency.inspector.get(`/report-snapshots/${snapshotId}`);
+
+    expect(body.snapshot.createdAt).toBe(summary.snapshot.createdAt);
+  });
+
   it('is listed without the reports that were filed with it', async () => {
     expect((await agency.admin.get('/report-snapshots')).body.items).toEqual([summary.snapshot]);
   });

@@ -147,6 +147,18 @@ describe('reports', () => {
     expect(screen.queryByRole('button', { name: 'File' })).toBeNull();
   });
 
+  it("opens a filed annual summary's count as the records that it counted", async () => {
+    const { office, garden } = await createOfficeWithBmps('real server');
+    await startPhone(office, 'reviewer');
+    await openReport('Annual summary');
+    await pressInOrder('File', 'File report');
+    await office.updateRecord('bmps', garden.id, { name: 'Renamed since' });
+
+    await press('BMPs in service: 1');
+
+    expect(screen.getByText('Rain garden')).toBeVisible();
+  });
+
   it('files a report and explains a later change', async () => {
     const { office, garden } = await createOfficeWithBmps('real server');
     await startPhone(office, 'reviewer');

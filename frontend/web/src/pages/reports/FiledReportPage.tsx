@@ -19,7 +19,7 @@ import {
   useSession,
 } from '../../components';
 import { ExportButtons } from './ExportButtons';
-import { REPORTS_LINK, getTargetPath } from './paths';
+import { REPORTS_LINK, getFiledReportPath, getTargetPath } from './paths';
 import { ReportResult } from './ReportResult';
 import { useReportQuery } from './use-report-query';
 
@@ -32,13 +32,16 @@ function FiledReportHeader({ report, path }: { report: FiledReport; path: string
     reportType: 'load-changes',
     query: { snapshotId: snapshot.id },
   });
+  const backLink = snapshot.parentId
+    ? { label: 'Annual summary', path: getFiledReportPath(snapshot.parentId) }
+    : REPORTS_LINK;
   return (
     <>
       <PageHeader
         title={snapshot.name}
         badge={<Badge tone="success">Filed</Badge>}
         description={[title, describeReportRange(report, timeZone), ...filters].join(' · ')}
-        backLink={REPORTS_LINK}
+        backLink={backLink}
         actions={
           <>
             {usesLoads && (

@@ -4,6 +4,11 @@ import { parsePageNumber } from '../../components/table/use-table-parameters';
 import type { PageDefinition } from '../../routing/page-definition';
 import { getPageRange } from './page-range';
 
+function getPageQuery(searchParams: URLSearchParams): object {
+  const { page, ...query } = Object.fromEntries(searchParams);
+  return { ...query, ...getPageRange(parsePageNumber(page)) };
+}
+
 export const REPORT_PAGES: PageDefinition[] = [
   {
     path: '/reports',
@@ -13,16 +18,17 @@ export const REPORT_PAGES: PageDefinition[] = [
   {
     path: '/reports/filed/:id',
     loadComponent: async () => (await import('./FiledReportPage')).FiledReportPage,
+    getRequest: ({ id = '' }, searchParams) => ({
+      path: generatePath('/report-snapshots/:id', { id }),
+      query: getPageQuery(searchParams),
+    }),
   },
   {
     path: '/reports/:reportType',
     loadComponent: async () => (await import('./ReportPage')).ReportPage,
-    getRequest({ reportType = '' }, searchParams) {
-      const { page, ...query } = Object.fromEntries(searchParams);
-      return {
-        path: generatePath('/reports/:reportType', { reportType }),
-        query: { ...query, ...getPageRange(parsePageNumber(page)) },
-      };
-    },
+    getRequest: ({ reportType = '' }, searchParams) => ({
+      path: generatePath('/reports/:reportType', { reportType }),
+      query: getPageQuery(searchParams),
+    }),
   },
 ];
