@@ -1,5 +1,6 @@
 export type { Account } from './account';
 export type { AccountState, SyncStatus } from './account-context';
+export { createBmpReplacementFilter } from './bmp-replacement';
 export type * from './dependencies';
 export { getErrorMessage } from './error-message';
 export * from './hooks/download-hooks';

@@ -1,7 +1,6 @@
 import { getReferencedIds } from '@siltline/domain/mutations';
 import { getDefinition, listReferences } from '@siltline/domain/resources';
-import { getFieldValue } from '@siltline/domain/schemas';
-import type { AnyRecord, Bmp, ResourceName } from '@siltline/domain/schemas';
+import type { AnyRecord, ResourceName } from '@siltline/domain/schemas';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useShallow } from 'zustand/react/shallow';
@@ -13,7 +12,7 @@ import {
   useCanWrite,
   useConfirm,
 } from '../../components';
-import { useAccount, useAccountState, useRecord } from '../../sync';
+import { createBmpReplacementFilter, useAccount, useAccountState } from '../../sync';
 import type { Account, RecordKey, UnsyncedItem } from '../../sync';
 
 /** A form cannot change these references, or would drop the answers for the deleted BMP. */
@@ -33,14 +32,6 @@ function findDeletedReference(
     .find((key) => repository.getRecord(key.resource, key.id)?.deletedAt !== null);
 }
 
-/** Answers belong to the questions of one BMP type, and an inspection lists a BMP once. */
-function canReplaceBmp(record: AnyRecord | null, deletedId: string, bmp: Bmp): boolean {
-  if (!record || getFieldValue(record, 'projectId') !== bmp.projectId) return false;
-  if (!('inspectedBmps' in record)) return bmp.id !== record.id;
-  const deletedBmp = record.inspectedBmps.find(({ id }) => id === deletedId);
-  return bmp.bmpTypeId === deletedBmp?.bmpTypeId && !record.bmpIds.includes(bmp.id);
-}
-
 function ReplaceReferenceButton({
   item,
   reference,
@@ -50,7 +41,6 @@ function ReplaceReferenceButton({
 }): ReactElement {
   const account = useAccount();
   const confirm = useConfirm();
-  const record = useRecord(item.resource, item.id);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { label, getDisplayName } = getDefinition(reference.resource);
   const isBmp = reference.resource === 'bmps';
@@ -77,7 +67,7 @@ function ReplaceReferenceButton({
         <RecordPicker
           title={`Choose another ${label}`}
           resource={reference.resource}
-          filter={isBmp ? (bmp) => canReplaceBmp(record, reference.id, bmp as Bmp) : undefined}
+          filter={isBmp ? createBmpReplacementFilter(account, item, reference.id) : undefined}
           onSelect={moveWork}
           onClose={() => setIsPickerOpen(false)}
         />
