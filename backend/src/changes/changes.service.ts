@@ -54,6 +54,8 @@ export class ChangesService {
     if (!cursor.pass || pageCount === 0) return;
     const key = getPrefetchKey(actor, cursor);
     if (!this.prefetchedPages.has(key)) {
+      // Evicting would drop the oldest page, which is the one that another phone requests next.
+      if (this.prefetchedPages.size === MAX_PREFETCHED_PAGE_COUNT) return;
       this.prefetchedPages.set(
         key,
         this.loadPage(actor, cursor).catch(() => null),

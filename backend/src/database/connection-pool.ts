@@ -1,7 +1,7 @@
 import { Pool } from 'pg';
 import { SqlClient } from './sql-client';
 
-// A write may wait for the largest import, which holds the clock row from start to end.
+// A write may wait for the largest import, which can hold the clock row from start to end.
 const CONNECTION_TIMEOUT_MS = 120_000;
 // A new connection has to prepare its statements again.
 const IDLE_TIMEOUT_MS = 60_000;
