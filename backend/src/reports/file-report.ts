@@ -67,14 +67,17 @@ export async function fileReport(
   const context = parseReportContext(reportType, parameters, settings, today);
   const identity = { id, name, parentId: null, userId: user.id };
   const store = database.getRecordStore(organizationId);
-  if (await isSnapshotIdTaken(store, id)) return getSnapshot(store, id);
-
-  const inventory = await runReportTransaction(
-    database,
-    inventoryCache,
-    organizationId,
-    (transaction) => saveReport(reportType, identity, { ...context, ...transaction }),
-  );
-  if (inventory) inventoryCache.setFiledInventory(store, id, inventory);
+  try {
+    const inventory = await runReportTransaction(
+      database,
+      inventoryCache,
+      organizationId,
+      (transaction) => saveReport(reportType, identity, { ...context, ...transaction }),
+    );
+    if (inventory) inventoryCache.setFiledInventory(store, id, inventory);
+  } catch (error) {
+    // A repeated request fails on its `id`, also when another process is still saving the first.
+    if (!(await isSnapshotIdTaken(store, id))) throw error;
+  }
   return getSnapshot(store, id);
 }

@@ -2,7 +2,6 @@ import { Injectable } from '@nestjs/common';
 import type { StreamableFile } from '@nestjs/common';
 import { getReportView, parseReportContext, parseRowSelection } from '@siltline/domain/reports';
 import type { ReportSnapshot, ReportType, SnapshotRequest } from '@siltline/domain/reports';
-import { Mutex } from 'async-mutex';
 import type { Actor, OrganizationContext } from '../auth/actor';
 import { Database } from '../database/database';
 import { fileReport } from './file-report';
@@ -16,9 +15,6 @@ import { runReport } from './run-report';
 
 @Injectable()
 export class ReportsService {
-  /** A request that is repeated while the first still runs waits, and then finds its snapshot. */
-  private readonly filingMutex = new Mutex();
-
   constructor(
     private readonly database: Database,
     private readonly inventoryCache: BmpInventoryCache,
@@ -40,9 +36,7 @@ export class ReportsService {
   }
 
   fileReport(actor: Actor, request: SnapshotRequest): Promise<ReportSnapshot> {
-    return this.filingMutex.runExclusive(() =>
-      fileReport(this.database, actor, request, this.inventoryCache),
-    );
+    return fileReport(this.database, actor, request, this.inventoryCache);
   }
 
   listSnapshots(actor: Actor): Promise<ReportSnapshot[]> {
