@@ -1,5 +1,8 @@
+/** @jsxImportSource react */
+// Uses styles, not class names: NativeWind's wrappers would slow every search keystroke.
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { usePalette } from '../theme/use-palette';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import type { Action } from './Button';
@@ -28,16 +31,17 @@ export function Card({
   isRow,
   children,
 }: CardProps): ReactElement {
-  const className = `gap-3 rounded-2xl bg-card p-[18px] ${isRow ? 'flex-row items-center' : ''}`;
+  const palette = usePalette();
+  const style = [styles.card, isRow && styles.row, { backgroundColor: palette.card }];
   const content = (
     <>
       {title !== undefined && (
-        <View className="flex-row items-center gap-2">
+        <View style={styles.titleRow}>
           <AppText variant="heading" role="heading" className="flex-1">
             {title}
           </AppText>
           {action && (
-            <View className="-my-3 -mr-3">
+            <View style={styles.action}>
               <Button variant="text" {...action} />
             </View>
           )}
@@ -51,14 +55,18 @@ export function Card({
       role="button"
       aria-selected={isSelected}
       onPress={() => onPress()}
-      className={`${className} active:bg-primary-tint`}
-      style={CARD_SHADOW}
+      style={({ pressed }) => [style, pressed && { backgroundColor: palette.primaryTint }]}
     >
       {content}
     </Pressable>
   ) : (
-    <View className={className} style={CARD_SHADOW}>
-      {content}
-    </View>
+    <View style={style}>{content}</View>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { ...CARD_SHADOW, gap: 12, borderRadius: 16, padding: 18 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  action: { marginVertical: -12, marginRight: -12 },
+});

@@ -1,5 +1,7 @@
+/** @jsxImportSource react */
+// Uses styles, not class names: NativeWind's wrappers would slow every search keystroke.
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { usePalette } from '../theme/use-palette';
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -34,11 +36,11 @@ function RowContent({
     <>
       {hasInitials && <Initials name={title} />}
       {icon && (
-        <View className="h-10 w-10 items-center justify-center rounded-xl bg-primary-tint">
+        <View style={[styles.iconTile, { backgroundColor: palette.primaryTint }]}>
           <Icon name={icon} color={palette.primary} />
         </View>
       )}
-      <View className="flex-1 gap-0.5">
+      <View style={styles.texts}>
         <AppText variant="heading" numberOfLines={3}>
           {title}
         </AppText>
@@ -47,9 +49,7 @@ function RowContent({
             {subtitle}
           </AppText>
         )}
-        {Boolean(badges) && (
-          <View className="mt-2 flex-row flex-wrap items-center gap-2">{badges}</View>
-        )}
+        {Boolean(badges) && <View style={styles.badges}>{badges}</View>}
       </View>
       {trailing ?? (onPress && <Icon name="chevron-forward-outline" size={18} />)}
     </>
@@ -59,17 +59,18 @@ function RowContent({
 /** A row of a `RowGroup`. */
 export function ListRow(props: ListRowProps): ReactElement {
   const { onPress } = props;
-  const className = 'min-h-14 flex-row items-center gap-3 px-[18px] py-3';
+  const palette = usePalette();
+  const style = [styles.row, styles.groupedRow];
   return onPress ? (
     <Pressable
       role="button"
       onPress={() => onPress()}
-      className={`${className} active:bg-primary-tint`}
+      style={({ pressed }) => [style, pressed && { backgroundColor: palette.primaryTint }]}
     >
       <RowContent {...props} />
     </Pressable>
   ) : (
-    <View className={className}>
+    <View style={style}>
       <RowContent {...props} />
     </View>
   );
@@ -84,8 +85,22 @@ export function ListCard({
   const content = <RowContent {...rowProps} />;
   return (
     <Card onPress={rowProps.onPress} isSelected={isSelected} isRow={!children}>
-      {children ? <View className="flex-row items-center gap-3">{content}</View> : content}
+      {children ? <View style={styles.row}>{content}</View> : content}
       {children}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  groupedRow: { minHeight: 56, paddingHorizontal: 18, paddingVertical: 12 },
+  iconTile: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 12,
+  },
+  texts: { flex: 1, gap: 2 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8, marginTop: 8 },
+});

@@ -1,7 +1,10 @@
+/** @jsxImportSource react */
+// Uses styles, not class names: NativeWind's wrappers would slow every search keystroke.
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { usePalette } from '../theme/use-palette';
 import { useBottomInset } from './BottomBar';
 import { ListControls } from './ListControls';
 import type { ListControlsProps } from './ListControls';
@@ -27,11 +30,12 @@ export interface ListScreenProps<Item> extends ListControlsProps {
 /** A long list with its search, filters and main action at the bottom, within thumb reach. */
 export function ListScreen<Item>(props: ListScreenProps<Item>): ReactElement {
   const { items, renderItem, header, search, filters, action, footer, onRefresh } = props;
+  const palette = usePalette();
   const bottomInset = useBottomInset();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const hasBottomBar = Boolean(search || filters || action || footer);
   const renderRow = useCallback(
-    ({ item }: { item: Item }) => <View className="px-4 pb-3">{renderItem(item)}</View>,
+    ({ item }: { item: Item }) => <View style={styles.row}>{renderItem(item)}</View>,
     [renderItem],
   );
 
@@ -41,14 +45,16 @@ export function ListScreen<Item>(props: ListScreenProps<Item>): ReactElement {
   }
 
   return (
-    <View className="flex-1 bg-page">
+    <View style={{ flex: 1, backgroundColor: palette.page }}>
       <PagedList
         ref={props.listRef}
         data={items}
         keyExtractor={props.getKey}
         getItemType={props.getItemType}
         renderItem={renderRow}
-        ListHeaderComponent={header ? <View className="gap-3 px-4 pb-3">{header}</View> : null}
+        ListHeaderComponent={
+          header ? <View style={[styles.row, styles.header]}>{header}</View> : null
+        }
         ListEmptyComponent={props.isLoading ? <LoadingState /> : <EmptyState {...props.empty} />}
         contentContainerStyle={{
           paddingTop: 16,
@@ -67,3 +73,8 @@ export function ListScreen<Item>(props: ListScreenProps<Item>): ReactElement {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: 16, paddingBottom: 12 },
+  header: { gap: 12 },
+});

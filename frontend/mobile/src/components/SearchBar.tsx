@@ -1,8 +1,9 @@
+/** @jsxImportSource react */
+// Uses styles, not class names: NativeWind's wrappers would slow every search keystroke.
 import { memo, useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
-import { TextInput, View } from 'react-native';
+import { Pressable, StyleSheet, TextInput, View } from 'react-native';
 import { usePalette } from '../theme/use-palette';
-import { IconButton } from './Button';
 import { Icon } from './Icon';
 
 export interface SearchBarProps {
@@ -11,17 +12,23 @@ export interface SearchBarProps {
   onChange: (text: string) => void;
 }
 
+/** The first keystroke mounts this, and Paper's `IconButton` takes longer to mount than a row. */
 const ClearButton = memo(function ClearButton({
   onChange,
 }: Pick<SearchBarProps, 'onChange'>): ReactElement {
   const palette = usePalette();
   return (
-    <IconButton
-      label="Clear search"
-      icon="close-circle-outline"
-      color={palette.secondaryText}
+    <Pressable
+      role="button"
+      accessibilityLabel="Clear search"
       onPress={() => onChange('')}
-    />
+      style={({ pressed }) => [
+        styles.clearButton,
+        pressed && { backgroundColor: palette.primaryTint },
+      ]}
+    >
+      <Icon name="close-circle-outline" size={24} />
+    </Pressable>
   );
 });
 
@@ -37,7 +44,7 @@ export function SearchBar({ placeholder, onChange }: SearchBarProps): ReactEleme
     [onChange],
   );
   return (
-    <View className="min-h-[52px] flex-row items-center gap-2 rounded-[26px] border border-border bg-input pl-4">
+    <View style={[styles.bar, { borderColor: palette.border, backgroundColor: palette.input }]}>
       <Icon name="search-outline" size={20} />
       <TextInput
         role="searchbox"
@@ -49,9 +56,29 @@ export function SearchBar({ placeholder, onChange }: SearchBarProps): ReactEleme
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
-        className="min-h-12 min-w-0 flex-1 text-[16px] text-foreground"
+        style={[styles.input, { color: palette.text }]}
       />
       {text !== '' && <ClearButton onChange={changeText} />}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    borderRadius: 26,
+    borderWidth: 1,
+    paddingLeft: 16,
+  },
+  input: { flex: 1, minWidth: 0, minHeight: 48, fontSize: 16 },
+  clearButton: {
+    width: 48,
+    height: 48,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 24,
+  },
+});

@@ -54,11 +54,13 @@ export function useRecordSearch<Name extends ResourceName, Item extends RecordOf
         .sort((first, second) => compareTexts(first.text, second.text)),
     [resource, records],
   );
+  const sortedRecords = useMemo(() => sortedEntries.map(({ record }) => record), [sortedEntries]);
   return useMemo(() => {
+    if (query === '') return sortedRecords;
     let entries = sortedEntries;
     for (const word of normalizeText(query).split(/\s+/)) {
       entries = entries.filter(({ text }) => text.includes(word));
     }
     return entries.map(({ record }) => record);
-  }, [sortedEntries, query]);
+  }, [sortedEntries, sortedRecords, query]);
 }

@@ -5,11 +5,18 @@ import { useState } from 'react';
 const INITIAL_DRAW_DISTANCE = 16;
 const SCROLLED_DRAW_DISTANCE = 250;
 
-/** FlashList props that render rows off screen only once the list is scrolled. */
-export function useDrawDistance(): Pick<FlashListProps<unknown>, 'drawDistance' | 'onScroll'> {
-  const [isScrolled, setIsScrolled] = useState(false);
+/**
+ * FlashList props that render rows off screen only once the list is scrolled with its current `data`.
+ * New `data` thus resets the distance in the render that shows it.
+ */
+export function useDrawDistance(
+  data: readonly unknown[],
+): Pick<FlashListProps<unknown>, 'drawDistance' | 'onScroll'> {
+  const [scrolledData, setScrolledData] = useState<readonly unknown[]>();
   return {
-    drawDistance: isScrolled ? SCROLLED_DRAW_DISTANCE : INITIAL_DRAW_DISTANCE,
-    onScroll: ({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0),
+    drawDistance: data === scrolledData ? SCROLLED_DRAW_DISTANCE : INITIAL_DRAW_DISTANCE,
+    onScroll({ nativeEvent }) {
+      if (nativeEvent.contentOffset.y > 0) setScrolledData(data);
+    },
   };
 }

@@ -1,3 +1,4 @@
+import { PALETTES } from '@siltline/theme';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
@@ -5,7 +6,7 @@ import { PaperProvider } from 'react-native-paper';
 import { Icon } from '../components/Icon';
 import type { IconName } from '../components/Icon';
 import { createPaperTheme } from './library-themes';
-import { useSystemColorScheme } from './use-palette';
+import { PaletteContext, useSystemColorScheme } from './use-palette';
 
 /** Makes every `icon` prop of a Paper component an Ionicons name. */
 const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
@@ -16,9 +17,11 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactEleme
   const colorScheme = useSystemColorScheme();
   const theme = useMemo(() => createPaperTheme(colorScheme), [colorScheme]);
   return (
-    <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
-      <StatusBar style="auto" />
-      {children}
-    </PaperProvider>
+    <PaletteContext value={PALETTES[colorScheme]}>
+      <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+        <StatusBar style="auto" />
+        {children}
+      </PaperProvider>
+    </PaletteContext>
   );
 }

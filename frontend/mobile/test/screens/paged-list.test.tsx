@@ -5,6 +5,10 @@ import { PagedList } from '../../src/components/PagedList';
 const HEIGHT = 100;
 const NAMES = Array.from({ length: 120 }, (_, index) => `Row ${index}`);
 
+function createList(names: string[]) {
+  return <PagedList testID="list" data={names} renderItem={({ item }) => <Text>{item}</Text>} />;
+}
+
 function scrollToRow(index: number) {
   fireEvent.scroll(screen.getByTestId('list'), {
     nativeEvent: { contentOffset: { x: 0, y: index * HEIGHT } },
@@ -16,7 +20,7 @@ beforeEach(() => {
   jest
     .spyOn(View.prototype, 'measureLayout')
     .mockImplementation((_ancestor, onSuccess) => onSuccess(0, 0, 390, HEIGHT));
-  render(<PagedList testID="list" data={NAMES} renderItem={({ item }) => <Text>{item}</Text>} />);
+  render(createList(NAMES));
 });
 
 it('renders only one row beyond the visible ones at first', () => {
@@ -30,6 +34,16 @@ it('renders rows ahead once it is scrolled', () => {
   scrollToRow(1);
 
   expect(screen.getByText('Row 4')).toBeOnTheScreen();
+});
+
+it('stops rendering rows ahead when its data changes', () => {
+  scrollToRow(1);
+
+  screen.rerender(createList([]));
+  scrollToRow(0);
+  screen.rerender(createList([...NAMES]));
+
+  expect(screen.getAllByText(/^Row/)).toHaveLength(2);
 });
 
 it('reaches the last row through its pages', () => {

@@ -26,6 +26,7 @@ export function ProjectsTabScreen(): ReactElement {
   const [isAssignedOnly, setIsAssignedOnly] = useState(false);
   const projects = useRecords('projects');
   const hasProjects = projects.length > 0;
+  const isFiltered = status !== null || isAssignedOnly;
   const matchesFilters = (project: Project): boolean =>
     (status === null || project.status === status) &&
     (!isAssignedOnly || project.assignedInspectorId === user.id);
@@ -50,7 +51,7 @@ export function ProjectsTabScreen(): ReactElement {
       {...listProps}
       resource="projects"
       records={projects}
-      refineMatches={(matches) => matches.filter(matchesFilters)}
+      refineMatches={isFiltered ? (matches) => matches.filter(matchesFilters) : undefined}
       renderItem={(project) => <ProjectCard project={project} />}
       header={setupSteps.some((step) => !step.isComplete) && <SetupCard steps={setupSteps} />}
       placeholder="Search name or permit"

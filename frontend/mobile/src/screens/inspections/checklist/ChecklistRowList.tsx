@@ -61,7 +61,7 @@ const KeyList = memo(function KeyList({
   rowKeys,
   ...listProps
 }: ListProps & { rowKeys: string[] }): ReactElement {
-  const drawDistanceProps = useDrawDistance();
+  const drawDistanceProps = useDrawDistance(rowKeys);
   return (
     <FlashList
       {...listProps}

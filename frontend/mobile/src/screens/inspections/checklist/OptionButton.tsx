@@ -1,7 +1,9 @@
+/** @jsxImportSource react */
+// Uses styles, not class names: NativeWind's wrappers would slow every answer.
 import type { Tone } from '@siltline/theme';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
-import { Pressable, Text, View } from 'react-native';
+import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { Icon } from '../../../components';
 import type { IconName } from '../../../components';
 import { usePalette } from '../../../theme/use-palette';
@@ -32,30 +34,45 @@ export const OptionButton = memo(function OptionButton({
   const palette = usePalette();
   const backgroundColor = isSelected ? palette.tones[tone].text : palette.input;
   const color = isSelected ? palette.onPrimary : palette.text;
+  const borderColor = isSelected ? backgroundColor : palette.tones.neutral.border;
   return (
     <Pressable
       role="radio"
       aria-checked={isSelected}
       accessibilityLabel={accessibilityLabel}
       onPress={() => onPress()}
-      className={`min-h-14 flex-row items-center rounded-xl border py-2 active:opacity-60 ${isCompact ? 'flex-1 justify-center gap-1 px-1' : 'gap-3 px-3'}`}
-      style={{
-        backgroundColor,
-        borderColor: isSelected ? backgroundColor : palette.tones.neutral.border,
-      }}
+      style={({ pressed }) => [
+        styles.button,
+        isCompact ? styles.compact : styles.fullWidth,
+        { backgroundColor, borderColor },
+        pressed && styles.pressed,
+      ]}
     >
       {isSelected && <Icon name={selectedIcon} color={color} />}
       {!isSelected && !isCompact && <Icon name="ellipse-outline" />}
-      <View className="shrink">
-        <Text className="text-[17px] font-semibold leading-[22px]" style={{ color }}>
-          {label}
-        </Text>
+      <View style={styles.texts}>
+        <Text style={[styles.label, { color }]}>{label}</Text>
         {description !== undefined && (
-          <Text className="text-[14px] leading-[20px]" style={{ color }}>
-            {description}
-          </Text>
+          <Text style={[styles.description, { color }]}>{description}</Text>
         )}
       </View>
     </Pressable>
   );
+});
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: 12,
+    borderWidth: 1,
+    paddingVertical: 8,
+  },
+  compact: { flex: 1, justifyContent: 'center', gap: 4, paddingHorizontal: 4 },
+  fullWidth: { gap: 12, paddingHorizontal: 12 },
+  pressed: { opacity: 0.6 },
+  texts: { flexShrink: 1 },
+  label: { fontSize: 17, lineHeight: 22, fontWeight: '600' },
+  description: { fontSize: 14, lineHeight: 20 },
 });

@@ -1,7 +1,10 @@
+/** @jsxImportSource react */
+// Uses styles, not class names: NativeWind's wrappers would slow every answer.
 import type { Progress } from '@siltline/domain/checklists';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { usePalette } from '../../../theme/use-palette';
 
 /** Decorative: the same figures always appear as text beside it. */
 export const ProgressBar = memo(function ProgressBar({
@@ -9,11 +12,16 @@ export const ProgressBar = memo(function ProgressBar({
   failedCount,
   totalCount,
 }: Progress): ReactElement {
+  const { primary, tones } = usePalette();
   return (
-    <View aria-hidden className="h-2 flex-row overflow-hidden rounded-full bg-neutral-border">
-      <View className="bg-primary" style={{ flexGrow: answeredCount - failedCount }} />
-      <View className="bg-error-border" style={{ flexGrow: failedCount }} />
+    <View aria-hidden style={[styles.track, { backgroundColor: tones.neutral.border }]}>
+      <View style={{ backgroundColor: primary, flexGrow: answeredCount - failedCount }} />
+      <View style={{ backgroundColor: tones.error.border, flexGrow: failedCount }} />
       <View style={{ flexGrow: totalCount - answeredCount }} />
     </View>
   );
+});
+
+const styles = StyleSheet.create({
+  track: { height: 8, flexDirection: 'row', overflow: 'hidden', borderRadius: 4 },
 });

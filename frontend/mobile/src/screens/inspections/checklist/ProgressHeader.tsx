@@ -1,8 +1,11 @@
+/** @jsxImportSource react */
+// Uses styles, not class names: NativeWind's wrappers would slow every answer.
 import { calculateProgress, describeProgress, listQuestions } from '@siltline/domain/checklists';
 import type { QuestionGroup } from '@siltline/domain/checklists';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components';
+import { usePalette } from '../../../theme/use-palette';
 import { ProgressBar } from './ProgressBar';
 
 /** With more sections than this, a segment for each would be too narrow to read. */
@@ -14,20 +17,21 @@ interface ProgressHeaderProps {
 }
 
 export function ProgressHeader({ groups, badge }: ProgressHeaderProps): ReactElement {
+  const palette = usePalette();
   const progress = calculateProgress(listQuestions(groups));
   const segments =
     groups.length > MAX_SEGMENT_COUNT
       ? [progress]
       : groups.map(({ questions }) => calculateProgress(questions));
   return (
-    <View className="gap-2 border-b border-border bg-card px-4 pb-3 pt-2">
-      <View className="flex-row items-center gap-2">
+    <View style={[styles.header, { backgroundColor: palette.card, borderColor: palette.border }]}>
+      <View style={styles.summary}>
         <AppText variant="label" className="flex-1">
           {groups.length > 0 ? describeProgress(progress) : 'No items to answer'}
         </AppText>
         {badge}
       </View>
-      <View className="flex-row gap-1">
+      <View style={styles.segments}>
         {segments.map((segment, index) => (
           <View key={index} style={{ flex: segment.totalCount }}>
             <ProgressBar {...segment} />
@@ -37,3 +41,9 @@ export function ProgressHeader({ groups, badge }: ProgressHeaderProps): ReactEle
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: 8, borderBottomWidth: 1, paddingHorizontal: 16, paddingTop: 8, paddingBottom: 12 },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  segments: { flexDirection: 'row', gap: 4 },
+});
