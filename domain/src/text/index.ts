@@ -4,6 +4,11 @@ export function normalizeText(text: string): string {
   return text.trim().replaceAll('İ', 'i').toLowerCase().replaceAll('ς', 'σ');
 }
 
+/** Orders by code unit, which suits ISO dates and normalized text and is faster than a collation. */
+export function compareTexts(first: string, second: string): number {
+  return first < second ? -1 : Number(first > second);
+}
+
 /** Groups thousands without `Intl`, which is slow on Hermes. `decimalText` has no exponent. */
 export function groupDigits(decimalText: string): string {
   return decimalText.replace(/\d+/, (digits) => digits.replace(/\B(?=(\d{3})+$)/g, ','));

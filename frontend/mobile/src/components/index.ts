@@ -6,7 +6,6 @@ export * from './BottomBar';
 export * from './Button';
 export * from './Card';
 export * from './ChipGroup';
-export * from './compare-texts';
 export * from './ConfirmProvider';
 export * from './DeleteButton';
 export * from './DetailRow';

@@ -1,9 +1,8 @@
 import { normalizePhone } from '@siltline/domain/contacts';
 import { getDefinition } from '@siltline/domain/resources';
 import type { RecordOf, ResourceName } from '@siltline/domain/schemas';
-import { formatEnumValue, joinDetails, normalizeText } from '@siltline/domain/text';
+import { compareTexts, formatEnumValue, joinDetails, normalizeText } from '@siltline/domain/text';
 import { useMemo } from 'react';
-import { compareTexts } from './compare-texts';
 
 /** The texts that tell records of the same name apart. The first two are shown, and all are searched. */
 const DETAIL_GETTERS: { [Name in ResourceName]?: (record: RecordOf<Name>) => (string | null)[] } = {

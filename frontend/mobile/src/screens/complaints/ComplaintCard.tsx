@@ -1,8 +1,8 @@
 import { formatDate } from '@siltline/domain/dates';
 import type { Complaint } from '@siltline/domain/schemas';
-import { joinDetails } from '@siltline/domain/text';
+import { compareTexts, joinDetails } from '@siltline/domain/text';
 import type { ReactElement } from 'react';
-import { ListCard, StatusBadge, SyncBadge, compareTexts } from '../../components';
+import { ListCard, StatusBadge, SyncBadge } from '../../components';
 import { useOpenRecord } from '../../navigation/use-open-record';
 import { useRecord } from '../../sync';
 

@@ -1,5 +1,6 @@
 /** Each hook returns the same reference until one of its own records changes. */
 import type { BaseRecord, FieldOf, RecordOf, ResourceName } from '@siltline/domain/schemas';
+import { compareTexts } from '@siltline/domain/text';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -24,8 +25,7 @@ export function useRecords<Name extends ResourceName>(resource: Name): readonly 
 }
 
 function compareByCreation(first: BaseRecord, second: BaseRecord): number {
-  const field = first.createdAt === second.createdAt ? 'id' : 'createdAt';
-  return first[field] < second[field] ? -1 : 1;
+  return compareTexts(first.createdAt, second.createdAt) || compareTexts(first.id, second.id);
 }
 
 /** The records whose `field` equals or includes `value`, oldest first. */
