@@ -50,7 +50,10 @@ export class BmpInventoryCache {
 
   /** `snapshotId` must be committed. */
   setFiledInventory(store: RecordStore, snapshotId: string, inventory: BmpInventory): void {
-    this.getEntry(store).filed = { snapshotId, inventory };
+    // Calculated loads live as long as the inventory and its factor arrays, so these are copied.
+    const { bmpTypes, loadingRates } = inventory;
+    const copy = { ...inventory, bmpTypes: [...bmpTypes], loadingRates: [...loadingRates] };
+    this.getEntry(store).filed = { snapshotId, inventory: copy };
   }
 
   private getEntry({ organizationId }: RecordStore): CacheEntry {
