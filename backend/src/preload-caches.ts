@@ -9,7 +9,7 @@ import { DashboardService } from './reports/dashboard.service';
 import { ReportsService } from './reports/reports.service';
 
 /** Fewer BMPs load within a request, without a noticeable delay. */
-export const MIN_PRELOAD_BMP_COUNT = 2000;
+const MIN_PRELOAD_BMP_COUNT = 2000;
 
 async function preloadOrganization(
   app: INestApplicationContext,

@@ -1,5 +1,4 @@
 import { startServer, startTestServer } from '@siltline/dev/testing/server';
-import { MIN_PRELOAD_BMP_COUNT } from '../src/preload-caches';
 import { createClient, queryDatabase } from './harness';
 import { createImportOrganization, postFile } from './imports/harness';
 
@@ -9,14 +8,14 @@ beforeAll(async () => {
   firstServer = await startTestServer();
   large = await createImportOrganization(firstServer);
   small = await createImportOrganization(firstServer);
-  const lines = Array.from({ length: MIN_PRELOAD_BMP_COUNT }, (_, index) => `B${index},Pond,1`);
+  const lines = Array.from({ length: 2000 }, (_, index) => `B${index},Pond,1`);
   await postFile(large.admin, ['ID,BMP name,Area', ...lines].join('\n'));
   await small.createBmp({ name: 'Garden' });
 });
 afterEach(() => server.stop());
 afterAll(() => firstServer.stop());
 
-it('preloads a large organization only', async () => {
+it('preloads only an organization with 2,000 BMPs', async () => {
   server = await startServer({ databaseUrl: firstServer.databaseUrl });
 
   expect(server.getOutput().match(/Preloaded[^"]*/g)).toEqual([
