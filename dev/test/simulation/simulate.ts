@@ -19,7 +19,12 @@ function runOnFakeApi(seeds) {
       workerData: workerSeeds,
       resourceLimits: RESOURCE_LIMITS,
     });
-    const [result] = await once(worker, 'message');
+    const earlyExit = once(worker, 'exit').then(() => {
+      throw new Error(
+        `Worker ${workerIndex} ended without a result: one of its seeds never settled`,
+      );
+    });
+    const [result] = await Promise.race([once(worker, 'message'), earlyExit]);
     return result;
   });
   return Promise.all(runs);
