@@ -14,8 +14,10 @@ function changeSignalQuality(device, { random }) {
 }
 
 function killBetweenWrites(device, { random, counts }) {
-  device.killed = device.phone.killAfterWrites(random.getIndex(10));
-  device.killed.then(() => {
+  const killed = device.phone.killAfterWrites(random.getIndex(10));
+  // An earlier kill may have just happened, and then no further write comes.
+  device.killed = Promise.race([device.killed, killed]);
+  killed.then(() => {
     device.isKilled = true;
     counts.kills += 1;
   });
