@@ -67,7 +67,7 @@ describe('in the sample town', () => {
 
   it.each([
     ['achievedLb', 'creditSedimentLb'],
-    ['atRiskLb', 'creditAtRiskSedimentLb'],
+    ['atRiskLb', 'atRiskSedimentLb'],
     ['plannedLb', 'plannedSedimentLb'],
   ])('%s of each watershed opens a report with that total', async (key, totalKey) => {
     const query = { ...RANGE, endDate: getDateFromToday(0) };

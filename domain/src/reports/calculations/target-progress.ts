@@ -9,7 +9,7 @@ import { groupItems, sumCounts } from './aggregate';
 import { describeUnknownLoads } from './inventory';
 import type { BmpInventory } from './inventory';
 import { createPartitionMapper } from './partitions';
-import { calculatePlannedCredits } from './planned-credits';
+import { calculateAtRiskBreakdown, calculatePlannedBreakdown } from './target-breakdowns';
 import { listWatershedCredits } from './watershed-credits';
 import type { WatershedCredits } from './watershed-credits';
 
@@ -99,7 +99,8 @@ export function calculateTargetProgress(
   { parameters: { endDate, watershedId, groupBy }, today }: ReportContext,
 ): ReportData {
   const watersheds = inventory.watersheds.filter(({ id }) => !watershedId || id === watershedId);
-  if (groupBy === 'bmp') return calculatePlannedCredits(inventory, watersheds, { endDate, today });
-  const credits = mapPartitions(inventory, { endDate, today }).flat();
-  return compareWithTargets(watersheds, credits, endDate);
+  const dates = { endDate, today };
+  if (groupBy === 'risk') return calculateAtRiskBreakdown(inventory, watersheds, dates);
+  if (groupBy === 'bmp') return calculatePlannedBreakdown(inventory, watersheds, dates);
+  return compareWithTargets(watersheds, mapPartitions(inventory, dates).flat(), endDate);
 }

@@ -16,8 +16,12 @@ import { createCountFigure, createRecordGetter } from './definition';
 import type { ReportDefinition, ReportTarget, ReportView } from './definition';
 
 const LOAD_COLUMNS = createPollutantColumns('load');
-const RISK_COLUMNS = createPollutantColumns('creditAtRisk', ' at risk');
+const CREDIT_AT_RISK_COLUMNS = createPollutantColumns('creditAtRisk', ' at risk');
+const AT_RISK_COLUMNS = createPollutantColumns('atRisk', ' at risk').map(convertToCreditColumn);
 const PLANNED_COLUMNS = createPollutantColumns('planned', ' planned').map(convertToCreditColumn);
+const UNKNOWN_CREDIT_FIGURE = createCountFigure('unknownCount', 'Credit unknown', {
+  isUnknown: true,
+});
 const getBmp = createRecordGetter('bmps', 'bmpId');
 
 export const bmpLoads: ReportDefinition = {
@@ -94,7 +98,7 @@ export const loadCredits: ReportDefinition = {
       figures: [
         ...CREDIT_COLUMNS,
         createCountFigure('inServiceCount', 'BMPs in service', {}),
-        createCountFigure('unknownCount', 'Credit unknown', { isUnknown: true }),
+        UNKNOWN_CREDIT_FIGURE,
         ...[
           createCountFigure('installedCount', 'Installed in the range', { isNew: true }),
           createCountFigure('publicCount', 'Publicly owned', { ownership: 'public' }),
@@ -112,7 +116,7 @@ export const loadCredits: ReportDefinition = {
 
 const TARGET_DRILL_DOWNS: Record<string, ReportTarget> = {
   achievedLb: { reportType: 'load-credits', query: {} },
-  atRiskLb: { reportType: 'maintenance-due', query: { subset: 'flaggedCount' } },
+  atRiskLb: { reportType: 'target-progress', query: { groupBy: 'risk' } },
   plannedLb: { reportType: 'target-progress', query: { groupBy: 'bmp' } },
 };
 
@@ -156,13 +160,25 @@ export const targetProgress: ReportDefinition = {
       },
     },
     {
+      groupBy: 'risk',
+      label: 'At risk, by BMP',
+      columns: [...BMP_COLUMNS, WATERSHED_COLUMN, ...AT_RISK_COLUMNS],
+      figures: [
+        ...AT_RISK_COLUMNS,
+        createCountFigure('flaggedCount', 'Need maintenance', { isFlagged: true }),
+        UNKNOWN_CREDIT_FIGURE,
+      ],
+      emptyMessage: 'No BMP with credit in a watershed on this date needs maintenance.',
+      getRecord: getBmp,
+    },
+    {
       groupBy: 'bmp',
       label: 'Planned, by BMP',
       columns: [...BMP_COLUMNS, WATERSHED_COLUMN, ...PLANNED_COLUMNS],
       figures: [
         ...PLANNED_COLUMNS,
         createCountFigure('plannedCount', 'BMPs not yet in service', { isPlanned: true }),
-        createCountFigure('unknownCount', 'Credit unknown', { isUnknown: true }),
+        UNKNOWN_CREDIT_FIGURE,
       ],
       emptyMessage: 'No BMP in a watershed is waiting to be built.',
       getRecord: getBmp,
@@ -188,10 +204,10 @@ export const maintenanceDue: ReportDefinition = {
         STATUS_COLUMN,
         { key: 'reasons', label: 'Reasons', kind: 'text' },
         { key: 'dueDate', label: 'Inspection due', kind: 'date' },
-        ...RISK_COLUMNS,
+        ...CREDIT_AT_RISK_COLUMNS,
       ],
       figures: [
-        ...RISK_COLUMNS,
+        ...CREDIT_AT_RISK_COLUMNS,
         createCountFigure('flaggedCount', 'Need maintenance', { status: 'needs_maintenance' }),
         createCountFigure('overdueCount', 'Inspection overdue', { isOverdue: true }),
         createCountFigure('dueSoonCount', 'Due soon', { status: 'installed' }),
