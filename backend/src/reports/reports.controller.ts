@@ -5,6 +5,7 @@ import { parseInput } from '@siltline/domain/errors';
 import {
   FILING_ROLES,
   REPORT_TYPES,
+  filedInputQuerySchema,
   parseReportType,
   reportParametersSchema,
   rowSelectionSchema,
@@ -18,7 +19,9 @@ import { DashboardService } from './dashboard.service';
 import { formatSchema } from './report-encoding';
 import { ReportsService } from './reports.service';
 
-const outputSchema = rowSelectionSchema.extend(formatSchema.shape);
+const querySchema = reportParametersSchema
+  .extend(rowSelectionSchema.shape)
+  .extend(formatSchema.shape);
 
 @ApiTags('reports')
 @Controller()
@@ -31,7 +34,7 @@ export class ReportsController {
   @Get('reports/:reportType')
   @ApiOperation({ summary: 'Run a report' })
   @ApiParam({ name: 'reportType', enum: REPORT_TYPES })
-  @ApiZodQuery(reportParametersSchema.extend(outputSchema.shape))
+  @ApiZodQuery(querySchema)
   getReport(
     @CurrentActor() actor: Actor,
     @Param('reportType') reportType: string,
@@ -62,7 +65,7 @@ export class ReportsController {
 
   @Get('report-snapshots/:id')
   @ApiOperation({ summary: 'Read a report as it was filed' })
-  @ApiZodQuery(outputSchema)
+  @ApiZodQuery(filedInputQuerySchema.extend(querySchema.shape))
   getFiledReport(
     @CurrentActor() actor: Actor,
     @Param('id') id: string,

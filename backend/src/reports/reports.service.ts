@@ -1,6 +1,12 @@
 import { Injectable } from '@nestjs/common';
 import type { StreamableFile } from '@nestjs/common';
-import { getReportView, parseReportContext, parseRowSelection } from '@siltline/domain/reports';
+import { parseInput } from '@siltline/domain/errors';
+import {
+  filedInputQuerySchema,
+  getReportView,
+  parseReportContext,
+  parseRowSelection,
+} from '@siltline/domain/reports';
 import type { ReportSnapshot, ReportType, SnapshotRequest } from '@siltline/domain/reports';
 import type { Actor, OrganizationContext } from '../auth/actor';
 import { Database } from '../database/database';
@@ -11,7 +17,18 @@ import { getSnapshot, listSnapshots } from './queries/snapshots';
 import { encodeReport, parseFormat } from './report-encoding';
 import { runReportTransaction } from './report-transaction';
 import type { ReportTransaction } from './report-transaction';
+import { runOnFiledInputs } from './run-on-filed-inputs';
 import { runReport } from './run-report';
+import type { BatchedReport } from './run-report';
+
+function readFiledReport(
+  transaction: ReportTransaction,
+  { id, reportType, parameters: { groupBy } }: ReportSnapshot,
+  query: unknown,
+): Promise<BatchedReport> {
+  const selection = parseRowSelection(reportType, groupBy, query);
+  return readFiledPage(transaction, id, getReportView(reportType, groupBy), selection);
+}
 
 @Injectable()
 export class ReportsService {
@@ -46,12 +63,13 @@ export class ReportsService {
   getFiledReport(actor: Actor, id: string, query: unknown): Promise<StreamableFile> {
     return this.runTransaction(actor, async (transaction) => {
       const snapshot = await getSnapshot(transaction.store, id);
-      const { reportType, parameters } = snapshot;
-      const selection = parseRowSelection(reportType, parameters.groupBy, query);
-      const format = parseFormat(reportType, query);
-      const view = getReportView(reportType, parameters.groupBy);
-      const report = await readFiledPage(transaction, id, view, selection);
-      return encodeReport({ ...report, snapshot }, format, actor.settings);
+      const { reportType } = parseInput(filedInputQuerySchema, query);
+      const format = parseFormat(reportType ?? snapshot.reportType, query);
+      const { settings } = actor;
+      const report = reportType
+        ? await runOnFiledInputs(transaction, snapshot, { reportType, query, settings })
+        : await readFiledReport(transaction, snapshot, query);
+      return encodeReport({ ...report, snapshot }, format, settings);
     });
   }
 

@@ -98,10 +98,12 @@ export const PROTECTED_ROUTES = {
     ].map((body) => ({ path: '/report-snapshots', body: { ...body, name: 'Filed' } })),
   'GET /report-snapshots': () => [{ path: '/report-snapshots' }],
   'GET /report-snapshots/:id': (ids) =>
-    [{}, { format: 'csv' }].map((query) => ({
-      path: `/report-snapshots/${ids['report-snapshots']}`,
-      query,
-    })),
+    [{}, { format: 'csv' }, { reportType: 'load-credits', watershedId: ids.watersheds }].map(
+      (query) => ({
+        path: `/report-snapshots/${ids['report-snapshots']}`,
+        query,
+      }),
+    ),
   'GET /due-list': (ids) =>
     [{}, { inspectorId: ids.users }, { order: 'distance', originProjectId: ids.projects }].map(
       (query) => ({ path: '/due-list', query }),

@@ -4,7 +4,7 @@ import { createRequiredTextSchema, idSchema } from '../schemas';
 import { REPORTS, getReportView } from './catalog';
 import type { ReportView } from './catalog';
 import { reportParametersSchema } from './query';
-import { REPORT_TYPES } from './types';
+import { FILED_INPUT_REPORT_TYPES, REPORT_TYPES } from './types';
 import type { ReportSnapshot, ReportType } from './types';
 
 export const snapshotNameSchema = z.object({
@@ -19,6 +19,13 @@ export const snapshotRequestSchema = snapshotNameSchema.extend({
 });
 
 export type SnapshotRequest = z.output<typeof snapshotRequestSchema>;
+
+/** In the query of `GET /report-snapshots/:id`, selects a report to run on the filed load inputs. */
+export const filedInputQuerySchema = z.object({
+  reportType: z
+    .enum(FILED_INPUT_REPORT_TYPES, `Choose ${FILED_INPUT_REPORT_TYPES.join(' or ')}.`)
+    .optional(),
+});
 
 export const FILING_ROLES = OFFICE_STAFF;
 

@@ -21,6 +21,9 @@ export const REPORT_TYPES = [
 ] as const;
 export type ReportType = (typeof REPORT_TYPES)[number];
 
+/** The reports that can run on a filed report's load inputs, to list the BMPs behind its cells. */
+export const FILED_INPUT_REPORT_TYPES: readonly ReportType[] = ['load-credits', 'target-progress'];
+
 export const REPORT_FILTERS = [
   'projectId',
   'watershedId',
@@ -73,8 +76,8 @@ export interface RowSelection {
   offset?: number;
 }
 
-/** The query of `GET /reports/:reportType`. */
-export type ReportQuery = Partial<ReportParameters> & RowSelection;
+/** The query of a report. Only a filed one takes `reportType`: the report to run on its load inputs. */
+export type ReportQuery = Partial<ReportParameters> & RowSelection & { reportType?: ReportType };
 
 export type CellValue = string | number | boolean | null;
 

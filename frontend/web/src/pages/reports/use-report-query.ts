@@ -3,7 +3,15 @@ import type { ReportQuery } from '@siltline/domain/reports';
 import { omitBlankValues, useTableParameters } from '../../components';
 import { getPageRange } from './page-range';
 
-const QUERY_FIELDS = ['startDate', 'endDate', 'groupBy', 'subset', 'sort', ...REPORT_FILTERS];
+const QUERY_FIELDS = [
+  'reportType',
+  'startDate',
+  'endDate',
+  'groupBy',
+  'subset',
+  'sort',
+  ...REPORT_FILTERS,
+];
 const BLANK_VALUES = Object.fromEntries(QUERY_FIELDS.map((field) => [field, '']));
 
 export interface ReportQueryState {
