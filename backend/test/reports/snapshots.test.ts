@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { getCellTarget } from '@siltline/domain/reports';
+import { getCellTarget, listFigures } from '@siltline/domain/reports';
 import { MARCH, YEAR, createAgency, pickCells } from './fixtures';
 
 describe('report snapshots', () => {
@@ -32,6 +32,20 @@ describe('report snapshots', () => {
     expect((await agency.admin.get(path)).body.rows).toEqual([]);
     expect((await agency.admin.get(path, { subset: 'openCount' })).body.rows).toHaveLength(1);
   });
+
+  it.each([
+    ['bmp-loads', 'fees'],
+    ['fees', 'load-credits'],
+  ])(
+    'refuses to run, on the inputs of a filed %s, the report %s',
+    async (filedType, reportType) => {
+      const { id } = await agency.fileReport(filedType);
+
+      const { status, body } = await agency.admin.get(`/report-snapshots/${id}`, { reportType });
+
+      expect([status, Object.keys(body.fieldErrors)]).toEqual([422, ['reportType']]);
+    },
+  );
 
   it('refuses filing by an inspector', async () => {
     const body = { id: randomUUID(), name: 'Mine', reportType: 'fees', parameters: YEAR };
@@ -108,6 +122,47 @@ describe('a filed annual summary', () => {
     );
 
     expect(second).toEqual(first);
+  });
+});
+
+describe('a filed Target progress whose BMPs have changed since', () => {
+  let agency;
+  let progress;
+
+  async function openTarget({ snapshotId, query }: any) {
+    return (await agency.inspector.get(`/report-snapshots/${snapshotId}`, query).expect(200)).body;
+  }
+
+  const openFigure = (key) => openTarget(getCellTarget(progress, progress.rows[0], key));
+
+  beforeAll(async () => {
+    agency = await createAgency();
+    const { id: watershedId } = await agency.admin.createRecord('watersheds', { name: 'North' });
+    const { upstream } = await agency.createSeries({ watershedId });
+    await agency.createWorkItem('2025-05-01', { bmpId: upstream.id });
+    await agency.createBmp('Future garden', { watershedId, status: 'planned' });
+    const { id: snapshotId } = await agency.fileReport('target-progress');
+    await agency.admin.updateRecord('bmps', upstream.id, { removedDate: '2025-06-01' });
+    await agency.admin.updateRecord('loading-rates', agency.rate.id, { sedimentLbAcYr: 1 });
+    progress = await openTarget({ snapshotId });
+  });
+
+  it.each([
+    ['achievedLb', 'creditSedimentLb', 5344],
+    ['atRiskLb', 'atRiskSedimentLb', 544],
+    ['plannedLb', 'plannedSedimentLb', 1360],
+  ])('opens %s as a list with the filed total', async (key, totalKey, expected) => {
+    const { totals } = await openFigure(key);
+
+    expect([progress.rows[0][key], totals[totalKey]]).toEqual([expected, expected]);
+  });
+
+  it('opens a count of such a list as the BMPs that were filed', async () => {
+    const figures = listFigures(await openFigure('atRiskLb'));
+
+    const list = await openTarget(figures.find(({ key }) => key === 'flaggedCount').target);
+
+    expect(pickCells(list, 'bmpName', 'atRiskSedimentLb')).toEqual([['Garden', 1360]]);
   });
 });
 

@@ -3,7 +3,8 @@ import { groupItems } from './calculations/aggregate';
 import { REPORTS, getReportView } from './catalog';
 import type { RecordTarget, ReportFigure, ReportTarget, ReportView } from './catalog';
 import { formatCell } from './format';
-import type { Report, ReportColumn, ReportQuery, ReportRow } from './types';
+import { FILED_INPUT_REPORT_TYPES } from './types';
+import type { FiledReport, Report, ReportColumn, ReportQuery, ReportRow } from './types';
 
 export interface FigureDisplay {
   key: string;
@@ -28,21 +29,39 @@ export function listVisibleColumns(report: Report): ReportColumn[] {
   return report.columns.filter((column) => !column.isHidden);
 }
 
-function inheritParameters({ parameters }: Report, target: ReportTarget): ReportTarget {
+/** Whether the rows are those that were filed, and not calculated from the filed inputs. */
+function hasFiledRows(report: Report): report is FiledReport {
+  const { snapshot } = report;
+  return Boolean(
+    snapshot && getReportView(snapshot.reportType, snapshot.parameters.groupBy) === getView(report),
+  );
+}
+
+function inheritParameters({ parameters }: Report, target: ReportTarget): ReportQuery {
   const query: ReportQuery = { startDate: parameters.startDate, endDate: parameters.endDate };
   for (const filter of REPORTS[target.reportType].filters) query[filter] = parameters[filter];
   const entries = Object.entries({ ...query, ...target.query }).filter(([, value]) => value);
-  return { reportType: target.reportType, query: Object.fromEntries(entries) };
+  return Object.fromEntries(entries);
+}
+
+/** Gives `target` the range and filters of `report`, and its load inputs if it is filed with them. */
+function completeTarget(report: Report, target: ReportTarget): ReportTarget {
+  const { reportType } = target;
+  const query = inheritParameters(report, target);
+  return report.snapshot && FILED_INPUT_REPORT_TYPES.includes(reportType)
+    ? { reportType, query: { ...query, reportType }, snapshotId: report.snapshot.id }
+    : { reportType, query };
 }
 
 function getFigureTarget(
   report: Report,
   { key, where, target }: ReportFigure,
 ): ReportTarget | null {
-  const { reportType, parameters, snapshot } = report;
-  if (!where) return target ? inheritParameters(report, target) : null;
-  if (snapshot) return { reportType, query: { subset: key }, snapshotId: snapshot.id };
-  return inheritParameters(report, {
+  const { reportType, parameters } = report;
+  if (!where) return target ? completeTarget(report, target) : null;
+  if (hasFiledRows(report))
+    return { reportType, query: { subset: key }, snapshotId: report.snapshot.id };
+  return completeTarget(report, {
     reportType,
     query: { groupBy: parameters.groupBy, subset: key },
   });
@@ -82,7 +101,7 @@ function findFiledTarget(
 export function getCellTarget(report: Report, row: ReportRow, key: string): ReportTarget | null {
   const target = row[key] ? getView(report).getDrillDown?.(row, key) : null;
   if (!target) return null;
-  return findFiledTarget(report, target) ?? inheritParameters(report, target);
+  return findFiledTarget(report, target) ?? completeTarget(report, target);
 }
 
 /** A row opens its record, or else the report behind its first linked cell. */

@@ -159,6 +159,49 @@ describe('reports', () => {
     expect(screen.getByText('Rain garden')).toBeVisible();
   });
 
+  describe("a watershed's credit at risk", () => {
+    async function openTargetProgress(apiKind?: ApiKind) {
+      const { office, garden } = await createOfficeWithBmps(apiKind);
+      const { id: watershedId } = await office.createRecord('watersheds', { name: 'North Fork' });
+      const overdueValues = { installDate: '2020-01-01', maintenanceIntervalDays: 365 };
+      await office.updateRecord('bmps', garden.id, { watershedId, ...overdueValues });
+      const phone = await startPhone(office, 'reviewer');
+      await openReport('Target progress');
+      return { office, garden, phone };
+    }
+
+    it('opens a list with that total', async () => {
+      await openTargetProgress();
+
+      await press('At risk (lb/yr): 1,360.0');
+
+      expect(screen.getByLabelText('Sediment at risk: 1,360.0 lb/yr')).toBeVisible();
+      expect(screen.getByText('Rain garden')).toBeVisible();
+    });
+
+    it('opens a list with the filed total after a change', async () => {
+      const { office, garden } = await openTargetProgress('real server');
+      await pressInOrder('File', 'File report');
+      await office.updateRecord('bmps', garden.id, { drainageAcres: 3 });
+
+      await press('At risk (lb/yr): 1,360.0');
+
+      expect(screen.getByLabelText('Sediment at risk: 1,360.0 lb/yr')).toBeVisible();
+    });
+
+    it('leaves the filed report readable offline after its list was opened', async () => {
+      const { phone } = await openTargetProgress('real server');
+      await pressInOrder('File', 'File report', 'At risk (lb/yr): 1,360.0');
+      await phone.restartApp();
+      await pressInOrder('More', 'Reports');
+
+      await phone.setOnline(false);
+      await press(/^Target progress, as of/);
+
+      expect(screen.getByLabelText('Achieved (lb/yr): 1,360.0')).toBeVisible();
+    });
+  });
+
   it('files a report and explains a later change', async () => {
     const { office, garden } = await createOfficeWithBmps('real server');
     await startPhone(office, 'reviewer');

@@ -34,6 +34,8 @@ export function useServerResult<Value>(path: string, query: ReportQuery = {}): S
   const [state, setState] = useState<ResultState<Value>>({ result: null, status: 'loading' });
   const requestCount = useRef(0);
   const queryText = JSON.stringify(query);
+  // A list behind a filed report has that report's path, and must not replace its result.
+  const cacheName = query.reportType ? `${path}?${queryText}` : path;
 
   const reload = useCallback(async () => {
     const requestNumber = ++requestCount.current;
@@ -44,7 +46,7 @@ export function useServerResult<Value>(path: string, query: ReportQuery = {}): S
 
     updateState({ status: 'loading' });
     try {
-      const savedResult = await loadCachedResult<SavedResult<Value>>(path);
+      const savedResult = await loadCachedResult<SavedResult<Value>>(cacheName);
       setState((current) => ({ ...current, result: current.result ?? savedResult }));
       if (!isOnline) return updateState({ status: 'offline' });
 
@@ -52,12 +54,12 @@ export function useServerResult<Value>(path: string, query: ReportQuery = {}): S
       const result = { query, value: await apiClient.requestJson<Value>({ path, query }) };
       updateState({ result, status: 'current' });
       // On a full disk the result is still shown, but not kept.
-      await saveCachedResult(path, result).catch(() => undefined);
+      await saveCachedResult(cacheName, result).catch(() => undefined);
     } catch (error) {
       if (error instanceof ConnectionError) updateState({ status: 'offline' });
       else updateState({ result: null, status: 'failed', errorMessage: getErrorMessage(error) });
     }
-  }, [apiClient, isOnline, loadCachedResult, path, queryText, saveCachedResult]);
+  }, [apiClient, cacheName, isOnline, loadCachedResult, path, queryText, saveCachedResult]);
 
   useEffect(() => {
     if (isFocused) void reload();
