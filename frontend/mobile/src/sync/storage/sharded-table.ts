@@ -53,6 +53,7 @@ export function createShardedTable(): ShardedTable {
     shard.recordsById.set(record.id, record);
     shardsByRecordId.set(record.id, shard);
     if (record.deletedAt) tombstonesById.set(record.id, record);
+    else tombstonesById.delete(record.id);
   }
 
   function removeRecord(id: string): void {
