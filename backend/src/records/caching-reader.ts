@@ -26,6 +26,7 @@ export function createCachingReader(reader: RecordReader): RecordReader {
       readOnce([resource, field, id], () => reader.findByReference(resource, field, id)),
     isIdTaken: (resource, id) =>
       readOnce([resource, 'isIdTaken', id], () => reader.isIdTaken(resource, id)),
+    getRecordIncludingDeleted: reader.getRecordIncludingDeleted.bind(reader),
     listRecords: reader.listRecords.bind(reader),
     findByText: reader.findByText.bind(reader),
     findLastEditorId: reader.findLastEditorId.bind(reader),

@@ -106,6 +106,7 @@ export function createMemoryReader(repository: MemoryRepository): RecordReader {
       const record = repository.getRecord(resource, id);
       return record?.deletedAt ? null : record;
     },
+    getRecordIncludingDeleted: async (resource, id) => repository.getRecord(resource, id),
     listRecords: async (resource) => repository.listRecords(resource),
     findByReference: async (resource, field, id) => repository.findRecords(resource, field, id),
     findByText: async (resource, field, text) => repository.findRecords(resource, field, text),

@@ -2,10 +2,16 @@ import type { FieldOf, RecordOf, ResourceName } from '../schemas';
 
 /**
  * The records of one organization, as write rules read them. The server implements it over its
- * transaction, and everything else uses `createMemoryReader`. Deleted records are never returned.
+ * transaction, and everything else uses `createMemoryReader`. Deleted records are left out unless a
+ * method says otherwise.
  */
 export interface RecordReader {
   getRecord<Name extends ResourceName>(resource: Name, id: string): Promise<RecordOf<Name> | null>;
+
+  getRecordIncludingDeleted<Name extends ResourceName>(
+    resource: Name,
+    id: string,
+  ): Promise<RecordOf<Name> | null>;
 
   listRecords<Name extends ResourceName>(resource: Name): Promise<readonly RecordOf<Name>[]>;
 
