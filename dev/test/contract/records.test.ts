@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { BACKENDS, createBmp, expectRefusal } from './backends';
+import { BACKENDS, createBmp, createInspectionValues, expectRefusal } from './backends';
 
 const JPEG_BYTES = Uint8Array.of(0xff, 0xd8, 0xff, 0xe0, 0, 0);
 const createFile = (bytes) => new File([bytes], 'photo.jpg', { type: 'image/jpeg' });
@@ -71,6 +71,44 @@ describe.each(BACKENDS)('records on $name', ({ createOrganization }) => {
 
     expect(await admin.listAllRecords('projects', query)).toEqual([record]);
     expect(await admin.listAllRecords('projects')).toEqual([]);
+  });
+
+  it('undeletes a checklist as retired when an inspection of it arrives', async () => {
+    const { admin, inspector, project } = await createOrganization();
+    const values = await createInspectionValues({ admin, project });
+    await admin.deleteRecord('templates', values.templateId);
+
+    await inspector.createRecord('inspections', values);
+
+    expect(await admin.listAllRecords('templates')).toMatchObject([
+      { id: values.templateId, version: 1, active: false },
+    ]);
+  });
+
+  it('leaves a checklist deleted when its inspection is refused', async () => {
+    const { admin, inspector, project } = await createOrganization();
+    const values = await createInspectionValues({ admin, project });
+    await admin.deleteRecord('templates', values.templateId);
+
+    const unanswered = { ...values, status: 'submitted', responses: [] };
+    await expectRefusal(
+      inspector.createRecord('inspections', unanswered),
+      422,
+      'validation_failed',
+    );
+
+    expect(await admin.listAllRecords('templates')).toEqual([]);
+  });
+
+  it("refuses an inspection of another organization's deleted checklist", async () => {
+    const other = await createOrganization();
+    const { templateId } = await createInspectionValues(other);
+    await other.admin.deleteRecord('templates', templateId);
+    const { inspector, project } = await createOrganization();
+
+    const request = inspector.createRecord('inspections', { projectId: project.id, templateId });
+
+    await expect(request).rejects.toThrow('This checklist does not exist');
   });
 
   it('pages through a filtered list', async () => {

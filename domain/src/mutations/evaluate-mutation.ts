@@ -6,7 +6,7 @@ import type { RecordWrite, RuleContext, WriteEnvironment } from '../resources';
 import { getFieldValue } from '../schemas';
 import type { AnyRecord, ConflictNote, RecordOf, ResourceName } from '../schemas';
 import { createActivityEntries, createConflictNote } from './activity';
-import { checkNoDependents, checkReferences, checkUniqueField } from './integrity';
+import { checkNoDependents, checkUniqueField, resolveReferences } from './integrity';
 import { mergeChanges } from './merge';
 import type { FieldValues, Mutation } from './mutation';
 import { parseBaseValues, parseChanges } from './parse-changes';
@@ -92,7 +92,7 @@ async function evaluateSave(
   ) {
     return createUnchangedResult(previous);
   }
-  await checkReferences(resource, merged, previous, reader);
+  const undeletions = await resolveReferences(resource, merged, previous, environment);
   await checkUniqueField(resource, merged, previous, reader);
   const record = (await definition.applyRules?.(merged, context)) ?? merged;
 
@@ -100,6 +100,7 @@ async function evaluateSave(
   for (const overwrite of overwrites)
     conflictNotes.push(await createConflictNote(resource, record, overwrite, context));
   const sideEffects = [
+    ...undeletions,
     ...((await definition.getSideEffects?.(record, context)) ?? []),
     ...createActivityEntries(resource, record, conflictNotes, context),
   ];

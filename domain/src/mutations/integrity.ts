@@ -1,6 +1,7 @@
 import { DomainError, createValidationError } from '../errors';
 import type { RecordReader } from '../repository';
 import { RESOURCE_NAMES, createInUseError, getDefinition, listReferences } from '../resources';
+import type { RecordWrite, WriteEnvironment } from '../resources';
 import { getFieldValue } from '../schemas';
 import type { AnyRecord, FieldOf, RecordLink, ResourceName } from '../schemas';
 import { formatFieldName } from '../text';
@@ -11,23 +12,33 @@ export function getReferencedIds(record: object | null, field: string): string[]
   return Array.isArray(value) ? value : [value as string];
 }
 
-/** Checks that each id that `record` adds to a reference field names an existing record. */
-export async function checkReferences(
+/**
+ * Checks that each id that `record` adds to a reference field names a record that exists or can be
+ * undeleted. Returns those undeletions.
+ */
+export async function resolveReferences(
   resource: ResourceName,
   record: AnyRecord,
   previous: AnyRecord | null,
-  reader: RecordReader,
-): Promise<void> {
+  { reader, now }: WriteEnvironment,
+): Promise<RecordWrite[]> {
+  const undeletions: RecordWrite[] = [];
   for (const [field, target] of listReferences(resource)) {
     const previousIds = new Set(getReferencedIds(previous, field));
     for (const id of getReferencedIds(record, field)) {
       if (previousIds.has(id) || (await reader.getRecord(target, id))) continue;
-      const { label } = getDefinition(target);
-      throw createValidationError({
-        [field]: `This ${label} does not exist, or it was deleted. Choose another.`,
-      });
+      const { label, undeleteValues } = getDefinition(target);
+      const tombstone = undeleteValues && (await reader.getRecordIncludingDeleted(target, id));
+      if (!tombstone) {
+        throw createValidationError({
+          [field]: `This ${label} does not exist, or it was deleted. Choose another.`,
+        });
+      }
+      const undeleted = { ...tombstone, ...undeleteValues, updatedAt: now, deletedAt: null };
+      undeletions.push({ resource: target, record: undeleted } as RecordWrite);
     }
   }
+  return undeletions;
 }
 
 export async function checkUniqueField(

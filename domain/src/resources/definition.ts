@@ -60,6 +60,8 @@ export interface ResourceRules<Name extends ResourceName> {
   serverFields?: Partial<RecordOf<Name>>;
   /** Maps each field that holds an id or a list of ids to its target resource. */
   references?: Partial<Record<FieldOf<Name>, ResourceName>>;
+  /** When set, a new reference to a deleted record is not refused, but undeletes it with these values. */
+  undeleteValues?: Partial<RecordOf<Name>>;
   /** A text field that is unique within the organization, ignoring letter case. */
   uniqueField?: FieldOf<Name>;
   listMergeRules?: Partial<Record<FieldOf<Name>, ListMergeRule>>;

@@ -23,6 +23,8 @@ async function checkBmpTypes({ sections }: TemplateContent, reader: RecordReader
 export const templates: ResourceRules<'templates'> = {
   schema: templateSchema,
   serverFields: { version: 0 },
+  // An inspection from an offline phone would have prevented the deletion, had it arrived first.
+  undeleteValues: { active: false },
 
   async applyRules(template, { reader, previous, hasChanged, isSent }) {
     if (previous && !VERSIONED_FIELDS.some(hasChanged)) {
