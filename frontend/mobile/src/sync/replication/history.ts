@@ -1,28 +1,10 @@
 /** History is older inspections, their photo records, and activity. It is held in memory only. */
-import type { ApiClient } from '@siltline/api-client';
 import type { ListQuery } from '@siltline/domain/api';
-import type {
-  AnyRecord,
-  Inspection,
-  PhotoRecord,
-  ResourceName,
-  User,
-} from '@siltline/domain/schemas';
+import type { AnyRecord, Inspection, ResourceName, User } from '@siltline/domain/schemas';
 import type { AccountContext } from '../account-context';
 import { refreshRecords } from '../local-records';
+import { fetchRecordsByIds } from './fetch-records';
 import { findLatestInspections } from './latest-inspections';
-
-/** Keeps a URL under the 8 kB that reverse proxies accept by default. */
-const IDS_PER_REQUEST = 100;
-
-async function fetchPhotoRecords(api: ApiClient, parentIds: string[]): Promise<PhotoRecord[]> {
-  const photos: PhotoRecord[] = [];
-  for (let index = 0; index < parentIds.length; index += IDS_PER_REQUEST) {
-    const parentId = parentIds.slice(index, index + IDS_PER_REQUEST).join(',');
-    photos.push(...(await api.listAllRecords('photo-records', { parentId })));
-  }
-  return photos;
-}
 
 function addHistory(context: AccountContext, resource: ResourceName, records: AnyRecord[]): void {
   for (const record of records) context.cache.putTransientRecord(resource, record);
@@ -35,7 +17,8 @@ function addHistory(context: AccountContext, resource: ResourceName, records: An
 async function loadInspections(context: AccountContext, filters: ListQuery): Promise<void> {
   const inspections = await context.api.listAllRecords('inspections', filters);
   const ids = inspections.map(({ id }) => id);
-  addHistory(context, 'photo-records', await fetchPhotoRecords(context.api, ids));
+  const photos = await fetchRecordsByIds(context.api, 'photo-records', { field: 'parentId', ids });
+  addHistory(context, 'photo-records', photos);
   addHistory(context, 'inspections', inspections);
 }
 

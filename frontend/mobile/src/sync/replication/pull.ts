@@ -5,18 +5,11 @@ import { listAffectedRecords } from '../queue/queued-mutation';
 import { applyChangePage, readChangePages } from './change-pages';
 import { evictHistory, isOwnDraft } from './history';
 import { requeueLostWork } from './lost-work';
+import { evictTombstones, fetchMissingTombstones } from './tombstones';
 
 function mayAddHistory({ store }: AccountContext, { changes }: ChangesResponse): boolean {
   const { user } = store.getState();
   return Boolean(changes.inspections?.some((inspection) => !isOwnDraft(inspection, user)));
-}
-
-/** Unsent work on a deleted record can be saved as a new record, from its tombstone and its photos'. */
-function evictTombstones({ cache, store }: AccountContext): void {
-  const { syncStatesById } = store.getState();
-  cache.evictTombstones((record) =>
-    syncStatesById.has('parentId' in record ? record.parentId : record.id),
-  );
 }
 
 async function moveAcknowledgedToJournal(context: AccountContext): Promise<void> {
@@ -64,5 +57,6 @@ export async function pullChanges(context: AccountContext): Promise<void> {
   if (hasHistory) evictHistory(context);
   cache.updateCheckpoint({ lastSyncedAt: dependencies.clock.getNow().toISOString() });
   await cache.flush();
+  await fetchMissingTombstones(context);
   await moveAcknowledgedToJournal(context);
 }
