@@ -3,7 +3,7 @@ import type { AccountActions } from './account';
 import type { AccountContext } from './account-context';
 import { discardUpload, retryUploads } from './photos/failed-uploads';
 import { savePhoto } from './photos/photo-files';
-import { replaceReference, saveAsNewRecord } from './queue/deleted-records';
+import { moveBoundary, replaceReference, saveAsNewRecord } from './queue/deleted-records';
 import { discardMutations, retryMutations } from './queue/rejections';
 import { enqueueMutation, prepareCreation, saveDeletion, saveUpdate } from './queue/save-record';
 
@@ -70,5 +70,7 @@ export function createAccountActions(
 
     replaceReference: (deletedId, newId) =>
       runAndSync(() => replaceReference(context, deletedId, newId)),
+
+    moveBoundary: (deletedId, newId) => runAndSync(() => moveBoundary(context, deletedId, newId)),
   };
 }

@@ -39,6 +39,8 @@ export interface AccountActions {
   saveAsNewRecord(resource: ResourceName, id: string): Promise<void>;
   /** Moves all unsent work that refers to a deleted record, such as a project, to another one. */
   replaceReference(deletedId: string, newId: string): Promise<void>;
+  /** Gives another project the boundary that was drawn for a deleted one, and drops the refused change. */
+  moveBoundary(deletedId: string, newId: string): Promise<void>;
 }
 
 /** The signed-in user's data. The object is the same until sign-out. */

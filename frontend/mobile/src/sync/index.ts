@@ -7,6 +7,7 @@ export * from './hooks/download-hooks';
 export * from './hooks/record-hooks';
 export * from './hooks/session-hooks';
 export * from './hooks/status-hooks';
+export * from './keep-work';
 export type { NewPhoto } from './photos/photo-files';
 export type { RecordKey } from './queue/queued-mutation';
 export type { SignInValues } from './session/authenticate';

@@ -19,6 +19,7 @@ import {
   openProjectInspections,
   submitInspection,
 } from './inspection-fixtures';
+import { SITE_PIN, tapMap } from './map-actions';
 import type { Office } from '../support';
 
 let office: Office;
@@ -227,6 +228,43 @@ describe.each(API_KINDS)('work on a record that the office deleted, on the %s', 
     await pressInOrder('2 changes need attention', 'Save as a new inspection');
 
     await expectSubmittedFailure(office, bmp);
+  });
+
+  it('saves a deleted draft as a new inspection after a full disk dropped the cache', async () => {
+    const { office, phone, bmp } = await startBmpInspection();
+    await phone.setOnline(true);
+    await phone.setOnline(false);
+    phone.storage.capacity = [...phone.storage.values.values()].join('').length;
+    await submitFailureWithPhoto();
+    await phone.restartApp();
+    expect(screen.getByText('Your records are not on this phone yet')).toBeVisible();
+    phone.storage.capacity = Infinity;
+    const [draft] = await office.listRecords('inspections');
+    await office.deleteRecord('inspections', draft.id);
+    await phone.setOnline(true);
+
+    await pressInOrder('2 changes need attention', 'Save as a new inspection');
+
+    await expectSubmittedFailure(office, bmp);
+  });
+
+  it("moves an inspector's boundary to another project", async () => {
+    const office = await createOffice(apiKind);
+    const project = await office.createProject({ location: SITE_PIN });
+    const phone = await startPhone(office, 'inspector');
+    await phone.setOnline(false);
+    await pressInOrder('Oak Ridge', 'Draw boundary');
+    await tapMap([50, 100], [350, 100], [350, 400], [50, 400]);
+    await press('Save');
+    await pressBack();
+    await office.deleteRecord('projects', project.id);
+    const { id } = await office.createProject({ name: 'Elm Court' });
+    await phone.setOnline(true);
+
+    await pressInOrder('1 change needs attention', 'Choose another project', /Elm Court/, 'Move');
+
+    expect((await office.getRecord('projects', id)).boundaryAcres).toBeCloseTo(1.11, 2);
+    expect(screen.getByText('Everything is synced')).toBeVisible();
   });
 
   it('keeps a work item of a deleted draft', async () => {

@@ -1,11 +1,12 @@
 import { createBmpReplacementFilter } from '../../src/sync/bmp-replacement';
+import { findKeepWorkOption } from '../../src/sync/keep-work';
 import { createAgencyWithPhone } from './agency';
 
 const SENT_BYTES = Uint8Array.of(0xff, 0xd8, 0xff, 1);
 const UNSENT_BYTES = Uint8Array.of(0xff, 0xd8, 0xff, 2);
 
 /** The office deletes a draft with one sent photo, while its inspector adds another and submits it. */
-async function createDeletedDraft() {
+async function createUnnoticedDeletion() {
   const agency = await createAgencyWithPhone();
   const { phone, server, draftValues } = agency;
   const { id } = await phone.account.createRecord('inspections', {
@@ -19,8 +20,19 @@ async function createDeletedDraft() {
   await phone.saveAnswer(id, 'item-1', 'fail', { note: 'Torn', photoIds: [unsentPhoto.id] });
   await phone.account.updateRecord('inspections', id, { status: 'submitted' });
   await server.deleteRecord('inspections', id);
-  await phone.account.syncNow();
   return { ...agency, id };
+}
+
+async function createDeletedDraft() {
+  const agency = await createUnnoticedDeletion();
+  await agency.phone.account.syncNow();
+  return agency;
+}
+
+function listKeepWorkActions(phone) {
+  return phone
+    .getState()
+    .unsyncedItems.map((item) => findKeepWorkOption(phone.account, item)?.action);
 }
 
 function expectCompleteCopy({ phone, server, organization }) {
@@ -132,6 +144,193 @@ describe('unsent work on a deleted record', () => {
     const shards = [...phone.storage.values].filter(([key]) => key.includes('cache/records/'));
     expect(shards.join()).not.toContain(id);
     expect(phone.files.listDocumentPaths()).toEqual([]);
+  });
+});
+
+describe('unsent work on a deleted record, after a pull of the whole cache', () => {
+  function deleteCheckpoint({ storage: { values } }) {
+    values.delete([...values.keys()].find((key) => key.endsWith('cache/checkpoint')));
+  }
+
+  async function restartWithoutCache({ phone }) {
+    deleteCheckpoint(phone);
+    await phone.restartApp();
+    await phone.waitUntilIdle();
+  }
+
+  async function restoreServer({ phone, organization }) {
+    organization.createBackup()();
+    await phone.account.syncNow();
+  }
+
+  it.each([
+    ['the cache was lost before the refusal', createUnnoticedDeletion, restartWithoutCache],
+    ['the cache was lost after the refusal', createDeletedDraft, restartWithoutCache],
+    ['the server was restored before the refusal', createUnnoticedDeletion, restoreServer],
+    ['the server was restored after the refusal', createDeletedDraft, restoreServer],
+  ])('is saved as a new record when %s', async (_name, createDeletion, pullWholeCache) => {
+    const agency = await createDeletion();
+    const { phone, id } = agency;
+    await pullWholeCache(agency);
+    expect(listKeepWorkActions(phone)).toEqual(['save_as_new', 'save_as_new']);
+
+    await phone.account.saveAsNewRecord('inspections', id);
+    await phone.account.syncNow();
+
+    expectCompleteCopy(agency);
+  });
+
+  it('is saved with its photos, wherever that pull is interrupted', async () => {
+    let outcome = 'killed';
+    for (let writeCount = 0; outcome === 'killed'; writeCount += 1) {
+      const agency = await createDeletedDraft();
+      const { phone, id } = agency;
+      outcome = await Promise.race([phone.killAfterWrites(writeCount), restoreServer(agency)]);
+      await phone.restartApp();
+      await phone.waitUntilIdle();
+
+      await phone.account.saveAsNewRecord('inspections', id);
+      await phone.account.syncNow();
+
+      expectCompleteCopy(agency);
+    }
+  });
+
+  it("keeps a BMP's recorded status, and not its maintenance flag", async () => {
+    const agency = await createAgencyWithPhone();
+    const { phone, server, bmp } = agency;
+    const overdueValues = { installDate: '2020-01-01', maintenanceIntervalDays: 30 };
+    await server.updateRecord('bmps', bmp.id, overdueValues);
+    await phone.account.updateRecord('bmps', bmp.id, { notes: 'Inlet is cracked' });
+    await server.deleteRecord('bmps', bmp.id);
+    await restartWithoutCache(agency);
+
+    await phone.account.saveAsNewRecord('bmps', bmp.id);
+    await phone.account.syncNow();
+
+    expect(server.listRecords('bmps')).toMatchObject([
+      { ...overdueValues, status: 'installed', notes: 'Inlet is cracked' },
+    ]);
+  });
+
+  it('adds no request to later syncs', async () => {
+    const agency = await createDeletedDraft();
+    const { phone } = agency;
+    await restartWithoutCache(agency);
+    phone.requests.length = 0;
+
+    await phone.restartApp();
+    await phone.waitUntilIdle();
+
+    expect(phone.requests).toEqual(['GET /changes']);
+  });
+});
+
+describe('an unsent inspection whose checklist was deleted', () => {
+  it('is sent as submitted, with its photo', async () => {
+    const { phone, server, template, passedValues } = await createAgencyWithPhone();
+    const { id } = await phone.account.createRecord('inspections', passedValues);
+    const photo = await phone.addPhoto('inspection', id);
+    await phone.saveAnswer(id, 'item-0', 'fail', { photoIds: [photo.id] });
+    await phone.account.updateRecord('inspections', id, { status: 'submitted' });
+    await server.deleteRecord('templates', template.id);
+
+    await phone.account.syncNow();
+
+    expect(server.getRecord('inspections', id)).toMatchObject({
+      status: 'submitted',
+      responses: [{ answer: 'fail', photoIds: [photo.id] }, { answer: 'pass' }],
+    });
+    expect(phone.getState().unsyncedItems).toEqual([]);
+  });
+
+  it('brings the checklist back to a phone that holds its tombstone', async () => {
+    const agency = await createAgencyWithPhone();
+    const { phone, server, template, passedValues } = agency;
+    const adminPhone = await agency.createSignedInPhone(agency.admin);
+    await adminPhone.account.updateRecord('templates', template.id, { name: 'Weekly visit' });
+    await phone.account.createRecord('inspections', passedValues);
+    await server.deleteRecord('templates', template.id);
+    await adminPhone.account.syncNow();
+
+    await phone.account.syncNow();
+    await adminPhone.account.retryRecord(template.id);
+    await adminPhone.account.syncNow();
+
+    await adminPhone.restartApp();
+    expect(adminPhone.account.repository.listRecords('templates')).toMatchObject([
+      { name: 'Weekly visit' },
+    ]);
+  });
+});
+
+describe("an inspector's boundary for a deleted project", () => {
+  const createTriangle = (longitude) => ({
+    type: 'Polygon',
+    coordinates: [
+      [
+        [-77, 38],
+        [longitude, 38],
+        [-77, 38.001],
+        [-77, 38],
+      ],
+    ],
+  });
+  const BOUNDARY = createTriangle(-76.999);
+
+  /** The inspector saves each of `boundaries` as a mutation of its own. */
+  async function createRefusedBoundary(boundaries: unknown[] = [BOUNDARY]) {
+    const agency = await createAgencyWithPhone();
+    const { phone, server } = agency;
+    const { id } = await server.createRecord('projects', { name: 'Oak', permitNo: 'SW-2' });
+    await phone.account.syncNow();
+    await phone.setOnline(false);
+    for (const boundary of boundaries) {
+      await phone.account.updateRecord('projects', id, { boundary });
+      await phone.restartApp();
+    }
+    await server.deleteRecord('projects', id);
+    await phone.setOnline(true);
+    return { ...agency, moveBoundary: () => phone.account.moveBoundary(id, agency.project.id) };
+  }
+
+  async function expectMovedBoundary({ phone, server, project }) {
+    await phone.account.syncNow();
+    expect(server.listRecords('projects')).toMatchObject([
+      { name: project.name, boundary: BOUNDARY },
+    ]);
+    expect(phone.getState().unsyncedItems).toEqual([]);
+  }
+
+  it('moves to another project as it was last drawn', async () => {
+    const agency = await createRefusedBoundary([createTriangle(-76.998), BOUNDARY]);
+    expect(listKeepWorkActions(agency.phone)).toEqual(['move_boundary']);
+
+    await agency.moveBoundary();
+
+    await expectMovedBoundary(agency);
+  });
+
+  it('is not lost, wherever moving it is interrupted', async () => {
+    let outcome = 'killed';
+    for (let writeCount = 0; outcome === 'killed'; writeCount += 1) {
+      const agency = await createRefusedBoundary();
+      const { phone, moveBoundary } = agency;
+      outcome = await Promise.race([phone.killAfterWrites(writeCount), moveBoundary()]);
+      await phone.restartApp();
+      await phone.waitUntilIdle();
+
+      if (outcome === 'killed') await moveBoundary();
+
+      await expectMovedBoundary(agency);
+    }
+  });
+
+  it("cannot erase another project's boundary when it was removed again", async () => {
+    const { phone, moveBoundary } = await createRefusedBoundary([BOUNDARY, null]);
+
+    expect(listKeepWorkActions(phone)).toEqual([undefined]);
+    await expect(moveBoundary()).rejects.toThrow('This boundary does not exist');
   });
 });
 

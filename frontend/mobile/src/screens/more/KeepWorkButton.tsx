@@ -1,109 +1,134 @@
-import { getReferencedIds } from '@siltline/domain/mutations';
-import { getDefinition, listReferences } from '@siltline/domain/resources';
-import type { AnyRecord, ResourceName } from '@siltline/domain/schemas';
+import { getDefinition } from '@siltline/domain/resources';
+import type { AnyRecord, Project, RecordOf, ResourceName } from '@siltline/domain/schemas';
 import { useState } from 'react';
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { useShallow } from 'zustand/react/shallow';
+import { AppText, Button, RecordPicker, showErrorToast, useConfirm } from '../../components';
 import {
-  AppText,
-  Button,
-  RecordPicker,
-  showErrorToast,
-  useCanWrite,
-  useConfirm,
-} from '../../components';
-import { createBmpReplacementFilter, useAccount, useAccountState } from '../../sync';
-import type { Account, RecordKey, UnsyncedItem } from '../../sync';
+  createBmpReplacementFilter,
+  findKeepWorkOption,
+  useAccount,
+  useAccountState,
+} from '../../sync';
+import type { KeepWorkOption, RecordKey, UnsyncedItem } from '../../sync';
 
-/** A form cannot change these references, or would drop the answers for the deleted BMP. */
-const REPLACEABLE_RESOURCES: ResourceName[] = ['projects', 'bmps'];
-
-function findDeletedReference(
-  { repository }: Account,
-  { resource, changes, error }: UnsyncedItem,
-): RecordKey | undefined {
-  return listReferences(resource)
-    .filter(
-      ([field, target]) => error?.fieldErrors?.[field] && REPLACEABLE_RESOURCES.includes(target),
-    )
-    .flatMap(([field, target]) =>
-      getReferencedIds(changes, field).map((id) => ({ resource: target, id })),
-    )
-    .find((key) => repository.getRecord(key.resource, key.id)?.deletedAt !== null);
+interface ActionProps {
+  item: UnsyncedItem;
+  deletedRecord: RecordKey;
 }
 
-function ReplaceReferenceButton({
-  item,
-  reference,
-}: {
-  item: UnsyncedItem;
-  reference: RecordKey;
-}): ReactElement {
-  const account = useAccount();
-  const confirm = useConfirm();
+interface ChooseAnotherButtonProps<Name extends ResourceName> {
+  resource: Name;
+  hint?: string;
+  filter?: (record: RecordOf<Name>) => boolean;
+  onSelect: (record: RecordOf<Name>) => void;
+}
+
+const ANSWERS_HINT =
+  'Your answers can move to a BMP of the same type. If the project has none, add it there first.';
+const BOUNDARY_HINT =
+  'The boundary you drew can move to another project. If the site has none now, ask the office to add it first.';
+
+function ChooseAnotherButton<Name extends ResourceName>({
+  hint,
+  ...pickerProps
+}: ChooseAnotherButtonProps<Name>): ReactElement {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const { label, getDisplayName } = getDefinition(reference.resource);
-  const isBmp = reference.resource === 'bmps';
-
-  async function moveWork(target: AnyRecord): Promise<void> {
-    const isConfirmed = await confirm({
-      title: `Move to “${getDisplayName(target)}”?`,
-      message: `All your unsent work for the deleted ${label} goes to this one. This cannot be undone.`,
-      confirmLabel: 'Move',
-    });
-    if (isConfirmed) await account.replaceReference(reference.id, target.id).catch(showErrorToast);
-  }
-
+  const label = `Choose another ${getDefinition(pickerProps.resource).label}`;
   return (
     <>
-      {isBmp && item.resource === 'inspections' && (
+      {hint !== undefined && (
         <AppText variant="detail" color="secondary">
-          Your answers can move to a BMP of the same type. If the project has none, add it there
-          first.
+          {hint}
         </AppText>
       )}
-      <Button label={`Choose another ${label}`} onPress={() => setIsPickerOpen(true)} />
+      <Button label={label} onPress={() => setIsPickerOpen(true)} />
       {isPickerOpen && (
-        <RecordPicker
-          title={`Choose another ${label}`}
-          resource={reference.resource}
-          filter={isBmp ? createBmpReplacementFilter(account, item, reference.id) : undefined}
-          onSelect={moveWork}
-          onClose={() => setIsPickerOpen(false)}
-        />
+        <RecordPicker {...pickerProps} title={label} onClose={() => setIsPickerOpen(false)} />
       )}
     </>
   );
 }
 
-/** The way to keep work that was refused because someone deleted a record, if there is one. */
-export function KeepWorkButton({ item }: { item: UnsyncedItem }): ReactElement | null {
-  const account = useAccount();
-  const { resource, id } = item.parent ?? item;
-  const isDeleted = useAccountState(() =>
-    Boolean(account.repository.getRecord(resource, id)?.deletedAt),
+function SaveAsNewButton({ deletedRecord: { resource, id } }: ActionProps): ReactElement {
+  const { saveAsNewRecord } = useAccount();
+  return (
+    <Button
+      label={`Save as a new ${getDefinition(resource).label}`}
+      onPress={() => saveAsNewRecord(resource, id).catch(showErrorToast)}
+    />
   );
-  const reference = useAccountState(useShallow(() => findDeletedReference(account, item)));
-  const canCreate = useCanWrite(resource, 'create');
+}
 
-  if (isDeleted && canCreate) {
-    return (
-      <Button
-        label={`Save as a new ${getDefinition(resource).label}`}
-        onPress={() => account.saveAsNewRecord(resource, id).catch(showErrorToast)}
-      />
-    );
+function MoveBoundaryButton({ deletedRecord }: ActionProps): ReactElement {
+  const { moveBoundary } = useAccount();
+  const confirm = useConfirm();
+
+  async function confirmMove(project: Project): Promise<void> {
+    const isConfirmed = await confirm({
+      title: `Move the boundary to “${project.name}”?`,
+      message: project.boundary
+        ? 'This project already has a boundary. Yours will replace it.'
+        : 'The boundary you drew for the deleted project goes to this one.',
+      confirmLabel: project.boundary ? 'Replace' : 'Move',
+    });
+    if (isConfirmed) await moveBoundary(deletedRecord.id, project.id).catch(showErrorToast);
   }
-  if (reference) return <ReplaceReferenceButton item={item} reference={reference} />;
-  if (!item.error?.fieldErrors?.inspectionId) return null;
+
+  return <ChooseAnotherButton resource="projects" hint={BOUNDARY_HINT} onSelect={confirmMove} />;
+}
+
+function ReplaceReferenceButton({
+  item,
+  deletedRecord: { resource, id },
+}: ActionProps): ReactElement {
+  const account = useAccount();
+  const confirm = useConfirm();
+  const { label, getDisplayName } = getDefinition(resource);
+  const isBmp = resource === 'bmps';
+
+  async function confirmMove(target: AnyRecord): Promise<void> {
+    const isConfirmed = await confirm({
+      title: `Move to “${getDisplayName(target)}”?`,
+      message: `All your unsent work for the deleted ${label} goes to this one. This cannot be undone.`,
+      confirmLabel: 'Move',
+    });
+    if (isConfirmed) await account.replaceReference(id, target.id).catch(showErrorToast);
+  }
+
+  return (
+    <ChooseAnotherButton
+      resource={resource}
+      hint={isBmp && item.resource === 'inspections' ? ANSWERS_HINT : undefined}
+      filter={isBmp ? createBmpReplacementFilter(account, item, id) : undefined}
+      onSelect={confirmMove}
+    />
+  );
+}
+
+function UnlinkInspectionButton({ item: { resource, id } }: ActionProps): ReactElement {
+  const { updateRecord } = useAccount();
   return (
     <Button
       label="Keep without its inspection"
       onPress={() =>
-        account
-          .updateRecord(resource, id, { inspectionId: null, itemKey: null })
-          .catch(showErrorToast)
+        updateRecord(resource, id, { inspectionId: null, itemKey: null }).catch(showErrorToast)
       }
     />
   );
+}
+
+const BUTTONS_BY_ACTION: Record<KeepWorkOption['action'], ComponentType<ActionProps>> = {
+  save_as_new: SaveAsNewButton,
+  move_boundary: MoveBoundaryButton,
+  replace_reference: ReplaceReferenceButton,
+  unlink_inspection: UnlinkInspectionButton,
+};
+
+export function KeepWorkButton({ item }: { item: UnsyncedItem }): ReactElement | null {
+  const account = useAccount();
+  const option = useAccountState(useShallow(() => findKeepWorkOption(account, item)));
+  if (!option) return null;
+  const ActionButton = BUTTONS_BY_ACTION[option.action];
+  return <ActionButton item={item} deletedRecord={option} />;
 }

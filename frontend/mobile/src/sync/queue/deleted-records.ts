@@ -8,7 +8,8 @@ import { refreshRecords } from '../local-records';
 import { findPendingCreation } from './ordering';
 import { listAffectedRecords, listMentionedIds, replaceIds } from './queued-mutation';
 import type { IdReplacements, QueuedMutation, RecordKey } from './queued-mutation';
-import { enqueueMutation } from './save-record';
+import { discardMutations, listRejectedMutations } from './rejections';
+import { enqueueMutation, saveUpdate } from './save-record';
 
 /** Queues `mutations` again in their positions, with their ids replaced. */
 async function rewriteMutations(
@@ -46,6 +47,21 @@ export async function replaceReference(
       (mutation) => mutation.id !== deletedId && listMentionedIds(mutation).includes(deletedId),
     );
   await rewriteMutations(context, mutations, new Map([[deletedId, newId]]));
+}
+
+/** Saves the boundary that was refused for the project with `deletedId` in the one with `newId`. */
+export async function moveBoundary(
+  context: AccountContext,
+  deletedId: string,
+  newId: string,
+): Promise<void> {
+  const boundary = listRejectedMutations(context.queue, deletedId)
+    .filter(({ changes }) => 'boundary' in changes)
+    .at(-1)?.changes.boundary;
+  if (!boundary) throw createNotFoundError('boundary');
+  // The boundary is saved first, so a kill in between loses nothing.
+  await saveUpdate(context, { resource: 'projects', id: newId }, { changes: { boundary } });
+  await discardMutations(context, deletedId);
 }
 
 /** Skips the local rules, because the record's project may have been deleted too. The server decides. */

@@ -1,0 +1,44 @@
+import { getReferencedIds } from '@siltline/domain/mutations';
+import { canWrite, listReferences } from '@siltline/domain/resources';
+import type { ResourceName } from '@siltline/domain/schemas';
+import type { Account } from './account';
+import type { RecordKey } from './queue/queued-mutation';
+import type { UnsyncedItem } from './unsynced-work';
+
+/** `resource` and `id` are those of the deleted record. */
+export interface KeepWorkOption extends RecordKey {
+  action: 'save_as_new' | 'move_boundary' | 'replace_reference' | 'unlink_inspection';
+}
+
+/** A form cannot change these references, or would drop the answers for the deleted BMP. */
+const ACTIONS_BY_REFERENCE: Partial<Record<ResourceName, KeepWorkOption['action']>> = {
+  projects: 'replace_reference',
+  bmps: 'replace_reference',
+  inspections: 'unlink_inspection',
+};
+
+function findReferenceOption(
+  { repository }: Account,
+  { resource, changes, error }: UnsyncedItem,
+): KeepWorkOption | null {
+  for (const [field, target] of listReferences(resource)) {
+    const action = ACTIONS_BY_REFERENCE[target];
+    if (!action || !error?.fieldErrors?.[field]) continue;
+    const deletedId = getReferencedIds(changes, field).find(
+      (id) => repository.getRecord(target, id)?.deletedAt !== null,
+    );
+    if (deletedId) return { action, resource: target, id: deletedId };
+  }
+  return null;
+}
+
+/** The way to keep work that was refused because someone deleted a record, if there is one. */
+export function findKeepWorkOption(account: Account, item: UnsyncedItem): KeepWorkOption | null {
+  const { resource, id } = item.parent ?? item;
+  if (account.repository.getRecord(resource, id)?.deletedAt) {
+    const { role } = account.store.getState().user;
+    if (canWrite(role, resource, 'create')) return { action: 'save_as_new', resource, id };
+    if (item.changes.boundary) return { action: 'move_boundary', resource, id };
+  }
+  return findReferenceOption(account, item);
+}
