@@ -8,6 +8,10 @@ export const UNIQUE_PREFIX = 'text#';
 
 const FIELDS_CLEARED_BY_RULES = ['reopenReason'];
 
+export function listUniqueTexts(values = {}): string[] {
+  return JSON.stringify(values).match(new RegExp(`${UNIQUE_PREFIX}\\w+`, 'g')) ?? [];
+}
+
 export function readCells(values): Map<string, string> {
   const cells = new Map();
   for (const [field, value] of Object.entries<any>(values ?? {})) {
@@ -44,6 +48,8 @@ export function createLedger() {
   const ledger = {
     writes: [] as CellWrite[],
     photos: [] as { id: string; parentId: string; bytes: Uint8Array }[],
+    /** Unsent texts that moved to a copy of their deleted record, and were not discarded there. */
+    copiedTexts: new Set<string>(),
     /** The record in each response to a mutation, also when that response was then lost. */
     serverVersions: [] as any[],
     /** A restore does not reset these three. */

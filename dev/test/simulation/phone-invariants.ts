@@ -41,6 +41,15 @@ export function checkAttentionItem({ ledger, counts }, { resource, id, changes, 
   }
 }
 
+/** Holds for an item that has no way to be kept, once its phone has finished a sync. */
+export function checkUnkeptItem({ serverVersions }, { resource, id, operation }) {
+  const isDeleted = serverVersions.some((record) => record.id === id && record.deletedAt);
+  assert(
+    !isDeleted || operation !== 'update',
+    `No way to keep a change to deleted ${resource}/${id}`,
+  );
+}
+
 function isLatestInspection(inspection, inspections) {
   const laterInspections = inspections.filter(
     ({ status, projectId, date }) =>

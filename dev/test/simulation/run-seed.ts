@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { ACTIONS, resolveAttentionItem } from './actions';
 import { createDevice } from './device';
 import { listDeviceEvents } from './events';
+import { keepItem } from './keep-work';
 import { createLedger } from './ledger';
 import { createNetwork } from './network';
 import { connectOffice, createSite } from './office';
@@ -10,9 +11,15 @@ import {
   checkAttentionItem,
   checkPhoneEqualsServer,
   checkSyncStatus,
+  checkUnkeptItem,
 } from './phone-invariants';
 import { createRandom } from './random';
-import { checkPhotoFiles, checkSaves, listRequiredPhotos } from './save-invariants';
+import {
+  checkCopiedTexts,
+  checkPhotoFiles,
+  checkSaves,
+  listRequiredPhotos,
+} from './save-invariants';
 import { ActionAborted, createUser } from './user';
 
 /** Two users have two phones each, so that edits to one draft collide too. */
@@ -27,6 +34,7 @@ export const ZERO_COUNTS = {
   saves: 0,
   photos: 0,
   conflictNotes: 0,
+  keptItems: 0,
   discards: 0,
   networkFaults: 0,
   kills: 0,
@@ -70,7 +78,17 @@ function isUnsynced({ phone }) {
   return unsyncedItems.length > 0 || errorMessage !== null;
 }
 
-/** Ends every fault. Users then retry what needs attention once, and discard what still does. */
+/** Keeping one item can settle others, so a user discards only when none can be kept. */
+async function keepOrDiscardItems(simulation, user) {
+  const items = user.listAttentionItems();
+  for (const item of items) if (await keepItem(simulation, user, item)) return;
+  for (const item of items) {
+    checkUnkeptItem(simulation.ledger, item);
+    await user.discardItem(item);
+  }
+}
+
+/** Ends every fault. Users then retry what needs attention once, and keep or discard what still does. */
 async function settlePhones(simulation, devices) {
   for (const device of devices) {
     device.faultProbability = 0;
@@ -91,11 +109,13 @@ async function settlePhones(simulation, devices) {
         assert.fail(`The queue of phone ${device.index} does not drain: ${items}`);
       }
       const user = createUser(simulation, device);
-      for (const item of user.listAttentionItems()) {
-        checkAttentionItem(simulation, item);
-        await (roundIndex === 0 ? user.retryItem(item) : user.discardItem(item));
-      }
+      const items = user.listAttentionItems();
+      for (const item of items) checkAttentionItem(simulation, item);
+      if (roundIndex === 0) for (const item of items) await user.retryItem(item);
+      else await keepOrDiscardItems(simulation, user);
     }
+    await syncAllPhones(simulation, unsyncedDevices);
+    // A second sync brings each phone what the others sent after its first.
     await syncAllPhones(simulation, unsyncedDevices);
   }
 }
@@ -105,6 +125,7 @@ async function checkOutcome({ ledger, counts }, devices, office) {
   for (const resource of RESOURCES) serverRecords[resource] = await office.listRecords(resource);
   assert(ledger.serverErrors.length === 0, `The server failed on ${ledger.serverErrors}`);
   checkSaves(ledger, serverRecords);
+  checkCopiedTexts(ledger);
   await checkPhotoFiles(ledger, office);
   for (const device of devices) {
     checkSyncStatus(ledger, device);

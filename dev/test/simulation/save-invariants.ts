@@ -1,6 +1,6 @@
 /** Compares the ledger's saves with the server's history. It uses no code of the product. */
 import assert from 'node:assert/strict';
-import { UNIQUE_PREFIX, readCells } from './ledger';
+import { UNIQUE_PREFIX, listUniqueTexts, readCells } from './ledger';
 
 function groupItems(items, getKey): Map<string, any[]> {
   const groups = new Map();
@@ -98,6 +98,12 @@ export function checkSaves(ledger, serverRecords) {
         if (history[index - 1]) checkOverwrite(cell, history[index - 1], value);
     }
   }
+}
+
+export function checkCopiedTexts({ copiedTexts, serverVersions }) {
+  const receivedTexts = new Set(listUniqueTexts(serverVersions));
+  for (const text of copiedTexts)
+    assert(receivedTexts.has(text), `Lost in the copy of a deleted record: "${text}"`);
 }
 
 /** The photos whose files must reach the server, each with the phone that took it. */

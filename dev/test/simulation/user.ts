@@ -1,6 +1,6 @@
 import { DomainError } from '@siltline/domain/errors';
 import { StorageFullError } from '../../../frontend/mobile/src/sync';
-import { UNIQUE_PREFIX, readCells } from './ledger';
+import { UNIQUE_PREFIX, listUniqueTexts, readCells } from './ledger';
 
 /** Ends a user's action, because a save was not confirmed or there is no record to work on. */
 export class ActionAborted extends Error {}
@@ -42,17 +42,21 @@ export function createUser({ random, ledger, counts }, { index: phoneIndex, phon
     return writes;
   }
 
+  const listWrites = () => ledger.writes.filter((write) => write.phoneIndex === phoneIndex);
+
   function markDiscarded(isMatch) {
-    for (const write of ledger.writes)
-      if (write.phoneIndex === phoneIndex && isMatch(write)) write.isDiscarded = true;
+    for (const write of listWrites().filter(isMatch)) write.isDiscarded = true;
   }
 
   const isPhotoOf = (write, parentId) => write.cell === 'parentId' && write.value === parentId;
 
   const user = {
     account,
+    listWrites,
+    markDiscarded,
     getProfile: () => account.store.getState().user,
-    listAttentionItems: () => account.store.getState().unsyncedItems.filter(({ error }) => error),
+    listUnsyncedItems: () => account.store.getState().unsyncedItems,
+    listAttentionItems: () => user.listUnsyncedItems().filter(({ error }) => error),
     createText: () => UNIQUE_PREFIX + random.generateId().slice(-12),
 
     pickRecord(resource, isMatch = (_record) => true) {
@@ -100,6 +104,7 @@ export function createUser({ random, ledger, counts }, { index: phoneIndex, phon
         operation === 'upload' || shownCells.get(write.cell) === write.value;
       markDiscarded((write) => write.id === id && isShown(write));
       if (operation === 'create') markDiscarded((write) => isPhotoOf(write, id));
+      for (const text of listUniqueTexts(changes)) ledger.copiedTexts.delete(text);
       counts.discards += 1;
       return awaitSave(account.discardRecord(id));
     },

@@ -104,6 +104,10 @@ async function prependCopy(
   await enqueueMutation(context, buildCreation(context, resource, copy));
 }
 
+export function deriveCopyId(userId: string, deletedId: string): string {
+  return deriveUuid(`${userId}/${deletedId}`, deriveUuid.URL);
+}
+
 /**
  * Copies a deleted record, with those of its photos whose files are on this phone, and moves the
  * unsent work to the copy. The new ids are derived from the old ones, so repeating an interrupted
@@ -113,8 +117,7 @@ export async function saveAsNewRecord(context: AccountContext, key: RecordKey): 
   const { cache, queue, uploads, store } = context;
   const record = cache.getRecord(key.resource, key.id);
   if (!record?.deletedAt) throw createNotFoundError(getDefinition(key.resource).label);
-  const deriveId = (id: string): string =>
-    deriveUuid(`${store.getState().user.id}/${id}`, deriveUuid.URL);
+  const deriveId = (id: string): string => deriveCopyId(store.getState().user.id, id);
   const photos = cache
     .listStoredRecords('photo-records')
     .filter(({ parentId, deletedAt }) => parentId === key.id && deletedAt === record.deletedAt);
