@@ -35,9 +35,13 @@ function findReferenceOption(
 /** The way to keep work that was refused because someone deleted a record, if there is one. */
 export function findKeepWorkOption(account: Account, item: UnsyncedItem): KeepWorkOption | null {
   const { resource, id } = item.parent ?? item;
+  const { user, unsyncedItems } = account.store.getState();
+  const isDeletedByUser = unsyncedItems.some(
+    (other) => other.id === id && other.operation === 'delete',
+  );
+  if (isDeletedByUser) return null;
   if (account.repository.getRecord(resource, id)?.deletedAt) {
-    const { role } = account.store.getState().user;
-    if (canWrite(role, resource, 'create')) return { action: 'save_as_new', resource, id };
+    if (canWrite(user.role, resource, 'create')) return { action: 'save_as_new', resource, id };
     if (item.changes.boundary) return { action: 'move_boundary', resource, id };
   }
   return findReferenceOption(account, item);

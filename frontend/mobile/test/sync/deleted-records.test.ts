@@ -78,6 +78,33 @@ describe('unsent work on a deleted record', () => {
     }
   });
 
+  it('becomes one copy when its user saves it on two phones before either syncs', async () => {
+    const { phone, server, bmp, inspector, createSignedInPhone } = await createAgencyWithPhone();
+    const tablet = await createSignedInPhone(inspector);
+    await phone.account.updateRecord('bmps', bmp.id, { name: 'Cell B' });
+    await tablet.account.updateRecord('bmps', bmp.id, { notes: 'Inlet is cracked' });
+    await server.deleteRecord('bmps', bmp.id);
+    for (const { account } of [phone, tablet]) await account.syncNow();
+
+    for (const { account } of [phone, tablet]) await account.saveAsNewRecord('bmps', bmp.id);
+    for (const { account } of [phone, tablet]) await account.syncNow();
+
+    expect(server.listRecords('bmps')).toMatchObject([
+      { name: 'Cell B', notes: 'Inlet is cracked' },
+    ]);
+  });
+
+  it('is not offered as a new record when its user deleted the record too', async () => {
+    const { phone, server, bmp } = await createAgencyWithPhone();
+    await phone.account.updateRecord('bmps', bmp.id, { notes: 'Entered twice' });
+    await phone.account.deleteRecord('bmps', bmp.id);
+    await server.deleteRecord('bmps', bmp.id);
+
+    await phone.account.syncNow();
+
+    expect(listKeepWorkActions(phone)).toEqual([undefined]);
+  });
+
   it('is saved in another project when its project was deleted too', async () => {
     const agency = await createDeletedDraft();
     const { phone, server, project, bmp, id } = agency;

@@ -66,7 +66,7 @@ export async function moveBoundary(
 
 /** Skips the local rules, because the record's project may have been deleted too. The server decides. */
 function buildCreation(
-  { queue, dependencies }: AccountContext,
+  { queue }: AccountContext,
   resource: ResourceName,
   record: AnyRecord,
 ): QueuedMutation {
@@ -81,7 +81,8 @@ function buildCreation(
     baseValues: {},
     clientTimestamp: record.createdAt,
     sequence: queue.getFrontSequence(),
-    mutationId: dependencies.generateId(),
+    // The user's other phone makes the same copy, and the server then sees a replay.
+    mutationId: record.id,
     name: getDisplayName(record),
     changesStatus: false,
     dependencyIds: [],
