@@ -137,6 +137,36 @@ test('a filed annual summary exports as a PDF and explains a later change', asyn
   await expect(getRows(page)).toHaveText([/Lower pond.*480\.0/]);
 });
 
+test("a bar of the target chart leads to the BMPs behind its watershed's credit at risk", async ({
+  page,
+  api,
+}) => {
+  await createBmps(api);
+  await page.goto('/app/');
+
+  await page.getByRole('region', { name: 'Progress to targets' }).locator('canvas').click();
+  await page.getByRole('link', { name: '544.0' }).click();
+
+  await expect(getRows(page)).toHaveText([/Lower pond.*-816\.0/, /Rain garden.*1,360\.0/]);
+  await expect(page.getByRole('row', { name: /^Total/ })).toContainText('544.0');
+});
+
+test('a filed credit at risk opens a list with that total after a change', async ({
+  page,
+  api,
+}) => {
+  const { pond } = await createBmps(api);
+  await page.goto('/app/reports/target-progress');
+  await page.getByRole('button', { name: 'Save as filed' }).click();
+  await page.getByRole('button', { name: 'File report' }).click();
+  await expect(page.getByRole('link', { name: 'Compare with today' })).toBeVisible();
+  await api.updateRecord('bmps', pond.id, { status: 'planned' });
+
+  await page.getByRole('link', { name: '544.0' }).click();
+
+  await expect(page.getByRole('row', { name: /^Total/ })).toContainText('544.0');
+});
+
 test('a row of missing data opens the form that completes it', async ({ page, api }) => {
   await createBmps(api);
   await page.goto('/app/reports/missing-data');
