@@ -66,6 +66,17 @@ describe.each(readdirSync(FIXTURES_DIRECTORY))('after migrations, the data of %s
     });
   });
 
+  it("runs another load report on the filed report's inputs", async () => {
+    const request = {
+      path: `/report-snapshots/${serverFixture.reportId}`,
+      query: { reportType: 'load-credits' },
+    };
+
+    expect(await office.api.requestJson(request)).toMatchObject({
+      rows: [{ bmpName: 'Cell A', creditSedimentLb: 1360 }],
+    });
+  });
+
   it('has every record, draft and result on the phone, offline', async () => {
     const { account } = await openPhoneOffline();
 
