@@ -19,8 +19,8 @@ import {
 } from '../../components';
 import { DueFilters } from './DueFilters';
 import { DueTable } from './DueTable';
+import { PAGE_SIZE, getDueCriteria, getDuePageQuery } from './due-query';
 
-const PAGE_SIZE = 25;
 const NO_FILTERS = { state: '', kind: '', inspectorId: '' };
 
 export function DueListPage(): ReactElement {
@@ -31,13 +31,9 @@ export function DueListPage(): ReactElement {
     order: 'urgency',
     originProjectId: '',
   });
-  const isAwaitingOrigin = values.order === 'distance' && !values.originProjectId;
-  const criteria = { ...values, order: isAwaitingOrigin ? 'urgency' : values.order };
-  const query = useApiQuery<DuePage>(
-    '/due-list',
-    { ...criteria, limit: PAGE_SIZE, offset: (pageNumber - 1) * PAGE_SIZE },
-    { keepsPreviousData: true },
-  );
+  const query = useApiQuery<DuePage>('/due-list', getDuePageQuery(values, pageNumber), {
+    keepsPreviousData: true,
+  });
   const isNarrowed = pageNumber > 1 || Object.keys(NO_FILTERS).some((name) => values[name]);
   const stateTabs = DUE_STATES.map((value) => {
     const count = query.data?.countsByState[value];
@@ -62,7 +58,11 @@ export function DueListPage(): ReactElement {
       />
       <Card isFlush className="min-h-96">
         <DueFilters values={values} users={users} onChange={setValues}>
-          <DownloadButton path="/due-list/csv" params={criteria} fileName="due-list.csv">
+          <DownloadButton
+            path="/due-list/csv"
+            params={getDueCriteria(values)}
+            fileName="due-list.csv"
+          >
             Export CSV
           </DownloadButton>
         </DueFilters>
