@@ -72,13 +72,13 @@ export class MaintenanceService {
       'projects',
       originProjectId,
     );
-    const positionsById = await this.map.getPositions(actor);
-    const origin = positionsById.get(originProjectId);
+    const findPosition = await this.map.getPositionLookup(actor);
+    const origin = findPosition(originProjectId);
     if (!origin) {
       throw createValidationError({
         originProjectId: 'This project is not on the map. Choose another.',
       });
     }
-    return addDistances(entries, origin, (id) => positionsById.get(id));
+    return addDistances(entries, origin, findPosition);
   }
 }

@@ -20,7 +20,7 @@ export class MapService {
   constructor(private readonly database: Database) {}
 
   async getOverview({ organizationId }: OrganizationContext): Promise<MapOverview> {
-    const { initialBounds, placements } = await this.getPlacementSet(organizationId);
+    const { initialBounds, placements } = await this.getCache(organizationId).getPlacementSet();
     return { bounds: initialBounds, featureCount: placements.length };
   }
 
@@ -28,7 +28,7 @@ export class MapService {
     { organizationId, today }: OrganizationContext,
     { bbox, zoom, layers }: ViewportQuery,
   ): Promise<ViewportFeatures> {
-    const placementSet = await this.getPlacementSet(organizationId);
+    const placementSet = await this.getCache(organizationId).getPlacementSet();
     const selection = placementSet.getIndex(layers).selectViewport(bbox, zoom);
 
     const ids = [...getSelectedIds(selection)];
@@ -50,17 +50,20 @@ export class MapService {
     });
   }
 
-  /** The position of every mapped record, by its id. */
-  async getPositions({ organizationId }: OrganizationContext): Promise<Map<string, Position>> {
-    const { placements } = await this.getPlacementSet(organizationId);
-    return new Map(placements.map(({ id, position }) => [id, position]));
+  /** Returns a lookup of the position of a project or BMP by its id. */
+  async getPositionLookup({
+    organizationId,
+  }: OrganizationContext): Promise<(id: string) => Position | undefined> {
+    const cache = this.getCache(organizationId);
+    await cache.getPlacementSet();
+    return (id) => cache.findPosition('bmps', id) ?? cache.findPosition('projects', id);
   }
 
-  private getPlacementSet(organizationId: string): Promise<PlacementSet> {
+  private getCache(organizationId: string): PlacementCache {
     const cache =
       this.cachesByOrganizationId.get(organizationId) ??
       new PlacementCache(this.database.getRecordStore(organizationId));
     this.cachesByOrganizationId.set(organizationId, cache);
-    return cache.getPlacementSet();
+    return cache;
   }
 }

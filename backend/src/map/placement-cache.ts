@@ -43,6 +43,11 @@ export class PlacementCache {
     return this.mutex.runExclusive(() => this.refreshPlacements());
   }
 
+  /** As of the last `getPlacementSet`. */
+  findPosition(layer: MapLayer, id: string): Placement['position'] | undefined {
+    return this.placementsByLayer[layer].get(id)?.position;
+  }
+
   private async refreshPlacements(): Promise<PlacementSet> {
     const clock = await readClock(this.store);
     // A database restore changes the epoch or sets the clock back.
