@@ -415,6 +415,10 @@ model Project {
   inspectionIntervalDays Int?      @map("inspection_interval_days")
   lastInspectedDate      DateTime? @map("last_inspected_date") @db.Date
 
+  // PostgreSQL generates these from `statusHistory`, for reports. They are not fields of the record.
+  planReviewDays       Unsupported("datemultirange")? @default(dbgenerated()) @map("plan_review_days")
+  postConstructionDays Unsupported("datemultirange")? @default(dbgenerated()) @map("post_construction_days")
+
   tenant Organization @relation(fields: [organizationId], references: [id])
 
   @@index([organizationId, updatedAt, id])

@@ -1,9 +1,12 @@
 /** Reads from memory what the server's report queries read from PostgreSQL. */
 import { getLocalDate } from '@siltline/domain/dates';
+import type { Timestamp } from '@siltline/domain/dates';
 import { countOpenWorkItemsByBmpId } from '@siltline/domain/maintenance';
+import { summarizeBmps } from '@siltline/domain/reports';
 import type { BmpInventory, DashboardInputs, InventoryBmp } from '@siltline/domain/reports';
 import type { MemoryRepository } from '@siltline/domain/repository';
 import { isComplaintClosed, isCompletedInspection, isWorkItemOpen } from '@siltline/domain/schemas';
+import type { Settings } from '@siltline/domain/schemas';
 
 export function readBmpInventory(repository: MemoryRepository): BmpInventory {
   const openWorkItemCounts = countOpenWorkItemsByBmpId(repository.listRecords('work-items'));
@@ -31,11 +34,13 @@ export function readBmpInventory(repository: MemoryRepository): BmpInventory {
 
 export function readDashboardInputs(
   repository: MemoryRepository,
-  timeZone: string,
+  settings: Settings,
+  now: Timestamp,
 ): DashboardInputs {
+  const { timeZone } = settings;
   const complaints = repository.listRecords('complaints');
   return {
-    inventory: readBmpInventory(repository),
+    bmps: summarizeBmps(readBmpInventory(repository), settings, getLocalDate(now, timeZone)),
     sites: repository.listRecords('projects'),
     openWorkItems: repository.listRecords('work-items').filter(isWorkItemOpen),
     openComplaintCount: complaints.filter((complaint) => !isComplaintClosed(complaint)).length,

@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 import {
-  calculateCredits,
   calculateCreditsAtRisk,
   calculateGroupCreditAtRisk,
   createDrainageNetwork,
@@ -8,13 +7,19 @@ import {
   sumLoads,
 } from '../src/credits';
 import { toDecimal } from '../src/loads';
-import { FACTORS, bmpsArbitrary, consistentBmpsArbitrary, createBmp } from './drainage-fixtures';
+import {
+  FACTORS,
+  bmpsArbitrary,
+  calculateCredits,
+  consistentBmpsArbitrary,
+  createBmp,
+} from './drainage-fixtures';
 
 const DATE = '2026-06-15';
 
 const toNumber = (amount) => toDecimal(amount).toNumber();
 const createNetwork = (bmps) => createDrainageNetwork(bmps, FACTORS);
-const getCredits = (bmps) => calculateCredits(createNetwork(bmps), DATE);
+const getCredits = (bmps) => calculateCredits(bmps, DATE);
 const getTotals = (bmps) => sumLoads(getCredits(bmps).values());
 const getSedimentTotal = (bmps) => toNumber(getTotals(bmps).totalLb.sediment);
 const getSedimentAtRisk = (bmps, id) =>
@@ -41,7 +46,7 @@ describe('isInService', () => {
   });
 });
 
-describe('calculateCredits', () => {
+describe('routeLoads', () => {
   it('totals 1,504 lb for bioretention into a pond on the same 2 acres', () => {
     expect(getSedimentTotal(createSeries(2))).toBe(1504);
   });

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { createDrainageNetwork, isInService, routeLoads } from '../src/credits';
 import { createLoadFactors } from '../src/loads';
 
 export const BMP_TYPES: any[] = [
@@ -28,6 +29,11 @@ export function createBmp(id, fields = {}): any {
     watershedId: null,
     ...fields,
   };
+}
+
+export function calculateCredits(bmps, date) {
+  const network = createDrainageNetwork<any>(bmps, FACTORS);
+  return routeLoads(network, (bmp) => isInService(bmp, date)).creditsByBmpId;
 }
 
 /** Acyclic networks in which a BMP may drain a smaller area than the BMPs upstream of it. */

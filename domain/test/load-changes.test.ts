@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import fc from 'fast-check';
-import { calculateLoadChanges } from '../src/reports';
+import { calculateLoadChanges, calculateLoadCredits } from '../src/reports';
 import { BMP_TYPES, LOADING_RATES, bmpsArbitrary, createBmp } from './drainage-fixtures';
 
 const DATE = '2026-06-30';
@@ -97,6 +97,17 @@ describe('calculateLoadChanges', () => {
       },
     );
     fc.assert(property, { seed: 4, numRuns: 200 });
+  });
+
+  it('notes the unknown credits that load-credits notes', () => {
+    const property = fc.property(inventoryArbitrary, inventoryArbitrary, (filed, current) => {
+      const context: any = { parameters: { endDate: DATE, groupBy: 'bmp' } };
+
+      const [, ...notes] = compareInventories(filed, current).notes;
+
+      expect(notes).toEqual(calculateLoadCredits(current, context).notes);
+    });
+    fc.assert(property, { seed: 5, numRuns: 200 });
   });
 
   it('counts a new BMP on a new land use as added', () => {

@@ -1,5 +1,14 @@
+import Big from 'big.js';
+import fc from 'fast-check';
 import { explainDraftLoads } from '../src/bmps';
-import { createLoadFactors, estimateLoads, explainLoads, formatLoad } from '../src/loads';
+import {
+  createLoadFactors,
+  estimateLoads,
+  explainLoads,
+  formatLoad,
+  toDecimal,
+  toFixedPoint,
+} from '../src/loads';
 import { BMP_TYPES, FACTORS, LOADING_RATES, createBmp } from './drainage-fixtures';
 
 const TURF_RATE: any = { landUse: 'Turf', sedimentLbAcYr: 200, nLbAcYr: 4, pLbAcYr: null };
@@ -151,4 +160,14 @@ it.each([
   [null, '—'],
 ])('formats the load %p as %s', (loadLb, expected) => {
   expect(formatLoad(loadLb)).toBe(expected);
+});
+
+it('reads a number as the decimal that it prints as', () => {
+  const numberArbitrary = fc
+    .tuple(fc.oneof(fc.integer(), fc.maxSafeInteger()), fc.integer({ min: -20, max: 6 }))
+    .map(([digits, exponent]) => Number(`${digits}e${exponent}`));
+  const property = fc.property(numberArbitrary, (value) => {
+    expect(toDecimal(toFixedPoint(value)).toFixed()).toBe(new Big(value).toFixed());
+  });
+  fc.assert(property, { seed: 1, numRuns: 2000 });
 });

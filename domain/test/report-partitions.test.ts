@@ -1,19 +1,26 @@
 import fc from 'fast-check';
-import { calculateCredits, createDrainageNetwork } from '../src/credits';
-import { toDecimal } from '../src/loads';
+import { formatLoad, toDecimal } from '../src/loads';
 import {
   calculateBmpLoads,
   calculateLoadChanges,
   calculateLoadCredits,
   calculateMaintenanceDue,
   calculateTargetProgress,
+  selectTopRepairs,
+  summarizeBmps,
 } from '../src/reports';
-import { BMP_TYPES, FACTORS, LOADING_RATES, bmpsArbitrary } from './drainage-fixtures';
+import {
+  BMP_TYPES,
+  LOADING_RATES,
+  bmpsArbitrary,
+  calculateCredits,
+  createBmp,
+} from './drainage-fixtures';
 
 const DATE = '2026-06-30';
 const CONTEXT: any = {
   parameters: { startDate: DATE, endDate: DATE, groupBy: 'bmp' },
-  settings: { dueSoonDays: 7 },
+  settings: { dueSoonDays: 7, reportingYearStartMonth: 1 },
   today: DATE,
 };
 const TARGETS = { targetDate: null, targetSedimentLb: 5000, targetNLb: null, targetPLb: null };
@@ -29,8 +36,15 @@ function calculateReports(filed, inventory) {
     calculateLoadCredits(inventory, CONTEXT),
     calculateMaintenanceDue(inventory, CONTEXT),
     calculateTargetProgress(inventory, CONTEXT),
+    summarizeBmps(inventory, CONTEXT.settings, DATE),
     calculateLoadChanges({ inventory: filed, date: DATE }, inventory, CONTEXT),
   ];
+}
+
+function listTopRisks(rows) {
+  return ['creditAtRiskSedimentLb', 'creditAtRiskNLb', 'creditAtRiskPLb'].map((key) =>
+    selectTopRepairs(rows, key).map((row) => row[key]),
+  );
 }
 
 const inventoryBmpsArbitrary = bmpsArbitrary.map((bmps) =>
@@ -40,7 +54,7 @@ const inventoryBmpsArbitrary = bmpsArbitrary.map((bmps) =>
 describe('reports that are calculated by partition', () => {
   it('list the credits of the whole network, in the order of the inventory', () => {
     const property = fc.property(inventoryBmpsArbitrary, (bmps) => {
-      const credits = calculateCredits(createDrainageNetwork(bmps, FACTORS), DATE);
+      const credits = calculateCredits(bmps, DATE);
       const roundCredit = (amount) =>
         amount === null ? null : toDecimal(amount).round(6).toNumber();
       const expected = bmps
@@ -70,5 +84,51 @@ describe('reports that are calculated by partition', () => {
       },
     );
     fc.assert(property, { seed: 5, numRuns: 40 });
+  });
+
+  it('credit a series that a changed link has formed', () => {
+    const [garden, pond] = [createBmp('garden'), createBmp('pond', { bmpTypeId: 'pond' })];
+    calculateLoadCredits(createInventory([garden, pond]), CONTEXT);
+
+    const inventory = createInventory([{ ...garden, downstreamBmpId: 'pond' }, pond]);
+
+    expect(calculateLoadCredits(inventory, CONTEXT).totals.creditSedimentLb).toBe(1504);
+  });
+
+  it('give the dashboard the largest risks of maintenance-due', () => {
+    const networksArbitrary = fc.array(inventoryBmpsArbitrary, { minLength: 8, maxLength: 20 });
+    const property = fc.property(networksArbitrary, (networks) => {
+      const bmps = networks.flatMap((network, index) =>
+        network.map((bmp) => ({
+          ...bmp,
+          id: `${bmp.id}-${index}`,
+          downstreamBmpId: bmp.downstreamBmpId && `${bmp.downstreamBmpId}-${index}`,
+        })),
+      );
+      const { rows } = calculateMaintenanceDue(createInventory(bmps), CONTEXT);
+
+      const { repairs } = summarizeBmps(createInventory(bmps), CONTEXT.settings, DATE);
+
+      expect(listTopRisks(repairs)).toEqual(listTopRisks(rows));
+    });
+    fc.assert(property, { seed: 6, numRuns: 50 });
+  });
+});
+
+describe('a credit with six decimals', () => {
+  it.each([
+    [1.2499996, '1.2'],
+    [1.25, '1.3'],
+    [1.2500004, '1.3'],
+  ])('displays %p lb as %s', (sedimentLbAcYr, expected) => {
+    const inventory = {
+      ...createInventory([createBmp('garden', { drainageAcres: 1 })]),
+      bmpTypes: [{ ...BMP_TYPES[0], removalSedimentPct: 100 }],
+      loadingRates: [{ ...LOADING_RATES[0], sedimentLbAcYr }],
+    };
+
+    const { totals } = calculateLoadCredits(inventory, CONTEXT);
+
+    expect(formatLoad(Number(totals.creditSedimentLb))).toBe(expected);
   });
 });

@@ -43,7 +43,7 @@ export async function loadColumnCatalog(client: SqlClient): Promise<ColumnCatalo
     sql`SELECT resource, attname AS name, atttypid::regtype AS type, NOT attnotnull AS "isNullable"
         FROM unnest(${RESOURCE_NAMES}::text[]) resource
         JOIN pg_attribute ON attrelid = replace(resource, '-', '_')::regclass
-        WHERE attnum > 0 AND NOT attisdropped AND attname <> 'organization_id'
+        WHERE attnum > 0 AND NOT attisdropped AND attgenerated = '' AND attname <> 'organization_id'
         ORDER BY attnum`,
   );
   const catalog: Record<string, RecordColumn[]> = {};

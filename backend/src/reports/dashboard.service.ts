@@ -24,7 +24,7 @@ export class DashboardService {
   getDashboard(context: OrganizationContext): Promise<Dashboard> {
     const { organizationId, settings, today } = context;
     const { database, inventoryCache } = this;
-    return runReportTransaction(database, inventoryCache, organizationId, async (transaction) => {
+    return runReportTransaction(database, inventoryCache, context, async (transaction) => {
       const now = new Date().toISOString();
       const version = JSON.stringify([
         await readClock(transaction.store),

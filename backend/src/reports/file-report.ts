@@ -71,7 +71,7 @@ export async function fileReport(
     const inventory = await runReportTransaction(
       database,
       inventoryCache,
-      organizationId,
+      { organizationId, settings, today },
       (transaction) => saveReport(reportType, identity, { ...context, ...transaction }),
     );
     if (inventory) inventoryCache.setFiledInventory(store, id, inventory);

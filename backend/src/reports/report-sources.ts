@@ -50,13 +50,10 @@ const REPORT_SOURCES: Record<ReportType, ReportSource> = {
   fees: buildFees,
   bonds: async (scope) => calculateBonds(await readBondBatches(scope), scope),
   'annual-summary': (scope) =>
-    calculateAnnualSummary((reportType, groupBy) =>
-      readReportPage(
-        reportType,
-        { ...scope, parameters: { ...scope.parameters, groupBy } },
-        TOTALS_ONLY,
-      ),
-    ),
+    calculateAnnualSummary((reportType, view) => {
+      const parameters = { ...scope.parameters, groupBy: view.groupBy };
+      return readReportPage(reportType, { ...scope, parameters }, TOTALS_ONLY, view);
+    }),
   'missing-data': async (scope) =>
     buildMissingData(scope, listIncompleteBmps(await scope.readInventory(), scope.parameters)),
   'load-changes': readLoadChanges,

@@ -1,8 +1,10 @@
 import type { BmpInventory } from '@siltline/domain/reports';
 import { escapeLiteral } from 'pg';
+import type { OrganizationContext } from '../auth/actor';
 import type { Database } from '../database/database';
 import type { RecordStore } from '../database/record-store';
 import { raw, sql } from '../database/sql';
+import type { Sql } from '../database/sql';
 import type { BmpInventoryCache } from './inventory-cache';
 
 export interface ReportTransaction {
@@ -14,21 +16,28 @@ export interface ReportTransaction {
   readFiledInventory(snapshotId: string): Promise<BmpInventory | null>;
 }
 
-/** With PostgreSQL's default of 4 MB, a large agency's year is grouped and sorted on disk. */
-const SET_WORK_MEMORY = sql`set_config('work_mem', '32MB', TRUE)`;
+/**
+ * With PostgreSQL's default `work_mem` of 4 MB, a large agency's year is grouped and sorted on disk.
+ * A cast in the transaction's time zone is many times faster than `AT TIME ZONE`.
+ */
+function buildSettings(timeZone: string): Sql {
+  return sql`set_config('work_mem', '32MB', TRUE),
+    set_config('timezone', ${raw(escapeLiteral(timeZone))}, TRUE)`;
+}
 
 export function runReportTransaction<Result>(
   database: Database,
   inventoryCache: BmpInventoryCache,
-  organizationId: string,
+  { organizationId, settings }: OrganizationContext,
   callback: (transaction: ReportTransaction) => Promise<Result>,
 ): Promise<Result> {
+  const transactionSettings = buildSettings(settings.timeZone);
   return database.runReadTransaction(organizationId, async (store) => {
     const [exported] = await store.queryRows<{ id: string }>(
-      sql`SELECT pg_export_snapshot() AS id, ${SET_WORK_MEMORY}`,
+      sql`SELECT pg_export_snapshot() AS id, ${transactionSettings}`,
     );
     const snapshotId = raw(escapeLiteral(String(exported?.id)));
-    const importStatement = sql`SET TRANSACTION SNAPSHOT ${snapshotId}; SELECT ${SET_WORK_MEMORY}`;
+    const importStatement = sql`SET TRANSACTION SNAPSHOT ${snapshotId}; SELECT ${transactionSettings}`;
     let inventory: Promise<BmpInventory> | undefined;
     return callback({
       store,

@@ -74,9 +74,9 @@ export class ReportsService {
   }
 
   private runTransaction<Result>(
-    { organizationId }: OrganizationContext,
+    organization: OrganizationContext,
     callback: (transaction: ReportTransaction) => Promise<Result>,
   ): Promise<Result> {
-    return runReportTransaction(this.database, this.inventoryCache, organizationId, callback);
+    return runReportTransaction(this.database, this.inventoryCache, organization, callback);
   }
 }

@@ -126,4 +126,15 @@ describe('missing-data', () => {
       ['Closed', 'It was closed without a photo.'],
     ]);
   });
+
+  it('lists a closed work item once when its photos are not uploaded', async () => {
+    const { inspector, createWorkItem, getReport } = await createAgency();
+    const parentId = await createWorkItem('2025-03-01', { closedDate: '2025-03-02' });
+    await inspector.createRecord('photo-records', { parentType: 'work_item', parentId });
+    await inspector.createRecord('photo-records', { parentType: 'work_item', parentId });
+
+    const report = await getReport('missing-data', { subset: 'photoCount' });
+
+    expect(pickCells(report, 'missing')).toEqual(['A photo or file has not been uploaded.']);
+  });
 });

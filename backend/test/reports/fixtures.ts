@@ -102,6 +102,7 @@ export async function createAgency() {
     if (closedDate) {
       await inspector.updateRecord('work-items', id, { status: 'done' }, backdateWrite(closedDate));
     }
+    return id;
   }
 
   async function getReport(reportType, query = {}) {

@@ -1,3 +1,4 @@
+import { MAX_VISIT_BMP_COUNT } from '@siltline/domain/schemas';
 import { MARCH, backdateWrite, createAgency, pickCells } from './fixtures';
 
 describe('inspection-log', () => {
@@ -60,6 +61,18 @@ describe('inspection-log', () => {
     expect(pickCells(report, 'bmpName', 'inspectionCount', 'lastDate')).toEqual([
       ['Garden', 1, '2025-03-31'],
     ]);
+  });
+
+  it('counts the most BMPs that one inspection can have, which an index entry must hold', async () => {
+    const { createBmp, submitInspection, getReport } = await createAgency();
+    const bmps = await Promise.all(
+      Array.from({ length: MAX_VISIT_BMP_COUNT }, (_, index) => createBmp(`Basin ${index}`)),
+    );
+    await submitInspection('2025-05-01', { bmpIds: bmps.map(({ id }) => id) });
+
+    const { totals } = await getReport('inspection-log', { groupBy: 'bmp' });
+
+    expect(totals.bmpCount).toBe(MAX_VISIT_BMP_COUNT);
   });
 
   it('sorts and pages', async () => {

@@ -87,7 +87,7 @@ describe('a report', () => {
     const bmps = await runReportTransaction(
       database,
       new BmpInventoryCache(),
-      agency.id,
+      { organizationId: agency.id, settings: { timeZone: 'UTC' } } as any,
       async ({ readInParallel }) => {
         await agency.createBmp('Basin');
         return readInParallel((store) => store.listRecords('bmps'));

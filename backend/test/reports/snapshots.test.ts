@@ -230,3 +230,17 @@ describe('load-changes', () => {
     expect(planterLine).toMatch(/,34\.000000,0\.240000,0\.048000$/);
   });
 });
+
+it('opens the filed credits of a watershed that has been deleted since', async () => {
+  const { admin, createBmp, fileReport } = await createAgency();
+  const { id: watershedId } = await admin.createRecord('watersheds', { name: 'North' });
+  const bmp = await createBmp('Garden', { watershedId });
+  const snapshot = await fileReport('load-credits', { groupBy: 'watershed' });
+  await admin.remove('bmps', bmp.id).expect(200);
+  await admin.remove('watersheds', watershedId).expect(200);
+
+  const query = { reportType: 'load-credits', watershedId };
+  const response = await admin.get(`/report-snapshots/${snapshot.id}`, query).expect(200);
+
+  expect(pickCells(response.body, 'bmpName')).toEqual(['Garden']);
+});

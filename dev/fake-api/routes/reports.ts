@@ -77,8 +77,9 @@ export const REPORT_ROUTES: FakeRoute[] = [
     method: 'GET',
     path: '/dashboard',
     handleRequest({ organization, settings }) {
-      const inputs = readDashboardInputs(organization.repository, settings.timeZone);
-      return calculateDashboard(inputs, settings, new Date().toISOString());
+      const now = new Date().toISOString();
+      const inputs = readDashboardInputs(organization.repository, settings, now);
+      return calculateDashboard(inputs, settings, now);
     },
   },
   { method: 'GET', path: '/report-snapshots', handleRequest: () => ({ items: [] }) },

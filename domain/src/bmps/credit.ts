@@ -48,7 +48,7 @@ function describeSeriesFormula(
   upstreamLb: KnownAmounts,
   { key }: Pollutant,
 ): string | null {
-  const generatedLb = node.generatedLb[key];
+  const generatedLb = node.generatedLb?.[key] ?? null;
   const removalFraction = node.removalFraction[key];
   if (generatedLb === null || removalFraction === null) return null;
   const removalPercent = toDecimal(multiplyByRatio(toFixedPoint(100), removalFraction));

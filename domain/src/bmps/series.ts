@@ -1,26 +1,38 @@
 import type { Bmp } from '../schemas';
 
-/** The BMPs of `bmpIds` and all that share a series with one of them. No other affects their credit. */
-export function selectConnectedBmps<Item extends Pick<Bmp, 'id' | 'downstreamBmpId'>>(
-  bmps: readonly Item[],
-  bmpIds: Iterable<string>,
-): Item[] {
-  const neighborIdsById = new Map<string, string[]>();
-  function addNeighbor(id: string, neighborId: string): void {
-    const neighborIds = neighborIdsById.get(id);
-    if (neighborIds) neighborIds.push(neighborId);
-    else neighborIdsById.set(id, [neighborId]);
-  }
-  for (const { id, downstreamBmpId } of bmps) {
-    if (!downstreamBmpId) continue;
-    addNeighbor(id, downstreamBmpId);
-    addNeighbor(downstreamBmpId, id);
+type BmpLink = Pick<Bmp, 'id' | 'downstreamBmpId'>;
+
+/** Union-find. The id of a series is the lowest among the BMPs that the links in `bmps` connect. */
+export function createSeriesIdLookup(bmps: readonly BmpLink[]): (bmpId: string) => string {
+  const parentIds = new Map<string, string>();
+
+  function getSeriesId(bmpId: string): string {
+    let id = bmpId;
+    for (let parentId = parentIds.get(id); parentId; parentId = parentIds.get(id)) {
+      const grandparentId = parentIds.get(parentId);
+      if (!grandparentId) return parentId;
+      parentIds.set(id, grandparentId);
+      id = grandparentId;
+    }
+    return id;
   }
 
-  // Iterating a Set also visits the entries that are added meanwhile.
-  const connectedIds = new Set(bmpIds);
-  for (const id of connectedIds) {
-    for (const neighborId of neighborIdsById.get(id) ?? []) connectedIds.add(neighborId);
+  for (const { id, downstreamBmpId } of bmps) {
+    if (!downstreamBmpId) continue;
+    const seriesId = getSeriesId(id);
+    const downstreamSeriesId = getSeriesId(downstreamBmpId);
+    if (seriesId < downstreamSeriesId) parentIds.set(downstreamSeriesId, seriesId);
+    if (seriesId > downstreamSeriesId) parentIds.set(seriesId, downstreamSeriesId);
   }
-  return bmps.filter(({ id }) => connectedIds.has(id));
+  return getSeriesId;
+}
+
+/** The BMPs of `bmpIds` and all that share a series with one of them. No other affects their credit. */
+export function selectConnectedBmps<Item extends BmpLink>(
+  bmps: readonly Item[],
+  bmpIds: readonly string[],
+): Item[] {
+  const getSeriesId = createSeriesIdLookup(bmps);
+  const seriesIds = new Set(bmpIds.map(getSeriesId));
+  return bmps.filter(({ id }) => seriesIds.has(getSeriesId(id)));
 }

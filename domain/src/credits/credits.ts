@@ -26,7 +26,7 @@ function calculateSeriesCredit(
   upstreamLb: KnownAmounts,
 ): PollutantAmounts {
   return mapPollutants(({ key }) => {
-    const generatedLb = node.generatedLb[key];
+    const generatedLb = node.generatedLb?.[key] ?? null;
     const fraction = node.removalFraction[key];
     if (generatedLb === null || fraction === null) return null;
     const inflowLb = generatedLb - upstreamLb[key];
@@ -35,10 +35,10 @@ function calculateSeriesCredit(
 }
 
 /** Passes loads down `network`. Only BMPs that `isWorking` accepts remove any, and get a credit. */
-function visitCredits<Inputs extends RoutingInputs>(
+export function visitCredits<Inputs extends RoutingInputs>(
   network: DrainageNetwork<Inputs>,
   isWorking: (bmp: Inputs) => boolean,
-  onCredit: (bmp: Inputs, creditLb: PollutantAmounts) => void,
+  onCredit: (node: DrainageNode<Inputs>, creditLb: PollutantAmounts) => void,
 ): RoutedLoads['upstreamCreditsByNode'] {
   const upstreamCreditsByNode: RoutedLoads['upstreamCreditsByNode'] = new Map();
 
@@ -53,7 +53,7 @@ function visitCredits<Inputs extends RoutingInputs>(
     if (upstreamLb) addUpstreamCredit(node.downstream, upstreamLb);
     if (!isWorking(node.bmp)) continue;
     const creditLb = upstreamLb ? calculateSeriesCredit(node, upstreamLb) : node.loadLb;
-    onCredit(node.bmp, creditLb);
+    onCredit(node, creditLb);
     addUpstreamCredit(node.downstream, creditLb);
   }
   return upstreamCreditsByNode;
@@ -65,7 +65,7 @@ export function routeLoads<Inputs extends RoutingInputs>(
   isWorking: (bmp: Inputs) => boolean,
 ): RoutedLoads {
   const creditsByBmpId: RoutedLoads['creditsByBmpId'] = new Map();
-  const upstreamCreditsByNode = visitCredits(network, isWorking, (bmp, creditLb) =>
+  const upstreamCreditsByNode = visitCredits(network, isWorking, ({ bmp }, creditLb) =>
     creditsByBmpId.set(bmp.id, creditLb),
   );
   return { creditsByBmpId, upstreamCreditsByNode };
@@ -78,16 +78,8 @@ export function sumCredits<Inputs extends RoutingInputs>(
   isCounted: (bmp: Inputs) => boolean = () => true,
 ): PollutantTotals {
   const totals = createTotals();
-  visitCredits(network, isWorking, (bmp, creditLb) => {
+  visitCredits(network, isWorking, ({ bmp }, creditLb) => {
     if (isCounted(bmp)) addToTotals(totals, creditLb);
   });
   return totals;
-}
-
-/** The credit of each BMP that is in service on `date`, by BMP id. */
-export function calculateCredits(
-  network: DrainageNetwork,
-  date: CalendarDate,
-): Map<string, PollutantAmounts> {
-  return routeLoads(network, (bmp) => isInService(bmp, date)).creditsByBmpId;
 }

@@ -1,12 +1,19 @@
 import { calculateExactLoads } from '../loads';
-import type { ExactLoads, LoadFactors, LoadInputs } from '../loads';
+import type { ExactLoads, LoadFactors, LoadInputs, PollutantAmounts } from '../loads';
 import type { Bmp } from '../schemas';
 
 export type RoutingInputs = LoadInputs & Pick<Bmp, 'id' | 'downstreamBmpId'>;
 export type CreditInputs = RoutingInputs & Pick<Bmp, 'status' | 'installDate' | 'removedDate'>;
 
-export interface DrainageNode<Inputs extends RoutingInputs = CreditInputs> extends ExactLoads {
+export interface DrainageNode<Inputs extends RoutingInputs = CreditInputs> extends Omit<
+  ExactLoads,
+  'generatedLb'
+> {
   bmp: Inputs;
+  /** The index of `bmp` in the list that the network was created from. */
+  index: number;
+  /** Kept only when another BMP drains into this one. Otherwise its credit is its load. */
+  generatedLb: PollutantAmounts | null;
   downstream: DrainageNode<Inputs> | null;
 }
 
@@ -44,13 +51,25 @@ export function createDrainageNetwork<Inputs extends RoutingInputs>(
   bmps: readonly Inputs[],
   factors: LoadFactors,
 ): DrainageNetwork<Inputs> {
-  const nodesById = new Map<string | null, DrainageNode<Inputs>>();
-  for (const bmp of bmps) {
+  const downstreamIds = new Set(bmps.map((bmp) => bmp.downstreamBmpId));
+  const downstreamNodesById = new Map<string | null, DrainageNode<Inputs>>();
+  const nodes = bmps.map((bmp, index): DrainageNode<Inputs> => {
     const { generatedLb, removalFraction, loadLb } = calculateExactLoads(bmp, factors);
-    nodesById.set(bmp.id, { bmp, downstream: null, generatedLb, removalFraction, loadLb });
+    const hasInflow = downstreamIds.has(bmp.id);
+    const node = {
+      bmp,
+      index,
+      downstream: null,
+      generatedLb: hasInflow ? generatedLb : null,
+      removalFraction,
+      loadLb,
+    };
+    if (hasInflow) downstreamNodesById.set(bmp.id, node);
+    return node;
+  });
+  for (const node of nodes) {
+    node.downstream = downstreamNodesById.get(node.bmp.downstreamBmpId) ?? null;
   }
-  const nodes = [...nodesById.values()];
-  for (const node of nodes) node.downstream = nodesById.get(node.bmp.downstreamBmpId) ?? null;
   return sortUpstreamFirst(nodes);
 }
 

@@ -28,7 +28,7 @@ function traceFlowPaths(
     const upstreamLb = upstreamCreditsByNode.get(node)?.[key];
     if (upstreamLb === undefined) continue;
     const outflowPath = paths.get(node.downstream) ?? OUTFALL_PATH;
-    const generatedLb = node.generatedLb[key];
+    const generatedLb = node.generatedLb?.[key] ?? null;
     const removalFraction = node.removalFraction[key];
     if (generatedLb === null || removalFraction === null || !creditsByBmpId.has(node.bmp.id)) {
       paths.set(node, outflowPath);

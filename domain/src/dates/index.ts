@@ -1,5 +1,6 @@
 import { tzOffset } from '@date-fns/tz';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { memoizeByKey } from '../memoize';
 
 /** A day as `YYYY-MM-DD`. Such strings sort and compare in calendar order. */
 export type CalendarDate = string;
@@ -11,22 +12,6 @@ const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ')
 
 /** Returns minutes east of UTC, or `NaN` for an unknown `timeZone`. */
 export type OffsetLookup = (timeZone: string, instant: Date) => number;
-
-const MAX_MEMOIZED_COUNT = 20_000;
-
-/** An agency's records share a few thousand days, so each is converted once. */
-function memoizeByKey<Key, Value>(calculate: (key: Key) => Value): (key: Key) => Value {
-  const valuesByKey = new Map<Key, Value>();
-  return (key) => {
-    let value = valuesByKey.get(key);
-    if (value === undefined) {
-      if (valuesByKey.size >= MAX_MEMOIZED_COUNT) valuesByKey.clear();
-      value = calculate(key);
-      valuesByKey.set(key, value);
-    }
-    return value;
-  };
-}
 
 /** `dayIndex` counts UTC days from 1970. */
 const getMidnightOffsetLookup = memoizeByKey((timeZone: string) =>
@@ -69,11 +54,17 @@ export function getTimestamp(date: CalendarDate, time: string, timeZone: string)
   return new Date(applyOffset(applyOffset(wallClockMs))).toISOString();
 }
 
-/** `Date.parse` reads a date-only string as UTC, so no time zone can shift the day. */
-const getDayIndex = memoizeByKey((date: CalendarDate) => Date.parse(date) / millisecondsInDay);
+/** Counts days from 1970. `Date.parse` reads a date as UTC, so no time zone can shift the day. */
+export const getDayIndex = memoizeByKey(
+  (date: CalendarDate) => Date.parse(date) / millisecondsInDay,
+);
+
+export const getCalendarDate = memoizeByKey((dayIndex: number) =>
+  new Date(dayIndex * millisecondsInDay).toISOString().slice(0, 10),
+);
 
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return new Date((getDayIndex(date) + dayCount) * millisecondsInDay).toISOString().slice(0, 10);
+  return getCalendarDate(getDayIndex(date) + dayCount);
 }
 
 /** The result is negative when `endDate` is before `startDate`. */

@@ -18,15 +18,17 @@ export function calculateEntryRisks(
   return calculateCreditsAtRisk(createDrainageNetwork(connectedBmps, factors), today);
 }
 
+export function roundCreditAtRisk(riskLb: PollutantAmounts): DueEntry['creditAtRiskLb'] {
+  return mapPollutants(({ key }) => roundLoadLb(riskLb[key]));
+}
+
 export function addCreditsAtRisk(
   entries: readonly DueEntry[],
   risksByBmpId: ReadonlyMap<string, PollutantAmounts>,
 ): DueEntry[] {
   return entries.map((entry) => {
     const riskLb = risksByBmpId.get(entry.id);
-    return riskLb
-      ? { ...entry, creditAtRiskLb: mapPollutants(({ key }) => roundLoadLb(riskLb[key])) }
-      : entry;
+    return riskLb ? { ...entry, creditAtRiskLb: roundCreditAtRisk(riskLb) } : entry;
   });
 }
 

@@ -1,9 +1,10 @@
 import Big from 'big.js';
+import { memoizeByKey } from '../memoize';
 import type { BaseRecord, Bmp, BmpType, BmpView, LoadingRate } from '../schemas';
 import { groupDigits, normalizeText } from '../text';
 import { createRounder, multiplyByRatio, toFixedPoint, toRatio } from './fixed-point';
 import type { FixedPoint, Ratio } from './fixed-point';
-import { mapPollutants } from './pollutants';
+import { combineByPollutant, mapPollutants } from './pollutants';
 import type { ByPollutant, Pollutant, PollutantAmounts } from './pollutants';
 
 export type DrainageArea = Pick<Bmp, 'drainageAcres' | 'landUse' | 'additionalLandUses'>;
@@ -35,6 +36,8 @@ export interface ExactLoads {
 type RateValues = Omit<LoadingRate, keyof BaseRecord>;
 
 const UNKNOWN_AMOUNTS: ByPollutant<null> = mapPollutants(() => null);
+
+const getLandUseKey = memoizeByKey(normalizeText);
 
 function parseRates(rate: RateValues): PollutantAmounts {
   return mapPollutants(({ rateField }) =>
@@ -89,20 +92,33 @@ function addAmounts(first: FixedPoint | null, second: FixedPoint | null): FixedP
   return first === null || second === null ? null : first + second;
 }
 
+function calculatePartLb(
+  landUse: string | null,
+  acres: Big | number,
+  factors: LoadFactors,
+): PollutantAmounts {
+  const rates = factors.exactRatesByLandUse.get(getLandUseKey(landUse ?? '')) ?? UNKNOWN_AMOUNTS;
+  const exactAcres = toRatio(acres);
+  return {
+    sediment: multiplyAmount(rates.sediment, exactAcres),
+    nitrogen: multiplyAmount(rates.nitrogen, exactAcres),
+    phosphorus: multiplyAmount(rates.phosphorus, exactAcres),
+  };
+}
+
 function calculateGeneratedLb(area: DrainageArea, factors: LoadFactors): PollutantAmounts {
-  const parts = splitDrainageArea(area).map(({ landUse, acres }) => {
-    const rates = factors.exactRatesByLandUse.get(normalizeText(landUse ?? '')) ?? UNKNOWN_AMOUNTS;
-    const exactAcres = toRatio(acres);
-    return mapPollutants(({ key }) => multiplyAmount(rates[key], exactAcres));
-  });
-  if (parts.length === 0) return UNKNOWN_AMOUNTS;
-  return parts.reduce((sum, part) => mapPollutants(({ key }) => addAmounts(sum[key], part[key])));
+  let totalLb: PollutantAmounts | undefined;
+  for (const { landUse, acres } of splitDrainageArea(area)) {
+    const partLb = calculatePartLb(landUse, acres, factors);
+    totalLb = totalLb ? combineByPollutant(totalLb, partLb, addAmounts) : partLb;
+  }
+  return totalLb ?? UNKNOWN_AMOUNTS;
 }
 
 export function calculateExactLoads(bmp: LoadInputs, factors: LoadFactors): ExactLoads {
   const generatedLb = calculateGeneratedLb(bmp, factors);
   const removalFraction = factors.removalFractionsByTypeId.get(bmp.bmpTypeId) ?? UNKNOWN_AMOUNTS;
-  const loadLb = mapPollutants(({ key }) => multiplyAmount(generatedLb[key], removalFraction[key]));
+  const loadLb = combineByPollutant(generatedLb, removalFraction, multiplyAmount);
   return { generatedLb, removalFraction, loadLb };
 }
 

@@ -24,6 +24,13 @@ export interface Ratio {
 
 /** Reads a number as the decimal that it prints as. */
 export function toRatio(value: Big | number): Ratio {
+  if (typeof value === 'number') {
+    // A typed number is read without printing it. Decimals of up to 15 digits are distinct doubles.
+    const millionths = Math.round(value * 1e6);
+    if (Math.abs(millionths) < 1e15 && millionths / 1e6 === value) {
+      return { numerator: BigInt(millionths), denominator: 1_000_000n };
+    }
+  }
   const match = /^(-?\d+)\.?(\d*)(?:e(.+))?$/.exec(value.toString());
   if (!match) throw new RangeError(`value must be finite, but is ${value}`);
   const [, integerDigits = '', fractionDigits = '', exponent = '0'] = match;

@@ -43,3 +43,16 @@ export function mapPollutants<Value>(
     phosphorus: getValue(POLLUTANTS[2]),
   };
 }
+
+/** Faster than `mapPollutants`, whose callback reads fields by a variable key. */
+export function combineByPollutant<First, Second, Value>(
+  first: ByPollutant<First>,
+  second: ByPollutant<Second>,
+  combineValues: (first: First, second: Second) => Value,
+): ByPollutant<Value> {
+  return {
+    sediment: combineValues(first.sediment, second.sediment),
+    nitrogen: combineValues(first.nitrogen, second.nitrogen),
+    phosphorus: combineValues(first.phosphorus, second.phosphorus),
+  };
+}

@@ -37,7 +37,7 @@ export interface Dashboard {
   inspectionResults: ({ month: string } & Record<InspectionResult, number>)[];
 }
 
-const TOP_REPAIR_COUNT = 6;
+export const TOP_REPAIR_COUNT = 6;
 
 export function selectTopRepairs(rows: ReportRow[], riskKey: string): ReportRow[] {
   return rows

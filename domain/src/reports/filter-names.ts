@@ -12,7 +12,8 @@ async function readRecordName(
 ): Promise<string> {
   if (id === UNASSIGNED) return 'None';
   const definition = getDefinition(resource);
-  const record = await reader.getRecord(resource, id);
+  // A filed report can name a record that has been deleted since.
+  const record = await reader.getRecordIncludingDeleted(resource, id);
   if (!record) throw createNotFoundError(definition.label);
   return definition.getDisplayName(record);
 }

@@ -1,3 +1,4 @@
+import { sortByCell } from './calculations/aggregate';
 import type { ReportFigure, ReportView } from './catalog';
 import type { CellValue, ReportData, ReportPage, ReportRow, RowSelection } from './types';
 
@@ -15,16 +16,25 @@ export function listCountFigures(view: ReportView): ReportFigure[] {
   return view.figures.filter((figure) => figure.kind === 'count' && figure.where);
 }
 
-function filterRows(rows: ReportRow[], condition: ReportRow = {}): ReportRow[] {
-  let matchingRows = [...rows];
-  for (const [key, value] of Object.entries(condition)) {
-    matchingRows = matchingRows.filter((row) => row[key] === value);
-  }
-  return matchingRows;
+function createRowMatcher(condition: ReportRow = {}): (row: ReportRow) => boolean {
+  const entries = Object.entries(condition);
+  return (row) => entries.every(([key, value]) => row[key] === value);
 }
 
-/** Empty cells come last in both directions. */
-function sortRows(view: ReportView, rows: ReportRow[], sort: string): void {
+/** Visits each row once, which for many rows is faster than once for each figure. */
+function countRows(rows: ReportRow[], figures: ReportFigure[]): ReportRow {
+  const counters = figures.map(({ key, where }) => ({
+    key,
+    isMatch: createRowMatcher(where),
+    count: 0,
+  }));
+  for (const row of rows) {
+    for (const counter of counters) if (counter.isMatch(row)) counter.count += 1;
+  }
+  return Object.fromEntries(counters.map(({ key, count }) => [key, count]));
+}
+
+function sortRows(view: ReportView, rows: ReportRow[], sort: string): ReportRow[] {
   const { key, isDescending } = parseSort(sort);
   const isAmount = view.columns.some((column) => column.key === key && column.kind === 'amount');
   const collator = new Intl.Collator('en', { numeric: true });
@@ -32,10 +42,9 @@ function sortRows(view: ReportView, rows: ReportRow[], sort: string): void {
     typeof first === 'string' && !isAmount
       ? collator.compare(first, String(second))
       : Number(first) - Number(second);
-  rows.sort(({ [key]: first = null }, { [key]: second = null }) => {
-    if (first === null || second === null) return Number(first === null) - Number(second === null);
-    return isDescending ? compareValues(second, first) : compareValues(first, second);
-  });
+  return sortByCell(rows, key, (first, second) =>
+    isDescending ? compareValues(second, first) : compareValues(first, second),
+  );
 }
 
 /** Adds the counts of `view` that `data.totals` lacks, and returns the rows of `selection`. */
@@ -44,12 +53,10 @@ export function selectPage(
   data: ReportData,
   selection: RowSelection,
 ): ReportPage {
-  const totals = { ...data.totals };
-  for (const { key, where } of listCountFigures(view)) {
-    totals[key] ??= filterRows(data.rows, where).length;
-  }
+  const missingCounts = listCountFigures(view).filter(({ key }) => !(key in data.totals));
+  const totals = { ...data.totals, ...countRows(data.rows, missingCounts) };
   const { subset, sort, offset = 0, limit = Infinity } = selection;
-  const rows = filterRows(data.rows, getRowCondition(view, subset));
-  if (sort) sortRows(view, rows, sort);
+  const listedRows = data.rows.filter(createRowMatcher(getRowCondition(view, subset)));
+  const rows = sort ? sortRows(view, listedRows, sort) : listedRows;
   return { ...data, totals, rowCount: rows.length, rows: rows.slice(offset, offset + limit) };
 }

@@ -3,7 +3,7 @@ import { getTimestamp } from '@siltline/domain/dates';
 import { getCutoffDate } from '@siltline/domain/reports';
 import { sql } from '../../database/sql';
 import type { Sql } from '../../database/sql';
-import { buildPhase, buildPhaseJoin } from './phases';
+import { buildPhase } from './phases';
 import { buildDateCondition, buildIdCondition, buildLocalDate, buildOwnerCondition } from './scope';
 import type { ReportScope } from './scope';
 import type { SqlTable } from './sql-table';
@@ -42,11 +42,11 @@ function buildCaseTable(
 
 export function buildWorkItems(scope: ReportScope): SqlTable {
   const { store, parameters, settings } = scope;
-  const raisedDate = buildLocalDate(sql`work_item.created_at`, settings.timeZone);
-  const closedDate = buildLocalDate(sql`work_item.closed_at`, settings.timeZone);
+  const raisedDate = buildLocalDate(sql`work_item.created_at`);
+  const closedDate = buildLocalDate(sql`work_item.closed_at`);
   // Skips old items before their timestamps are converted.
   const startTime = getTimestamp(parameters.startDate, '00:00', settings.timeZone);
-  const phase = buildPhase(sql`work_item.created_at`, sql`ARRAY[work_item.bmp_id]`, scope);
+  const phase = buildPhase(raisedDate, sql`ARRAY[work_item.bmp_id]`);
   const cutoffDate = sql`${getCutoffDate(scope)}::date`;
   return buildCaseTable(
     scope,
@@ -61,7 +61,6 @@ export function buildWorkItems(scope: ReportScope): SqlTable {
         FROM work_items work_item
         LEFT JOIN projects project ON project.id = work_item.project_id
         LEFT JOIN bmps bmp ON bmp.id = work_item.bmp_id
-        ${buildPhaseJoin(sql`work_item.project_id`, scope)}
         WHERE ${buildOwnerCondition('work_item', store)}
           AND (work_item.closed_at IS NULL OR work_item.closed_at >= ${startTime}::timestamptz)
           AND ${buildIdCondition(sql`work_item.project_id`, parameters.projectId)}

@@ -1,4 +1,4 @@
-import { getRecentMonths } from '@siltline/domain/reports';
+import { getRecentMonths, summarizeBmps } from '@siltline/domain/reports';
 import type { DashboardInputs } from '@siltline/domain/reports';
 import { OPEN_WORK_ITEM_STATUSES } from '@siltline/domain/schemas';
 import type { OrganizationContext } from '../../auth/actor';
@@ -12,7 +12,7 @@ function countRecentInspections(
   { settings: { timeZone }, today }: OrganizationContext,
 ): Promise<DashboardInputs['inspectionCounts']> {
   return store.queryRows(sql`
-    SELECT left(${buildLocalDate(sql`date`, timeZone)}::text, 7) AS month, result, count(*)
+    SELECT left(${buildLocalDate(sql`date`)}::text, 7) AS month, result, count(*)
     FROM inspections
     WHERE ${buildOwnerCondition('inspections', store)} AND status = 'submitted'
       AND ${buildTimestampCondition(sql`date`, getRecentMonths(today), timeZone)}
@@ -23,9 +23,9 @@ export async function readDashboardInputs(
   { store, readInParallel, readInventory }: ReportTransaction,
   context: OrganizationContext,
 ): Promise<DashboardInputs> {
-  const [inspectionCounts, inventory, sites, openWorkItems, openComplaints] = await Promise.all([
+  const [inspectionCounts, bmps, sites, openWorkItems, openComplaints] = await Promise.all([
     readInParallel((parallelStore) => countRecentInspections(parallelStore, context)),
-    readInventory(),
+    readInventory().then((inventory) => summarizeBmps(inventory, context.settings, context.today)),
     store.listFields(
       'projects',
       ['status', 'statusHistory', 'inspectionIntervalDays', 'lastInspectedDate'],
@@ -43,7 +43,7 @@ export async function readDashboardInputs(
     ),
   ]);
   return {
-    inventory,
+    bmps,
     sites,
     openWorkItems,
     openComplaintCount: openComplaints.length,

@@ -61,7 +61,7 @@ function buildRepeatSiteTable(scope: ReportScope): SqlTable {
              item_key AS "itemKey", item_text AS "itemText", failure_count AS "failureCount",
              project_id AS "projectId", project.name AS "projectName",
              project.permit_no AS "permitNo",
-             ${buildLocalDate(sql`last_time`, scope.settings.timeZone)} AS "lastDate"
+             ${buildLocalDate(sql`last_time`)} AS "lastDate"
       FROM site_failure
       JOIN item USING (template_id, item_key)
       JOIN projects project ON project.id = project_id

@@ -3,7 +3,7 @@ import { getDefinition } from '@siltline/domain/resources';
 import type { PhotoParentType, ResourceName } from '@siltline/domain/schemas';
 import { capitalizeText } from '@siltline/domain/text';
 import { getTableName } from '../../database/record-tables';
-import { join, sql } from '../../database/sql';
+import { empty, join, raw, sql } from '../../database/sql';
 import type { Sql } from '../../database/sql';
 import { buildIdCondition, buildLocalDate, buildOwnerCondition } from './scope';
 import type { ReportScope } from './scope';
@@ -12,8 +12,10 @@ import type { SqlTable } from './sql-table';
 /** `condition` and `name` refer to the checked table as `record`. */
 interface Gap {
   kind: GapKind;
+  /** For a `condition` that is too costly as a subquery, since it is evaluated several times. */
+  tableJoin?: Sql;
   condition: Sql;
-  message: string;
+  message: string | Sql;
 }
 
 interface RecordCheck {
@@ -21,6 +23,14 @@ interface RecordCheck {
   name: Sql;
   gaps: Gap[];
 }
+
+const GAP_KINDS: GapKind[] = ['input', 'date', 'location', 'photo'];
+
+/** An `IncompleteBmp` has the sentences of each kind. */
+const BMP_GAPS = GAP_KINDS.map((kind): Gap => {
+  const message = sql`record.${raw(kind)}`;
+  return { kind, condition: sql`${message} <> '' IS TRUE`, message };
+});
 
 const PROJECT_GAPS: Gap[] = [
   {
@@ -46,7 +56,7 @@ const LOCATION_GAP: Gap = {
   message: 'The location is missing.',
 };
 
-function listRecordChecks({ store, settings }: ReportScope): RecordCheck[] {
+function listRecordChecks({ store }: ReportScope): RecordCheck[] {
   const createUploadGap = (parentType: PhotoParentType, condition = sql`TRUE`): Gap => ({
     kind: 'photo',
     condition: sql`${condition} AND record.id IN (
@@ -56,12 +66,14 @@ function listRecordChecks({ store, settings }: ReportScope): RecordCheck[] {
   });
   const closingPhotoGap: Gap = {
     kind: 'photo',
-    condition: sql`record.status = 'done' AND NOT EXISTS (
-      SELECT FROM photo_records WHERE ${buildOwnerCondition('photo_records', store)}
-        AND parent_type = 'work_item' AND parent_id = record.id)`,
+    tableJoin: sql`LEFT JOIN (
+        SELECT DISTINCT parent_id FROM photo_records
+        WHERE ${buildOwnerCondition('photo_records', store)} AND parent_type = 'work_item'
+      ) photo ON photo.parent_id = record.id`,
+    condition: sql`record.status = 'done' AND photo.parent_id IS NULL`,
     message: 'It was closed without a photo.',
   };
-  const inspectionDate = buildLocalDate(sql`record.date`, settings.timeZone);
+  const inspectionDate = buildLocalDate(sql`record.date`);
   const description = sql`left(record.description, 100)`;
   return [
     { resource: 'projects', name: sql`record.name`, gaps: PROJECT_GAPS },
@@ -88,12 +100,20 @@ function listRecordChecks({ store, settings }: ReportScope): RecordCheck[] {
   ];
 }
 
-/** The sentences of the gaps of `kind` that the record has, or an empty string. */
-function buildGapText(gaps: Gap[], kind: GapKind): Sql {
-  const messages = gaps
-    .filter((gap) => gap.kind === kind)
-    .map(({ condition, message }) => sql`CASE WHEN ${condition} THEN ${message}::text END`);
-  return messages.length > 0 ? sql`concat_ws(' ', ${join(messages)})` : sql`''`;
+function buildAnyGapCondition(gaps: Gap[]): Sql {
+  const conditions = gaps.map(({ condition }) => sql`(${condition})`);
+  return gaps.length > 0 ? sql`(${join(conditions, ' OR ')})` : sql`FALSE`;
+}
+
+/** A sentence for each gap that the record has, and then whether it has one of each kind. */
+function buildGapColumns(gaps: Gap[]): Sql {
+  const messages = gaps.map(
+    ({ condition, message }) => sql`CASE WHEN ${condition} THEN ${message}::text END`,
+  );
+  const flags = GAP_KINDS.map((kind) =>
+    buildAnyGapCondition(gaps.filter((gap) => gap.kind === kind)),
+  );
+  return sql`concat_ws(' ', ${join(messages)}), ${join(flags)}`;
 }
 
 function buildResourceColumns(resource: ResourceName): Sql {
@@ -102,14 +122,14 @@ function buildResourceColumns(resource: ResourceName): Sql {
 
 function buildCheckQuery({ resource, name, gaps }: RecordCheck, scope: ReportScope): Sql {
   const projectId = resource === 'projects' ? sql`record.id` : sql`record.project_id`;
-  const conditions = gaps.map(({ condition }) => sql`(${condition})`);
+  const tableJoins = gaps.map(({ tableJoin = empty }) => tableJoin);
   return sql`
     SELECT ${buildResourceColumns(resource)}, record.id, ${name}, project.id, project.name,
-           ${buildGapText(gaps, 'input')}, ${buildGapText(gaps, 'date')},
-           ${buildGapText(gaps, 'location')}, ${buildGapText(gaps, 'photo')}
+           ${buildGapColumns(gaps)}
     FROM ${getTableName(resource)} record
     LEFT JOIN projects project ON project.id = ${projectId}
-    WHERE ${buildOwnerCondition('record', scope.store)} AND (${join(conditions, ' OR ')})
+    ${join(tableJoins, ' ')}
+    WHERE ${buildOwnerCondition('record', scope.store)} AND ${buildAnyGapCondition(gaps)}
       AND ${buildIdCondition(projectId, scope.parameters.projectId)}`;
 }
 
@@ -118,19 +138,17 @@ export function buildMissingData(scope: ReportScope, bmps: IncompleteBmp[]): Sql
   const checks = listRecordChecks(scope);
   const resources = ['bmps', ...checks.map(({ resource }) => resource)];
   const bmpQuery = sql`
-    SELECT ${buildResourceColumns('bmps')}, * FROM json_to_recordset(${JSON.stringify(bmps)}::json)
-      AS (id uuid, name text, "projectId" uuid, "projectName" text,
-          input text, date text, location text, photo text)`;
+    SELECT ${buildResourceColumns('bmps')}, id, name, "projectId", "projectName",
+           ${buildGapColumns(BMP_GAPS)}
+    FROM json_to_recordset(${JSON.stringify(bmps)}::json)
+      AS record (id uuid, name text, "projectId" uuid, "projectName" text,
+                 input text, date text, location text, photo text)`;
   const queries = [bmpQuery, ...checks.map((check) => buildCheckQuery(check, scope))];
   return {
     query: sql`
-      SELECT resource, "recordId", "recordName", "recordKind", "projectId", "projectName",
-             concat_ws(' ', nullif(input, ''), nullif(date, ''), nullif(location, ''),
-               nullif(photo, '')) AS missing,
-             input <> '' IS TRUE AS "lacksInput", date <> '' IS TRUE AS "lacksDate",
-             location <> '' IS TRUE AS "lacksLocation", photo <> '' IS TRUE AS "lacksPhoto"
-      FROM (${join(queries, ' UNION ALL ')}) AS gaps (resource, "recordKind", "recordId",
-        "recordName", "projectId", "projectName", input, date, location, photo)`,
+      SELECT * FROM (${join(queries, ' UNION ALL ')}) AS gaps (
+        resource, "recordKind", "recordId", "recordName", "projectId", "projectName",
+        missing, "lacksInput", "lacksDate", "lacksLocation", "lacksPhoto")`,
     order: sql`array_position(${resources}::text[], resource), "projectName", "recordName", "recordId"`,
   };
 }

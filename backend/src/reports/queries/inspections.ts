@@ -1,6 +1,6 @@
 import { join, sql } from '../../database/sql';
 import type { Sql } from '../../database/sql';
-import { buildPhase, buildPhaseJoin } from './phases';
+import { buildPhase } from './phases';
 import {
   buildIdCondition,
   buildLocalDate,
@@ -36,10 +36,13 @@ export function buildInspectionCondition({ store, parameters, settings }: Report
 }
 
 function buildVisitTable(scope: ReportScope): SqlTable {
-  const date = buildLocalDate(sql`inspection.date`, scope.settings.timeZone);
+  const date = buildLocalDate(sql`inspection.date`);
   // Few rows need their BMPs. Looking those up lets PostgreSQL count from an index alone.
   const bmpIds = sql`(SELECT bmp_ids FROM inspections WHERE id = inspection.id)::uuid[]`;
-  const phase = buildPhase(sql`inspection.date`, bmpIds, scope);
+  const phase = buildPhase(date, bmpIds);
+  // A join would need `template_version_id` also for counting, and that index lacks it.
+  const templateNames = sql`(SELECT jsonb_object_agg(id, name) FROM template_versions
+    WHERE organization_id = ${scope.store.organizationId}::uuid)`;
   const { itemKey } = scope.parameters;
   const hasFailedItem = itemKey ? sql`${itemKey}::text = ANY(failed_item_keys)` : sql`FALSE`;
   return {
@@ -48,7 +51,8 @@ function buildVisitTable(scope: ReportScope): SqlTable {
       SELECT inspection.id AS "inspectionId", ${date} AS date,
              inspection.project_id AS "projectId", project.name AS "projectName",
              project.permit_no AS "permitNo", inspector.display_name AS "inspectorName",
-             version.name AS "templateName", version.version AS "templateVersion",
+             ${templateNames} ->> inspection.template_version_id::text AS "templateName",
+             inspection.template_version AS "templateVersion",
              inspection.visit_type AS "visitType", ${phase} AS phase,
              coalesce(inspection.result, 'no_access') AS result,
              NOT inspection.site_inaccessible AS "isCompleted",
@@ -58,8 +62,6 @@ function buildVisitTable(scope: ReportScope): SqlTable {
       FROM inspections inspection
       LEFT JOIN projects project ON project.id = inspection.project_id
       LEFT JOIN users inspector ON inspector.id = inspection.inspector_id
-      LEFT JOIN template_versions version ON version.id = inspection.template_version_id
-      ${buildPhaseJoin(sql`inspection.project_id`, scope)}
       WHERE ${buildInspectionCondition(scope)}`,
     order: sql`date DESC, "inspectionId"`,
     indexOrder: sql`inspection.date DESC, inspection.id DESC`,
@@ -67,14 +69,14 @@ function buildVisitTable(scope: ReportScope): SqlTable {
 }
 
 function buildInspectedBmpTable(scope: ReportScope): SqlTable {
-  const { parameters, settings } = scope;
-  const lastDate = buildLocalDate(sql`last_time`, settings.timeZone);
+  const { store, parameters } = scope;
+  const lastDate = buildLocalDate(sql`last_time`);
   return {
+    // PostgreSQL expects only 200 distinct ids, and without OFFSET 0 would look each one up.
     query: sql`
-      SELECT bmp_id AS "bmpId", bmp.name AS "bmpName",
-             project.id AS "projectId", project.name AS "projectName",
-             ${lastDate} AS "lastDate",
-             inspection_count AS "inspectionCount",
+      SELECT bmp.id AS "bmpId", bmp.name AS "bmpName",
+             bmp.project_id AS "projectId", bmp.project_name AS "projectName",
+             ${lastDate} AS "lastDate", inspection_count AS "inspectionCount",
              bmp.status <> 'planned'
                AND coalesce(bmp.install_date <= ${lastDate}, TRUE) AS "wasInstalled"
       FROM (
@@ -85,10 +87,14 @@ function buildInspectedBmpTable(scope: ReportScope): SqlTable {
         ) visit
         GROUP BY bmp_id
       ) inspected
-      LEFT JOIN bmps bmp ON bmp.id = bmp_id
-      LEFT JOIN projects project ON project.id = bmp.project_id
-      WHERE ${buildIdCondition(sql`bmp_id`, parameters.bmpId)}
-        AND ${buildIdCondition(sql`bmp.watershed_id`, parameters.watershedId)}`,
+      JOIN (
+        SELECT bmps.id, bmps.name, bmps.status, install_date, project_id, project.name AS project_name
+        FROM bmps LEFT JOIN projects project ON project.id = project_id
+        WHERE bmps.organization_id = ${store.organizationId}::uuid
+          AND ${buildIdCondition(sql`bmps.id`, parameters.bmpId)}
+          AND ${buildIdCondition(sql`watershed_id`, parameters.watershedId)}
+        OFFSET 0
+      ) bmp ON bmp.id = bmp_id`,
     order: sql`"lastDate" DESC, "bmpId"`,
   };
 }

@@ -16,15 +16,24 @@ export interface InventoryVersion {
   inventory: BmpInventory;
 }
 
+function buildChangeCondition({ organizationId }: RecordStore, since: Timestamp): Sql {
+  return sql`organization_id = ${organizationId}::uuid AND updated_at > ${since}::timestamptz`;
+}
+
+async function hasChangedWorkItem(store: RecordStore, since: Timestamp): Promise<boolean> {
+  const query = sql`SELECT FROM work_items WHERE ${buildChangeCondition(store, since)}
+    ORDER BY updated_at LIMIT 1`;
+  return (await store.client.queryRawRows(query)).length > 0;
+}
+
 /** Includes deleted BMPs, and those whose project changed. */
 async function readChangedBmpIds(store: RecordStore, since: Timestamp): Promise<Set<string>> {
-  const isOwned = sql`organization_id = ${store.organizationId}::uuid`;
-  const isChanged = sql`${isOwned} AND updated_at > ${since}::timestamptz`;
+  const isChanged = buildChangeCondition(store, since);
   const rows = await store.queryRows<{ id: string }>(sql`
     SELECT id FROM bmps WHERE ${isChanged}
     UNION ALL
-    SELECT id FROM bmps
-    WHERE ${isOwned} AND project_id = ANY(ARRAY(SELECT id FROM projects WHERE ${isChanged}))`);
+    SELECT id FROM bmps WHERE organization_id = ${store.organizationId}::uuid
+      AND project_id = ANY(ARRAY(SELECT id FROM projects WHERE ${isChanged}))`);
   return new Set(rows.map(({ id }) => id));
 }
 
@@ -51,13 +60,50 @@ function readBmps(store: RecordStore, condition: Sql): Promise<InventoryBmp[]> {
   return readBmpRows(store, sql`SELECT to_json(bmp_row) AS bmp FROM (${query}) bmp_row`);
 }
 
+/** `condition` must match the work items of `bmps`. */
+async function addOpenWorkItemCounts(
+  store: RecordStore,
+  bmps: readonly InventoryBmp[],
+  condition = sql`TRUE`,
+): Promise<InventoryBmp[]> {
+  const isOpen = sql`record.status = ANY(${OPEN_WORK_ITEM_STATUSES}::text[])`;
+  const counts = countOpenWorkItemsByBmpId(
+    await store.listFields('work-items', ['bmpId', 'status'], sql`${isOpen} AND ${condition}`),
+  );
+  return bmps.map((bmp) => {
+    const openWorkItemCount = counts.get(bmp.id) ?? 0;
+    return openWorkItemCount === bmp.openWorkItemCount ? bmp : { ...bmp, openWorkItemCount };
+  });
+}
+
+async function readAllBmps(store: RecordStore): Promise<InventoryBmp[]> {
+  return addOpenWorkItemCounts(store, (await readBmps(store, sql`TRUE`)).sort(compareBmps));
+}
+
+async function replaceChangedBmps(
+  store: RecordStore,
+  { time, inventory: { bmps } }: InventoryVersion,
+): Promise<readonly InventoryBmp[]> {
+  const changedIds = await readChangedBmpIds(store, time);
+  if (changedIds.size === 0) return bmps;
+  const ids = sql`${[...changedIds]}::uuid[]`;
+  const changedBmps = await addOpenWorkItemCounts(
+    store,
+    await readBmps(store, sql`bmp.id = ANY(${ids})`),
+    sql`record.bmp_id = ANY(${ids})`,
+  );
+  const unchangedBmps = bmps.filter(({ id }) => !changedIds.has(id));
+  return unchangedBmps.concat(changedBmps).sort(compareBmps);
+}
+
 async function refreshBmps(
   store: RecordStore,
-  { time, inventory }: InventoryVersion,
-): Promise<InventoryBmp[]> {
-  const changedIds = await readChangedBmpIds(store, time);
-  const changedBmps = await readBmps(store, sql`bmp.id = ANY(${[...changedIds]}::uuid[])`);
-  return inventory.bmps.filter(({ id }) => !changedIds.has(id)).concat(changedBmps);
+  previous: InventoryVersion,
+): Promise<readonly InventoryBmp[]> {
+  const bmps = await replaceChangedBmps(store, previous);
+  return (await hasChangedWorkItem(store, previous.time))
+    ? addOpenWorkItemCounts(store, bmps)
+    : bmps;
 }
 
 function reuseIfEqual<Value>(value: Value, previousValue: Value = value): Value {
@@ -72,20 +118,14 @@ export async function readBmpInventory(
   store: RecordStore,
   previous?: InventoryVersion,
 ): Promise<BmpInventory> {
-  const isOpen = sql`record.status = ANY(${OPEN_WORK_ITEM_STATUSES}::text[])`;
-  const [bmps, openWorkItems, bmpTypes, loadingRates, watersheds] = await Promise.all([
-    previous ? refreshBmps(store, previous) : readBmps(store, sql`TRUE`),
-    store.listFields('work-items', ['bmpId', 'status'], isOpen),
+  const [bmps, bmpTypes, loadingRates, watersheds] = await Promise.all([
+    previous ? refreshBmps(store, previous) : readAllBmps(store),
     store.listRecords('bmp-types'),
     store.listRecords('loading-rates'),
     store.listRecords('watersheds'),
   ]);
-  const openWorkItemCounts = countOpenWorkItemsByBmpId(openWorkItems);
   return {
-    bmps: bmps.sort(compareBmps).map((bmp) => {
-      const openWorkItemCount = openWorkItemCounts.get(bmp.id) ?? 0;
-      return openWorkItemCount === bmp.openWorkItemCount ? bmp : { ...bmp, openWorkItemCount };
-    }),
+    bmps,
     bmpTypes: reuseIfEqual(bmpTypes, previous?.inventory.bmpTypes),
     loadingRates: reuseIfEqual(loadingRates, previous?.inventory.loadingRates),
     watersheds: watersheds.sort((first, second) => first.name.localeCompare(second.name)),

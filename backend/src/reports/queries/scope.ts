@@ -1,4 +1,5 @@
 import { addCalendarDays, getTimestamp } from '@siltline/domain/dates';
+import type { CalendarDate } from '@siltline/domain/dates';
 import { UNASSIGNED } from '@siltline/domain/reports';
 import type { DateRange, ReportContext } from '@siltline/domain/reports';
 import type { RecordStore } from '../../database/record-store';
@@ -26,13 +27,26 @@ export function buildDateCondition(date: Sql, { startDate, endDate }: DateRange)
   return sql`(${date} IS NOT NULL AND ${date} BETWEEN ${startDate}::date AND ${endDate}::date)`;
 }
 
-/** Compares with the instants at which the local days start, so that an index can serve it. */
-export function buildTimestampCondition(timestamp: Sql, range: DateRange, timeZone: string): Sql {
-  const startTime = getTimestamp(range.startDate, '00:00', timeZone);
-  const endTime = getTimestamp(addCalendarDays(range.endDate, 1), '00:00', timeZone);
-  return sql`${timestamp} >= ${startTime}::timestamptz AND ${timestamp} < ${endTime}::timestamptz`;
+/** The instants at which the first day of `range` starts and its last day ends. */
+export function buildTimeRange(
+  range: DateRange,
+  timeZone: string,
+): { startTime: Sql; endTime: Sql } {
+  const buildDayStart = (date: CalendarDate): Sql =>
+    sql`${getTimestamp(date, '00:00', timeZone)}::timestamptz`;
+  return {
+    startTime: buildDayStart(range.startDate),
+    endTime: buildDayStart(addCalendarDays(range.endDate, 1)),
+  };
 }
 
-export function buildLocalDate(timestamp: Sql, timeZone: string): Sql {
-  return sql`(${timestamp} AT TIME ZONE ${timeZone}::text)::date`;
+/** Compares with instants, not with days, so that an index can serve it. */
+export function buildTimestampCondition(timestamp: Sql, range: DateRange, timeZone: string): Sql {
+  const { startTime, endTime } = buildTimeRange(range, timeZone);
+  return sql`${timestamp} >= ${startTime} AND ${timestamp} < ${endTime}`;
+}
+
+/** A report's transaction has the organization's time zone. */
+export function buildLocalDate(timestamp: Sql): Sql {
+  return sql`(${timestamp})::date`;
 }

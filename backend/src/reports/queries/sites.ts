@@ -1,14 +1,7 @@
-import { getTimestamp } from '@siltline/domain/dates';
-import type { CalendarDate } from '@siltline/domain/dates';
 import type { InspectedSite, Site, WorkloadInputs } from '@siltline/domain/reports';
 import { sql } from '../../database/sql';
 import type { Sql } from '../../database/sql';
-import {
-  buildIdCondition,
-  buildLocalDate,
-  buildOwnerCondition,
-  buildTimestampCondition,
-} from './scope';
+import { buildIdCondition, buildLocalDate, buildOwnerCondition, buildTimeRange } from './scope';
 import type { ReportScope } from './scope';
 
 /** The projects that are under construction, or may have been at some time since `sinceDate`. */
@@ -29,37 +22,22 @@ function buildSiteQuery({ store, parameters }: ReportScope, sinceDate: string): 
       AND ${buildIdCondition(sql`project.assigned_inspector_id`, parameters.inspectorId)}`;
 }
 
-export async function readInspectedSites(scope: ReportScope): Promise<InspectedSite[]> {
-  const { parameters } = scope;
-  const { timeZone } = scope.settings;
-  const startTime = getTimestamp(parameters.startDate, '00:00', timeZone);
-  const localDate = buildLocalDate(sql`date`, timeZone);
-  const isCompleted = sql`${buildOwnerCondition('inspections', scope.store)}
-    AND status = 'submitted' AND NOT site_inaccessible`;
-  const siteQuery = sql`
+export function readInspectedSites(scope: ReportScope): Promise<InspectedSite[]> {
+  const { parameters, settings } = scope;
+  const { startTime, endTime } = buildTimeRange(parameters, settings.timeZone);
+  const completedInspections = sql`inspections WHERE project_id = site.id
+    AND deleted_at IS NULL AND status = 'submitted' AND NOT site_inaccessible`;
+  const query = sql`
     SELECT site.*, ARRAY(
-      SELECT ${localDate} FROM inspections
-      WHERE ${isCompleted} AND project_id = site.id AND date < ${startTime}::timestamptz
-      ORDER BY inspections.date DESC LIMIT 1
-    ) AS "inspectionDates"
+      SELECT ${buildLocalDate(sql`date`)} - DATE '1970-01-01' FROM ${completedInspections}
+        AND date < ${endTime}
+        AND date >= coalesce(
+          (SELECT max(date) FROM ${completedInspections} AND date < ${startTime}), ${startTime})
+      ORDER BY inspections.date
+    ) AS "inspectionDays"
     FROM (${buildSiteQuery(scope, parameters.startDate)}) site
     ORDER BY site.name, site.id`;
-  const rangeQuery = sql`
-    SELECT project_id AS id, array_agg(${localDate}) AS dates FROM inspections
-    WHERE ${isCompleted} AND ${buildTimestampCondition(sql`date`, parameters, timeZone)}
-      AND ${buildIdCondition(sql`project_id`, parameters.projectId)}
-    GROUP BY project_id`;
-  const [sites, rangeRows] = await Promise.all([
-    scope.readInParallel((store) => store.queryRows<InspectedSite>(siteQuery)),
-    scope.readInParallel((store) =>
-      store.queryRows<{ id: string; dates: CalendarDate[] }>(rangeQuery),
-    ),
-  ]);
-  const datesBySiteId = new Map(rangeRows.map(({ id, dates }) => [id, dates]));
-  return sites.map((site) => ({
-    ...site,
-    inspectionDates: site.inspectionDates.concat(datesBySiteId.get(site.id) ?? []).sort(),
-  }));
+  return scope.readInParallel((store) => store.queryRows(query));
 }
 
 export async function readWorkloadInputs(scope: ReportScope): Promise<WorkloadInputs> {

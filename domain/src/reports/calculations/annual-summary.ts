@@ -1,33 +1,37 @@
 import { ANNUAL_MEASURES, getReportView } from '../catalog';
-import type { ReportView } from '../catalog';
+import type { AnnualMeasure, ReportView } from '../catalog';
 import type { ReportData, ReportType } from '../types';
+import { groupItems } from './aggregate';
 
 type ReportSummary = Pick<ReportData, 'totals' | 'notes'>;
-type ReportReader = (reportType: ReportType, groupBy: string) => Promise<ReportSummary>;
+
+/** `view` has only the figures that the summary needs. */
+type ReportReader = (reportType: ReportType, view: ReportView) => Promise<ReportSummary>;
+
+function getSourceView({ reportType, query }: AnnualMeasure): ReportView {
+  return getReportView(reportType, query.groupBy);
+}
 
 /** Each value is a total of another report, so it always equals the records that it opens. */
 export async function calculateAnnualSummary(readReport: ReportReader): Promise<ReportData> {
-  const sources = new Map<ReportView, Promise<ReportSummary>>();
-  const rows = await Promise.all(
-    ANNUAL_MEASURES.map(
-      async ({ key, section, label, unit = null, reportType, query, totalKey }) => {
-        const view = getReportView(reportType, query.groupBy);
-        const source = sources.get(view) ?? readReport(reportType, view.groupBy);
-        sources.set(view, source);
-        return {
-          key,
-          section,
-          measure: label,
-          value: (await source).totals[totalKey] ?? null,
-          unit,
-        };
-      },
-    ),
+  const sources = Array.from(
+    groupItems(ANNUAL_MEASURES, getSourceView),
+    async ([view, measures]) => {
+      const figures = view.figures.filter(({ key }) =>
+        measures.some(({ totalKey }) => totalKey === key),
+      );
+      return [view, await readReport(measures[0].reportType, { ...view, figures })] as const;
+    },
   );
-  const summaries = await Promise.all(sources.values());
+  const summariesByView = new Map(await Promise.all(sources));
+  const rows = ANNUAL_MEASURES.map((measure) => {
+    const { key, section, label, unit = null, totalKey } = measure;
+    const value = summariesByView.get(getSourceView(measure))?.totals[totalKey] ?? null;
+    return { key, section, measure: label, value, unit };
+  });
   return {
     rows,
     totals: Object.fromEntries(rows.map(({ key, value }) => [key, value])),
-    notes: summaries.flatMap(({ notes = [] }) => notes),
+    notes: [...summariesByView.values()].flatMap(({ notes = [] }) => notes),
   };
 }

@@ -19,10 +19,10 @@ import {
 } from './inventory';
 import type { BmpInventory, InventoryBmp } from './inventory';
 import { createPartitionMapper, mergeInInventoryOrder } from './partitions';
-import type { Partition } from './partitions';
+import type { BmpValues, Partition } from './partitions';
 
 interface PartitionLoads {
-  rowsByBmp: Map<InventoryBmp, ReportRow>;
+  rows: BmpValues<ReportRow>;
   inService: PollutantTotals;
   planned: PollutantTotals;
   totalAcres: Big;
@@ -48,13 +48,13 @@ function calculatePartitionLoads(
   { network, factors }: Partition,
   { parameters, today }: ReportContext,
 ): PartitionLoads {
-  const rowsByBmp = new Map<InventoryBmp, ReportRow>();
+  const rows: BmpValues<ReportRow> = [];
   const inService = createTotals();
   const planned = createTotals();
   let totalAcres = new Big(0);
   let hasSeries = false;
 
-  for (const { bmp, loadLb } of network) {
+  for (const { bmp, index, loadLb } of network) {
     if (!matchesFilters(bmp, parameters) || !isListed(bmp, parameters)) continue;
     const row = {
       bmpId: bmp.id,
@@ -69,14 +69,14 @@ function calculatePartitionLoads(
       isPlanned: bmp.status === 'planned',
       isUnknown: hasUnknownAmount(loadLb),
     };
-    rowsByBmp.set(bmp, addLoadCells(row, loadLb));
+    rows[index] = addLoadCells(row, loadLb);
     if (row.isPlanned) addToTotals(planned, loadLb);
     if (!row.isInService) continue;
     addToTotals(inService, loadLb);
     totalAcres = totalAcres.plus(bmp.drainageAcres ?? 0);
     hasSeries ||= bmp.downstreamBmpId !== null;
   }
-  return { rowsByBmp, inService, planned, totalAcres, hasSeries };
+  return { rows, inService, planned, totalAcres, hasSeries };
 }
 
 const mapPartitions = createPartitionMapper(calculatePartitionLoads);
@@ -88,7 +88,7 @@ export function calculateBmpLoads(
   const parts = mapPartitions(inventory, { parameters, settings, today });
   const rows = mergeInInventoryOrder(
     inventory,
-    parts.map((part) => part.rowsByBmp),
+    parts.map((part) => part.rows),
   );
   const inService = mergeTotals(parts.map((part) => part.inService));
   const planned = mergeTotals(parts.map((part) => part.planned));

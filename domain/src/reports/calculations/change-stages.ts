@@ -1,52 +1,47 @@
-/** The inventories that lead from a filed state to the current one, one cause at a time. */
+/** The states that lead a BMP from a filed inventory to the current one, one cause at a time. */
 import { dequal } from 'dequal';
+import { createSeriesIdLookup } from '../../bmps';
 import { isInService } from '../../credits';
+import type { RoutingInputs } from '../../credits';
 import type { CalendarDate } from '../../dates';
-import type { LoadingRate } from '../../schemas';
-import { normalizeText } from '../../text';
+import type { LoadFactors } from '../../loads';
 import type { ChangeCause } from '../catalog/annual';
 import type { ReportFilters } from '../types';
 import { matchesFilters } from './inventory';
-import type { BmpInventory, InventoryBmp } from './inventory';
-import { memoizeByReference } from './memoize';
-import { findChangedFactorIds, findChangedSeriesIds, subtractRecords } from './stage-differences';
-import type { Stage, StageBmp } from './stage-differences';
+import type { InventoryBmp } from './inventory';
+import type { RateIdLookup, StageFactors } from './stage-factors';
 
-export interface DatedInventory {
-  inventory: BmpInventory;
-  date: CalendarDate;
+export interface BmpState extends RoutingInputs {
+  isWorking: boolean;
+  /** Whether the BMP is working and matches the report's filters. */
+  isCounted: boolean;
 }
 
-export type Stages = Record<'filed' | ChangeCause, Stage>;
-type RateIdLookup = (landUse: string) => string;
-
-const DELETED_BMP_FIELDS = { isWorking: false, isCounted: false, downstreamBmpId: null };
-
-const listLandUses = memoizeByReference(({ bmps }: BmpInventory) => {
-  const parts = [...bmps, ...bmps.flatMap((bmp) => bmp.additionalLandUses)];
-  return [...new Set(parts.map(({ landUse }) => landUse ?? ''))];
-});
-
-/** Stages name a land use by the id of its rate, so that a rename is not seen as a change. */
-function createRateIdLookup(rates: readonly LoadingRate[]): RateIdLookup {
-  const rateIds = new Map(rates.map((rate) => [normalizeText(rate.landUse), rate.id]));
-  return (landUse) => rateIds.get(normalizeText(landUse)) ?? landUse;
+export interface BmpTransition {
+  /** Shared by the BMPs that are connected in either inventory. */
+  seriesId: string;
+  /** `null` for a BMP that was created after the filing. */
+  filed: BmpState | null;
+  current: BmpState;
 }
 
-function createStageRates(rates: readonly LoadingRate[]): LoadingRate[] {
-  return rates.map((rate) => ({ ...rate, landUse: rate.id }));
+export interface Stage {
+  factors: LoadFactors;
+  /** Returns the BMP's state after this stage, or `null` when the stage does not concern it. */
+  applyChange: (state: BmpState, transition: BmpTransition) => BmpState | null;
 }
 
-function createStageBmps(
-  bmps: readonly InventoryBmp[],
+export function createBmpState(
+  bmp: InventoryBmp,
   date: CalendarDate,
   getRateId: RateIdLookup,
   filters: ReportFilters,
-): StageBmp[] {
-  return bmps.map((bmp) => ({
+): BmpState {
+  const isWorking = isInService(bmp, date);
+  return {
     id: bmp.id,
-    isWorking: isInService(bmp, date),
-    isCounted: isInService(bmp, date) && matchesFilters(bmp, filters),
+    isWorking,
+    isCounted: isWorking && matchesFilters(bmp, filters),
     bmpTypeId: bmp.bmpTypeId,
     downstreamBmpId: bmp.downstreamBmpId,
     drainageAcres: bmp.drainageAcres,
@@ -55,84 +50,72 @@ function createStageBmps(
       landUse: getRateId(landUse),
       acres,
     })),
-  }));
+  };
 }
 
-function applyBmpChanges(
-  filed: StageBmp[],
-  current: StageBmp[],
-): Record<'removed' | 'added' | 'resized' | 'rerouted' | 'retyped', StageBmp[]> {
-  const currentBmps = new Map(current.map((bmp) => [bmp.id, bmp]));
-
-  function updateBmps(
-    bmps: StageBmp[],
-    update: (bmp: StageBmp, latest: StageBmp) => StageBmp,
-  ): StageBmp[] {
-    return bmps.map((bmp) =>
-      update(bmp, currentBmps.get(bmp.id) ?? { ...bmp, ...DELETED_BMP_FIELDS }),
-    );
-  }
-
-  function copyFields(bmps: StageBmp[], fields: (keyof StageBmp)[]): StageBmp[] {
-    return updateBmps(bmps, (bmp, latest) =>
-      fields.every((field) => dequal(bmp[field], latest[field]))
-        ? bmp
-        : { ...bmp, ...Object.fromEntries(fields.map((field) => [field, latest[field]])) },
-    );
-  }
-
-  const removed = updateBmps(filed, (bmp, { isWorking, isCounted }) =>
-    (bmp.isWorking && !isWorking) || (bmp.isCounted && !isCounted)
-      ? { ...bmp, isWorking, isCounted }
-      : bmp,
-  );
-  const added = updateBmps([...removed, ...subtractRecords(current, filed)], (bmp, latest) =>
-    bmp.isWorking === latest.isWorking && bmp.isCounted === latest.isCounted ? bmp : latest,
-  );
-  const resized = copyFields(added, ['drainageAcres', 'landUse', 'additionalLandUses']);
-  const rerouted = copyFields(resized, ['downstreamBmpId']);
-  return { removed, added, resized, rerouted, retyped: copyFields(rerouted, ['bmpTypeId']) };
+/** The state of a BMP in an inventory that lacks it. */
+export function createAbsentState(state: BmpState): BmpState {
+  return { ...state, isWorking: false, isCounted: false, downstreamBmpId: null };
 }
 
-/** Returns a function that builds the stages of the changed series in a part of both inventories. */
-export function createStageBuilder(
-  { inventory: filed, date: filedDate }: DatedInventory,
-  { inventory: current, date }: DatedInventory,
-  filters: ReportFilters,
-): (filedBmps: readonly InventoryBmp[], currentBmps: readonly InventoryBmp[]) => Stages {
-  const newRates = subtractRecords(current.loadingRates, filed.loadingRates);
-  const getFiledRateId = createRateIdLookup([...newRates, ...filed.loadingRates]);
-  const getRateId = createRateIdLookup(current.loadingRates);
-  const usedRateIds = new Set(listLandUses(filed).map(getFiledRateId));
-  const unusedRates = newRates.filter(({ id }) => !usedRateIds.has(id));
+export function pairStates(filedStates: BmpState[], currentStates: BmpState[]): BmpTransition[] {
+  const getSeriesId = createSeriesIdLookup([...filedStates, ...currentStates]);
+  const unpairedStatesById = new Map(filedStates.map((state) => [state.id, state]));
+  const transitions = currentStates.map((current): BmpTransition => {
+    const filed = unpairedStatesById.get(current.id) ?? null;
+    unpairedStatesById.delete(current.id);
+    return { seriesId: getSeriesId(current.id), filed, current };
+  });
+  for (const filed of unpairedStatesById.values()) {
+    transitions.push({ seriesId: getSeriesId(filed.id), filed, current: createAbsentState(filed) });
+  }
+  return transitions;
+}
 
-  const filedFactors = {
-    bmpTypes: filed.bmpTypes,
-    loadingRates: createStageRates(filed.loadingRates),
-  };
-  // Rates and types that no filed BMP uses arrive with the new BMPs that need them.
-  const extendedFactors = {
-    bmpTypes: [...filed.bmpTypes, ...subtractRecords(current.bmpTypes, filed.bmpTypes)],
-    loadingRates: createStageRates([...filed.loadingRates, ...unusedRates]),
-  };
-  const loadingRates = createStageRates(current.loadingRates);
-  const changedFactorIds = findChangedFactorIds(filed, current);
+function removeBmp(state: BmpState, { current }: BmpTransition): BmpState | null {
+  const { isWorking, isCounted } = current;
+  const isRemoved = (state.isWorking && !isWorking) || (state.isCounted && !isCounted);
+  return isRemoved ? { ...state, isWorking, isCounted } : null;
+}
 
-  return (filedBmps, currentBmps) => {
-    const firstBmps = createStageBmps(filedBmps, filedDate, getFiledRateId, filters);
-    const lastBmps = createStageBmps(currentBmps, date, getRateId, filters);
-    const changedIds = findChangedSeriesIds(firstBmps, lastBmps, changedFactorIds);
-    const isChanged = ({ id }: StageBmp): boolean => changedIds.has(id);
-    const bmps = firstBmps.filter(isChanged);
-    const steps = applyBmpChanges(bmps, lastBmps.filter(isChanged));
-    return {
-      filed: { ...filedFactors, bmps },
-      removed: { ...filedFactors, bmps: steps.removed },
-      added: { ...extendedFactors, bmps: steps.added },
-      resized: { ...extendedFactors, bmps: steps.resized },
-      rerouted: { ...extendedFactors, bmps: steps.rerouted },
-      rates_changed: { ...extendedFactors, loadingRates, bmps: steps.rerouted },
-      efficiencies_changed: { bmpTypes: current.bmpTypes, loadingRates, bmps: steps.retyped },
-    };
+function addBmp(state: BmpState, { filed, current }: BmpTransition): BmpState | null {
+  const isAdded =
+    !filed || state.isWorking !== current.isWorking || state.isCounted !== current.isCounted;
+  return isAdded ? current : null;
+}
+
+function resizeBmp(state: BmpState, { current }: BmpTransition): BmpState | null {
+  const { drainageAcres, landUse, additionalLandUses } = current;
+  const isResized =
+    state.drainageAcres !== drainageAcres ||
+    state.landUse !== landUse ||
+    !dequal(state.additionalLandUses, additionalLandUses);
+  return isResized ? { ...state, drainageAcres, landUse, additionalLandUses } : null;
+}
+
+function rerouteBmp(state: BmpState, { current }: BmpTransition): BmpState | null {
+  const { downstreamBmpId } = current;
+  return state.downstreamBmpId === downstreamBmpId ? null : { ...state, downstreamBmpId };
+}
+
+export function createStages(factors: StageFactors): Record<ChangeCause, Stage> {
+  const { changedIds } = factors;
+  const hasChangedRate = ({ landUse }: Pick<BmpState, 'landUse'>): boolean =>
+    changedIds.has(landUse);
+  return {
+    removed: { factors: factors.filed, applyChange: removeBmp },
+    added: { factors: factors.filed, applyChange: addBmp },
+    resized: { factors: factors.filed, applyChange: resizeBmp },
+    rerouted: { factors: factors.filed, applyChange: rerouteBmp },
+    rates_changed: {
+      factors: factors.withCurrentRates,
+      applyChange: (state) =>
+        hasChangedRate(state) || state.additionalLandUses.some(hasChangedRate) ? state : null,
+    },
+    efficiencies_changed: {
+      factors: factors.current,
+      applyChange: ({ bmpTypeId }, { current }) =>
+        bmpTypeId !== current.bmpTypeId || changedIds.has(bmpTypeId) ? current : null,
+    },
   };
 }

@@ -1,29 +1,24 @@
-import {
-  NO_CREDIT,
-  calculateCreditsAtRisk,
-  isInService,
-  mergeTotals,
-  sumCredits,
-} from '../../credits';
-import type { PollutantTotals } from '../../credits';
-import { POLLUTANTS } from '../../loads';
-import { getPollutantKey } from '../catalog';
-import { selectTopRepairs } from '../dashboard';
+import { isInService, mergeTotals, sumCredits } from '../../credits';
+import type { DrainageNode, PollutantTotals } from '../../credits';
+import type { CalendarDate } from '../../dates';
+import type { Settings } from '../../schemas';
 import type { Dashboard } from '../dashboard';
 import { getReportingYear } from '../ranges';
-import type { DateRange, ReportContext, ReportRow } from '../types';
+import type { DateRange } from '../types';
 import { sumCounts } from './aggregate';
+import type { DueOptions } from './due-bmps';
 import { getInventoryFlag } from './inventory';
 import type { BmpInventory, InventoryBmp } from './inventory';
 import { summarizeCredits } from './load-credits';
-import { addRiskCells, findDueBmps } from './maintenance-due';
-import { createPartitionMapper, mergeInInventoryOrder } from './partitions';
+import { createPartitionMapper } from './partitions';
 import type { Partition } from './partitions';
 import { compareWithTargets } from './target-progress';
+import { createRepairCandidates, findTopRepairs } from './top-repairs';
+import type { RepairCandidates } from './top-repairs';
 import { listWatershedCredits } from './watershed-credits';
 import type { WatershedCredits } from './watershed-credits';
 
-interface BmpSummary extends Pick<Dashboard, 'targets' | 'creditByYear' | 'repairs'> {
+export interface BmpSummary extends Pick<Dashboard, 'targets' | 'creditByYear' | 'repairs'> {
   flaggedCount: number;
   /** How many days late each overdue inspection is. */
   overdueDayCounts: number[];
@@ -32,7 +27,12 @@ interface BmpSummary extends Pick<Dashboard, 'targets' | 'creditByYear' | 'repai
 interface PartitionSummary extends Pick<BmpSummary, 'flaggedCount' | 'overdueDayCounts'> {
   yearTotals: PollutantTotals[];
   watershedCredits: WatershedCredits[];
-  repairsByBmp: Map<InventoryBmp, ReportRow>;
+  repairCandidates: RepairCandidates;
+}
+
+interface SummaryOptions extends DueOptions {
+  /** The last day of each charted year but the current one. */
+  earlierDates: CalendarDate[];
 }
 
 type ChartYear = Omit<Dashboard['creditByYear'][number], 'totals'>;
@@ -45,7 +45,7 @@ function formatReportingYear({ startDate, endDate }: DateRange): string {
   return endDate.startsWith(startYear) ? startYear : `${startYear}–${endDate.slice(2, 4)}`;
 }
 
-function listChartYears({ settings, today }: ReportContext): ChartYear[] {
+function listChartYears(settings: Settings, today: CalendarDate): ChartYear[] {
   return Array.from({ length: CHART_YEAR_COUNT }, (_, index) => {
     const yearOffset = index + 1 - CHART_YEAR_COUNT;
     const year = getReportingYear(today, settings.reportingYearStartMonth, yearOffset);
@@ -54,62 +54,55 @@ function listChartYears({ settings, today }: ReportContext): ChartYear[] {
   });
 }
 
-function selectRepairs(dueRows: ReportRow[]): Set<ReportRow> {
-  return new Set(
-    POLLUTANTS.flatMap((pollutant) =>
-      selectTopRepairs(dueRows, getPollutantKey('creditAtRisk', pollutant)),
-    ),
-  );
-}
-
-function summarizePartition(
-  partition: Partition,
-  { context, years }: { context: ReportContext; years: ChartYear[] },
-): PartitionSummary {
-  const { bmps, network, factors } = partition;
-  const { today } = context;
-  const risksByBmpId = calculateCreditsAtRisk(network, today);
+function summarizePartition(partition: Partition, options: SummaryOptions): PartitionSummary {
+  const { network, factors } = partition;
+  const { today, earlierDates } = options;
   const overdueDayCounts: number[] = [];
-  const flaggedRows: ReportRow[] = [];
-  for (const bmp of bmps) {
-    const { status, overdueDayCount } = getInventoryFlag(bmp, factors, today);
+  const flaggedNodes: DrainageNode<InventoryBmp>[] = [];
+  for (const node of network) {
+    const { status, overdueDayCount } = getInventoryFlag(node.bmp, factors, today);
     if (overdueDayCount > 0) overdueDayCounts.push(overdueDayCount);
-    if (status !== 'needs_maintenance') continue;
-    flaggedRows.push(
-      addRiskCells({ bmpId: bmp.id, status }, risksByBmpId.get(bmp.id) ?? NO_CREDIT),
-    );
+    if (status === 'needs_maintenance') flaggedNodes.push(node);
   }
-  // A whole row is costly, so only the few that can be shown get one.
-  const repairIds = new Set(Array.from(selectRepairs(flaggedRows), ({ bmpId }) => bmpId));
-  const repairs = { ...partition, bmps: bmps.filter(({ id }) => repairIds.has(id)) };
+  const watershedCredits = listWatershedCredits(partition, { endDate: today, today });
   return {
-    flaggedCount: flaggedRows.length,
+    flaggedCount: flaggedNodes.length,
     overdueDayCounts,
-    yearTotals: years.map(({ endDate }) => sumCredits(network, (bmp) => isInService(bmp, endDate))),
-    watershedCredits: listWatershedCredits(partition, { endDate: today, today }),
-    repairsByBmp: findDueBmps(repairs, context, risksByBmpId).rowsByBmp,
+    yearTotals: [
+      ...earlierDates.map((date) => sumCredits(network, (bmp) => isInService(bmp, date))),
+      mergeTotals(watershedCredits.map(({ achieved }) => achieved)),
+    ],
+    watershedCredits,
+    repairCandidates: createRepairCandidates(partition, flaggedNodes, options),
   };
 }
 
 const mapPartitions = createPartitionMapper(summarizePartition);
 
 /** The part of the dashboard that comes from the inventory. */
-export function summarizeBmps(inventory: BmpInventory, context: ReportContext): BmpSummary {
-  const years = listChartYears(context);
-  const parts = mapPartitions(inventory, { context, years });
+export function summarizeBmps(
+  inventory: BmpInventory,
+  settings: Settings,
+  today: CalendarDate,
+): BmpSummary {
+  const years = listChartYears(settings, today);
+  const parts = mapPartitions(inventory, {
+    today,
+    dueSoonDays: settings.dueSoonDays,
+    earlierDates: years.slice(0, -1).map(({ endDate }) => endDate),
+  });
   const watershedCredits = parts.flatMap((part) => part.watershedCredits);
-  const repairs = mergeInInventoryOrder(
-    inventory,
-    parts.map((part) => part.repairsByBmp),
-  );
   return {
     flaggedCount: sumCounts(parts, (part) => part.flaggedCount),
     overdueDayCounts: parts.flatMap((part) => part.overdueDayCounts),
-    targets: compareWithTargets(inventory.watersheds, watershedCredits, context.today).rows,
+    targets: compareWithTargets(inventory.watersheds, watershedCredits, today).rows,
     creditByYear: years.map((year, index) => ({
       ...year,
       totals: summarizeCredits(mergeTotals(parts.flatMap((part) => part.yearTotals[index] ?? []))),
     })),
-    repairs: [...selectRepairs(repairs)],
+    repairs: findTopRepairs(
+      inventory,
+      parts.map((part) => part.repairCandidates),
+    ),
   };
 }

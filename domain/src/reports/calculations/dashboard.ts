@@ -7,11 +7,10 @@ import { DELAY_BANDS } from '../dashboard';
 import type { Dashboard } from '../dashboard';
 import { getMonthRange, getReportingYear } from '../ranges';
 import type { DateRange } from '../types';
-import { summarizeBmps } from './dashboard-bmps';
-import type { BmpInventory } from './inventory';
+import type { BmpSummary } from './dashboard-bmps';
 
 export interface DashboardInputs {
-  inventory: BmpInventory;
+  bmps: BmpSummary;
   sites: readonly SiteScheduleInputs[];
   openWorkItems: readonly { dueDate: CalendarDate }[];
   openComplaintCount: number;
@@ -52,8 +51,7 @@ export function calculateDashboard(
 ): Dashboard {
   const today = getLocalDate(now, settings.timeZone);
   const reportingYear = getReportingYear(today, settings.reportingYearStartMonth);
-  const parameters = { startDate: reportingYear.startDate, endDate: today, groupBy: 'bmp' };
-  const bmps = summarizeBmps(inputs.inventory, { parameters, settings, today });
+  const { bmps } = inputs;
 
   const siteDelays = inputs.sites
     .map((site) => -(countDaysUntilSiteDue(site, settings, today) ?? 0))

@@ -1,10 +1,9 @@
-import { addCalendarDays, countDaysBetween } from '../../dates';
-import type { CalendarDate } from '../../dates';
+import { getCalendarDate, getDayIndex } from '../../dates';
 import { getSiteIntervalDays } from '../../maintenance';
 import type { SiteScheduleInputs } from '../../maintenance';
 import type { Project } from '../../schemas';
 import { formatCount } from '../../text';
-import { getCutoffDate, isInRange } from '../ranges';
+import { getCutoffDate } from '../ranges';
 import type { DateRange, ReportContext, ReportData, ReportRow } from '../types';
 import { sortDescending, sumColumns } from './aggregate';
 
@@ -14,18 +13,23 @@ export interface Site
   inspectorName: string | null;
 }
 
+/** A day as `getDayIndex` counts it. A large agency's year has too many to read as text. */
+type DayIndex = number;
+
 export interface InspectedSite extends Site {
   /** The day of each completed inspection in the range and of the last one before it, in order. */
-  inspectionDates: CalendarDate[];
+  inspectionDays: DayIndex[];
 }
 
-interface ConstructionPeriod extends DateRange {
+interface ConstructionPeriod {
+  startDay: DayIndex;
+  endDay: DayIndex;
   isOngoing: boolean;
 }
 
 interface MissedInterval {
-  startDate: CalendarDate;
-  inspectedDate: CalendarDate | null;
+  dueDay: DayIndex;
+  inspectedDay: DayIndex | null;
   daysLate: number;
   isOverdue: boolean;
 }
@@ -46,13 +50,13 @@ function listConstructionPeriods(
   for (const [index, { status, date }] of site.statusHistory.entries()) {
     if (status !== 'active_construction') continue;
     // A project that was entered as already active can have inspections from before its entry.
-    const [firstInspectionDate = date] = site.inspectionDates;
-    const startDate = index === 0 && firstInspectionDate < date ? firstInspectionDate : date;
+    const [firstInspectionDay = Infinity] = index === 0 ? site.inspectionDays : [];
+    const startDay = Math.min(getDayIndex(date), firstInspectionDay);
     const nextDate = site.statusHistory[index + 1]?.date;
     const isOngoing = nextDate === undefined || nextDate > cutoffDate;
-    const endDate = isOngoing ? cutoffDate : nextDate;
-    if (startDate <= endDate && endDate >= context.parameters.startDate) {
-      periods.push({ startDate, endDate, isOngoing });
+    const endDay = getDayIndex(isOngoing ? cutoffDate : nextDate);
+    if (startDay <= endDay && endDay >= getDayIndex(context.parameters.startDate)) {
+      periods.push({ startDay, endDay, isOngoing });
     }
   }
   return periods;
@@ -64,19 +68,16 @@ function findMissedIntervals(
   { parameters, settings }: ReportContext,
 ): MissedInterval[] {
   const intervalDays = getSiteIntervalDays(site, settings);
+  const days = site.inspectionDays.filter((day) => day >= period.startDay && day <= period.endDay);
   const missedIntervals: MissedInterval[] = [];
-  let previousDate = period.startDate;
-  for (const inspectedDate of [
-    ...site.inspectionDates.filter((date) => isInRange(date, period)),
-    null,
-  ]) {
-    const endDate = inspectedDate ?? period.endDate;
-    const daysLate = countDaysBetween(previousDate, endDate) - intervalDays;
-    if (daysLate > 0 && endDate >= parameters.startDate) {
-      const isOverdue = inspectedDate === null && period.isOngoing;
-      missedIntervals.push({ startDate: previousDate, inspectedDate, daysLate, isOverdue });
+  let dueDay = period.startDay + intervalDays;
+  for (const inspectedDay of [...days, null]) {
+    const endDay = inspectedDay ?? period.endDay;
+    if (endDay > dueDay && endDay >= getDayIndex(parameters.startDate)) {
+      const isOverdue = inspectedDay === null && period.isOngoing;
+      missedIntervals.push({ dueDay, inspectedDay, daysLate: endDay - dueDay, isOverdue });
     }
-    previousDate = endDate;
+    dueDay = endDay + intervalDays;
   }
   return missedIntervals;
 }
@@ -92,9 +93,9 @@ function createSiteCells(site: InspectedSite, intervalDays: number): ReportRow {
 }
 
 function createIntervalRows({ site, intervalDays, missedIntervals }: SiteSchedule): ReportRow[] {
-  return missedIntervals.map(({ startDate, inspectedDate, daysLate, isOverdue }) => ({
-    dueDate: addCalendarDays(startDate, intervalDays),
-    inspectedDate,
+  return missedIntervals.map(({ dueDay, inspectedDay, daysLate, isOverdue }) => ({
+    dueDate: getCalendarDate(dueDay),
+    inspectedDate: inspectedDay === null ? null : getCalendarDate(inspectedDay),
     daysLate,
     isOverdue,
     ...createSiteCells(site, intervalDays),
@@ -105,10 +106,11 @@ function createSiteRow(
   { site, intervalDays, missedIntervals }: SiteSchedule,
   range: DateRange,
 ): ReportRow {
+  const startDay = getDayIndex(range.startDate);
   return {
     status: getScheduleStatus(missedIntervals),
     disturbedAcres: site.disturbedAcres,
-    inspectionCount: site.inspectionDates.filter((date) => isInRange(date, range)).length,
+    inspectionCount: site.inspectionDays.filter((day) => day >= startDay).length,
     hasMissed: missedIntervals.length > 0,
     missedCount: missedIntervals.length,
     maxDaysLate: Math.max(0, ...missedIntervals.map(({ daysLate }) => daysLate)),

@@ -6,6 +6,7 @@ import {
   getIntervalDays,
   getSiteIntervalDays,
 } from '../../maintenance';
+import { compareTexts } from '../../text';
 import type { ReportContext, ReportData, ReportRow } from '../types';
 import { groupItems, sumColumns } from './aggregate';
 import type { Site } from './inspection-frequency';
@@ -98,17 +99,32 @@ function countVisitsByMonth(schedules: Schedule[]): MonthRow[] {
   return [...rowsByMonth.values()];
 }
 
-function createScheduleRow({ record, intervalDays, dueDates }: Schedule): ReportRow {
+function createScheduleRow(
+  { record, intervalDays, dueDates, inspectorId }: Schedule,
+  inspectorName: string,
+): ReportRow {
   const isSite = record.bmpId === null;
   return {
+    inspectorId,
+    inspectorName,
     isSite,
     intervalDays,
     dueDate: dueDates[0] ?? null,
     visitCount: dueDates.length,
     siteVisitCount: isSite ? dueDates.length : 0,
     bmpVisitCount: isSite ? 0 : dueDates.length,
-    ...record,
+    name: record.name,
+    projectId: record.projectId,
+    projectName: record.projectName,
+    bmpId: record.bmpId,
   };
+}
+
+/** Many rows share a date, so this sorts the dates. Rows with the same one keep their order. */
+function sortByDate(rows: ReportRow[], dateKey: string): ReportRow[] {
+  return [...groupItems(rows, (row) => String(row[dateKey]))]
+    .sort(([first], [second]) => compareTexts(first, second))
+    .flatMap(([, dateRows]) => dateRows);
 }
 
 export function calculateInspectionWorkload(
@@ -116,23 +132,19 @@ export function calculateInspectionWorkload(
   context: ReportContext,
 ): ReportData {
   const isByMonth = context.parameters.groupBy === 'month';
-  const schedulesByInspectorId = groupItems(
-    listSchedules(inputs, context),
-    (item) => item.inspectorId,
+  const inspectors = Array.from(
+    groupItems(listSchedules(inputs, context), (item) => item.inspectorId),
+    ([inspectorId, schedules]) => {
+      const inspectorName = inputs.userNamesById.get(inspectorId) ?? 'Unassigned';
+      return { inspectorId, inspectorName, schedules };
+    },
+  ).sort((first, second) => first.inspectorName.localeCompare(second.inspectorName));
+  const inspectorRows = inspectors.flatMap(({ inspectorId, inspectorName, schedules }) =>
+    isByMonth
+      ? countVisitsByMonth(schedules).map((row) => ({ inspectorId, inspectorName, ...row }))
+      : schedules.map((schedule) => createScheduleRow(schedule, inspectorName)),
   );
-  const rows = [...schedulesByInspectorId].flatMap(([inspectorId, schedules]) => {
-    const inspectorName = inputs.userNamesById.get(inspectorId) ?? 'Unassigned';
-    const inspectorRows = isByMonth
-      ? countVisitsByMonth(schedules)
-      : schedules.map(createScheduleRow);
-    return inspectorRows.map((row): ReportRow => ({ inspectorId, inspectorName, ...row }));
-  });
-  const dateKey = isByMonth ? 'month' : 'dueDate';
-  rows.sort(
-    (first, second) =>
-      String(first[dateKey]).localeCompare(String(second[dateKey])) ||
-      String(first.inspectorName).localeCompare(String(second.inspectorName)),
-  );
+  const rows = sortByDate(inspectorRows, isByMonth ? 'month' : 'dueDate');
 
   const notes = [
     'Assumes that overdue inspections are done today, and each later one on its due date.',

@@ -1,7 +1,13 @@
 import type { CreditInputs } from '../../credits';
 import type { CalendarDate } from '../../dates';
-import { createLoadFactors, createRounder, mapPollutants, roundLoadLb } from '../../loads';
-import type { LoadFactors, PollutantAmounts } from '../../loads';
+import {
+  createLoadFactors,
+  createRounder,
+  mapPollutants,
+  roundLoadLb,
+  toFixedPoint,
+} from '../../loads';
+import type { FixedPoint, LoadFactors, PollutantAmounts } from '../../loads';
 import { getMaintenanceFlag } from '../../maintenance';
 import type { MaintenanceFlag, MaintenanceInputs } from '../../maintenance';
 import type { Bmp, BmpType, LoadingRate, Watershed } from '../../schemas';
@@ -9,7 +15,7 @@ import { formatCount } from '../../text';
 import { getPollutantKey } from '../catalog';
 import { UNASSIGNED } from '../types';
 import type { ReportFilters, ReportRow } from '../types';
-import { memoizeByReference } from './memoize';
+import { memoizeByReference } from '../../memoize';
 
 export interface InventoryBmp
   extends
@@ -73,12 +79,21 @@ export function getInventoryFlag(
   return getMaintenanceFlag(bmp, { factors, today, openWorkItemCount: bmp.openWorkItemCount });
 }
 
-export const roundCreditLb = createRounder(6);
+const roundToMillionths = createRounder(6);
+const MILLIONTH = toFixedPoint(1e-6);
+
+/** Rounds to six decimals, but never up to a value such as 1.25, which a display would round up again. */
+export function roundCreditLb(creditLb: FixedPoint | null): number | null {
+  if (creditLb === null) return null;
+  const roundedLb = roundToMillionths(creditLb);
+  const isMidpoint = Math.abs(Math.round(roundedLb * 1e6)) % 100_000 === 50_000;
+  return isMidpoint ? roundToMillionths(creditLb - (creditLb % MILLIONTH)) : roundedLb;
+}
 
 /** Returns a function that adds three rounded amounts to a row, under keys that start with `prefix`. */
 export function createCellWriter(
   prefix: string,
-  roundAmount = roundLoadLb,
+  roundAmount: (amount: FixedPoint | null) => number | null = roundLoadLb,
 ): (row: ReportRow, amounts: PollutantAmounts) => ReportRow {
   const cellKeys = mapPollutants((pollutant) => getPollutantKey(prefix, pollutant));
   return (row, amounts) => {

@@ -1,21 +1,23 @@
 import {
   addKnownAmounts,
+  createDrainageNetwork,
   isInService,
   mergeTotals,
-  subtractAmounts,
   sumCredits,
   sumLoads,
 } from '../../credits';
-import type { KnownAmounts } from '../../credits';
+import type { KnownAmounts, PollutantTotals } from '../../credits';
 import { formatDate } from '../../dates';
+import type { CalendarDate } from '../../dates';
 import { mapPollutants, subtractRoundedLoads } from '../../loads';
+import { createMemo, memoizeByReference } from '../../memoize';
 import { CHANGE_CAUSE_LABELS } from '../catalog/annual';
+import { REPORT_FILTERS } from '../types';
 import type { ReportContext, ReportData, ReportParameters, ReportRow } from '../types';
-import { groupItems } from './aggregate';
-import { createStageBuilder } from './change-stages';
-import type { DatedInventory } from './change-stages';
+import { groupItems, subtractRecords, sumCounts } from './aggregate';
+import { createBmpState, pairStates } from './change-stages';
 import { CHANGE_CAUSES, findCreditChanges } from './credit-changes';
-import type { CreditChange } from './credit-changes';
+import type { CauseChanges } from './credit-changes';
 import {
   compareBmps,
   createCellWriter,
@@ -24,79 +26,126 @@ import {
   matchesFilters,
   roundCreditLb,
 } from './inventory';
-import type { BmpInventory } from './inventory';
-import { createKeyLookup, createMemoLookup, createPartitionMapper } from './partitions';
-import { subtractRecords } from './stage-differences';
+import type { BmpInventory, InventoryBmp } from './inventory';
+import { createKeyLookup, createMemoLookup } from './partitions';
+import { createStageFactors } from './stage-factors';
+
+interface DatedInventory {
+  inventory: BmpInventory;
+  date: CalendarDate;
+}
+
+type ChangeParameters = Omit<ReportParameters, 'groupBy'>;
+
+/** Holds the BMPs that share a series in either inventory. */
+interface SharedPartition {
+  key: string;
+  filedBmps: InventoryBmp[];
+  currentBmps: InventoryBmp[];
+}
 
 const addChangeCells = createCellWriter('change');
 const addBmpChangeCells = createCellWriter('change', roundCreditLb);
 const addFiledCells = createCellWriter('filed');
 const addCurrentCells = createCellWriter('current');
 
-const getChangesMemo = createMemoLookup<CreditChange[]>();
+const getSharedPartitions = memoizeByReference((filedBmps: readonly InventoryBmp[]) =>
+  memoizeByReference((currentBmps: readonly InventoryBmp[]): SharedPartition[] => {
+    const getKey = createKeyLookup(filedBmps.concat(currentBmps));
+    const filedGroups = groupItems(filedBmps, getKey);
+    const currentGroups = groupItems(currentBmps, getKey);
+    return Array.from(new Set([...filedGroups.keys(), ...currentGroups.keys()]), (key) => ({
+      key,
+      filedBmps: filedGroups.get(key) ?? [],
+      currentBmps: currentGroups.get(key) ?? [],
+    }));
+  }),
+);
 
-/** A partition holds the BMPs that share a series in either inventory. */
+const getChangesMemo = createMemoLookup<CauseChanges[]>();
+const getFiledTotalsMemo = memoizeByReference(() => createMemo<PollutantTotals>());
+
 function comparePartitions(
   filed: DatedInventory,
   inventory: BmpInventory,
-  parameters: Omit<ReportParameters, 'groupBy'>,
-): CreditChange[][] {
-  const buildStages = createStageBuilder(
-    filed,
-    { inventory, date: parameters.endDate },
-    parameters,
-  );
-  const getKey = createKeyLookup(filed.inventory.bmps.concat(inventory.bmps));
-  const filedGroups = groupItems(filed.inventory.bmps, getKey);
-  const currentGroups = groupItems(inventory.bmps, getKey);
-  const dependencies = [filed.inventory, filed.date, JSON.stringify(parameters)];
-  return Array.from(new Set([...filedGroups.keys(), ...currentGroups.keys()]), (key) => {
-    const filedBmps = filedGroups.get(key) ?? [];
-    const currentBmps = currentGroups.get(key) ?? [];
-    const memo = getChangesMemo(getInventoryFactors(inventory), key);
-    return memo(
-      () => findCreditChanges(buildStages(filedBmps, currentBmps)),
-      [...filedBmps, ...dependencies, ...currentBmps],
+  parameters: ChangeParameters,
+): CauseChanges[] {
+  const factors = createStageFactors(filed.inventory, inventory);
+  const { getFiledRateId, getCurrentRateId } = factors;
+
+  function compareBmpStates({ filedBmps, currentBmps }: SharedPartition): CauseChanges[] {
+    const transitions = pairStates(
+      filedBmps.map((bmp) => createBmpState(bmp, filed.date, getFiledRateId, parameters)),
+      currentBmps.map((bmp) =>
+        createBmpState(bmp, parameters.endDate, getCurrentRateId, parameters),
+      ),
     );
-  });
+    return findCreditChanges(transitions, factors);
+  }
+
+  const dependencies: unknown[] = [filed.inventory, filed.date, JSON.stringify(parameters)];
+  return getSharedPartitions(filed.inventory.bmps)(inventory.bmps).flatMap((partition) =>
+    getChangesMemo(getInventoryFactors(inventory), partition.key)(
+      () => compareBmpStates(partition),
+      dependencies.concat(partition.filedBmps.length, partition.filedBmps, partition.currentBmps),
+    ),
+  );
 }
 
-const sumPartitionCredits = createPartitionMapper(
-  ({ network }, parameters: Omit<ReportParameters, 'groupBy'>) =>
+function sumFiledCredits(
+  filed: DatedInventory,
+  inventory: BmpInventory,
+  parameters: ChangeParameters,
+): PollutantTotals {
+  const factors = getInventoryFactors(filed.inventory);
+  const partitions = getSharedPartitions(filed.inventory.bmps)(inventory.bmps);
+  const sumPartition = ({ filedBmps }: SharedPartition): PollutantTotals =>
     sumCredits(
-      network,
-      (bmp) => isInService(bmp, parameters.endDate),
+      createDrainageNetwork(filedBmps, factors),
+      (bmp) => isInService(bmp, filed.date),
       (bmp) => matchesFilters(bmp, parameters),
-    ),
-);
+    );
+  return getFiledTotalsMemo(filed.inventory)(
+    () => mergeTotals(partitions.map(sumPartition)),
+    [filed.date, ...REPORT_FILTERS.map((filter) => parameters[filter])],
+  );
+}
 
 function subtractRoundedTotals(totalLb: KnownAmounts, earlierLb: KnownAmounts): KnownAmounts {
   return mapPollutants(({ key }) => subtractRoundedLoads(totalLb[key], earlierLb[key]));
 }
 
-function createCauseRows(changes: CreditChange[], filedLb: KnownAmounts): ReportRow[] {
-  const changesByCause = groupItems(changes, ({ cause }) => cause);
+function sumChanges(parts: CauseChanges[]): KnownAmounts {
+  return sumLoads(parts.map((part) => part.totalLb)).totalLb;
+}
+
+function createCauseRows(parts: CauseChanges[], filedLb: KnownAmounts): ReportRow[] {
   let totalLb = filedLb;
   return CHANGE_CAUSES.map((cause) => {
+    const causeParts = parts.filter((part) => part.cause === cause);
     const previousLb = totalLb;
-    const sum = sumLoads((changesByCause.get(cause) ?? []).map(({ changeLb }) => changeLb));
-    totalLb = addKnownAmounts(previousLb, sum.totalLb);
-    const row = { cause, causeLabel: CHANGE_CAUSE_LABELS[cause], bmpCount: sum.itemCount };
+    totalLb = addKnownAmounts(previousLb, sumChanges(causeParts));
+    const bmpCount = sumCounts(causeParts, (part) => part.changes.length);
+    const row = { cause, causeLabel: CHANGE_CAUSE_LABELS[cause], bmpCount };
     return addChangeCells(row, subtractRoundedTotals(totalLb, previousLb));
   });
 }
 
 /** A deleted BMP is named as it was filed. */
 function createBmpRows(
-  changes: CreditChange[],
+  parts: CauseChanges[],
   filed: BmpInventory,
   current: BmpInventory,
 ): ReportRow[] {
   const deletedBmps = new Set(subtractRecords(filed.bmps, current.bmps));
-  const changesByBmpId = groupItems(changes, ({ bmpId }) => bmpId);
-  const changedBmps = [...current.bmps, ...deletedBmps].filter(({ id }) => changesByBmpId.has(id));
-  const rows = changedBmps.sort(compareBmps).flatMap((bmp) =>
-    (changesByBmpId.get(bmp.id) ?? []).map(({ cause, changeLb }) => {
+  const bmps = [...current.bmps, ...deletedBmps].sort(compareBmps);
+  const rows: ReportRow[] = [];
+  for (const cause of CHANGE_CAUSES) {
+    const changes = parts.filter((part) => part.cause === cause).flatMap((part) => part.changes);
+    const changesByBmpId = new Map(changes.map(({ bmpId, changeLb }) => [bmpId, changeLb]));
+    for (const bmp of changes.length > 0 ? bmps : []) {
+      const changeLb = changesByBmpId.get(bmp.id);
+      if (!changeLb) continue;
       const row = {
         cause,
         causeLabel: CHANGE_CAUSE_LABELS[cause],
@@ -106,10 +155,10 @@ function createBmpRows(
         projectName: bmp.projectName,
         isDeleted: deletedBmps.has(bmp),
       };
-      return addBmpChangeCells(row, changeLb);
-    }),
-  );
-  return CHANGE_CAUSES.flatMap((cause) => rows.filter((row) => row.cause === cause));
+      rows.push(addBmpChangeCells(row, changeLb));
+    }
+  }
+  return rows;
 }
 
 export function calculateLoadChanges(
@@ -118,24 +167,23 @@ export function calculateLoadChanges(
   context: ReportContext,
 ): ReportData {
   const { groupBy, ...parameters } = context.parameters;
-  const changes = comparePartitions(filed, inventory, parameters).flat();
-  const current = mergeTotals(sumPartitionCredits(inventory, parameters));
-  // The arithmetic is exact, so this spares crediting the unchanged BMPs of the filed inventory.
-  const totalChangeLb = sumLoads(changes.map(({ changeLb }) => changeLb)).totalLb;
-  const filedLb = subtractAmounts(current.totalLb, totalChangeLb);
+  const parts = comparePartitions(filed, inventory, parameters);
+  const { totalLb: filedLb, unknownCount } = sumFiledCredits(filed, inventory, parameters);
+  // The arithmetic is exact, so this spares crediting the unchanged BMPs again.
+  const currentLb = addKnownAmounts(filedLb, sumChanges(parts));
 
-  const totals = addChangeCells({}, subtractRoundedTotals(current.totalLb, filedLb));
+  const totals = addChangeCells({}, subtractRoundedTotals(currentLb, filedLb));
   addFiledCells(totals, filedLb);
-  addCurrentCells(totals, current.totalLb);
+  addCurrentCells(totals, currentLb);
   return {
     rows:
       groupBy === 'bmp'
-        ? createBmpRows(changes, filed.inventory, inventory)
-        : createCauseRows(changes, filedLb),
+        ? createBmpRows(parts, filed.inventory, inventory)
+        : createCauseRows(parts, filedLb),
     totals,
     notes: [
       `The filed totals are the credits on ${formatDate(filed.date)}.`,
-      ...describeUnknownLoads(current.unknownCount),
+      ...describeUnknownLoads(unknownCount + sumCounts(parts, (part) => part.unknownCountChange)),
     ],
   };
 }

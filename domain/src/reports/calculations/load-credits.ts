@@ -1,4 +1,12 @@
-import { calculateCredits, hasUnknownAmount, mergeTotals, sumLoads } from '../../credits';
+import {
+  addToTotals,
+  createTotals,
+  hasUnknownAmount,
+  isInService,
+  mergeTotals,
+  sumLoads,
+  visitCredits,
+} from '../../credits';
 import type { PollutantTotals } from '../../credits';
 import type { PollutantAmounts } from '../../loads';
 import { isInRange } from '../ranges';
@@ -7,7 +15,7 @@ import { groupItems, sortDescending } from './aggregate';
 import { createCellWriter, describeUnknownLoads, matchesFilters, roundCreditLb } from './inventory';
 import type { BmpInventory, InventoryBmp } from './inventory';
 import { createPartitionMapper, mergeInInventoryOrder } from './partitions';
-import type { Partition } from './partitions';
+import type { BmpValues, Partition } from './partitions';
 
 interface CreditOptions extends Omit<ReportParameters, 'groupBy'> {
   watershedNamesById: Record<string, string>;
@@ -37,14 +45,14 @@ export function summarizeCredits({ totalLb, itemCount, unknownCount }: Pollutant
 }
 
 function calculatePartitionCredits(
-  { bmps, network, factors }: Partition,
+  { network, factors }: Partition,
   options: CreditOptions,
-): { creditsByBmp: Map<InventoryBmp, BmpCredit>; totals: PollutantTotals } {
-  const creditsByBmpId = calculateCredits(network, options.endDate);
-  const creditsByBmp = new Map<InventoryBmp, BmpCredit>();
-  for (const bmp of bmps) {
-    const creditLb = creditsByBmpId.get(bmp.id);
-    if (!creditLb || !matchesFilters(bmp, options)) continue;
+): { credits: BmpValues<BmpCredit>; totals: PollutantTotals } {
+  const credits: BmpValues<BmpCredit> = [];
+  const totals = createTotals();
+  const isWorking = (bmp: InventoryBmp): boolean => isInService(bmp, options.endDate);
+  visitCredits(network, isWorking, ({ bmp, index }, creditLb) => {
+    if (!matchesFilters(bmp, options)) return;
     const row = {
       bmpId: bmp.id,
       bmpName: bmp.name,
@@ -56,10 +64,10 @@ function calculatePartitionCredits(
       isNew: isInRange(bmp.installDate, options),
       isUnknown: hasUnknownAmount(creditLb),
     };
-    creditsByBmp.set(bmp, { bmp, creditLb, row: addCreditCells(row, creditLb) });
-  }
-  const totals = sumLoads(Array.from(creditsByBmp.values(), ({ creditLb }) => creditLb));
-  return { creditsByBmp, totals };
+    credits[index] = { bmp, creditLb, row: addCreditCells(row, creditLb) };
+    addToTotals(totals, creditLb);
+  });
+  return { credits, totals };
 }
 
 const mapPartitions = createPartitionMapper(calculatePartitionCredits);
@@ -81,7 +89,7 @@ export function calculateLoadCredits(inventory: BmpInventory, context: ReportCon
   const parts = mapPartitions(inventory, { ...parameters, watershedNamesById });
   const credits = mergeInInventoryOrder(
     inventory,
-    parts.map((part) => part.creditsByBmp),
+    parts.map((part) => part.credits),
   );
   const totals = mergeTotals(parts.map((part) => part.totals));
   const groupFields = GROUP_FIELDS[groupBy];

@@ -1,73 +1,74 @@
-import {
-  NO_CREDIT,
-  calculateCreditsAtRisk,
-  calculateGroupCreditAtRisk,
-  hasUnknownAmount,
-  sumLoads,
-} from '../../credits';
+import { NO_CREDIT, calculateGroupCreditAtRisk, hasUnknownAmount, sumLoads } from '../../credits';
 import type { KnownAmounts } from '../../credits';
 import { addCalendarDays } from '../../dates';
-import { findBmpSchedule } from '../../due';
-import { getMaintenanceFlag } from '../../maintenance';
+import type { CalendarDate } from '../../dates';
+import type { LoadFactors } from '../../loads';
 import type { ReportContext, ReportData, ReportRow } from '../types';
 import { sortDescending, sumCounts } from './aggregate';
-import { createCellWriter, describeUnknownLoads, matchesFilters } from './inventory';
-import type { BmpInventory, InventoryBmp } from './inventory';
+import { findDueBmps } from './due-bmps';
+import type { DueBmp } from './due-bmps';
+import {
+  createCellWriter,
+  describeUnknownLoads,
+  getInventoryFlag,
+  matchesFilters,
+} from './inventory';
+import type { BmpInventory } from './inventory';
 import { createPartitionMapper, mergeInInventoryOrder } from './partitions';
-import type { Partition } from './partitions';
+import type { BmpValues, Partition } from './partitions';
 
-interface DueBmps {
-  rowsByBmp: Map<InventoryBmp, ReportRow>;
-  flaggedIds: Set<string>;
+interface PartitionRisks {
+  rows: BmpValues<ReportRow>;
+  /** The risks of BMPs in a series do not add up, so this is that of all flagged ones together. */
+  riskLb: KnownAmounts;
   /** The flagged BMPs whose credit at risk is unknown. */
   unknownCount: number;
 }
 
-export const addRiskCells = createCellWriter('creditAtRisk');
+const addRiskCells = createCellWriter('creditAtRisk');
 
-export function findDueBmps(
-  { bmps, network, factors }: Partition,
-  { parameters, settings, today }: ReportContext,
-  risksByBmpId = calculateCreditsAtRisk(network, today),
-): DueBmps {
-  const rowsByBmp = new Map<InventoryBmp, ReportRow>();
+export function createDueRow(
+  { bmp, schedule, riskLb = NO_CREDIT }: DueBmp,
+  factors: LoadFactors,
+  today: CalendarDate,
+): ReportRow {
+  const { state, daysUntilDue, reasons } = schedule;
+  const row = {
+    bmpId: bmp.id,
+    bmpName: bmp.name,
+    projectId: bmp.projectId,
+    projectName: bmp.projectName,
+    bmpTypeName: factors.bmpTypesById.get(bmp.bmpTypeId)?.name ?? null,
+    status: getInventoryFlag(bmp, factors, today).status,
+    reasons: reasons.join('; '),
+    dueDate: daysUntilDue === null ? null : addCalendarDays(today, daysUntilDue),
+    isOverdue: state === 'overdue',
+  };
+  return addRiskCells(row, riskLb);
+}
+
+function calculatePartitionRisks(
+  partition: Partition,
+  { parameters, settings: { dueSoonDays }, today }: ReportContext,
+): PartitionRisks {
+  const rows: BmpValues<ReportRow> = [];
   const flaggedIds = new Set<string>();
   let unknownCount = 0;
 
-  for (const bmp of bmps) {
-    const context = { factors, today, openWorkItemCount: bmp.openWorkItemCount };
-    const schedule = findBmpSchedule(bmp, context, settings.dueSoonDays);
-    if (!schedule || !matchesFilters(bmp, parameters)) continue;
-    const { state, daysUntilDue, reasons } = schedule;
-    const riskLb = risksByBmpId.get(bmp.id) ?? NO_CREDIT;
-    const row = {
-      bmpId: bmp.id,
-      bmpName: bmp.name,
-      projectId: bmp.projectId,
-      projectName: bmp.projectName,
-      bmpTypeName: factors.bmpTypesById.get(bmp.bmpTypeId)?.name ?? null,
-      status: getMaintenanceFlag(bmp, context).status,
-      reasons: reasons.join('; '),
-      dueDate: daysUntilDue === null ? null : addCalendarDays(today, daysUntilDue),
-      isOverdue: state === 'overdue',
-    };
-    rowsByBmp.set(bmp, addRiskCells(row, riskLb));
+  for (const [index, dueBmp] of findDueBmps(partition, { today, dueSoonDays }).entries()) {
+    if (!dueBmp || !matchesFilters(dueBmp.bmp, parameters)) continue;
+    const row = createDueRow(dueBmp, partition.factors, today);
+    rows[index] = row;
 
     if (row.status !== 'needs_maintenance') continue;
-    if (hasUnknownAmount(riskLb)) unknownCount += 1;
-    flaggedIds.add(bmp.id);
+    if (dueBmp.riskLb && hasUnknownAmount(dueBmp.riskLb)) unknownCount += 1;
+    flaggedIds.add(dueBmp.bmp.id);
   }
-  return { rowsByBmp, flaggedIds, unknownCount };
+  const riskLb = calculateGroupCreditAtRisk(partition.network, today, flaggedIds);
+  return { rows, riskLb, unknownCount };
 }
 
-/** The risks of BMPs in a series do not add up, so the flagged ones are calculated as a group. */
-const mapPartitions = createPartitionMapper(
-  (partition, context: ReportContext): DueBmps & { riskLb: KnownAmounts } => {
-    const dueBmps = findDueBmps(partition, context);
-    const riskLb = calculateGroupCreditAtRisk(partition.network, context.today, dueBmps.flaggedIds);
-    return { ...dueBmps, riskLb };
-  },
-);
+const mapPartitions = createPartitionMapper(calculatePartitionRisks);
 
 export function calculateMaintenanceDue(
   inventory: BmpInventory,
@@ -76,7 +77,7 @@ export function calculateMaintenanceDue(
   const parts = mapPartitions(inventory, { parameters, settings, today });
   const rows = mergeInInventoryOrder(
     inventory,
-    parts.map((part) => part.rowsByBmp),
+    parts.map((part) => part.rows),
   );
   return {
     rows: sortDescending(rows, 'creditAtRiskSedimentLb'),

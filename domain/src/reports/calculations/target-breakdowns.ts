@@ -8,7 +8,7 @@ import type { ReportData } from '../types';
 import { createCellWriter, describeUnknownLoads, roundCreditLb } from './inventory';
 import type { BmpInventory, InventoryBmp } from './inventory';
 import { createPartitionMapper, mergeInInventoryOrder } from './partitions';
-import type { Partition } from './partitions';
+import type { BmpValues, Partition } from './partitions';
 import { listWatershedScenarios } from './watershed-credits';
 import type { ScenarioDates } from './watershed-credits';
 
@@ -41,22 +41,22 @@ function findCreditDifferences(
   { scenarioWithGroup, scenarioWithoutGroup }: BreakdownDefinition,
   partition: Partition,
   dates: ScenarioDates,
-): Map<InventoryBmp, CreditDifference> {
-  const differencesByBmp = new Map<InventoryBmp, CreditDifference>();
+): BmpValues<CreditDifference> {
+  const differences: BmpValues<CreditDifference> = [];
   for (const { network, isMember, ...scenarios } of listWatershedScenarios(partition, dates)) {
     const creditsWithGroup = routeLoads(network, scenarios[scenarioWithGroup]).creditsByBmpId;
     const creditsWithoutGroup = routeLoads(network, scenarios[scenarioWithoutGroup]).creditsByBmpId;
-    for (const { bmp } of network) {
+    for (const { bmp, index } of network) {
       const withGroupLb = creditsWithGroup.get(bmp.id);
       const withoutGroupLb = creditsWithoutGroup.get(bmp.id);
       if (!isMember(bmp) || !withGroupLb || dequal(withGroupLb, withoutGroupLb)) continue;
       const differenceLb = mapPollutants(({ key }) =>
         withGroupLb[key] === null ? null : withGroupLb[key] - (withoutGroupLb?.[key] ?? 0n),
       );
-      differencesByBmp.set(bmp, { bmp, isInGroup: !withoutGroupLb, differenceLb });
+      differences[index] = { bmp, isInGroup: !withoutGroupLb, differenceLb };
     }
   }
-  return differencesByBmp;
+  return differences;
 }
 
 function createBreakdownCalculator(definition: BreakdownDefinition): BreakdownCalculator {

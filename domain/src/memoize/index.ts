@@ -1,3 +1,19 @@
+const MAX_MEMOIZED_COUNT = 20_000;
+
+/** For the conversion of values that many records share, such as days or land uses. */
+export function memoizeByKey<Key, Value>(calculate: (key: Key) => Value): (key: Key) => Value {
+  const valuesByKey = new Map<Key, Value>();
+  return (key) => {
+    let value = valuesByKey.get(key);
+    if (value === undefined) {
+      if (valuesByKey.size >= MAX_MEMOIZED_COUNT) valuesByKey.clear();
+      value = calculate(key);
+      valuesByKey.set(key, value);
+    }
+    return value;
+  };
+}
+
 /** `calculate` runs once for each argument, which must not be modified afterward. */
 export function memoizeByReference<Key extends object, Value extends object>(
   calculate: (key: Key) => Value,
