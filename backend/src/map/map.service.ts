@@ -1,12 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { Position } from '@siltline/domain/geometry';
 import { createViewportFeatures, getSelectedIds } from '@siltline/domain/map';
-import type {
-  MapOverview,
-  PlacementSet,
-  ViewportFeatures,
-  ViewportQuery,
-} from '@siltline/domain/map';
+import type { MapOverview, ViewportFeatures, ViewportQuery } from '@siltline/domain/map';
 import type { OrganizationContext } from '../auth/actor';
 import { Database } from '../database/database';
 import { sql } from '../database/sql';
