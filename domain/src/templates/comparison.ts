@@ -71,12 +71,11 @@ function describeItemField(
   return String(value);
 }
 
-/** Lists the differences in words, in the order of `after`, with removals last. */
-export function compareTemplates(
+function* generateChanges(
   before: TemplateContent,
   after: TemplateContent,
   bmpTypes: BmpTypeNames,
-): TemplateChange[] {
+): Generator<TemplateChange> {
   const previousRows = new Map(listOutlineRows(before).map((row) => [row.key, row]));
   const rows = new Map(listOutlineRows(after).map((row) => [row.key, row]));
   const moves = findMoves(before, after);
@@ -111,13 +110,20 @@ export function compareTemplates(
     ];
   }
 
-  return [
-    ...compareDetails(before, after),
-    ...[...rows.values()].flatMap(compareRow),
-    ...[...previousRows.values()]
-      .filter(({ key }) => !rows.has(key))
-      .map((row) => createRowChange('removed', row)),
-  ];
+  yield* compareDetails(before, after);
+  for (const row of rows.values()) yield* compareRow(row);
+  for (const row of previousRows.values()) {
+    if (!rows.has(row.key)) yield createRowChange('removed', row);
+  }
+}
+
+/** Lists the differences in words, in the order of `after`, with removals last. */
+export function compareTemplates(
+  before: TemplateContent,
+  after: TemplateContent,
+  bmpTypes: BmpTypeNames,
+): TemplateChange[] {
+  return [...generateChanges(before, after, bmpTypes)];
 }
 
 function createRowChange(
@@ -168,7 +174,7 @@ function findMoves(before: TemplateContent, after: TemplateContent): Map<string,
 
 /** Ignores what no inspector can see, such as a field that is set to its default. */
 export function hasSameContent(first: TemplateContent, second: TemplateContent): boolean {
-  return compareTemplates(first, second, []).length === 0;
+  return generateChanges(first, second, []).next().done === true;
 }
 
 /** For example "2 added, 1 moved". */
