@@ -6,7 +6,7 @@ import { Badge } from '../../../components';
 function Change({ change }: { change: TemplateChange }): ReactElement {
   const appearance = getChangeAppearance(change.kind);
   return (
-    <li className="flex gap-3 border-t py-2.5 last:pb-0">
+    <li className="flex gap-3 border-t py-2.5 [contain-intrinsic-size:auto_2.5rem] [content-visibility:auto] last:pb-0">
       <div className="w-20 shrink-0">
         <Badge tone={appearance.tone}>{appearance.label}</Badge>
       </div>

@@ -1,8 +1,8 @@
-import type { Template, TemplateVersion } from '@siltline/domain/schemas';
+import type { ActivityEntry, Template, TemplateVersion, User } from '@siltline/domain/schemas';
 import { findConflictNotice } from '@siltline/domain/templates';
 import type { ReactElement } from 'react';
 import { useSearchParams } from 'react-router';
-import { Card, Notice, QueryState, useAllRecords } from '../../../components';
+import { Card, Notice } from '../../../components';
 import { PreviewLayout } from '../preview/PreviewLayout';
 import { ComparisonCard } from './ComparisonCard';
 import { VersionTable } from './VersionTable';
@@ -11,14 +11,19 @@ interface VersionHistoryProps {
   template: Template;
   /** Newest first. */
   versions: TemplateVersion[];
+  users: User[];
+  entries: ActivityEntry[];
 }
 
 /** `?version` selects the version that is previewed and compared. It defaults to the current one. */
-export function VersionHistory({ template, versions }: VersionHistoryProps): ReactElement | null {
+export function VersionHistory({
+  template,
+  versions,
+  users,
+  entries,
+}: VersionHistoryProps): ReactElement | null {
   const [searchParams] = useSearchParams();
-  const usersQuery = useAllRecords('users');
-  const entries = useAllRecords('activity-entries', { recordId: template.id }).data ?? [];
-  const conflictNotice = usersQuery.data && findConflictNotice(versions, entries, usersQuery.data);
+  const conflictNotice = findConflictNotice(versions, entries, users);
   const selectedVersion =
     versions.find(({ version }) => String(version) === searchParams.get('version')) ?? versions[0];
   if (!selectedVersion) return null;
@@ -29,16 +34,12 @@ export function VersionHistory({ template, versions }: VersionHistoryProps): Rea
     >
       {conflictNotice && <Notice tone="warning">{conflictNotice}</Notice>}
       <Card title="History" isFlush>
-        <QueryState query={usersQuery}>
-          {(users) => (
-            <VersionTable
-              template={template}
-              versions={versions}
-              selectedVersion={selectedVersion}
-              users={users}
-            />
-          )}
-        </QueryState>
+        <VersionTable
+          template={template}
+          versions={versions}
+          selectedVersion={selectedVersion}
+          users={users}
+        />
       </Card>
       <ComparisonCard versions={versions} version={selectedVersion} />
     </PreviewLayout>
