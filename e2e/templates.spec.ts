@@ -233,16 +233,46 @@ test('adds a starter, retires it and duplicates it', async ({ page, api }) => {
   ]);
 });
 
-test('edits and previews the end of a checklist of 500 items', async ({ page, api }) => {
+test.describe('a checklist of 500 items', () => {
   const items = Array.from({ length: 500 }, (_, index) => ({
     key: `item-${index}`,
     text: `Item ${index + 1}`,
   }));
-  await openEditor(page, api, { sections: [], items });
+  test.beforeEach(({ page, api }) => openEditor(page, api, { sections: [], items }));
 
-  await page.getByLabel('Move up: Item 500').click();
+  test('edits and previews its end', async ({ page }) => {
+    await page.getByLabel('Reorder: Item 500').hover();
+    await page.getByLabel('Move up: Item 500').click();
 
-  const questions = page.getByLabel('Preview').getByLabel(/^Item/);
-  await expect(questions).toHaveCount(500);
-  await expect(questions.last()).toContainText('Item 499');
+    const questions = page.getByLabel('Preview').getByLabel(/^Item/);
+    await expect(questions).toHaveCount(500);
+    await expect(questions.last()).toContainText('Item 499');
+  });
+
+  test('mounts no buttons for a row far below the viewport', async ({ page }) => {
+    await expect(page.getByLabel('Move up: Item 1', { exact: true })).toBeAttached();
+    await expect(page.getByLabel('Move up: Item 500')).not.toBeAttached();
+  });
+
+  test('reaches the buttons of rows below the viewport with the Tab key', async ({ page }) => {
+    const tabStopsPerRow = 6;
+    await page.getByLabel('Reorder: Item 1', { exact: true }).focus();
+
+    for (const { text } of items.slice(0, 20)) {
+      await page.getByLabel(`Remove: ${text}`, { exact: true }).waitFor();
+      for (let index = 0; index < tabStopsPerRow; index++) await page.keyboard.press('Tab');
+    }
+
+    await expect(page.getByLabel('Reorder: Item 21', { exact: true })).toBeFocused();
+  });
+
+  test('answers the last question of its preview', async ({ page }) => {
+    const preview = page.getByLabel('Preview');
+    const question = preview.getByLabel('Item 500');
+
+    await question.scrollIntoViewIfNeeded();
+    await clickButton(question, 'Pass');
+
+    await expect(preview).toContainText('1 of 500 answered');
+  });
 });

@@ -2,10 +2,11 @@ import type { DraggableProvidedDragHandleProps } from '@hello-pangea/dnd';
 import { createRowForm, describeRow, getRemovalConfirmation } from '@siltline/domain/templates';
 import type { OutlineRow } from '@siltline/domain/templates';
 import clsx from 'clsx';
-import { memo } from 'react';
+import { memo, useRef } from 'react';
 import type { ReactElement } from 'react';
 import { IoReorderTwoOutline } from 'react-icons/io5';
 import { useBmpTypes } from '../BmpTypesProvider';
+import { useWasNearViewport } from '../use-was-near-viewport';
 import { useEditor } from './editor-context';
 import type { EditorActions } from './editor-context';
 import { RowButtons } from './RowButtons';
@@ -30,9 +31,12 @@ const RowView = memo(function RowView({
   ...buttonProps
 }: RowViewProps) {
   const isSection = row.kind === 'section';
+  const rowRef = useRef<HTMLDivElement>(null);
+  const hasControls = useWasNearViewport(rowRef);
 
   return (
     <div
+      ref={rowRef}
       className={clsx('group flex items-center border-b pr-2', isSection ? 'bg-page' : 'bg-card')}
     >
       <div
@@ -40,7 +44,7 @@ const RowView = memo(function RowView({
         aria-label={`Reorder: ${row.title}`}
         className="flex w-11 shrink-0 items-center justify-center self-stretch rounded-xl text-secondary hover:text-foreground focus-visible:-outline-offset-4"
       >
-        <IoReorderTwoOutline aria-hidden size={20} />
+        {hasControls && <IoReorderTwoOutline aria-hidden size={20} />}
       </div>
       <button
         type="button"
@@ -64,7 +68,10 @@ const RowView = memo(function RowView({
           {caption}
         </span>
       </button>
-      <RowButtons row={row} {...buttonProps} />
+      {/* A drag measures each row once, so mounting the buttons must not change its size. */}
+      <div className="flex w-32 shrink-0 group-focus-within:opacity-100 group-hover:opacity-100 [@media(hover:hover)]:opacity-0">
+        {hasControls && <RowButtons row={row} {...buttonProps} />}
+      </div>
     </div>
   );
 });

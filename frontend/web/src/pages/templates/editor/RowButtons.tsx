@@ -1,6 +1,5 @@
 import { duplicateRow, removeRow, shiftRow } from '@siltline/domain/templates';
 import type { Confirmation, OutlineRow } from '@siltline/domain/templates';
-import { useDeferredValue } from 'react';
 import type { ReactElement } from 'react';
 import {
   IoArrowDownOutline,
@@ -23,45 +22,38 @@ export function RowButtons({
   updateContent,
 }: RowButtonsProps): ReactElement {
   const confirm = useConfirm();
-  // The buttons are most of a row's elements, so a long outline appears sooner without them.
-  const isMounted = useDeferredValue(true, false);
 
   async function requestRemoval(): Promise<void> {
     if (removalConfirmation && !(await confirm(removalConfirmation))) return;
     updateContent((content) => removeRow(content, row));
   }
 
-  // The browser skips buttons that are out of view. The fixed size keeps rows measurable for a drag.
   return (
-    <div className="-mx-1 flex h-10 w-[8.5rem] shrink-0 p-1 [content-visibility:auto] group-focus-within:opacity-100 group-hover:opacity-100 [@media(hover:hover)]:opacity-0">
-      {isMounted && (
-        <>
-          <IconButton
-            icon={IoArrowUpOutline}
-            label={`Move up: ${row.title}`}
-            title="Move up"
-            onClick={() => updateContent((content) => shiftRow(content, row, -1))}
-          />
-          <IconButton
-            icon={IoArrowDownOutline}
-            label={`Move down: ${row.title}`}
-            title="Move down"
-            onClick={() => updateContent((content) => shiftRow(content, row, 1))}
-          />
-          <IconButton
-            icon={IoCopyOutline}
-            label={`Duplicate: ${row.title}`}
-            title="Duplicate"
-            onClick={() => updateContent((content) => duplicateRow(content, row, generateKey))}
-          />
-          <IconButton
-            icon={IoTrashOutline}
-            label={`Remove: ${row.title}`}
-            title="Remove"
-            onClick={requestRemoval}
-          />
-        </>
-      )}
-    </div>
+    <>
+      <IconButton
+        icon={IoArrowUpOutline}
+        label={`Move up: ${row.title}`}
+        title="Move up"
+        onClick={() => updateContent((content) => shiftRow(content, row, -1))}
+      />
+      <IconButton
+        icon={IoArrowDownOutline}
+        label={`Move down: ${row.title}`}
+        title="Move down"
+        onClick={() => updateContent((content) => shiftRow(content, row, 1))}
+      />
+      <IconButton
+        icon={IoCopyOutline}
+        label={`Duplicate: ${row.title}`}
+        title="Duplicate"
+        onClick={() => updateContent((content) => duplicateRow(content, row, generateKey))}
+      />
+      <IconButton
+        icon={IoTrashOutline}
+        label={`Remove: ${row.title}`}
+        title="Remove"
+        onClick={requestRemoval}
+      />
+    </>
   );
 }

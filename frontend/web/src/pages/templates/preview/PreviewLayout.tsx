@@ -1,13 +1,9 @@
 import type { TemplateContent } from '@siltline/domain/schemas';
-import { getOrderedItems } from '@siltline/domain/templates';
 import { useDeferredValue } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { IoPhonePortraitOutline } from 'react-icons/io5';
 import { EmptyState } from '../../../components';
 import { ChecklistPreview } from './ChecklistPreview';
-
-/** Enough to fill the panel. */
-const INITIAL_ITEM_COUNT = 20;
 
 interface PreviewLayoutProps {
   title: string;
@@ -17,11 +13,8 @@ interface PreviewLayoutProps {
 
 /** `children`, beside a panel of a phone's width that shows `content` as an inspector gets it. */
 export function PreviewLayout({ title, content, children }: PreviewLayoutProps): ReactElement {
-  // A long preview renders in the background, so that it delays neither the page nor an edit.
-  const previewContent = useDeferredValue(content, {
-    ...content,
-    items: getOrderedItems(content).slice(0, INITIAL_ITEM_COUNT),
-  });
+  // A long preview renders in the background, so that it does not delay an edit.
+  const previewContent = useDeferredValue(content);
   return (
     <div className="grid grid-cols-1 items-start gap-6 lg:grid-cols-[minmax(0,1fr)_17rem] xl:grid-cols-[minmax(0,1fr)_22.5rem]">
       <div className="space-y-4">{children}</div>

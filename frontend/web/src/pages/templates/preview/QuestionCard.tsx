@@ -1,7 +1,9 @@
 import { describeMissingEvidence } from '@siltline/domain/checklists';
-import { memo } from 'react';
+import { memo, useRef } from 'react';
+import type { ReactElement } from 'react';
 import { IoCameraOutline, IoConstructOutline, IoCreateOutline } from 'react-icons/io5';
 import { Badge, Button, Notice, useToast } from '../../../components';
+import { useWasNearViewport } from '../use-was-near-viewport';
 import { AnswerInput } from './AnswerInput';
 import type { AnswerInputProps } from './AnswerInput';
 
@@ -14,8 +16,7 @@ function arePropsEqual(previous: AnswerInputProps, next: AnswerInputProps): bool
   );
 }
 
-export const QuestionCard = memo(function QuestionCard({ question, onChange }: AnswerInputProps) {
-  const { item } = question;
+function QuestionControls({ question, onChange }: AnswerInputProps): ReactElement {
   const missingEvidence = describeMissingEvidence(question);
   const showToast = useToast();
   const actionProps = {
@@ -23,18 +24,7 @@ export const QuestionCard = memo(function QuestionCard({ question, onChange }: A
     onClick: () => showToast('This is a preview. Inspectors do this on the phone.', 'info'),
   } as const;
   return (
-    <div
-      role="group"
-      aria-label={item.text}
-      className="space-y-2 rounded-xl border bg-card p-3 [contain-intrinsic-size:auto_7rem] [content-visibility:auto]"
-    >
-      <p className="font-semibold">{item.text}</p>
-      {(item.critical || item.regulationReference) && (
-        <p className="flex items-center gap-2 text-caption text-secondary">
-          {item.critical && <Badge tone="warning">Critical</Badge>}
-          {item.regulationReference}
-        </p>
-      )}
+    <>
       <AnswerInput question={question} onChange={onChange} />
       {missingEvidence && <Notice tone="warning">A Fail here needs {missingEvidence}.</Notice>}
       {question.answer === 'fail' && (
@@ -50,6 +40,33 @@ export const QuestionCard = memo(function QuestionCard({ question, onChange }: A
           Photo
         </Button>
       </div>
+    </>
+  );
+}
+
+export const QuestionCard = memo(function QuestionCard({ question, onChange }: AnswerInputProps) {
+  const { item } = question;
+  const cardRef = useRef<HTMLDivElement>(null);
+  const hasControls = useWasNearViewport(cardRef);
+  return (
+    <div
+      ref={cardRef}
+      role="group"
+      aria-label={item.text}
+      className="space-y-2 rounded-xl border bg-card p-3 [contain-intrinsic-size:auto_7rem] [content-visibility:auto]"
+    >
+      <p className="font-semibold">{item.text}</p>
+      {(item.critical || item.regulationReference) && (
+        <p className="flex items-center gap-2 text-caption text-secondary">
+          {item.critical && <Badge tone="warning">Critical</Badge>}
+          {item.regulationReference}
+        </p>
+      )}
+      {hasControls ? (
+        <QuestionControls question={question} onChange={onChange} />
+      ) : (
+        <div className="h-20" />
+      )}
       {item.guidance && (
         <details>
           <summary className="link w-fit cursor-pointer text-caption">Guidance</summary>
