@@ -13,12 +13,16 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { Button, Card, StatusBadge } from '../../components';
 import { InspectionPhotos } from './InspectionPhotos';
+import type { PhotosQuery } from './InspectionPhotos';
+
+/** The browser lays out only the groups near the viewport, and gives each other row this height. */
+const ESTIMATED_ROW_HEIGHT_PIXELS = 64;
 
 function AnswerRow({
-  inspectionId,
+  photosQuery,
   question,
 }: {
-  inspectionId: string;
+  photosQuery: PhotosQuery;
   question: Question;
 }): ReactElement {
   const { item, response } = question;
@@ -35,7 +39,7 @@ function AnswerRow({
         {response?.note && (
           <p className="mt-2 border-l-2 border-neutral-border pl-3">{response.note}</p>
         )}
-        <InspectionPhotos inspectionId={inspectionId} photoIds={response?.photoIds ?? []} />
+        <InspectionPhotos query={photosQuery} photoIds={response?.photoIds ?? []} />
       </div>
       {status && <StatusBadge status={status} />}
     </li>
@@ -43,11 +47,11 @@ function AnswerRow({
 }
 
 interface AnswersCardProps {
-  inspectionId: string;
+  photosQuery: PhotosQuery;
   groups: QuestionGroup[];
 }
 
-export function AnswersCard({ inspectionId, groups }: AnswersCardProps): ReactElement {
+export function AnswersCard({ photosQuery, groups }: AnswersCardProps): ReactElement {
   const [showsOnlyFailures, setShowsOnlyFailures] = useState(false);
   const progress = calculateProgress(listQuestions(groups));
   const isFiltered = showsOnlyFailures && progress.failedCount > 0;
@@ -68,15 +72,17 @@ export function AnswersCard({ inspectionId, groups }: AnswersCardProps): ReactEl
       }
     >
       {visibleGroups.map((group) => (
-        <div key={group.groupKey}>
+        <div
+          key={group.groupKey}
+          className="[content-visibility:auto]"
+          style={{
+            containIntrinsicHeight: `auto ${group.questions.length * ESTIMATED_ROW_HEIGHT_PIXELS}px`,
+          }}
+        >
           <h3 className="border-t bg-input px-card py-2 font-semibold">{getGroupTitle(group)}</h3>
           <ul>
             {group.questions.map((question) => (
-              <AnswerRow
-                key={question.responseKey}
-                inspectionId={inspectionId}
-                question={question}
-              />
+              <AnswerRow key={question.responseKey} photosQuery={photosQuery} question={question} />
             ))}
           </ul>
         </div>

@@ -19,6 +19,7 @@ function InspectionDetail({ inspection }: { inspection: Inspection }): ReactElem
   const { timeZone } = useSession().settings;
   const templateQuery = useRecord('template-versions', inspection.templateVersionId);
   const usersQuery = useAllRecords('users');
+  const photosQuery = useAllRecords('photo-records', { parentId: inspection.id });
   const submissionNumber = params.submissionNumber ? Number(params.submissionNumber) : undefined;
   const content = findSubmission(inspection, submissionNumber);
   if (!content) return <Navigate to={getRecordPath('inspections', inspection.id)} replace />;
@@ -38,6 +39,7 @@ function InspectionDetail({ inspection }: { inspection: Inspection }): ReactElem
                 content={content}
                 template={template}
                 context={{ users, timeZone }}
+                photosQuery={photosQuery}
               />
             )}
           </QueryState>

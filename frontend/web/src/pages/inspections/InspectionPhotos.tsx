@@ -1,14 +1,18 @@
+import type { PhotoRecord } from '@siltline/domain/schemas';
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { PhotoGallery, QueryState, useAllRecords } from '../../components';
+import { PhotoGallery, QueryState } from '../../components';
+
+/** All photos of one inspection. */
+export type PhotosQuery = UseQueryResult<PhotoRecord[]>;
 
 interface InspectionPhotosProps {
-  inspectionId: string;
+  query: PhotosQuery;
   photoIds: readonly string[];
 }
 
-/** All instances for one inspection share a single request. */
-function LoadedPhotos({ inspectionId, photoIds }: InspectionPhotosProps): ReactNode {
-  const query = useAllRecords('photo-records', { parentId: inspectionId });
+export function InspectionPhotos({ query, photoIds }: InspectionPhotosProps): ReactNode {
+  if (photoIds.length === 0) return null;
   return (
     <div className="mt-3">
       <QueryState query={query}>
@@ -20,9 +24,4 @@ function LoadedPhotos({ inspectionId, photoIds }: InspectionPhotosProps): ReactN
       </QueryState>
     </div>
   );
-}
-
-/** Most answers have no photo, and so need not subscribe to the request. */
-export function InspectionPhotos(props: InspectionPhotosProps): ReactNode {
-  return props.photoIds.length > 0 && <LoadedPhotos {...props} />;
 }

@@ -20,6 +20,7 @@ import {
 import { AnswersCard } from './AnswersCard';
 import { EarlierSubmissionsCard } from './EarlierSubmissionsCard';
 import { InspectionPhotos } from './InspectionPhotos';
+import type { PhotosQuery } from './InspectionPhotos';
 import { WorkItemsCard } from './WorkItemsCard';
 
 interface InspectionRecordProps {
@@ -28,13 +29,14 @@ interface InspectionRecordProps {
   content: Inspection | PreviousSubmission;
   template: TemplateVersion;
   context: RecordContext;
+  photosQuery: PhotosQuery;
 }
 
 function VisitCard({
-  inspection,
   content,
   template,
   context,
+  photosQuery,
 }: InspectionRecordProps): ReactElement {
   return (
     <Card title={getRecordName('template-versions', template)}>
@@ -62,13 +64,13 @@ function VisitCard({
           </DetailItem>
         )}
       </DetailList>
-      <InspectionPhotos inspectionId={inspection.id} photoIds={content.overviewPhotoIds} />
+      <InspectionPhotos query={photosQuery} photoIds={content.overviewPhotoIds} />
     </Card>
   );
 }
 
 export function InspectionRecord(props: InspectionRecordProps): ReactElement {
-  const { inspection, content, template, context } = props;
+  const { inspection, content, template, context, photosQuery } = props;
   const groups = buildVisitGroups(template, content);
   return (
     <div className="space-y-4">
@@ -87,7 +89,7 @@ export function InspectionRecord(props: InspectionRecordProps): ReactElement {
         <EarlierSubmissionsCard inspection={inspection} context={context} />
       )}
       <WorkItemsCard inspectionId={inspection.id} content={content} />
-      {groups.length > 0 && <AnswersCard inspectionId={inspection.id} groups={groups} />}
+      {groups.length > 0 && <AnswersCard photosQuery={photosQuery} groups={groups} />}
       {content.certification && (
         <Card title="Certification">
           <p className="max-w-3xl whitespace-pre-wrap">{template.certificationStatement}</p>
