@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { readdir } from 'node:fs/promises';
+import { readdir, rm } from 'node:fs/promises';
 import { getSharedServer } from '@siltline/dev/testing/shared-server';
 import { MAX_UPLOAD_BYTES } from '@siltline/domain/schemas';
 import sharp from 'sharp';
+import { PhotoStorage } from '../src/photos/photo-storage';
 import { createAnonymousClient, createOrganization } from './harness';
 import { createJpeg } from './record-fixtures';
 
@@ -17,6 +18,13 @@ beforeEach(async () => {
   });
   url = `/photos/${photo.id}`;
 });
+
+function getThumbnailPath() {
+  return new PhotoStorage(getSharedServer().storageDirectory).getThumbnailPath(
+    organizationId,
+    photo.id,
+  );
+}
 
 it('stores a file and sets the URL and type of its record', async () => {
   const content = await createJpeg();
@@ -54,6 +62,21 @@ it('names the stored file by its id, whatever its own name is', async () => {
 
 it('serves a thumbnail with the proportions of the photo', async () => {
   await reviewer.uploadFile(photo.id, await createJpeg(1600, 1200));
+
+  const response = await reviewer.get(url, { size: 'thumbnail' });
+
+  expect(await sharp(response.body).metadata()).toMatchObject({ width: 480, height: 360 });
+});
+
+it('stores the thumbnail with the upload', async () => {
+  await reviewer.uploadFile(photo.id, await createJpeg(1600, 1200));
+
+  expect(await sharp(getThumbnailPath()).metadata()).toMatchObject({ width: 480, height: 360 });
+});
+
+it('resizes a photo that has no stored thumbnail', async () => {
+  await reviewer.uploadFile(photo.id, await createJpeg(1600, 1200));
+  await rm(getThumbnailPath());
 
   const response = await reviewer.get(url, { size: 'thumbnail' });
 

@@ -1,4 +1,15 @@
-import { link, mkdir, open, readdir, rm, stat } from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
+import {
+  link,
+  mkdir,
+  open,
+  readFile,
+  readdir,
+  rename,
+  rm,
+  stat,
+  writeFile,
+} from 'node:fs/promises';
 import path from 'node:path';
 
 const MAX_TEMPORARY_FILE_AGE_MS = 24 * 60 * 60 * 1000;
@@ -22,6 +33,10 @@ export class PhotoStorage {
     return path.join(this.storageDirectory, organizationId, photoId.slice(-2), photoId);
   }
 
+  getThumbnailPath(organizationId: string, photoId: string): string {
+    return `${this.getFilePath(organizationId, photoId)}.thumbnail`;
+  }
+
   async hasFile(organizationId: string, photoId: string): Promise<boolean> {
     return (await stat(this.getFilePath(organizationId, photoId)).catch(() => null)) !== null;
   }
@@ -36,6 +51,17 @@ export class PhotoStorage {
       if (error.code !== 'EEXIST') throw error;
     });
     await Promise.all([directory, path.dirname(directory), this.storageDirectory].map(flushToDisk));
+  }
+
+  /** The photo's file must be stored first. */
+  async storeThumbnail(organizationId: string, photoId: string, content: Buffer): Promise<void> {
+    const temporaryPath = path.join(this.temporaryDirectory, randomUUID());
+    await writeFile(temporaryPath, content, { flush: true });
+    await rename(temporaryPath, this.getThumbnailPath(organizationId, photoId));
+  }
+
+  readThumbnail(organizationId: string, photoId: string): Promise<Buffer | null> {
+    return readFile(this.getThumbnailPath(organizationId, photoId)).catch(() => null);
   }
 
   /** Removes what a killed process left behind. A newer file may be another process's upload. */

@@ -72,7 +72,7 @@ export class PhotosController {
     @Res({ passthrough: true }) response: Response,
   ): Promise<StreamableFile> {
     const file = parseInput(fileQuerySchema, query).size
-      ? await this.photos.createThumbnail(actor, id)
+      ? await this.photos.openThumbnail(actor, id)
       : await this.photos.openFile(actor, id);
     response.set(FILE_HEADERS);
     return file;

@@ -20,8 +20,10 @@ async function detectContentType(filePath: string): Promise<string> {
   return DISPLAYABLE_TYPE_PATTERN.test(contentType) ? contentType : 'application/octet-stream';
 }
 
-function refuseThumbnail(): never {
-  throw createRuleError('no_thumbnail', 'This file cannot be shown as a picture.');
+/** Returns `null` for a file that is not an image, is damaged or is too large to decode. */
+async function createThumbnail(filePath: string, contentType: string): Promise<Buffer | null> {
+  if (!contentType.startsWith('image/')) return null;
+  return resizeImage(filePath, THUMBNAIL_SIZE_PIXELS).catch(() => null);
 }
 
 @Injectable()
@@ -42,7 +44,11 @@ export class PhotosService {
     await this.storage.storeFile(organizationId, id, uploadPath);
 
     const url = getPhotoUrl(id);
-    const contentType = await detectContentType(this.storage.getFilePath(organizationId, id));
+    const filePath = this.storage.getFilePath(organizationId, id);
+    const contentType = await detectContentType(filePath);
+    // A page asks for dozens of thumbnails at once, and resizing takes tens of milliseconds each.
+    const thumbnail = await createThumbnail(filePath, contentType);
+    if (thumbnail) await this.storage.storeThumbnail(organizationId, id, thumbnail);
     await this.database.runWriteTransaction(organizationId, async (transaction) => {
       const photo = await requireRecord(transaction.store, 'photo-records', id);
       if (photo.url) return;
@@ -58,10 +64,14 @@ export class PhotosService {
     return new StreamableFile(createReadStream(filePath), { type, length, disposition });
   }
 
-  async createThumbnail(actor: Actor, id: string): Promise<StreamableFile> {
+  /** A photo without a stored thumbnail is resized for each request. */
+  async openThumbnail(actor: Actor, id: string): Promise<StreamableFile> {
     const { filePath, type } = await this.requireFile(actor, id);
-    if (!type.startsWith('image/')) refuseThumbnail();
-    const thumbnail = await resizeImage(filePath, THUMBNAIL_SIZE_PIXELS).catch(refuseThumbnail);
+    const thumbnail =
+      (await this.storage.readThumbnail(actor.organizationId, id)) ??
+      (await createThumbnail(filePath, type));
+    if (!thumbnail)
+      throw createRuleError('no_thumbnail', 'This file cannot be shown as a picture.');
     return new StreamableFile(thumbnail, { type: 'image/jpeg' });
   }
 
