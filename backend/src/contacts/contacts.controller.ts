@@ -4,7 +4,7 @@ import { ApiOperation, ApiTags } from '@nestjs/swagger';
 import type { ListResponse } from '@siltline/domain/api';
 import { findDuplicateContacts } from '@siltline/domain/contacts';
 import { parseInput } from '@siltline/domain/errors';
-import { findLinkedProjects } from '@siltline/domain/resources';
+import { findLinkedProjectIds } from '@siltline/domain/resources';
 import { createOptionalTextSchema } from '@siltline/domain/schemas';
 import type { Response } from 'express';
 import { z } from 'zod';
@@ -51,7 +51,8 @@ export class ContactsController {
     @Param('id') id: string,
   ): Promise<ListResponse<'projects'>> {
     const store = this.database.getRecordStore(actor.organizationId);
-    const projects = await findLinkedProjects(await requireRecord(store, 'contacts', id), store);
+    const ids = await findLinkedProjectIds(await requireRecord(store, 'contacts', id), store);
+    const projects = await store.getRecordsByIds('projects', ids);
     projects.sort((first, second) => first.name.localeCompare(second.name));
     return { items: projects, hasMore: false };
   }

@@ -4,11 +4,11 @@ import type { Contact, Project } from '../schemas';
 import type { ResourceRules } from './definition';
 import { createInUseError } from './shared-rules';
 
-/** Projects that link to `contact` as owner, assignee, reporter, BMP owner or plain contact. */
-export async function findLinkedProjects(
+/** The ids of projects that link to `contact` as owner, assignee, reporter, BMP owner or plain contact. */
+export async function findLinkedProjectIds(
   contact: Contact,
   reader: RecordReader,
-): Promise<Project[]> {
+): Promise<string[]> {
   const ownedProjects = await reader.findByReference('projects', 'ownerContactId', contact.id);
   const linkingRecords = [
     ...(await reader.findByReference('work-items', 'assigneeContactId', contact.id)),
@@ -20,8 +20,15 @@ export async function findLinkedProjects(
     ...ownedProjects.map((project) => project.id),
     ...linkingRecords.flatMap((record) => record.projectId ?? []),
   ]);
+  return [...projectIds];
+}
+
+export async function findLinkedProjects(
+  contact: Contact,
+  reader: RecordReader,
+): Promise<Project[]> {
   const projects: Project[] = [];
-  for (const projectId of projectIds) {
+  for (const projectId of await findLinkedProjectIds(contact, reader)) {
     const project = await reader.getRecord('projects', projectId);
     if (project) projects.push(project);
   }

@@ -1,5 +1,5 @@
 export * from './blocking-records';
-export { findLinkedProjects } from './contacts';
+export { findLinkedProjectIds, findLinkedProjects } from './contacts';
 export * from './definition';
 export { listPhotoIds } from './inspection-photos';
 export * from './metadata';
