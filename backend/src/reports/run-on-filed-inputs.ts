@@ -26,6 +26,11 @@ export async function runOnFiledInputs(
   if (!inventory) {
     throw createValidationError({ reportType: 'This filed report does not include loads.' });
   }
-  const scope = { ...context, ...transaction, readInventory: async () => inventory };
+  const scope = {
+    ...context,
+    ...transaction,
+    hasFiledInputs: true,
+    readInventory: async () => inventory,
+  };
   return { ...(await runReport(reportType, scope, selection)), generatedAt: snapshot.createdAt };
 }

@@ -15,8 +15,11 @@ import { readReportPage } from './report-sources';
 
 export type BatchedReport = ReportHeader & BatchedPage;
 
-async function readFilterNames({ store, parameters }: ReportScope): Promise<ReportFilters> {
-  const names = await readRecordFilterNames(store, parameters);
+async function readFilterNames(scope: ReportScope): Promise<ReportFilters> {
+  const { store, parameters } = scope;
+  // Filed inputs can refer to a record that has been deleted since.
+  const includesDeleted = Boolean(scope.hasFiledInputs || parameters.snapshotId);
+  const names = await readRecordFilterNames(store, parameters, { includesDeleted });
   if (!parameters.snapshotId) return names;
   return { ...names, snapshotId: (await getSnapshot(store, parameters.snapshotId)).name };
 }

@@ -49,6 +49,15 @@ describe('GET /reports/:reportType', () => {
     expect(response.status).toBe(404);
   });
 
+  it('does not find a deleted project', async () => {
+    const { id: projectId } = await agency.createProject();
+    await agency.admin.remove('projects', projectId).expect(200);
+
+    const response = await agency.admin.get('/reports/fees', { projectId });
+
+    expect(response.status).toBe(404);
+  });
+
   it('returns each row once when there are several batches of rows', async () => {
     const { admin, getReport, getCsvLines } = await createAgency();
     const { id } = await admin.createRecord('complaints', {

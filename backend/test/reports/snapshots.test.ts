@@ -244,3 +244,15 @@ it('opens the filed credits of a watershed that has been deleted since', async (
 
   expect(pickCells(response.body, 'bmpName')).toEqual(['Garden']);
 });
+
+it('compares with the filed credits of a project that has been deleted since', async () => {
+  const { admin, project, createBmp, fileReport, getReport } = await createAgency();
+  const bmp = await createBmp('Garden');
+  await fileReport('load-credits', { projectId: project.id });
+  await admin.remove('bmps', bmp.id).expect(200);
+  await admin.remove('projects', project.id).expect(200);
+
+  const { totals } = await getReport('load-changes');
+
+  expect(totals).toMatchObject({ filedSedimentLb: 1360, currentSedimentLb: 0 });
+});

@@ -9,11 +9,13 @@ async function readRecordName(
   reader: RecordReader,
   resource: ResourceName,
   id: string,
+  includesDeleted: boolean,
 ): Promise<string> {
   if (id === UNASSIGNED) return 'None';
   const definition = getDefinition(resource);
-  // A filed report can name a record that has been deleted since.
-  const record = await reader.getRecordIncludingDeleted(resource, id);
+  const record = includesDeleted
+    ? await reader.getRecordIncludingDeleted(resource, id)
+    : await reader.getRecord(resource, id);
   if (!record) throw createNotFoundError(definition.label);
   return definition.getDisplayName(record);
 }
@@ -36,6 +38,7 @@ async function readItemText(
 export async function readRecordFilterNames(
   reader: RecordReader,
   filters: ReportFilters,
+  { includesDeleted = false }: { includesDeleted?: boolean } = {},
 ): Promise<ReportFilters> {
   const names: ReportFilters = {};
   for (const [filter, resource] of Object.entries(FILTER_RESOURCES) as [
@@ -43,7 +46,7 @@ export async function readRecordFilterNames(
     ResourceName,
   ][]) {
     const id = filters[filter];
-    if (id) names[filter] = await readRecordName(reader, resource, id);
+    if (id) names[filter] = await readRecordName(reader, resource, id, includesDeleted);
   }
   if (filters.itemKey) names.itemKey = await readItemText(reader, filters);
   return names;

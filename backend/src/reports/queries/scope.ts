@@ -7,7 +7,10 @@ import { raw, sql } from '../../database/sql';
 import type { Sql } from '../../database/sql';
 import type { ReportTransaction } from '../report-transaction';
 
-export type ReportScope = ReportContext & ReportTransaction;
+export interface ReportScope extends ReportContext, ReportTransaction {
+  /** Whether `readInventory` returns the inventory of a filed report. */
+  hasFiledInputs?: boolean;
+}
 
 /** Limits the table `alias` to the organization's records that are not deleted. */
 export function buildOwnerCondition(alias: string, store: RecordStore): Sql {
