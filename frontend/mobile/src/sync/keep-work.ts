@@ -5,7 +5,7 @@ import type { Account } from './account';
 import type { RecordKey } from './queue/queued-mutation';
 import type { UnsyncedItem } from './unsynced-work';
 
-/** `resource` and `id` are those of the deleted record. */
+/** `resource` and `id` are those of the deleted record, or of the inspection to unlink. */
 export interface KeepWorkOption extends RecordKey {
   action: 'save_as_new' | 'move_boundary' | 'replace_reference' | 'unlink_inspection';
 }
@@ -24,10 +24,12 @@ function findReferenceOption(
   for (const [field, target] of listReferences(resource)) {
     const action = ACTIONS_BY_REFERENCE[target];
     if (!action || !error?.fieldErrors?.[field]) continue;
-    const deletedId = getReferencedIds(changes, field).find(
-      (id) => repository.getRecord(target, id)?.deletedAt !== null,
+    // The copy of a deleted inspection is refused too, when it was moved to another project.
+    const refusedId = getReferencedIds(changes, field).find(
+      (id) =>
+        action === 'unlink_inspection' || repository.getRecord(target, id)?.deletedAt !== null,
     );
-    if (deletedId) return { action, resource: target, id: deletedId };
+    if (refusedId) return { action, resource: target, id: refusedId };
   }
   return null;
 }

@@ -94,6 +94,26 @@ describe('unsent work on a deleted record', () => {
     ]);
   });
 
+  it('becomes one copy when its user edits it on the second phone before that syncs', async () => {
+    const { phone, server, project, inspector, createSignedInPhone } =
+      await createAgencyWithPhone();
+    const values = { projectId: project.id, description: 'Fix the fence', dueDate: '2099-01-01' };
+    const { id } = await server.createRecord('work-items', values);
+    await phone.account.syncNow();
+    const tablet = await createSignedInPhone(inspector);
+    for (const device of [phone, tablet]) await device.addPhoto('work_item', id);
+    await server.deleteRecord('work-items', id);
+    for (const { account } of [phone, tablet]) await account.syncNow();
+    for (const { account } of [phone, tablet]) await account.saveAsNewRecord('work-items', id);
+
+    const [copy] = tablet.account.repository.listRecords('work-items');
+    await tablet.account.updateRecord('work-items', copy.id, { description: 'Replace the fence' });
+    for (const { account } of [phone, tablet]) await account.syncNow();
+
+    expect(server.listRecords('work-items')).toMatchObject([{ description: 'Replace the fence' }]);
+    expect(tablet.getState().unsyncedItems).toEqual([]);
+  });
+
   it('is not offered as a new record when its user deleted the record too', async () => {
     const { phone, server, bmp } = await createAgencyWithPhone();
     await phone.account.updateRecord('bmps', bmp.id, { notes: 'Entered twice' });
@@ -402,6 +422,32 @@ describe('unsent work that refers to a deleted project', () => {
 
     expect(server.getRecord('projects', project.id)).toEqual(project);
     expect(phone.getSyncState(deletedId)).toBe('needs_attention');
+  });
+});
+
+describe('a work item whose inspection and project were deleted', () => {
+  it('can be kept without the inspection when they moved to different projects', async () => {
+    const { phone, server, project, bmp, id: inspectionId } = await createUnnoticedDeletion();
+    const { account } = phone;
+    const values = { projectId: project.id, description: 'Fix the fence', dueDate: '2099-01-01' };
+    const workItem = await account.createRecord('work-items', { ...values, inspectionId });
+    await server.deleteRecord('bmps', bmp.id);
+    await server.deleteRecord('projects', project.id);
+    async function moveToNewProject(permitNo) {
+      const { id } = await server.createRecord('projects', { name: 'Oak', permitNo });
+      await account.syncNow();
+      await account.replaceReference(project.id, id);
+      await account.syncNow();
+    }
+    await moveToNewProject('SW-2');
+    await account.saveAsNewRecord('inspections', inspectionId);
+    await moveToNewProject('SW-3');
+    expect(listKeepWorkActions(phone)).toEqual(['unlink_inspection']);
+
+    await account.updateRecord('work-items', workItem.id, { inspectionId: null });
+    await account.syncNow();
+
+    expect(server.listRecords('work-items')).toMatchObject([{ description: 'Fix the fence' }]);
   });
 });
 

@@ -102,7 +102,10 @@ async function prependCopy(
   const { queue, repository } = context;
   const copy = replaceIds(record, replacements);
   if (repository.getRecord(resource, copy.id) || findPendingCreation(queue, record.id)) return;
-  await enqueueMutation(context, buildCreation(context, resource, copy));
+  const creation = buildCreation(context, resource, copy);
+  // Coalescing with a later edit would replace its `mutationId`.
+  queue.sealMutation(creation);
+  await enqueueMutation(context, creation);
 }
 
 export function deriveCopyId(userId: string, deletedId: string): string {
