@@ -62,7 +62,7 @@ function findCreditDifferences(
 function createBreakdownCalculator(definition: BreakdownDefinition): BreakdownCalculator {
   const { cellPrefix, groupKey, downstreamNote } = definition;
   const addRowCells = createCellWriter(cellPrefix, roundCreditLb);
-  // A total is rounded once, as its figure is. Rounding it to six decimals first can add 0.1.
+  // A total is rounded to 0.1, so that it equals its figure.
   const addTotalCells = createCellWriter(cellPrefix);
   const mapPartitions = createPartitionMapper((partition, dates: ScenarioDates) =>
     findCreditDifferences(definition, partition, dates),
