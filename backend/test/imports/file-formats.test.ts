@@ -1,3 +1,4 @@
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { createOrganization } from '../harness';
 import { BMP_OPTIONS, createImportOrganization, createWorkbook, postFile } from './harness';
@@ -60,6 +61,9 @@ describe('CSV files as people save them', () => {
 });
 
 describe('XLSX files', () => {
+  const postWorkbook = (client, workbook, columnMappings) =>
+    postFile(client, workbook, { columnMappings }, { fileName: 'bmps.xlsx' });
+
   it('finds the sheet and header, and reads date cells', async () => {
     const { admin } = await createImportOrganization();
     const workbook = createWorkbook({
@@ -86,9 +90,78 @@ describe('XLSX files', () => {
       { externalId: '101', drainageAcres: 1.255, installDate: '2014-01-01' },
     ]);
   });
+
+  it('skips a sheet that holds only a chart', async () => {
+    const { admin } = await createImportOrganization();
+    const files = unzipSync(createWorkbook({ Chart: [], BMPs: [['ID'], ['A']] }));
+    const relationshipsPath = 'xl/_rels/workbook.xml.rels';
+    const relationships = strFromU8(files[relationshipsPath]).replace('/worksheet', '/chartsheet');
+    const workbook = zipSync({ ...files, [relationshipsPath]: strToU8(relationships) });
+
+    const { body } = await postWorkbook(admin, workbook, { externalId: 'ID' });
+
+    expect(body).toMatchObject({ createdCount: 1, rowErrors: [] });
+  });
+
+  it.each([
+    ['removedDate', { dateSerial: 0 }, { removedDate: null, recordedStatus: 'installed' }],
+    ['maintenanceIntervalDays', 434.99999999999994, { maintenanceIntervalDays: 435 }],
+    ['name', 1.2000000000000002, { name: '1.2' }],
+    ['name', 1234567890123456, { name: '1234567890123456' }],
+  ])('reads %s from the cell %j as %j', async (field, cell, expectedValues) => {
+    const { admin } = await createImportOrganization();
+    const workbook = createWorkbook({
+      BMPs: [
+        ['ID', 'Value'],
+        ['A', cell],
+      ],
+    });
+
+    await postWorkbook(admin, workbook, { externalId: 'ID', [field]: 'Value' });
+
+    expect(await admin.listRecords('bmps')).toMatchObject([expectedValues]);
+  });
 });
 
 describe('GeoJSON files', () => {
+  function postLayer(client, features, columnMappings, path?) {
+    const content = JSON.stringify({
+      type: 'FeatureCollection',
+      features: features.map((feature) => ({ type: 'Feature', geometry: null, ...feature })),
+    });
+    return postFile(client, content, { columnMappings }, { fileName: 'layer.geojson', path });
+  }
+
+  it("maps a feature's own id", async () => {
+    const { admin } = await createImportOrganization();
+
+    await postLayer(admin, [{ id: 'bmps.7', properties: { Name: 'Pond' } }], {
+      externalId: 'GeoJSON feature ID',
+    });
+
+    expect(await admin.listRecords('bmps')).toMatchObject([{ externalId: 'bmps.7' }]);
+  });
+
+  it("does not suggest a feature's own id as the key", async () => {
+    const { admin } = await createImportOrganization();
+    const features = [{ id: 0, properties: { Name: 'Pond' } }];
+
+    const { body } = await postLayer(admin, features, {}, '/imports/analysis');
+
+    expect(body.suggestedMappings).toEqual({ name: 'Name', location: 'geometry' });
+  });
+
+  it('skips an empty feature, and still counts it in the row numbers', async () => {
+    const { admin } = await createImportOrganization();
+    const features = ['A', null, 'A'].map((ID, index) => ({ id: index, properties: { ID } }));
+
+    const { body } = await postLayer(admin, features, { externalId: 'ID' });
+
+    expect(body.rowErrors).toEqual([
+      { rowNumber: 3, field: 'externalId', message: 'Row 1 has the same external ID.' },
+    ]);
+  });
+
   it('reads the geometry without a mapping, and numbers features from 1', async () => {
     const { admin } = await createImportOrganization();
     const createFeature = (properties, coordinates) => ({
@@ -133,6 +206,8 @@ describe('refused files', () => {
     ['workbook.csv', 'does not hold text', () => createWorkbook({ Sheet: [['ID']] })],
     ['text.xlsx', 'not an XLSX workbook', () => CLEAN_CSV],
     ['truncated.geojson', 'not valid GeoJSON', () => '{"type":"FeatureCollection","features":['],
+    ['lines.geojson', 'as one GeoJSON FeatureCollection', () => '{"type":"Feature"}\n'.repeat(2)],
+    ['empty.geojson', 'has no features', () => '{"type":"FeatureCollection","features":[]}'],
     ['settings.json', 'not a GeoJSON FeatureCollection', () => '{"theme":"dark"}'],
     ['long.csv', 'at most 100,000 rows', () => `ID,BMP name,Area\n${'A,Pond,1\n'.repeat(100_001)}`],
     ['wide.csv', 'at most 1,000 columns', () => 'ID,'.repeat(5000)],

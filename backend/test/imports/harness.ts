@@ -50,7 +50,7 @@ export async function createImportOrganization(server?) {
 function formatCellXml(cell, reference) {
   if (typeof cell === 'string')
     return `<c r="${reference}" t="inlineStr"><is><t>${cell}</t></is></c>`;
-  return cell.dateSerial
+  return typeof cell === 'object'
     ? `<c r="${reference}" s="1"><v>${cell.dateSerial}</v></c>`
     : `<c r="${reference}"><v>${cell}</v></c>`;
 }

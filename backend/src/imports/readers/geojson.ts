@@ -8,6 +8,7 @@ import {
   createRowLimitError,
 } from '@siltline/domain/imports';
 import type { Cell, Sheet } from '@siltline/domain/imports';
+import { isBlank } from '@siltline/domain/schemas';
 import { formatCount } from '@siltline/domain/text';
 import { z } from 'zod';
 import { countBytes } from '../../http/count-bytes';
@@ -18,9 +19,12 @@ import type { SerializedRow } from './serialized-rows';
 /** JSON objects and arrays. 50 MB of vertices with six decimals are about 2,200,000 arrays. */
 const MAX_CONTAINER_COUNT = 2_500_000;
 const FEATURES_PER_YIELD = 200;
+/** Not "ID", which would be suggested as the key. Many programs write a row number there. */
+const FEATURE_ID_HEADER = 'GeoJSON feature ID';
 
 const featureSchema = z.object({
   type: z.literal('Feature'),
+  id: z.unknown().optional(),
   properties: z.record(z.string(), z.unknown()).nullish(),
   geometry: z.unknown().optional(),
 });
@@ -55,7 +59,9 @@ async function readJsonFile(filePath: string): Promise<unknown> {
   try {
     return JSON.parse(text);
   } catch (error) {
-    throw createFileError(`This file is not valid GeoJSON: ${(error as SyntaxError).message}`);
+    throw createFileError(
+      `This file is not valid GeoJSON: ${(error as SyntaxError).message}. Export the layer again as one GeoJSON FeatureCollection.`,
+    );
   }
 }
 
@@ -70,30 +76,32 @@ function convertValue(value: unknown): Cell {
   }
 }
 
-/** Reads a layer as its attribute table, with one more column for the geometry. */
+/** Reads a layer as its attribute table, with more columns for the feature's own id and geometry. */
 export async function readGeoJson(filePath: string): Promise<Sheet[]> {
   const { data: entries } = featuresSchema.safeParse(await readJsonFile(filePath));
   if (!entries)
     throw createFileError(
       'This file is JSON, but not a GeoJSON FeatureCollection. Export the layer as GeoJSON.',
     );
+  if (entries.length === 0) throw createFileError('This layer has no features.');
   if (entries.length > MAX_IMPORT_ROW_COUNT) throw createRowLimitError();
 
   const features = entries.map((entry) => featureSchema.safeParse(entry).data);
   const names = [...new Set(features.flatMap((feature) => Object.keys(feature?.properties ?? {})))];
   checkColumnCount(names.length);
   checkCellCount(names.length * features.length);
-  const rows: SerializedRow[] = [
-    { rowNumber: 0, cellsJson: JSON.stringify([...names, 'geometry']) },
-  ];
-  for (const feature of features) {
-    if (rows.length % FEATURES_PER_YIELD === 0) await setImmediate();
-    const values = [...names.map((name) => feature?.properties?.[name]), feature?.geometry];
-    const error = feature ? undefined : 'This is not a GeoJSON feature.';
+  const hasIds = features.some((feature) => feature?.id != null);
+  const headers = [...names, ...(hasIds ? [FEATURE_ID_HEADER] : []), 'geometry'];
+  const rows: SerializedRow[] = [{ rowNumber: 0, cellsJson: JSON.stringify(headers) }];
+  for (const [index, feature] of features.entries()) {
+    if (index % FEATURES_PER_YIELD === 0) await setImmediate();
+    const attributes = names.map((name) => feature?.properties?.[name]);
+    if (feature && !feature.geometry && attributes.every(isBlank)) continue;
+    const values = [...attributes, ...(hasIds ? [feature?.id] : []), feature?.geometry];
     rows.push({
-      rowNumber: rows.length,
+      rowNumber: index + 1,
       cellsJson: JSON.stringify(values.map(convertValue)),
-      error,
+      error: feature ? undefined : 'This is not a GeoJSON feature.',
     });
   }
   return [{ name: 'GeoJSON', isLayer: true, ...createRowSource(rows) }];
