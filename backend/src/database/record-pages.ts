@@ -23,32 +23,58 @@ export interface RecordSelection {
   condition?: Sql;
 }
 
-/** Reads the organization's rows in the order of their ids. `condition` is evaluated once. */
-export function readPages<Row extends object>(
+/** Yields the result of `runQuery` for the query of each page. */
+function mapPageQueries<Page>(
   store: RecordStore,
   { table, selectList, condition = sql`TRUE`, pageSize = DEFAULT_BATCH_SIZE }: RowSelection,
-): AsyncGenerator<Row[]> {
+  runQuery: (pageQuery: Sql) => Promise<Page>,
+): AsyncGenerator<Page> {
   const idQuery = sql`SELECT record.id FROM ${table} record
     WHERE record.organization_id = ${store.organizationId}::uuid AND (${condition})
     ORDER BY record.id`;
   return readBatches(store.client, idQuery, pageSize, (idArray) =>
-    store.queryRows<Row>(
+    runQuery(
       sql`SELECT ${selectList} FROM ${table} record
           WHERE record.id = ANY(${idArray}) ORDER BY record.id`,
     ),
   );
 }
 
-/** Reads the stored form of records that are not deleted. */
-export function readRecordPages(
+/** Reads the organization's rows in the order of their ids. `condition` is evaluated once. */
+export function readPages<Row extends object>(
+  store: RecordStore,
+  selection: RowSelection,
+): AsyncGenerator<Row[]> {
+  return mapPageQueries(store, selection, (pageQuery) => store.queryRows<Row>(pageQuery));
+}
+
+/** The same pages as text, with one line of JSON for each row. This process never parses them. */
+export function readJsonLines(store: RecordStore, selection: RowSelection): AsyncGenerator<string> {
+  return mapPageQueries(store, selection, async (pageQuery) => {
+    const rows = await store.client.queryRawRows<{ json: string }>(
+      sql`SELECT row_to_json(page_row)::text AS json FROM (${pageQuery}) page_row`,
+    );
+    return rows.map(({ json }) => `${json}\n`).join('');
+  });
+}
+
+/** Selects the stored form of records that are not deleted. */
+export function selectRecordRows(
   store: RecordStore,
   { resource, fields, condition = sql`TRUE` }: RecordSelection,
-): AsyncGenerator<AnyRecord[]> {
+): RowSelection {
   const columns = store.catalog[resource].filter(({ field }) => fields?.includes(field) ?? true);
-  return readPages(store, {
+  return {
     table: getTableName(resource),
     selectList: buildSelectList(columns),
     condition: sql`record.deleted_at IS NULL AND (${condition})`,
     pageSize: fields && FIELD_PAGE_SIZE,
-  });
+  };
+}
+
+export function readRecordPages(
+  store: RecordStore,
+  selection: RecordSelection,
+): AsyncGenerator<AnyRecord[]> {
+  return readPages(store, selectRecordRows(store, selection));
 }

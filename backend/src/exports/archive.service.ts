@@ -9,7 +9,7 @@ import type { PhotoRecord } from '@siltline/domain/schemas';
 import { ZipFile } from 'yazl';
 import type { Actor } from '../auth/actor';
 import { Database } from '../database/database';
-import { readPages, readRecordPages } from '../database/record-pages';
+import { readJsonLines, selectRecordRows } from '../database/record-pages';
 import type { RowSelection } from '../database/record-pages';
 import type { RecordStore } from '../database/record-store';
 import { formatTimestampSql, sql } from '../database/sql';
@@ -21,18 +21,18 @@ type StoredFile = Pick<PhotoRecord, 'id' | 'fileName' | 'contentType'>;
 type AddEntry = (
   name: string,
   chunks: AsyncIterable<string | Buffer> | string[],
-  options?: { compress: boolean },
+  options?: { compressionLevel: number },
 ) => Promise<void>;
+
+/** The highest level that uses zlib's fast matching. */
+const FAST_COMPRESSION = { compressionLevel: 3 };
+const NO_COMPRESSION = { compressionLevel: 0 };
 
 const HISTORY: RowSelection = {
   table: sql`record_history`,
   selectList: sql`id, resource, record_id AS "recordId", changed_by AS "changedBy",
     ${formatTimestampSql(sql`changed_at`)} AS "changedAt", previous_values AS "previousValues"`,
 };
-
-async function* formatJsonLines(pages: AsyncIterable<object[]>): AsyncGenerator<string> {
-  for await (const rows of pages) yield rows.map((row) => `${JSON.stringify(row)}\n`).join('');
-}
 
 function getEntryName({ id, fileName, contentType }: StoredFile): string {
   const [, subtype] = /^(?:image|application)\/(\w+)$/.exec(contentType ?? '') ?? [];
@@ -59,7 +59,7 @@ export class ArchiveService {
   }
 
   private async addEntries(zipFile: ZipFile, actor: Actor, signal: AbortSignal): Promise<void> {
-    const addEntry: AddEntry = (name, chunks, options) => {
+    const addEntry: AddEntry = (name, chunks, options = FAST_COMPRESSION) => {
       const stream = Readable.from(chunks, { objectMode: false, signal });
       zipFile.addReadStream(stream, name, options);
       return finished(stream);
@@ -79,10 +79,10 @@ export class ArchiveService {
     for (const resource of RESOURCE_NAMES) {
       await addEntry(
         `records/${resource}.jsonl`,
-        formatJsonLines(readRecordPages(store, { resource })),
+        readJsonLines(store, selectRecordRows(store, { resource })),
       );
     }
-    await addEntry('records/history.jsonl', formatJsonLines(readPages(store, HISTORY)));
+    await addEntry('records/history.jsonl', readJsonLines(store, HISTORY));
     await addEntry('records/report-snapshots.jsonl', streamSnapshotLines(store));
     return store.listFields(
       'photo-records',
@@ -101,7 +101,7 @@ export class ArchiveService {
     for (const file of files) {
       const filePath = this.photoStorage.getFilePath(organizationId, file.id);
       await access(filePath).then(
-        () => addEntry(getEntryName(file), createReadStream(filePath), { compress: false }),
+        () => addEntry(getEntryName(file), createReadStream(filePath), NO_COMPRESSION),
         () => missingNames.push(`${getEntryName(file)}\n`),
       );
     }

@@ -50,6 +50,20 @@ describe('GET /exports/archive', () => {
     ).not.toMatch(/\$2[aby]\$|password|token/i);
   });
 
+  it('keeps a record with line breaks and nested values on one line', async () => {
+    const { admin, createBmp } = await createImportOrganization();
+    const values = {
+      name: 'Peña’s "pond"',
+      notes: 'Inlet\nC:\\plans',
+      location: { type: 'Point', coordinates: [-77.01, 38.9] },
+    };
+    await createBmp(values);
+
+    const files = unzipSync(await downloadFile(admin, '/exports/archive'));
+
+    expect(parseLines(files['records/bmps.jsonl'])).toMatchObject([values]);
+  });
+
   it('holds every record of a table that spans several pages', async () => {
     const { admin } = await createImportOrganization();
     await postFile(admin, ['ID', ...Array(2100).keys()].join('\n'), {
