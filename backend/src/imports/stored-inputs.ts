@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 import type { Timestamp } from '@siltline/domain/dates';
-import { createKeyFilter } from '@siltline/domain/imports';
+import { compactShape, createKeyFilter } from '@siltline/domain/imports';
 import type { ImportPlan } from '@siltline/domain/imports';
 import { createMemoryRepository } from '@siltline/domain/repository';
 import type { MemoryRepository } from '@siltline/domain/repository';
@@ -24,12 +24,28 @@ export interface StoredInputs {
   selections: LoadedSelection[];
 }
 
+/** Makes equal values share one string. `JSON.parse` allocates each repeated id and timestamp anew. */
+function internStrings(records: object[]): void {
+  const strings = new Map<string, string>();
+  for (const record of records as Record<string, unknown>[]) {
+    for (const field in record) {
+      const value = record[field];
+      if (typeof value !== 'string') continue;
+      if (strings.has(value)) record[field] = strings.get(value);
+      else strings.set(value, value);
+    }
+  }
+}
+
 async function loadSelection(
   store: RecordStore,
   selection: RecordSelection,
 ): Promise<LoadedSelection> {
   const records: AnyRecord[] = [];
-  for await (const page of readRecordPages(store, selection)) records.push(...page);
+  for await (const page of readRecordPages(store, selection)) {
+    internStrings(page);
+    records.push(...page.map(compactShape));
+  }
   return { ...selection, records };
 }
 

@@ -6,6 +6,7 @@ import { createMemoryReader } from '../repository';
 import type { MemoryRepository } from '../repository';
 import type { RecordWrite, WriteEnvironment } from '../resources';
 import type { AnyRecord, ResourceName } from '../schemas';
+import { compactShape } from './compact-shape';
 
 export type ImportEnvironment = Omit<WriteEnvironment, 'reader'>;
 
@@ -50,7 +51,7 @@ export function createChangeSet(
     listWrites: () => [...writesByResource.values()].flatMap((writes) => [...writes.values()]),
     async saveRecord(resource, id, changes) {
       try {
-        const { record, isChanged, sideEffects } = await evaluateMutation(
+        const result = await evaluateMutation(
           id ? repository.getRecord(resource, id) : null,
           {
             resource,
@@ -60,8 +61,10 @@ export function createChangeSet(
           },
           writeEnvironment,
         );
-        if (isChanged) addWrite(resource, record);
-        for (const sideEffect of sideEffects) addWrite(sideEffect.resource, sideEffect.record);
+        const record = result.isChanged ? compactShape(result.record) : result.record;
+        if (result.isChanged) addWrite(resource, record);
+        for (const sideEffect of result.sideEffects)
+          addWrite(sideEffect.resource, sideEffect.record);
         return { record };
       } catch (error) {
         if (!(error instanceof DomainError)) throw error;
