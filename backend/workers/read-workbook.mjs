@@ -4,6 +4,7 @@
  */
 import { parentPort, workerData } from 'node:worker_threads';
 import readExcelFile from 'read-excel-file/node';
+import { compressRows } from './compress-rows.cjs';
 import { findExceededLimit } from './workbook-size.mjs';
 
 /** Serial number 0, which a date formula gives when it refers to an empty cell. */
@@ -26,8 +27,7 @@ function convertCell(cell) {
 function* listFilledRows(data) {
   for (const [index, values] of data.entries()) {
     const cells = values.map(convertCell);
-    if (cells.some((cell) => cell !== ''))
-      yield { rowNumber: index + 1, cellsJson: JSON.stringify(cells) };
+    if (cells.some((cell) => cell !== '')) yield { rowNumber: index + 1, cells };
   }
 }
 
@@ -37,7 +37,7 @@ async function readWorkbook({ filePath, limits }) {
   // A chart sheet or macro sheet has no `data`.
   const sheets = (await readExcelFile(filePath)).map(({ sheet, data = [] }) => ({
     name: sheet,
-    rows: [...listFilledRows(data)],
+    blocks: [...compressRows(listFilledRows(data))],
   }));
   return { sheets };
 }

@@ -22,6 +22,16 @@ describe('parseCsvRows', () => {
     );
   });
 
+  it('gives the same rows for CRLF as for LF', () => {
+    const parseRows = (text) => [...parseCsvRows(text, ',')];
+    fc.assert(
+      fc.property(fc.string({ unit: fc.constantFrom('a', ',', '"', '\n', ' ') }), (text) => {
+        expect(parseRows(text.replaceAll('\n', '\r\n'))).toEqual(parseRows(text));
+      }),
+      { numRuns: 2000 },
+    );
+  });
+
   it('keeps a cell that spans several chunks', () => {
     const notes = 'Clear, "dry"\n'.repeat(100_000);
     const rows = [

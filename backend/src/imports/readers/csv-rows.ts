@@ -12,8 +12,8 @@ function describeQuoteError(cells: string[]): string {
 }
 
 /**
- * Parses `text` one chunk at a time. Papa's own chunks hide a row until it is complete, by
- * when one with millions of cells has taken hundreds of megabytes.
+ * Parses `text`, whose lines end with LF or CRLF, one chunk at a time. Papa's own chunks hide a row
+ * until it is complete, by when one with millions of cells has taken hundreds of megabytes.
  */
 export function* parseCsvRows(text: string, delimiter: string): Generator<SourceRow> {
   let rowNumber = 0;
@@ -34,7 +34,8 @@ export function* parseCsvRows(text: string, delimiter: string): Generator<Source
     // The end of the chunk may have cut its last row, so the next chunk starts with that row.
     const cutRow = endIndex < text.length ? rows.pop() : undefined;
     if (cutRow) startIndex = endIndex - (cutRow.meta.cursor - (rows.at(-1)?.meta.cursor ?? 0));
-    for (const { data: cells, errors } of rows) {
+    for (const { data, errors } of rows) {
+      const cells = data.map((cell) => cell.replaceAll('\r', ''));
       rowNumber += 1;
       yield { rowNumber, cells, error: errors.length > 0 ? describeQuoteError(cells) : undefined };
     }

@@ -1,5 +1,4 @@
 import { readFile } from 'node:fs/promises';
-import { setImmediate } from 'node:timers/promises';
 import {
   MAX_IMPORT_ROW_COUNT,
   checkCellCount,
@@ -7,18 +6,16 @@ import {
   createFileError,
   createRowLimitError,
 } from '@siltline/domain/imports';
-import type { Cell, Sheet } from '@siltline/domain/imports';
+import type { Cell, Sheet, SourceRow } from '@siltline/domain/imports';
 import { isBlank } from '@siltline/domain/schemas';
 import { formatCount } from '@siltline/domain/text';
 import { z } from 'zod';
 import { countBytes } from '../../http/count-bytes';
 import { decodeText } from './decode-text';
-import { createRowSource } from './serialized-rows';
-import type { SerializedRow } from './serialized-rows';
+import { compressRows, createRowSource } from './row-blocks';
 
 /** JSON objects and arrays. 50 MB of vertices with six decimals are about 2,200,000 arrays. */
 const MAX_CONTAINER_COUNT = 2_500_000;
-const FEATURES_PER_YIELD = 200;
 /** Not "ID", which would be suggested as the key. Many programs write a row number there. */
 const FEATURE_ID_HEADER = 'GeoJSON feature ID';
 
@@ -76,7 +73,29 @@ function convertValue(value: unknown): Cell {
   }
 }
 
-/** Reads a layer as its attribute table, with more columns for the feature's own id and geometry. */
+/** Does not keep the schema's output, which is a copy of `entry`. */
+function isFeature(entry: unknown): entry is z.output<typeof featureSchema> {
+  return featureSchema.safeParse(entry).success;
+}
+
+/** A layer's attribute table, with more columns for each feature's own id and geometry. */
+function* listRows(entries: unknown[]): Generator<SourceRow> {
+  const features = entries.map((entry) => (isFeature(entry) ? entry : undefined));
+  const names = [...new Set(features.flatMap((feature) => Object.keys(feature?.properties ?? {})))];
+  checkColumnCount(names.length);
+  checkCellCount(names.length * features.length);
+  const hasIds = features.some((feature) => feature?.id != null);
+
+  yield { rowNumber: 0, cells: [...names, ...(hasIds ? [FEATURE_ID_HEADER] : []), 'geometry'] };
+  for (const [index, feature] of features.entries()) {
+    const attributes = names.map((name) => feature?.properties?.[name]);
+    if (feature && !feature.geometry && attributes.every(isBlank)) continue;
+    const values = [...attributes, ...(hasIds ? [feature?.id] : []), feature?.geometry];
+    const error = feature ? undefined : 'This is not a GeoJSON feature.';
+    yield { rowNumber: index + 1, cells: values.map(convertValue), error };
+  }
+}
+
 export async function readGeoJson(filePath: string): Promise<Sheet[]> {
   const { data: entries } = featuresSchema.safeParse(await readJsonFile(filePath));
   if (!entries)
@@ -86,23 +105,6 @@ export async function readGeoJson(filePath: string): Promise<Sheet[]> {
   if (entries.length === 0) throw createFileError('This layer has no features.');
   if (entries.length > MAX_IMPORT_ROW_COUNT) throw createRowLimitError();
 
-  const features = entries.map((entry) => featureSchema.safeParse(entry).data);
-  const names = [...new Set(features.flatMap((feature) => Object.keys(feature?.properties ?? {})))];
-  checkColumnCount(names.length);
-  checkCellCount(names.length * features.length);
-  const hasIds = features.some((feature) => feature?.id != null);
-  const headers = [...names, ...(hasIds ? [FEATURE_ID_HEADER] : []), 'geometry'];
-  const rows: SerializedRow[] = [{ rowNumber: 0, cellsJson: JSON.stringify(headers) }];
-  for (const [index, feature] of features.entries()) {
-    if (index % FEATURES_PER_YIELD === 0) await setImmediate();
-    const attributes = names.map((name) => feature?.properties?.[name]);
-    if (feature && !feature.geometry && attributes.every(isBlank)) continue;
-    const values = [...attributes, ...(hasIds ? [feature?.id] : []), feature?.geometry];
-    rows.push({
-      rowNumber: index + 1,
-      cellsJson: JSON.stringify(values.map(convertValue)),
-      error: feature ? undefined : 'This is not a GeoJSON feature.',
-    });
-  }
-  return [{ name: 'GeoJSON', isLayer: true, ...createRowSource(rows) }];
+  const rows = await createRowSource(compressRows(listRows(entries)));
+  return [{ name: 'GeoJSON', isLayer: true, ...rows }];
 }

@@ -12,8 +12,8 @@ import {
 } from '@siltline/domain/imports';
 import type { Sheet } from '@siltline/domain/imports';
 import { BACKEND_DIRECTORY } from '../../paths';
-import { createRowSource } from './serialized-rows';
-import type { SerializedRow } from './serialized-rows';
+import { createRowSource } from './row-blocks';
+import type { RowBlock } from './row-blocks';
 
 const MAX_UNCOMPRESSED_MEGABYTES = 150;
 const MAX_WORKER_HEAP_MEGABYTES = 400;
@@ -49,8 +49,10 @@ export async function readWorkbook(filePath: string): Promise<Sheet[]> {
   if (exceededLimit === 'rows') throw createRowLimitError();
   if (exceededLimit === 'cells') throw createCellLimitError();
   if (exceededLimit === 'size') throw createTooLargeError();
-  return (sheets as { name: string; rows: SerializedRow[] }[]).map(({ name, rows }) => ({
-    name,
-    ...createRowSource(rows),
-  }));
+  return Promise.all(
+    (sheets as { name: string; blocks: RowBlock[] }[]).map(async ({ name, blocks }) => ({
+      name,
+      ...(await createRowSource(blocks)),
+    })),
+  );
 }
