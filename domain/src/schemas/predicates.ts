@@ -14,7 +14,9 @@ export function isBondHeld(bond: Pick<Bond, 'status'>): boolean {
   return bond.status === 'held' || bond.status === 'partially_released';
 }
 
-export function wasEverSubmitted(inspection: Inspection): boolean {
+export function wasEverSubmitted(
+  inspection: Pick<Inspection, 'status' | 'previousSubmissions'>,
+): boolean {
   return inspection.status === 'submitted' || inspection.previousSubmissions.length > 0;
 }
 

@@ -1,5 +1,7 @@
 import { addCalendarDays } from '@siltline/domain/dates';
 import { PALETTES } from '@siltline/theme';
+import * as itemCardModule from '../../src/screens/inspections/checklist/ItemCard';
+import * as draftFormModule from '../../src/screens/inspections/draft/DraftForm';
 import {
   API_KINDS,
   chooseDate,
@@ -398,4 +400,17 @@ describe('submitting', () => {
       result: null,
     });
   });
+});
+
+it('renders only the answered item, and not the form around it', async () => {
+  const itemSpy = jest.spyOn(itemCardModule, 'ItemCard');
+  const formSpy = jest.spyOn(draftFormModule, 'DraftForm');
+  await openDraft();
+  itemSpy.mockClear();
+  formSpy.mockClear();
+
+  await press('Fail: Inlets');
+
+  expect(itemSpy.mock.calls.map(([{ question }]) => question.item.text)).toEqual(['Inlets']);
+  expect(formSpy).not.toHaveBeenCalled();
 });

@@ -2,43 +2,33 @@ import { canEditInspection } from '@siltline/domain/resources';
 import type { ReactElement } from 'react';
 import { MissingRecordState, useHeader } from '../../components';
 import type { ScreenProps } from '../../navigation/param-list';
-import { useAccount, useCurrentUser, useRecord } from '../../sync';
+import { useCurrentUser, useRecord } from '../../sync';
 import { DraftForm } from './draft/DraftForm';
 import { InspectionLoader } from './record/InspectionLoader';
 import { InspectionRecord } from './record/InspectionRecord';
+import { useVisit } from './use-visit';
 
 export function InspectionFormScreen({ route }: ScreenProps<'InspectionForm'>): ReactElement {
   const { id, submissionNumber, interruptedCaptureKey } = route.params;
-  const { repository } = useAccount();
   const user = useCurrentUser();
-  const inspection = useRecord('inspections', id);
-  const template = useRecord('template-versions', inspection?.templateVersionId);
-  useHeader(useRecord('projects', inspection?.projectId)?.name ?? 'Inspection');
+  const visit = useVisit(id);
+  const template = useRecord('template-versions', visit?.templateVersionId);
+  const isEditable =
+    visit?.status === 'draft' && submissionNumber === undefined && canEditInspection(visit, user);
+  // A draft's checklist subscribes to its answers itself.
+  const readOnlyInspection = useRecord('inspections', isEditable ? null : id);
+  useHeader(useRecord('projects', visit?.projectId)?.name ?? 'Inspection');
 
-  if (!inspection) {
-    const isDeleted = repository.getRecord('inspections', id) !== null;
-    return isDeleted ? <MissingRecordState label="inspection" /> : <InspectionLoader id={id} />;
-  }
+  if (!visit) return <InspectionLoader id={id} />;
+  if (visit.deletedAt) return <MissingRecordState label="inspection" />;
   if (!template) return <MissingRecordState label="checklist version" />;
-  if (
-    inspection.status === 'draft' &&
-    submissionNumber === undefined &&
-    canEditInspection(inspection, user)
-  ) {
-    return (
-      <DraftForm
-        key={id}
-        inspection={inspection}
-        template={template}
-        initialField={interruptedCaptureKey}
-      />
-    );
-  }
-  return (
+  return readOnlyInspection ? (
     <InspectionRecord
-      inspection={inspection}
+      inspection={readOnlyInspection}
       template={template}
       submissionNumber={submissionNumber}
     />
+  ) : (
+    <DraftForm key={id} visit={visit} template={template} initialField={interruptedCaptureKey} />
   );
 }

@@ -19,9 +19,13 @@ export function useSession(): SessionState {
   return useStore(useSyncEngine().store);
 }
 
+function selectAccount({ account }: SessionState): Account | null {
+  return account;
+}
+
 /** After sign-out, a screen keeps its closed account until it unmounts. */
 export function useAccount(): Account {
-  const currentAccount = useStore(useSyncEngine().store, (state) => state.account);
+  const currentAccount = useStore(useSyncEngine().store, selectAccount);
   const [initialAccount] = useState(currentAccount);
   const account = currentAccount ?? initialAccount;
   if (!account) throw new Error('useAccount requires session status "signed_in".');

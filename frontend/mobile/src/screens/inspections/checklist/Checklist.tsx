@@ -1,41 +1,32 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { describeGroupProgress, getGroupTitle } from '@siltline/domain/checklists';
-import type { QuestionGroup, ResponseChange } from '@siltline/domain/checklists';
+import type { ResponseChange } from '@siltline/domain/checklists';
 import { getResponseKey } from '@siltline/domain/schemas';
-import { memo, useCallback, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { memo, useCallback, useImperativeHandle, useRef, useState } from 'react';
 import type { ComponentType, ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
-import { shallow } from 'zustand/shallow';
 import { BulkPassButton } from './BulkPassButton';
+import { useChecklistState } from './checklist-store';
+import type { ChecklistStore } from './checklist-store';
 import { ChecklistRowList } from './ChecklistRowList';
 import { ChecklistToolbar } from './ChecklistToolbar';
 import { GroupHeading } from './GroupHeading';
 import type { ChecklistItemProps } from './ItemCard';
 import { ProgressHeader } from './ProgressHeader';
-import { buildRows } from './rows';
 import type { ChecklistRow } from './rows';
 import { SectionSheet } from './SectionSheet';
 import { useChecklistScroller } from './use-checklist-scroller';
 import type { ChecklistScroller } from './use-checklist-scroller';
 import { TypedTextsContext } from './use-typed-text';
 
-const ROW_CLASSES = 'px-4 pt-3';
-
 type MemoizedItemProps = ChecklistItemProps & Pick<ChecklistProps, 'ItemComponent'>;
 
-/** Every answer rebuilds each `question`, but the fields of the others keep their identity. */
-const MemoizedItem = memo(
-  ({ ItemComponent, ...props }: MemoizedItemProps) => (
-    <View className={ROW_CLASSES}>
-      <ItemComponent {...props} />
-    </View>
-  ),
-  ({ question: previousQuestion, ...previousProps }, { question, ...props }) =>
-    shallow(previousQuestion, question) && shallow(previousProps, props),
-);
+const MemoizedItem = memo(({ ItemComponent, ...props }: MemoizedItemProps) => (
+  <ItemComponent {...props} />
+));
 
 interface ChecklistProps extends Pick<ChecklistItemProps, 'showsErrors' | 'onChange'> {
-  groups: QuestionGroup[];
+  store: ChecklistStore;
   ItemComponent: ComponentType<ChecklistItemProps>;
   /** Shown beside the progress. */
   badge?: ReactNode;
@@ -49,10 +40,12 @@ interface ChecklistProps extends Pick<ChecklistItemProps, 'showsErrors' | 'onCha
 
 /** Fills its parent and reads no records. A new `onChange` renders every mounted item again. */
 export function Checklist(props: ChecklistProps): ReactElement {
-  const { groups, ItemComponent, showsErrors, header, footer, onChange } = props;
-  const rows = useMemo(() => buildRows(groups), [groups]);
+  const { store, ItemComponent, showsErrors, header, footer, onChange } = props;
+  const isComplete = useChecklistState(store, ({ groups }) =>
+    groups.every(({ questions }) => questions.every(({ isAnswered }) => isAnswered)),
+  );
   const listRef = useRef<FlashListRef<string>>(null);
-  const { scroller, targetKey } = useChecklistScroller(listRef, rows);
+  const { scroller, targetKey } = useChecklistScroller(listRef, store);
   const [bulkPassesByRowKey, setBulkPassesByRowKey] = useState<Record<string, ResponseChange[]>>(
     {},
   );
@@ -73,12 +66,10 @@ export function Checklist(props: ChecklistProps): ReactElement {
     switch (row.type) {
       case 'group_start':
         return (
-          <View className={ROW_CLASSES}>
-            <GroupHeading
-              title={getGroupTitle(row.group)}
-              progressText={describeGroupProgress(row.group)}
-            />
-          </View>
+          <GroupHeading
+            title={getGroupTitle(row.group)}
+            progressText={describeGroupProgress(row.group)}
+          />
         );
       case 'question':
         return (
@@ -94,31 +85,29 @@ export function Checklist(props: ChecklistProps): ReactElement {
         );
       case 'group_end':
         return (
-          <View className={ROW_CLASSES}>
-            <BulkPassButton
-              group={row.group}
-              appliedChanges={bulkPassesByRowKey[row.key]}
-              onPass={(changes) => {
-                setBulkPassesByRowKey({ ...bulkPassesByRowKey, [row.key]: changes });
-                changeResponses(changes);
-              }}
-              onUndo={(changes) => {
-                setBulkPassesByRowKey({ ...bulkPassesByRowKey, [row.key]: [] });
-                onChange(changes);
-              }}
-            />
-          </View>
+          <BulkPassButton
+            group={row.group}
+            appliedChanges={bulkPassesByRowKey[row.key]}
+            onPass={(changes) => {
+              setBulkPassesByRowKey({ ...bulkPassesByRowKey, [row.key]: changes });
+              changeResponses(changes);
+            }}
+            onUndo={(changes) => {
+              setBulkPassesByRowKey({ ...bulkPassesByRowKey, [row.key]: [] });
+              onChange(changes);
+            }}
+          />
         );
     }
   }
 
   return (
     <View className="flex-1 bg-page">
-      <ProgressHeader groups={groups} badge={props.badge} />
+      <ProgressHeader store={store} badge={props.badge} />
       <TypedTextsContext value={typedTexts}>
         <ChecklistRowList
           ref={listRef}
-          rows={rows}
+          store={store}
           renderRow={renderRow}
           header={header}
           footer={footer}
@@ -126,15 +115,13 @@ export function Checklist(props: ChecklistProps): ReactElement {
         />
       </TypedTextsContext>
       <ChecklistToolbar
-        isComplete={groups.every(({ questions }) =>
-          questions.every(({ isAnswered }) => isAnswered),
-        )}
+        isComplete={isComplete}
         onOpenSections={openSheet}
         onNext={scroller.scrollToNextUnanswered}
         onSubmit={props.onSubmit}
       />
       {isSheetOpen && (
-        <SectionSheet groups={groups} scroller={scroller} onClose={() => setIsSheetOpen(false)} />
+        <SectionSheet store={store} scroller={scroller} onClose={() => setIsSheetOpen(false)} />
       )}
     </View>
   );

@@ -4,14 +4,16 @@ import {
   findQuestionError,
   getResponseField,
   listQuestions,
-  suggestResult,
 } from '@siltline/domain/checklists';
 import type { ResponseChange } from '@siltline/domain/checklists';
 import type { ChecklistResponse, InspectedBmp, TemplateContent } from '@siltline/domain/schemas';
-import { useCallback, useState, useRef } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
-import { AppText, Badge, Button, Card, StatusBadge, showToast } from '../../../components';
+import { createStore } from 'zustand/vanilla';
+import { AppText, Badge, Card, StatusBadge, showToast } from '../../../components';
 import { Checklist } from './Checklist';
+import { createChecklistStore, useChecklistState } from './checklist-store';
+import { CreateWorkItemButton } from './CreateWorkItemButton';
 import { ItemCard } from './ItemCard';
 import type { ChecklistItemProps } from './ItemCard';
 import type { ChecklistScroller } from './use-checklist-scroller';
@@ -23,14 +25,7 @@ function showPreviewToast(): void {
 function PreviewItem(props: ChecklistItemProps): ReactElement {
   return (
     <ItemCard {...props} onTakePhoto={showPreviewToast}>
-      {props.question.answer === 'fail' && (
-        <Button
-          variant="secondary"
-          icon="construct-outline"
-          label="Create work item"
-          onPress={showPreviewToast}
-        />
-      )}
+      {props.question.answer === 'fail' && <CreateWorkItemButton onPress={showPreviewToast} />}
     </ItemCard>
   );
 }
@@ -44,16 +39,27 @@ interface ChecklistPreviewProps {
 /** The inspector's checklist with answers that are held in memory only. Fills its parent. */
 export function ChecklistPreview({ template, inspectedBmps }: ChecklistPreviewProps): ReactElement {
   const scrollerRef = useRef<ChecklistScroller>(null);
-  const [responses, setResponses] = useState<ChecklistResponse[]>([]);
+  const [responseStore] = useState(() => createStore<ChecklistResponse[]>(() => []));
   const [showsErrors, setShowsErrors] = useState(false);
-  const groups = buildQuestionGroups(template, { responses, inspectedBmps });
+  const store = useMemo(
+    () =>
+      createChecklistStore({
+        subscribe: responseStore.subscribe,
+        getContent: responseStore.getState,
+        buildGroups: (responses) => buildQuestionGroups(template, { responses, inspectedBmps }),
+      }),
+    [responseStore, template, inspectedBmps],
+  );
+  const suggestedResult = useChecklistState(store, (state) => state.suggestedResult);
 
-  const changeResponses = useCallback((changes: ResponseChange[]) => {
-    setResponses((current) => applyResponseChanges(current, changes));
-  }, []);
+  const changeResponses = useCallback(
+    (changes: ResponseChange[]) =>
+      responseStore.setState((responses) => applyResponseChanges(responses, changes), true),
+    [responseStore],
+  );
 
   function checkAnswers(): void {
-    const incompleteQuestion = listQuestions(groups).find(findQuestionError);
+    const incompleteQuestion = listQuestions(store.getState().groups).find(findQuestionError);
     setShowsErrors(true);
     if (!incompleteQuestion) return showPreviewToast();
     scrollerRef.current?.scrollToQuestion(getResponseField(incompleteQuestion.responseKey));
@@ -62,13 +68,13 @@ export function ChecklistPreview({ template, inspectedBmps }: ChecklistPreviewPr
   return (
     <Checklist
       ref={scrollerRef}
-      groups={groups}
+      store={store}
       ItemComponent={PreviewItem}
       badge={<Badge label="Preview" tone="info" icon="eye-outline" />}
       footer={
         <>
           <Card title="Suggested result">
-            <StatusBadge status={suggestResult(groups)} />
+            <StatusBadge status={suggestedResult} />
           </Card>
           {template.certificationStatement !== '' && (
             <Card title="Certification">

@@ -8,6 +8,8 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import useLatestCallback from 'use-latest-callback';
 import { useShallow } from 'zustand/react/shallow';
 import { useDrawDistance } from '../../../components';
+import { useChecklistState } from './checklist-store';
+import type { ChecklistStore } from './checklist-store';
 import { getRowType } from './rows';
 import type { ChecklistRow } from './rows';
 
@@ -15,23 +17,23 @@ import type { ChecklistRow } from './rows';
 const KEYBOARD_OFFSET = 128;
 
 interface ListContent {
-  rows: ChecklistRow[];
   renderRow: (row: ChecklistRow) => ReactNode;
   header?: ReactNode;
   footer?: ReactNode;
 }
 
 interface ListProps {
+  store: ChecklistStore;
   /** Called once the list can scroll. */
   onLoad?: () => void;
   ref: Ref<FlashListRef<string>>;
 }
 
-const ContentContext = createContext<ListContent>({ rows: [], renderRow: () => null });
+const ContentContext = createContext<ListContent>({ renderRow: () => null });
 
-function Row({ rowKey }: { rowKey: string }): ReactNode {
-  const { rows, renderRow } = useContext(ContentContext);
-  const row = rows.find(({ key }) => key === rowKey);
+function Row({ store, rowKey }: { store: ChecklistStore; rowKey: string }): ReactNode {
+  const { renderRow } = useContext(ContentContext);
+  const row = useChecklistState(store, ({ rows }) => rows.find(({ key }) => key === rowKey));
   return row && renderRow(row);
 }
 
@@ -57,10 +59,11 @@ function renderScrollView(props: ScrollViewProps): ReactElement {
   return <KeyboardAwareScrollView {...props} bottomOffset={KEYBOARD_OFFSET} />;
 }
 
-const KeyList = memo(function KeyList({
-  rowKeys,
-  ...listProps
-}: ListProps & { rowKeys: string[] }): ReactElement {
+const KeyList = memo(function KeyList({ store, ...listProps }: ListProps): ReactElement {
+  const rowKeys = useChecklistState(
+    store,
+    useShallow(({ rows }) => rows.map(({ key }) => key)),
+  );
   const drawDistanceProps = useDrawDistance(rowKeys);
   return (
     <FlashList
@@ -69,7 +72,11 @@ const KeyList = memo(function KeyList({
       data={rowKeys}
       keyExtractor={(rowKey) => rowKey}
       getItemType={getRowType}
-      renderItem={({ item }) => <Row rowKey={item} />}
+      renderItem={({ item }) => (
+        <View className="px-4 pt-3">
+          <Row store={store} rowKey={item} />
+        </View>
+      )}
       renderScrollComponent={renderScrollView}
       ListHeaderComponent={Header}
       ListFooterComponent={Footer}
@@ -80,19 +87,19 @@ const KeyList = memo(function KeyList({
 });
 
 /**
- * FlashList gets only the keys of `rows`, and the content goes around it through a context. An answer
+ * FlashList gets only the keys of the rows, and the content goes around it through a context. An edit
  * therefore renders the list and its scroll view only when it shows or hides an item.
  */
 export function ChecklistRowList({
   ref,
+  store,
   onLoad,
   ...content
 }: ListProps & ListContent): ReactElement {
-  const getRowKeys = useShallow((rows: ChecklistRow[]) => rows.map(({ key }) => key));
   const reportLoad = useLatestCallback(() => onLoad?.());
   return (
     <ContentContext value={content}>
-      <KeyList ref={ref} rowKeys={getRowKeys(content.rows)} onLoad={reportLoad} />
+      <KeyList ref={ref} store={store} onLoad={reportLoad} />
     </ContentContext>
   );
 }

@@ -1,6 +1,8 @@
+/** @jsxImportSource react */
+// Uses styles, not class names: NativeWind's wrappers would slow every answer.
 import { memo } from 'react';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components';
 
 interface GroupHeadingProps {
@@ -13,7 +15,7 @@ export const GroupHeading = memo(function GroupHeading({
   progressText,
 }: GroupHeadingProps): ReactElement {
   return (
-    <View className="px-1 pt-3">
+    <View style={styles.heading}>
       <AppText variant="title" role="heading">
         {title}
       </AppText>
@@ -22,4 +24,8 @@ export const GroupHeading = memo(function GroupHeading({
       </AppText>
     </View>
   );
+});
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: 4, paddingTop: 12 },
 });

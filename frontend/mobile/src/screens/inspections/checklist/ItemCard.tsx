@@ -1,9 +1,11 @@
+/** @jsxImportSource react */
+// Uses styles, not class names: NativeWind's wrappers would slow every answer.
 import { createResponseChange, describeMissingEvidence } from '@siltline/domain/checklists';
 import type { Question, ResponseChange } from '@siltline/domain/checklists';
 import { joinDetails } from '@siltline/domain/text';
-import { useMemo, useState } from 'react';
+import { memo, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { AppText, Badge, CARD_SHADOW, Notice, TextInput } from '../../../components';
 import { usePalette } from '../../../theme/use-palette';
@@ -37,6 +39,26 @@ function describeMissingInput(question: Question): string | null {
   return missingEvidence ? `A Fail here needs ${missingEvidence}.` : null;
 }
 
+const ItemHeading = memo(function ItemHeading({
+  item,
+  bmp,
+}: Pick<Question, 'item' | 'bmp'>): ReactElement {
+  const subtitle = joinDetails(bmp?.name, item.regulationReference);
+  return (
+    <View style={styles.heading}>
+      <AppText variant="heading">{item.text}</AppText>
+      {Boolean(item.critical || subtitle) && (
+        <View style={styles.subtitle}>
+          {item.critical && <Badge label="Critical" tone="warning" />}
+          <AppText variant="detail" color="secondary" className="flex-1">
+            {subtitle}
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+});
+
 export function ItemCard(props: ItemCardProps): ReactElement {
   const { question, isTarget, showsErrors, saveError, onChange } = props;
   const { item, bmp, response, responseKey, answer } = question;
@@ -54,9 +76,6 @@ export function ItemCard(props: ItemCardProps): ReactElement {
   const message = error ?? (question.isAnswered ? missingInput : null);
   const defaultBorderColor = isTarget && !question.isAnswered ? palette.primary : palette.card;
   const borderColor = error ? palette.danger : defaultBorderColor;
-  // NativeWind resolves all classes again for a new `style` object.
-  const style = useMemo(() => ({ ...CARD_SHADOW, borderColor }), [borderColor]);
-  const subtitle = joinDetails(bmp?.name, item.regulationReference);
 
   function changeNote(text: string): void {
     setWasNoteOpened(true);
@@ -67,20 +86,9 @@ export function ItemCard(props: ItemCardProps): ReactElement {
   return (
     <View
       testID={`item ${responseKey}`}
-      className="gap-3 rounded-2xl border-2 bg-card px-4 pb-1 pt-4"
-      style={style}
+      style={[styles.card, { backgroundColor: palette.card, borderColor }]}
     >
-      <View className="gap-1.5">
-        <AppText variant="heading">{item.text}</AppText>
-        {Boolean(item.critical || subtitle) && (
-          <View className="flex-row items-center gap-2">
-            {item.critical && <Badge label="Critical" tone="warning" />}
-            <AppText variant="detail" color="secondary" className="flex-1">
-              {subtitle}
-            </AppText>
-          </View>
-        )}
-      </View>
+      <ItemHeading item={item} bmp={bmp} />
       {props.history}
       <AnswerInput question={question} onChange={(change) => onChange([change])} />
       {message !== null && <Notice tone={error ? 'error' : 'warning'} message={message} />}
@@ -94,7 +102,7 @@ export function ItemCard(props: ItemCardProps): ReactElement {
         />
       )}
       {props.children}
-      <View className="-mx-2 -mt-2 flex-row flex-wrap">
+      <View style={styles.actions}>
         {Boolean(item.guidance) && (
           <ItemAction
             label="Guidance"
@@ -118,3 +126,17 @@ export function ItemCard(props: ItemCardProps): ReactElement {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  card: {
+    ...CARD_SHADOW,
+    gap: 12,
+    borderRadius: 16,
+    borderWidth: 2,
+    padding: 16,
+    paddingBottom: 4,
+  },
+  heading: { gap: 6 },
+  subtitle: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -8, marginTop: -8 },
+});

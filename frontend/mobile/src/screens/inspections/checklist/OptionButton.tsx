@@ -48,8 +48,11 @@ export const OptionButton = memo(function OptionButton({
         pressed && styles.pressed,
       ]}
     >
-      {isSelected && <Icon name={selectedIcon} color={color} />}
-      {!isSelected && !isCompact && <Icon name="ellipse-outline" />}
+      {isSelected ? (
+        <Icon name={selectedIcon} color={color} />
+      ) : (
+        !isCompact && <Icon name="ellipse-outline" />
+      )}
       <View style={styles.texts}>
         <Text style={[styles.label, { color }]}>{label}</Text>
         {description !== undefined && (

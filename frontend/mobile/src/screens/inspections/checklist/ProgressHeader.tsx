@@ -1,22 +1,34 @@
 /** @jsxImportSource react */
 // Uses styles, not class names: NativeWind's wrappers would slow every answer.
 import { calculateProgress, describeProgress, listQuestions } from '@siltline/domain/checklists';
-import type { QuestionGroup } from '@siltline/domain/checklists';
+import type { Progress } from '@siltline/domain/checklists';
+import { memo } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components';
 import { usePalette } from '../../../theme/use-palette';
+import { useChecklistState } from './checklist-store';
+import type { ChecklistStore } from './checklist-store';
 import { ProgressBar } from './ProgressBar';
 
 /** With more sections than this, a segment for each would be too narrow to read. */
 const MAX_SEGMENT_COUNT = 12;
 
+const Segment = memo(function Segment(progress: Progress): ReactElement {
+  return (
+    <View style={{ flex: progress.totalCount }}>
+      <ProgressBar {...progress} />
+    </View>
+  );
+});
+
 interface ProgressHeaderProps {
-  groups: QuestionGroup[];
+  store: ChecklistStore;
   badge?: ReactNode;
 }
 
-export function ProgressHeader({ groups, badge }: ProgressHeaderProps): ReactElement {
+export function ProgressHeader({ store, badge }: ProgressHeaderProps): ReactElement {
+  const groups = useChecklistState(store, (state) => state.groups);
   const palette = usePalette();
   const progress = calculateProgress(listQuestions(groups));
   const segments =
@@ -33,9 +45,7 @@ export function ProgressHeader({ groups, badge }: ProgressHeaderProps): ReactEle
       </View>
       <View style={styles.segments}>
         {segments.map((segment, index) => (
-          <View key={index} style={{ flex: segment.totalCount }}>
-            <ProgressBar {...segment} />
-          </View>
+          <Segment key={index} {...segment} />
         ))}
       </View>
     </View>

@@ -2,16 +2,20 @@ import { calculateProgress, describeProgress, getGroupTitle } from '@siltline/do
 import type { QuestionGroup } from '@siltline/domain/checklists';
 import type { ReactElement } from 'react';
 import { Button, ListCard, ListScreen, ModalSheet } from '../../../components';
+import { useChecklistState } from './checklist-store';
+import type { ChecklistStore } from './checklist-store';
 import { ProgressBar } from './ProgressBar';
 import type { ChecklistScroller } from './use-checklist-scroller';
 
 interface SectionSheetProps {
-  groups: QuestionGroup[];
+  store: ChecklistStore;
   scroller: ChecklistScroller;
   onClose: () => void;
 }
 
-export function SectionSheet({ groups, scroller, onClose }: SectionSheetProps): ReactElement {
+export function SectionSheet({ store, scroller, onClose }: SectionSheetProps): ReactElement {
+  const groups = useChecklistState(store, (state) => state.groups);
+
   function closeAndScroll(scroll: () => void): void {
     onClose();
     scroll();

@@ -1,8 +1,9 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { findNextUnanswered, getResponseField } from '@siltline/domain/checklists';
-import { useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import type { RefObject } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
+import type { ChecklistStore } from './checklist-store';
 import type { ChecklistRow } from './rows';
 
 const MAX_SCROLL_ATTEMPT_COUNT = 5;
@@ -21,14 +22,10 @@ export interface ChecklistScroller {
 /** `scroller` keeps its identity. `targetKey` is the response key of the last question scrolled to. */
 export function useChecklistScroller(
   listRef: RefObject<FlashListRef<string> | null>,
-  rows: ChecklistRow[],
+  store: ChecklistStore,
 ): { scroller: ChecklistScroller; targetKey: string | null } {
   const [targetKey, setTargetKey] = useState<string | null>(null);
   const currentKeyRef = useRef<string | null>(null);
-  const rowsRef = useRef(rows);
-  useLayoutEffect(() => {
-    rowsRef.current = rows;
-  });
 
   const scroller = useMemo((): ChecklistScroller => {
     let latestRequestId = 0;
@@ -50,9 +47,10 @@ export function useChecklistScroller(
     }
 
     function scrollToRow(isMatch: (row: ChecklistRow) => boolean): void {
-      const index = rowsRef.current.findIndex(isMatch);
-      const row = rowsRef.current[index];
-      const followsHeading = rowsRef.current[index - 1]?.type === 'group_start';
+      const { rows } = store.getState();
+      const index = rows.findIndex(isMatch);
+      const row = rows[index];
+      const followsHeading = rows[index - 1]?.type === 'group_start';
       void scrollUntilStable(followsHeading ? index - 1 : index, true);
       if (row?.type !== 'question') return;
       currentKeyRef.current = row.question.responseKey;
@@ -62,7 +60,7 @@ export function useChecklistScroller(
 
     async function scrollToFooter(): Promise<void> {
       const list = listRef.current;
-      const lastIndex = rowsRef.current.length - 1;
+      const lastIndex = store.getState().rows.length - 1;
       if (!list) return;
       const isLastRowVisible = list.computeVisibleIndices().endIndex >= lastIndex;
       if (!isLastRowVisible && !(await scrollUntilStable(lastIndex, false))) return;
@@ -81,9 +79,9 @@ export function useChecklistScroller(
         ),
       scrollToNextUnanswered() {
         Keyboard.dismiss();
-        const questions = rowsRef.current.flatMap((row) =>
-          row.type === 'question' ? row.question : [],
-        );
+        const questions = store
+          .getState()
+          .rows.flatMap((row) => (row.type === 'question' ? row.question : []));
         const next = findNextUnanswered(questions, currentKeyRef.current);
         if (next) scrollToRow((row) => row.type === 'question' && row.question === next);
         else void scrollToFooter();
@@ -92,7 +90,7 @@ export function useChecklistScroller(
         currentKeyRef.current = responseKey;
       },
     };
-  }, [listRef]);
+  }, [listRef, store]);
 
   return { scroller, targetKey };
 }

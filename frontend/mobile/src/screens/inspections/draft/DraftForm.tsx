@@ -1,8 +1,8 @@
-import { buildVisitGroups, getResponseField, suggestResult } from '@siltline/domain/checklists';
+import { getResponseField } from '@siltline/domain/checklists';
 import type { FieldErrors } from '@siltline/domain/errors';
 import { wasEverSubmitted } from '@siltline/domain/schemas';
-import type { Inspection, TemplateVersion } from '@siltline/domain/schemas';
-import { memo, useCallback, useMemo, useRef, useState } from 'react';
+import type { TemplateVersion } from '@siltline/domain/schemas';
+import { memo, useCallback, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { DeleteButton, Notice, SyncBadge, useDiscardGuard } from '../../../components';
@@ -10,6 +10,7 @@ import { useRejection } from '../../../sync';
 import { Checklist } from '../checklist/Checklist';
 import type { ChecklistScroller } from '../checklist/use-checklist-scroller';
 import { EarlierSubmissions } from '../record/EarlierSubmissions';
+import type { Visit } from '../use-visit';
 import { CertificationCard } from './CertificationCard';
 import { DraftContext, useDraftContextValue } from './draft-context';
 import { DraftItem } from './DraftItem';
@@ -21,17 +22,15 @@ import { VisitCard } from './VisitCard';
 const MemoizedDeleteButton = memo(DeleteButton);
 
 interface DraftFormProps {
-  inspection: Inspection;
+  visit: Visit;
   template: TemplateVersion;
   /** The field to scroll to at first. */
   initialField?: string;
 }
 
-export function DraftForm({ inspection, template, initialField }: DraftFormProps): ReactElement {
-  const { responses, updatedAt, ...visit } = inspection;
-  const draft = useDraftContextValue(inspection, template);
-  const groups = useMemo(() => buildVisitGroups(template, inspection), [template, inspection]);
-  const rejection = useRejection(inspection.id);
+export function DraftForm({ visit, template, initialField }: DraftFormProps): ReactElement {
+  const draft = useDraftContextValue(visit, template);
+  const rejection = useRejection(visit.id);
   const scrollerRef = useRef<ChecklistScroller>(null);
   const [isVisitExpanded, setIsVisitExpanded] = useState(false);
   const [showsErrors, setShowsErrors] = useState(false);
@@ -56,7 +55,6 @@ export function DraftForm({ inspection, template, initialField }: DraftFormProps
   );
   const submitDraft = useSubmitDraft(draft, showErrors);
 
-  const suggestedResult = suggestResult(groups);
   const header = (
     <>
       {rejection && (
@@ -66,13 +64,8 @@ export function DraftForm({ inspection, template, initialField }: DraftFormProps
           message={rejection.message}
         />
       )}
-      <EarlierSubmissions inspection={inspection} />
-      <VisitCard
-        {...visit}
-        suggestedResult={suggestedResult}
-        isExpanded={isVisitExpanded}
-        onExpandedChange={setIsVisitExpanded}
-      />
+      <EarlierSubmissions inspection={visit} />
+      <VisitCard {...visit} isExpanded={isVisitExpanded} onExpandedChange={setIsVisitExpanded} />
     </>
   );
   const footer = (
@@ -81,14 +74,11 @@ export function DraftForm({ inspection, template, initialField }: DraftFormProps
         result={visit.result}
         notes={visit.notes}
         siteInaccessible={visit.siteInaccessible}
-        suggestedResult={suggestedResult}
       />
       {template.certificationStatement !== '' && !visit.siteInaccessible && (
         <CertificationCard statement={template.certificationStatement} showsErrors={showsErrors} />
       )}
-      {!wasEverSubmitted(inspection) && (
-        <MemoizedDeleteButton resource="inspections" id={inspection.id} />
-      )}
+      {!wasEverSubmitted(visit) && <MemoizedDeleteButton resource="inspections" id={visit.id} />}
     </>
   );
 
@@ -96,9 +86,9 @@ export function DraftForm({ inspection, template, initialField }: DraftFormProps
     <DraftContext value={draft}>
       <Checklist
         ref={scrollerRef}
-        groups={groups}
+        store={draft.checklistStore}
         ItemComponent={DraftItem}
-        badge={<SyncBadge id={inspection.id} showsSynced />}
+        badge={<SyncBadge id={visit.id} showsSynced />}
         header={header}
         footer={footer}
         showsErrors={showsErrors}

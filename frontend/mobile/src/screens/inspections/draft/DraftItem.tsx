@@ -5,9 +5,10 @@ import {
 } from '@siltline/domain/checklists';
 import { getResponseKey, isWorkItemOpen } from '@siltline/domain/schemas';
 import type { ReactElement } from 'react';
-import { Button, CameraDeniedNotice, PhotoGrid, usePhotoCapture } from '../../../components';
+import { CameraDeniedNotice, PhotoGrid, usePhotoCapture } from '../../../components';
 import { useAppNavigation } from '../../../navigation/param-list';
 import { useAccount, useAccountState, useRecord, useToday } from '../../../sync';
+import { CreateWorkItemButton } from '../checklist/CreateWorkItemButton';
 import { ItemCard } from '../checklist/ItemCard';
 import type { ChecklistItemProps } from '../checklist/ItemCard';
 import { useDraft, useSaveError } from './draft-context';
@@ -67,14 +68,7 @@ export function DraftItem(props: ChecklistItemProps): ReactElement {
       />
       {isCameraDenied && <CameraDeniedNotice />}
       {workItem && <WorkItemLink workItem={workItem} />}
-      {offersWorkItem && (
-        <Button
-          variant="secondary"
-          icon="construct-outline"
-          label="Create work item"
-          onPress={openWorkItemForm}
-        />
-      )}
+      {offersWorkItem && <CreateWorkItemButton onPress={openWorkItemForm} />}
     </ItemCard>
   );
 }

@@ -1,19 +1,25 @@
 import { formatTimestamp } from '@siltline/domain/dates';
-import type { InspectionResult } from '@siltline/domain/schemas';
 import { formatEnumValue, joinDetails } from '@siltline/domain/text';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, Card } from '../../../components';
 import { useRecord, useSettings } from '../../../sync';
-import { useDraft } from './draft-context';
+import type { Visit } from '../use-visit';
+import { useDraft, useSuggestedResult } from './draft-context';
 import { VisitInputs } from './VisitInputs';
 import type { VisitInputsProps } from './VisitInputs';
 
-export const VisitCard = memo(function VisitCard({
-  suggestedResult,
-  ...visit
-}: VisitInputsProps & { suggestedResult: InspectionResult }): ReactElement {
+function ResultText({ result }: Pick<Visit, 'result'>): ReactElement {
+  const suggestedResult = useSuggestedResult();
+  return (
+    <AppText variant="detail" color="secondary">
+      {`Overall result so far: ${formatEnumValue(result ?? suggestedResult)}`}
+    </AppText>
+  );
+}
+
+export const VisitCard = memo(function VisitCard(visit: VisitInputsProps): ReactElement {
   const { template } = useDraft();
   const { timeZone } = useSettings();
   const inspector = useRecord('users', visit.inspectorId);
@@ -33,11 +39,7 @@ export const VisitCard = memo(function VisitCard({
         <AppText variant="detail" color="secondary">
           {formatTimestamp(visit.date, timeZone)}
         </AppText>
-        {!visit.siteInaccessible && (
-          <AppText variant="detail" color="secondary">
-            {`Overall result so far: ${formatEnumValue(visit.result ?? suggestedResult)}`}
-          </AppText>
-        )}
+        {!visit.siteInaccessible && <ResultText result={visit.result} />}
       </View>
       <VisitInputs {...visit} />
     </Card>

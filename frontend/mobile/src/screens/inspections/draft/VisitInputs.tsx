@@ -2,7 +2,6 @@ import { hasBmpSection } from '@siltline/domain/checklists';
 import { getLocalDateTime, getTimestamp } from '@siltline/domain/dates';
 import type { CalendarDate } from '@siltline/domain/dates';
 import { VISIT_TYPES } from '@siltline/domain/schemas';
-import type { Inspection } from '@siltline/domain/schemas';
 import { createEnumOptions } from '@siltline/domain/text';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
@@ -18,6 +17,7 @@ import {
 import { useSettings } from '../../../sync';
 import { ChipInput } from '../ChipInput';
 import { useProjectBmpChoices } from '../use-project-bmp-choices';
+import type { Visit } from '../use-visit';
 import { useDraft, useDraftText, useSaveError } from './draft-context';
 
 const WEATHER_OPTIONS = ['Clear', 'Cloudy', 'Rain', 'Snow'].map((label) => ({
@@ -25,7 +25,7 @@ const WEATHER_OPTIONS = ['Clear', 'Cloudy', 'Rain', 'Snow'].map((label) => ({
   value: label,
 }));
 
-export interface VisitInputsProps extends Omit<Inspection, 'responses' | 'updatedAt'> {
+export interface VisitInputsProps extends Visit {
   isExpanded: boolean;
   onExpandedChange: (isExpanded: boolean) => void;
 }

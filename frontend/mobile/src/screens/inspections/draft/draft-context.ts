@@ -1,12 +1,19 @@
-import { findPreviousFindings, getSubjectBmpIds } from '@siltline/domain/checklists';
+import {
+  buildVisitGroups,
+  findPreviousFindings,
+  getSubjectBmpIds,
+} from '@siltline/domain/checklists';
 import type { Finding } from '@siltline/domain/checklists';
 import { isCompletedInspection } from '@siltline/domain/schemas';
-import type { Inspection, TemplateVersion } from '@siltline/domain/schemas';
+import type { InspectionResult, TemplateVersion } from '@siltline/domain/schemas';
 import { createContext, useCallback, useContext, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { TextInputProps } from '../../../components';
 import { useAccount, useAccountState, useRecordsBy } from '../../../sync';
+import { createChecklistStore, useChecklistState } from '../checklist/checklist-store';
+import type { ChecklistStore } from '../checklist/checklist-store';
+import type { Visit } from '../use-visit';
 import { createDraftEditor } from './draft-editor';
 import type { DraftEditor } from './draft-editor';
 
@@ -16,16 +23,26 @@ export interface Draft {
   projectId: string;
   template: TemplateVersion;
   editor: DraftEditor;
+  checklistStore: ChecklistStore;
   subjectBmpIds: readonly string[];
   previousFindings: ReadonlyMap<string, Finding>;
 }
 
 export const DraftContext = createContext<Draft | null>(null);
 
-export function useDraftContextValue(inspection: Inspection, template: TemplateVersion): Draft {
-  const { id: inspectionId, projectId, templateId, date, bmpIds } = inspection;
+export function useDraftContextValue(visit: Visit, template: TemplateVersion): Draft {
+  const { id: inspectionId, projectId, templateId, date, bmpIds } = visit;
   const account = useAccount();
   const [editor] = useState(() => createDraftEditor(account, inspectionId));
+  const checklistStore = useMemo(
+    () =>
+      createChecklistStore({
+        subscribe: account.store.subscribe,
+        getContent: () => account.repository.getRecord('inspections', inspectionId),
+        buildGroups: (inspection) => (inspection ? buildVisitGroups(template, inspection) : []),
+      }),
+    [account, inspectionId, template],
+  );
   const versions = useRecordsBy('template-versions', 'templateId', templateId);
   const completedInspections = useAccountState(
     useShallow(() =>
@@ -41,7 +58,15 @@ export function useDraftContextValue(inspection: Inspection, template: TemplateV
       completedInspections,
       versions,
     );
-    return { inspectionId, projectId, template, editor, subjectBmpIds, previousFindings };
+    return {
+      inspectionId,
+      projectId,
+      template,
+      editor,
+      checklistStore,
+      subjectBmpIds,
+      previousFindings,
+    };
   }, [
     inspectionId,
     projectId,
@@ -49,6 +74,7 @@ export function useDraftContextValue(inspection: Inspection, template: TemplateV
     date,
     template,
     editor,
+    checklistStore,
     subjectBmpIds,
     completedInspections,
     versions,
@@ -59,6 +85,10 @@ export function useDraft(): Draft {
   const draft = useContext(DraftContext);
   if (!draft) throw new Error('useDraft requires a DraftContext provider.');
   return draft;
+}
+
+export function useSuggestedResult(): InspectionResult {
+  return useChecklistState(useDraft().checklistStore, (state) => state.suggestedResult);
 }
 
 export function useSaveError(field: string): string | undefined {

@@ -5,7 +5,11 @@ import { AppText, ListCard, StatusBadge } from '../../../components';
 import { useAppNavigation } from '../../../navigation/param-list';
 import { useRecordContext } from './use-record-context';
 
-export function EarlierSubmissions({ inspection }: { inspection: Inspection }): ReactElement[] {
+export function EarlierSubmissions({
+  inspection,
+}: {
+  inspection: Pick<Inspection, 'id' | 'previousSubmissions'>;
+}): ReactElement[] {
   const navigation = useAppNavigation();
   const context = useRecordContext();
   return inspection.previousSubmissions.map((submission, index) => (
