@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { memo, useState } from 'react';
+import { createContext, memo, useContext, useState } from 'react';
 import { TextInput as NativeTextInput, View } from 'react-native';
 import type { TextInputProps as NativeTextInputProps } from 'react-native';
 import { TextInput as PaperTextInput } from 'react-native-paper';
+import useLatestCallback from 'use-latest-callback';
 import { useDependencies } from '../../dependencies';
 import { usePalette } from '../../theme/use-palette';
 import { AppText } from '../AppText';
@@ -32,7 +33,13 @@ export interface TextInputProps
   unit?: string;
 }
 
-export const TextInput = memo(function TextInput(props: TextInputProps): ReactElement {
+const ValueContext = createContext('');
+
+function ControlledInput(props: NativeTextInputProps): ReactElement {
+  return <NativeTextInput {...props} value={useContext(ValueContext)} cssInterop={false} />;
+}
+
+const FramedInput = memo(function FramedInput(props: Omit<TextInputProps, 'value'>): ReactElement {
   const {
     label,
     hint,
@@ -73,7 +80,7 @@ export const TextInput = memo(function TextInput(props: TextInputProps): ReactEl
             {prefix}
           </AppText>
         )}
-        <NativeTextInput {...nativeProps} style={[nativeProps.style, { flex: 1, minWidth: 0 }]} />
+        <ControlledInput {...nativeProps} style={[nativeProps.style, { flex: 1, minWidth: 0 }]} />
         {Boolean(unit) && (
           <AppText color="secondary" className="-ml-3 self-center pr-4">
             {unit}
@@ -87,6 +94,8 @@ export const TextInput = memo(function TextInput(props: TextInputProps): ReactEl
     <InputFrame {...props}>
       <PaperTextInput
         {...inputProps}
+        // Paper needs the text only for a label of its own, and would keep a copy without a `value`.
+        value=""
         mode="outlined"
         accessibilityLabel={label}
         accessibilityHint={error ?? unit}
@@ -107,3 +116,13 @@ export const TextInput = memo(function TextInput(props: TextInputProps): ReactEl
     </InputFrame>
   );
 });
+
+/** `value` goes around the label and Paper's frame, so a keystroke renders only the native input. */
+export function TextInput({ value, onChange, ...props }: TextInputProps): ReactElement {
+  const changeText = useLatestCallback(onChange);
+  return (
+    <ValueContext value={value}>
+      <FramedInput {...props} onChange={changeText} />
+    </ValueContext>
+  );
+}

@@ -1,8 +1,11 @@
+/** @jsxImportSource react */
+// Uses styles, not class names: NativeWind's wrappers would slow every keystroke.
 import { POLLUTANTS } from '@siltline/domain/loads';
 import type { Pollutant } from '@siltline/domain/loads';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components';
+import { usePalette } from '../../theme/use-palette';
 
 interface PollutantFiguresProps {
   /** What the figures are, with their unit. */
@@ -12,14 +15,15 @@ interface PollutantFiguresProps {
 
 /** One figure for each pollutant, side by side. */
 export function PollutantFigures({ caption, formatValue }: PollutantFiguresProps): ReactElement {
+  const palette = usePalette();
   return (
-    <View className="gap-1 rounded-xl bg-input px-3 py-2">
+    <View style={[styles.panel, { backgroundColor: palette.input }]}>
       <AppText variant="caption" color="secondary">
         {caption}
       </AppText>
-      <View className="flex-row gap-2">
+      <View style={styles.figures}>
         {POLLUTANTS.map((pollutant) => (
-          <View key={pollutant.key} accessible className="flex-1">
+          <View key={pollutant.key} accessible style={styles.figure}>
             <AppText variant="heading">{formatValue(pollutant)}</AppText>
             <AppText variant="caption" color="secondary">
               {pollutant.label}
@@ -30,3 +34,9 @@ export function PollutantFigures({ caption, formatValue }: PollutantFiguresProps
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  panel: { gap: 4, borderRadius: 12, paddingHorizontal: 12, paddingVertical: 8 },
+  figures: { flexDirection: 'row', gap: 8 },
+  figure: { flex: 1 },
+});
