@@ -1,6 +1,6 @@
 /** @jsxImportSource react */
 // Uses styles, not class names: NativeWind's wrappers would slow every search keystroke.
-import { memo, useCallback, useState } from 'react';
+import { useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, TextInput, View } from 'react-native';
 import { usePalette } from '../theme/use-palette';
@@ -13,15 +13,13 @@ export interface SearchBarProps {
 }
 
 /** The first keystroke mounts this, and Paper's `IconButton` takes longer to mount than a row. */
-const ClearButton = memo(function ClearButton({
-  onChange,
-}: Pick<SearchBarProps, 'onChange'>): ReactElement {
+function ClearButton({ onPress }: { onPress: () => void }): ReactElement {
   const palette = usePalette();
   return (
     <Pressable
       role="button"
       accessibilityLabel="Clear search"
-      onPress={() => onChange('')}
+      onPress={onPress}
       style={({ pressed }) => [
         styles.clearButton,
         pressed && { backgroundColor: palette.primaryTint },
@@ -30,35 +28,40 @@ const ClearButton = memo(function ClearButton({
       <Icon name="close-circle-outline" size={24} />
     </Pressable>
   );
-});
+}
 
-/** Holds its own text, so a keystroke does not render the controls around it. */
+/** The native input holds the text, so a keystroke renders neither this nor the controls around it. */
 export function SearchBar({ placeholder, onChange }: SearchBarProps): ReactElement {
   const palette = usePalette();
-  const [text, setText] = useState('');
-  const changeText = useCallback(
-    (newText: string) => {
-      setText(newText);
-      onChange(newText);
-    },
-    [onChange],
-  );
+  const inputRef = useRef<TextInput>(null);
+  const [hasText, setHasText] = useState(false);
+
+  function changeText(text: string): void {
+    setHasText(text !== '');
+    onChange(text);
+  }
+
+  function clearText(): void {
+    inputRef.current?.clear();
+    changeText('');
+  }
+
   return (
     <View style={[styles.bar, { borderColor: palette.border, backgroundColor: palette.input }]}>
       <Icon name="search-outline" size={20} />
       <TextInput
+        ref={inputRef}
         role="searchbox"
         accessibilityLabel={placeholder}
         placeholder={placeholder}
         placeholderTextColor={palette.secondaryText}
-        value={text}
         onChangeText={changeText}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
         style={[styles.input, { color: palette.text }]}
       />
-      {text !== '' && <ClearButton onChange={changeText} />}
+      {hasText && <ClearButton onPress={clearText} />}
     </View>
   );
 }

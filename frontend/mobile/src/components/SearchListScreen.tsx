@@ -1,11 +1,13 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import type { RecordOf, ResourceName } from '@siltline/domain/schemas';
+import type { BaseRecord, RecordOf, ResourceName } from '@siltline/domain/schemas';
 import { useMemo, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { ListScreen } from './ListScreen';
 import type { ListScreenProps } from './ListScreen';
 import { useRecordSearch } from './record-search';
+import { EmptyState, LoadingState } from './ScreenStates';
 import type { EmptyStateProps } from './ScreenStates';
+import { useFrozenValue } from './use-frozen-value';
 
 export const NO_MATCHES_STATE: EmptyStateProps = {
   icon: 'search-outline',
@@ -15,7 +17,7 @@ export const NO_MATCHES_STATE: EmptyStateProps = {
 
 interface SearchListScreenProps<Name extends ResourceName> extends Omit<
   ListScreenProps<RecordOf<Name>>,
-  'items' | 'getKey' | 'search'
+  'items' | 'getKey' | 'overlay' | 'search'
 > {
   resource: Name;
   records: readonly RecordOf<Name>[];
@@ -25,6 +27,10 @@ interface SearchListScreenProps<Name extends ResourceName> extends Omit<
   /** Filters or reorders the matches, which it gets sorted by name. */
   refineMatches?: (matches: RecordOf<Name>[]) => RecordOf<Name>[];
   onQueryChange?: (query: string) => void;
+}
+
+function getRecordId({ id }: BaseRecord): string {
+  return id;
 }
 
 /**
@@ -39,12 +45,19 @@ export function SearchListScreen<Name extends ResourceName>({
   refineMatches,
   onQueryChange,
   header,
-  empty,
   ...listProps
 }: SearchListScreenProps<Name>): ReactElement {
   const [query, setQuery] = useState('');
   const listRef = useRef<FlashListRef<RecordOf<Name>>>(null);
-  const matches = useRecordSearch(resource, records, query);
+  const sortedMatches = useRecordSearch(resource, records, query);
+  const matches = useMemo(
+    () => refineMatches?.(sortedMatches) ?? sortedMatches,
+    [refineMatches, sortedMatches],
+  );
+  const hasNoMatches = matches.length === 0 && query.trim() !== '';
+  // The list stays as it was behind the overlay, so that deleting a typo mounts no rows.
+  const items = useFrozenValue(matches, hasNoMatches);
+  const showsHeader = useFrozenValue(query === '', hasNoMatches);
   const isSearchable = records.length >= minSearchableCount || query !== '';
   const search = useMemo(
     () => ({
@@ -62,10 +75,13 @@ export function SearchListScreen<Name extends ResourceName>({
     <ListScreen
       {...listProps}
       listRef={listRef}
-      items={refineMatches?.(matches) ?? matches}
-      getKey={(record) => record.id}
-      header={query === '' && header}
-      empty={query.trim() ? NO_MATCHES_STATE : empty}
+      items={items}
+      getKey={getRecordId}
+      header={showsHeader && header}
+      overlay={
+        hasNoMatches &&
+        (listProps.isLoading ? <LoadingState /> : <EmptyState {...NO_MATCHES_STATE} />)
+      }
       search={isSearchable ? search : undefined}
     />
   );

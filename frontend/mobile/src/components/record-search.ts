@@ -1,8 +1,9 @@
 import { normalizePhone } from '@siltline/domain/contacts';
 import { getDefinition } from '@siltline/domain/resources';
 import type { RecordOf, ResourceName } from '@siltline/domain/schemas';
-import { compareTexts, formatEnumValue, joinDetails, normalizeText } from '@siltline/domain/text';
+import { formatEnumValue, joinDetails, normalizeText } from '@siltline/domain/text';
 import { useMemo } from 'react';
+import { createTextSearch } from './text-search';
 
 /** The texts that tell records of the same name apart. The first two are shown, and all are searched. */
 const DETAIL_GETTERS: { [Name in ResourceName]?: (record: RecordOf<Name>) => (string | null)[] } = {
@@ -46,20 +47,9 @@ export function useRecordSearch<Name extends ResourceName, Item extends RecordOf
   records: readonly Item[],
   query: string,
 ): Item[] {
-  const sortedEntries = useMemo(
-    () =>
-      records
-        .map((record) => ({ record, text: getSearchText(resource, record) }))
-        .sort((first, second) => compareTexts(first.text, second.text)),
+  const findMatches = useMemo(
+    () => createTextSearch(records, (record) => getSearchText(resource, record)),
     [resource, records],
   );
-  const sortedRecords = useMemo(() => sortedEntries.map(({ record }) => record), [sortedEntries]);
-  return useMemo(() => {
-    if (query === '') return sortedRecords;
-    let entries = sortedEntries;
-    for (const word of normalizeText(query).split(/\s+/)) {
-      entries = entries.filter(({ text }) => text.includes(word));
-    }
-    return entries.map(({ record }) => record);
-  }, [sortedEntries, sortedRecords, query]);
+  return useMemo(() => findMatches(query), [findMatches, query]);
 }

@@ -1,5 +1,7 @@
 import type { FlashListProps } from '@shopify/flash-list';
 import { useState } from 'react';
+import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 /** Covers the gap between two rows, so that a screen reader always has a next row to move to. */
 const INITIAL_DRAW_DISTANCE = 16;
@@ -13,10 +15,10 @@ export function useDrawDistance(
   data: readonly unknown[],
 ): Pick<FlashListProps<unknown>, 'drawDistance' | 'onScroll'> {
   const [scrolledData, setScrolledData] = useState<readonly unknown[]>();
-  return {
-    drawDistance: data === scrolledData ? SCROLLED_DRAW_DISTANCE : INITIAL_DRAW_DISTANCE,
-    onScroll({ nativeEvent }) {
-      if (nativeEvent.contentOffset.y > 0) setScrolledData(data);
-    },
-  };
+  // A cleared search brings back the same `data`, but at the top of the list.
+  if (scrolledData && scrolledData !== data) setScrolledData(undefined);
+  const onScroll = useLatestCallback(({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
+    if (nativeEvent.contentOffset.y > 0) setScrolledData(data);
+  });
+  return { drawDistance: scrolledData ? SCROLLED_DRAW_DISTANCE : INITIAL_DRAW_DISTANCE, onScroll };
 }

@@ -1,10 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { useFrozenValue } from '../components/use-frozen-value';
 
 /** Follows a memoized `value` only while the screen is focused, so that saves elsewhere cost nothing. */
 export function useFocusedValue<Value extends object>(value: Value): Value {
-  const isFocused = useIsFocused();
-  const [focusedValue, setFocusedValue] = useState(value);
-  if (isFocused && focusedValue !== value) setFocusedValue(value);
-  return focusedValue;
+  return useFrozenValue(value, !useIsFocused());
 }

@@ -1,12 +1,23 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
 import { Text, View } from 'react-native';
 import { PagedList } from '../../src/components/PagedList';
 
 const HEIGHT = 100;
 const NAMES = Array.from({ length: 120 }, (_, index) => `Row ${index}`);
 
+const onCommit = jest.fn();
+
+function renderItem({ item }: { item: string }) {
+  return <Text>{item}</Text>;
+}
+
 function createList(names: string[]) {
-  return <PagedList testID="list" data={names} renderItem={({ item }) => <Text>{item}</Text>} />;
+  return (
+    <Profiler id="list" onRender={onCommit}>
+      <PagedList testID="list" data={names} renderItem={renderItem} />
+    </Profiler>
+  );
 }
 
 function scrollToRow(index: number) {
@@ -36,14 +47,22 @@ it('renders rows ahead once it is scrolled', () => {
   expect(screen.getByText('Row 4')).toBeOnTheScreen();
 });
 
-it('stops rendering rows ahead when its data changes', () => {
+it('stops rendering rows ahead when its data changes, even if the same data returns', () => {
   scrollToRow(1);
 
   screen.rerender(createList([]));
   scrollToRow(0);
-  screen.rerender(createList([...NAMES]));
+  screen.rerender(createList(NAMES));
 
   expect(screen.getAllByText(/^Row/)).toHaveLength(2);
+});
+
+it('commits only once for data that differs beyond the loaded pages', () => {
+  onCommit.mockClear();
+
+  screen.rerender(createList(NAMES.slice(0, 100)));
+
+  expect(onCommit).toHaveBeenCalledTimes(1);
 });
 
 it('reaches the last row through its pages', () => {

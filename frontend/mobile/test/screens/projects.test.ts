@@ -46,6 +46,22 @@ describe('the project list', () => {
     expect(listVisibleProjects()).toEqual(['Elm Court']);
   });
 
+  it('shows no project for a search without matches', async () => {
+    await enterText('Search name or permit', 'birch');
+
+    expect(screen.getByText('No matches')).toBeVisible();
+    expect(listVisibleProjects()).toEqual([]);
+  });
+
+  it('shows every project again after a search without matches is cleared', async () => {
+    await enterText('Search name or permit', 'birch');
+
+    await press('Clear search');
+
+    expect(screen.queryByText('No matches')).toBeNull();
+    expect(listVisibleProjects()).toEqual(['Elm Court', 'Oak Ridge']);
+  });
+
   it('combines the assignment and status filters', async () => {
     await press('Assigned to me');
     expect(listVisibleProjects()).toEqual(['Elm Court']);
