@@ -1,10 +1,11 @@
 /**
- * Reads the XLSX file at `workerData.filePath` and posts `{ sheets }` or `{ exceededLimit }`. This is
+ * Reads the XLSX file at `workerData.filePath` and posts `{ sheets }` or `{ refusalReason }`. This is
  * plain JavaScript, so that the sources and the production build start the same file.
  */
 import { parentPort, workerData } from 'node:worker_threads';
 import readExcelFile from 'read-excel-file/node';
 import { compressRows } from './compress-rows.cjs';
+import { hasUnsupportedDateSystem } from './date-system.mjs';
 import { findExceededLimit } from './workbook-size.mjs';
 
 /** Serial number 0, which a date formula gives when it refers to an empty cell. */
@@ -33,7 +34,8 @@ function* listFilledRows(data) {
 
 async function readWorkbook({ filePath, limits }) {
   const exceededLimit = await findExceededLimit(filePath, limits);
-  if (exceededLimit) return { exceededLimit };
+  if (exceededLimit) return { refusalReason: exceededLimit };
+  if (await hasUnsupportedDateSystem(filePath)) return { refusalReason: 'date_system' };
   // A chart sheet or macro sheet has no `data`.
   const sheets = (await readExcelFile(filePath)).map(({ sheet, data = [] }) => ({
     name: sheet,

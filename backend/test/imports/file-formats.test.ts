@@ -64,6 +64,12 @@ describe('XLSX files', () => {
   const postWorkbook = (client, workbook, columnMappings) =>
     postFile(client, workbook, { columnMappings }, { fileName: 'bmps.xlsx' });
 
+  function replaceInWorkbook(workbook, entryName, searchText, replacement) {
+    const files = unzipSync(workbook);
+    const xml = strFromU8(files[entryName]).replace(searchText, replacement);
+    return zipSync({ ...files, [entryName]: strToU8(xml) });
+  }
+
   it('finds the sheet and header, and reads date cells', async () => {
     const { admin } = await createImportOrganization();
     const workbook = createWorkbook({
@@ -93,14 +99,30 @@ describe('XLSX files', () => {
 
   it('skips a sheet that holds only a chart', async () => {
     const { admin } = await createImportOrganization();
-    const files = unzipSync(createWorkbook({ Chart: [], BMPs: [['ID'], ['A']] }));
-    const relationshipsPath = 'xl/_rels/workbook.xml.rels';
-    const relationships = strFromU8(files[relationshipsPath]).replace('/worksheet', '/chartsheet');
-    const workbook = zipSync({ ...files, [relationshipsPath]: strToU8(relationships) });
+    const workbook = replaceInWorkbook(
+      createWorkbook({ Chart: [], BMPs: [['ID'], ['A']] }),
+      'xl/_rels/workbook.xml.rels',
+      '/worksheet',
+      '/chartsheet',
+    );
 
     const { body } = await postWorkbook(admin, workbook, { externalId: 'ID' });
 
     expect(body).toMatchObject({ createdCount: 1, rowErrors: [] });
+  });
+
+  it('refuses a workbook whose dates would be read four years early', async () => {
+    const { admin } = await createOrganization();
+    const workbook = replaceInWorkbook(
+      createWorkbook({ BMPs: [['Built'], [{ dateSerial: 40178 }]] }),
+      'xl/workbook.xml',
+      '<sheets>',
+      '<workbookPr date1904="true"/><sheets>',
+    );
+
+    const { body } = await postWorkbook(admin, workbook, { installDate: 'Built' }).expect(422);
+
+    expect(body.fieldErrors.file).toContain('counts its dates from 1904');
   });
 
   it.each([

@@ -36,7 +36,7 @@ export async function readWorkbook(filePath: string): Promise<Sheet[]> {
     resourceLimits: { maxOldGenerationSizeMb: MAX_WORKER_HEAP_MEGABYTES },
     execArgv: [],
   });
-  const [{ sheets, exceededLimit }] = await once(worker, 'message').catch(
+  const [{ sheets, refusalReason }] = await once(worker, 'message').catch(
     (error: NodeJS.ErrnoException) => {
       if (String(error.code).endsWith('MODULE_NOT_FOUND')) throw error;
       if (error.code === 'ERR_WORKER_OUT_OF_MEMORY') throw createTooLargeError();
@@ -46,9 +46,11 @@ export async function readWorkbook(filePath: string): Promise<Sheet[]> {
     },
   );
   await worker.terminate();
-  if (exceededLimit === 'rows') throw createRowLimitError();
-  if (exceededLimit === 'cells') throw createCellLimitError();
-  if (exceededLimit === 'size') throw createTooLargeError();
+  if (refusalReason === 'rows') throw createRowLimitError();
+  if (refusalReason === 'cells') throw createCellLimitError();
+  if (refusalReason === 'size') throw createTooLargeError();
+  if (refusalReason === 'date_system')
+    throw createFileError('This workbook counts its dates from 1904. Save the sheet as CSV.');
   return Promise.all(
     (sheets as { name: string; blocks: RowBlock[] }[]).map(async ({ name, blocks }) => ({
       name,
