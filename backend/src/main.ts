@@ -19,6 +19,8 @@ async function checkStorageDirectory(storageDirectory: string): Promise<void> {
 }
 
 async function startServer(): Promise<void> {
+  // The workbook reader takes a date and time without a zone to be in the zone of the process.
+  process.env.TZ = 'UTC';
   limitHeapGrowth();
   const configuration = new Configuration(process.env);
   await checkStorageDirectory(configuration.storageDirectory);

@@ -1,3 +1,4 @@
+import { startTestServer } from '@siltline/dev/testing/server';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { createOrganization } from '../harness';
@@ -142,6 +143,35 @@ describe('XLSX files', () => {
     await postWorkbook(admin, workbook, { externalId: 'ID', [field]: 'Value' });
 
     expect(await admin.listRecords('bmps')).toMatchObject([expectedValues]);
+  });
+
+  describe('on a host west of UTC', () => {
+    let server;
+
+    beforeAll(async () => {
+      server = await startTestServer({ environment: { TZ: 'America/Los_Angeles' } });
+    });
+
+    afterAll(() => server.stop());
+
+    it('keeps the day of a date cell with an evening time', async () => {
+      const { admin } = await createImportOrganization(server);
+      const workbook = replaceInWorkbook(
+        createWorkbook({
+          BMPs: [
+            ['ID', 'Built'],
+            ['A', { dateSerial: 1 }],
+          ],
+        }),
+        'xl/BMPs.xml',
+        '><v>1</v>',
+        ' t="d"><v>2014-01-01T22:00:00</v>',
+      );
+
+      await postWorkbook(admin, workbook, { externalId: 'ID', installDate: 'Built' });
+
+      expect(await admin.listRecords('bmps')).toMatchObject([{ installDate: '2014-01-01' }]);
+    });
   });
 });
 
