@@ -26,7 +26,7 @@ export function AppLayout(): ReactElement {
     <div className="lg:pl-56 print:pl-0">
       <a
         href="#main"
-        className="link fixed left-2 top-2 z-50 -translate-y-20 rounded-xl bg-card p-3 focus:translate-y-0"
+        className="link fixed left-2 top-2 z-50 -translate-y-20 rounded-xl bg-card p-3 focus:translate-y-0 print:hidden"
       >
         Skip to content
       </a>
