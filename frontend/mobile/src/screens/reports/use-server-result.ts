@@ -35,7 +35,9 @@ export function useServerResult<Value>(path: string, query: ReportQuery = {}): S
   const requestCount = useRef(0);
   const queryText = JSON.stringify(query);
   // A list behind a filed report has that report's path, and must not replace its result.
-  const cacheName = query.reportType ? `${path}?${queryText}` : path;
+  const cacheName = query.reportType
+    ? `${path}?${JSON.stringify({ ...query, limit: undefined })}`
+    : path;
 
   const reload = useCallback(async () => {
     const requestNumber = ++requestCount.current;
