@@ -1,5 +1,7 @@
 import type { BmpInventory } from '@siltline/domain/reports';
+import { createRuleError } from '@siltline/domain/errors';
 import { escapeLiteral } from 'pg';
+import type { DatabaseError } from 'pg';
 import type { OrganizationContext } from '../auth/actor';
 import type { Database } from '../database/database';
 import type { RecordStore } from '../database/record-store';
@@ -25,6 +27,15 @@ function buildSettings(timeZone: string): Sql {
     set_config('timezone', ${raw(escapeLiteral(timeZone))}, TRUE)`;
 }
 
+const INVALID_PARAMETER_VALUE = '22023';
+
+function createTimeZoneError(timeZone: string): Error {
+  return createRuleError(
+    'unknown_time_zone',
+    `The database server does not know the time zone ${timeZone}. An administrator can choose another in Settings.`,
+  );
+}
+
 export function runReportTransaction<Result>(
   database: Database,
   inventoryCache: BmpInventoryCache,
@@ -33,9 +44,13 @@ export function runReportTransaction<Result>(
 ): Promise<Result> {
   const transactionSettings = buildSettings(settings.timeZone);
   return database.runReadTransaction(organizationId, async (store) => {
-    const [exported] = await store.queryRows<{ id: string }>(
-      sql`SELECT pg_export_snapshot() AS id, ${transactionSettings}`,
-    );
+    const [exported] = await store
+      .queryRows<{ id: string }>(sql`SELECT pg_export_snapshot() AS id, ${transactionSettings}`)
+      .catch((error: DatabaseError) => {
+        throw error.code === INVALID_PARAMETER_VALUE
+          ? createTimeZoneError(settings.timeZone)
+          : error;
+      });
     const snapshotId = raw(escapeLiteral(String(exported?.id)));
     const importStatement = sql`SET TRANSACTION SNAPSHOT ${snapshotId}; SELECT ${transactionSettings}`;
     let inventory: Promise<BmpInventory> | undefined;

@@ -24,6 +24,15 @@ describe('GET /reports/:reportType', () => {
     expect(response.body.message).toContain('Choose from bmp-loads, load-credits');
   });
 
+  it('names a time zone that PostgreSQL does not know', async () => {
+    const { id, admin } = await createAgency();
+    await admin.updateRecord('settings', id, { timeZone: 'US/Pacific-New' });
+
+    const response = await admin.get('/reports/fees', YEAR).expect(422);
+
+    expect(response.body.message).toContain('does not know the time zone US/Pacific-New');
+  });
+
   it.each([
     [{ startDate: '2026-01-01' }, 'The start date cannot be after the end date.'],
     [{ endDate: '2025-02-30' }, 'Enter a real date as YYYY-MM-DD.'],
