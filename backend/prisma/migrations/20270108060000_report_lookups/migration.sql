@@ -28,6 +28,11 @@ WHERE "deleted_at" IS NULL AND "status" = 'submitted' AND NOT "site_inaccessible
 CREATE INDEX "inspections_completed_bmps_idx" ON "inspections"("organization_id", "date") INCLUDE ("bmp_ids")
 WHERE "deleted_at" IS NULL AND "status" = 'submitted' AND NOT "site_inaccessible";
 
+-- A checklist's history counts the inspections of each version.
+CREATE INDEX "inspections_template_version_idx" ON "inspections"("organization_id", "template_version_id", "date")
+WHERE "deleted_at" IS NULL;
+
+-- The report on missing data looks for photos that are not uploaded, and work items that have none.
 CREATE INDEX "photo_records_pending_idx" ON "photo_records"("organization_id", "parent_type", "parent_id")
 WHERE "deleted_at" IS NULL AND "url" IS NULL;
 
