@@ -1,18 +1,17 @@
-import { calculateExactLoads } from '../loads';
-import type { ExactLoads, LoadFactors, LoadInputs, PollutantAmounts } from '../loads';
+import { calculateGeneratedLb, calculateLoadLb } from '../loads';
+import type { LoadFactors, LoadInputs, PollutantAmounts, RemovalFractions } from '../loads';
 import type { Bmp } from '../schemas';
 
 export type RoutingInputs = LoadInputs & Pick<Bmp, 'id' | 'downstreamBmpId'>;
 export type CreditInputs = RoutingInputs & Pick<Bmp, 'status' | 'installDate' | 'removedDate'>;
 
-export interface DrainageNode<Inputs extends RoutingInputs = CreditInputs> extends Omit<
-  ExactLoads,
-  'generatedLb'
-> {
+export interface DrainageNode<Inputs extends RoutingInputs = CreditInputs> {
   bmp: Inputs;
   /** The index of `bmp` in the list that the network was created from. */
   index: number;
-  /** Kept only when another BMP drains into this one. Otherwise its credit is its load. */
+  loadLb: PollutantAmounts;
+  removalFraction: RemovalFractions;
+  /** Calculated only when another BMP drains into this one. Otherwise its credit is its load. */
   generatedLb: PollutantAmounts | null;
   downstream: DrainageNode<Inputs> | null;
 }
@@ -54,15 +53,14 @@ export function createDrainageNetwork<Inputs extends RoutingInputs>(
   const downstreamIds = new Set(bmps.map((bmp) => bmp.downstreamBmpId));
   const downstreamNodesById = new Map<string | null, DrainageNode<Inputs>>();
   const nodes = bmps.map((bmp, index): DrainageNode<Inputs> => {
-    const { generatedLb, removalFraction, loadLb } = calculateExactLoads(bmp, factors);
     const hasInflow = downstreamIds.has(bmp.id);
     const node = {
       bmp,
       index,
       downstream: null,
-      generatedLb: hasInflow ? generatedLb : null,
-      removalFraction,
-      loadLb,
+      loadLb: calculateLoadLb(bmp, factors),
+      removalFraction: factors.getRemoval(bmp.bmpTypeId).fractions,
+      generatedLb: hasInflow ? calculateGeneratedLb(bmp, factors) : null,
     };
     if (hasInflow) downstreamNodesById.set(bmp.id, node);
     return node;

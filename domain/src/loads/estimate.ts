@@ -12,32 +12,30 @@ export type LoadInputs = DrainageArea & Pick<Bmp, 'bmpTypeId'>;
 export type BmpLoads = Pick<BmpView, Pollutant['loadField']>;
 
 /** From 0 to 1, or `null` when unknown. */
-type RemovalFractions = ByPollutant<Ratio | null>;
+export type RemovalFractions = ByPollutant<Ratio | null>;
 
 /** An organization's efficiencies and rates, indexed for many estimates. */
 export interface LoadFactors {
   bmpTypesById: ReadonlyMap<string, BmpType>;
   /** Keyed by `normalizeText(landUse)`. */
   ratesByLandUse: ReadonlyMap<string, RateValues>;
-  /** The same rates in lb/ac/yr, converted once. */
-  exactRatesByLandUse: ReadonlyMap<string, PollutantAmounts>;
-  removalFractionsByTypeId: ReadonlyMap<string, RemovalFractions>;
+  /** The same rates, converted once. */
+  getGeneratedRates: RateLookup;
+  getRemoval: (bmpTypeId: string) => Removal;
 }
 
-/** An amount is `null` when one of its inputs is unknown. */
-export interface ExactLoads {
-  /** What the drainage area generates. */
-  generatedLb: PollutantAmounts;
-  removalFraction: RemovalFractions;
-  /** What the BMP removes on its own. */
-  loadLb: PollutantAmounts;
+/** Returns lb/ac/yr. */
+type RateLookup = (landUse: string | null) => PollutantAmounts;
+
+interface Removal {
+  fractions: RemovalFractions;
+  /** What a BMP of the type removes from each acre. */
+  getRemovedRates: RateLookup;
 }
 
 type RateValues = Omit<LoadingRate, keyof BaseRecord>;
 
 const UNKNOWN_AMOUNTS: ByPollutant<null> = mapPollutants(() => null);
-
-const getLandUseKey = memoizeByKey(normalizeText);
 
 function parseRates(rate: RateValues): PollutantAmounts {
   return mapPollutants(({ rateField }) =>
@@ -55,16 +53,21 @@ export function createLoadFactors(
   bmpTypes: readonly BmpType[],
   loadingRates: readonly RateValues[],
 ): LoadFactors {
-  return {
-    bmpTypesById: new Map(bmpTypes.map((bmpType) => [bmpType.id, bmpType])),
-    ratesByLandUse: new Map(loadingRates.map((rate) => [normalizeText(rate.landUse), rate])),
-    exactRatesByLandUse: new Map(
-      loadingRates.map((rate) => [normalizeText(rate.landUse), parseRates(rate)]),
-    ),
-    removalFractionsByTypeId: new Map(
-      bmpTypes.map((bmpType) => [bmpType.id, parseRemovalFractions(bmpType)]),
-    ),
-  };
+  const bmpTypesById = new Map(bmpTypes.map((bmpType) => [bmpType.id, bmpType]));
+  const ratesByLandUse = new Map(loadingRates.map((rate) => [normalizeText(rate.landUse), rate]));
+  const getGeneratedRates: RateLookup = memoizeByKey((landUse) => {
+    const rate = ratesByLandUse.get(normalizeText(landUse ?? ''));
+    return rate ? parseRates(rate) : UNKNOWN_AMOUNTS;
+  });
+  const getRemoval = memoizeByKey((bmpTypeId: string): Removal => {
+    const bmpType = bmpTypesById.get(bmpTypeId);
+    const fractions = bmpType ? parseRemovalFractions(bmpType) : UNKNOWN_AMOUNTS;
+    const getRemovedRates: RateLookup = memoizeByKey((landUse) =>
+      combineByPollutant(getGeneratedRates(landUse), fractions, multiplyAmount),
+    );
+    return { fractions, getRemovedRates };
+  });
+  return { bmpTypesById, ratesByLandUse, getGeneratedRates, getRemoval };
 }
 
 export function sumAdditionalAcres(area: Pick<DrainageArea, 'additionalLandUses'>): Big {
@@ -92,34 +95,32 @@ function addAmounts(first: FixedPoint | null, second: FixedPoint | null): FixedP
   return first === null || second === null ? null : first + second;
 }
 
-function calculatePartLb(
-  landUse: string | null,
-  acres: Big | number,
-  factors: LoadFactors,
-): PollutantAmounts {
-  const rates = factors.exactRatesByLandUse.get(getLandUseKey(landUse ?? '')) ?? UNKNOWN_AMOUNTS;
-  const exactAcres = toRatio(acres);
+function multiplyRates(rates: PollutantAmounts, acres: Ratio): PollutantAmounts {
   return {
-    sediment: multiplyAmount(rates.sediment, exactAcres),
-    nitrogen: multiplyAmount(rates.nitrogen, exactAcres),
-    phosphorus: multiplyAmount(rates.phosphorus, exactAcres),
+    sediment: multiplyAmount(rates.sediment, acres),
+    nitrogen: multiplyAmount(rates.nitrogen, acres),
+    phosphorus: multiplyAmount(rates.phosphorus, acres),
   };
 }
 
-function calculateGeneratedLb(area: DrainageArea, factors: LoadFactors): PollutantAmounts {
+/** An amount is `null` when one of its inputs is unknown. */
+function applyRates(area: DrainageArea, getRates: RateLookup): PollutantAmounts {
   let totalLb: PollutantAmounts | undefined;
   for (const { landUse, acres } of splitDrainageArea(area)) {
-    const partLb = calculatePartLb(landUse, acres, factors);
+    const partLb = multiplyRates(getRates(landUse), toRatio(acres));
     totalLb = totalLb ? combineByPollutant(totalLb, partLb, addAmounts) : partLb;
   }
   return totalLb ?? UNKNOWN_AMOUNTS;
 }
 
-export function calculateExactLoads(bmp: LoadInputs, factors: LoadFactors): ExactLoads {
-  const generatedLb = calculateGeneratedLb(bmp, factors);
-  const removalFraction = factors.removalFractionsByTypeId.get(bmp.bmpTypeId) ?? UNKNOWN_AMOUNTS;
-  const loadLb = combineByPollutant(generatedLb, removalFraction, multiplyAmount);
-  return { generatedLb, removalFraction, loadLb };
+/** What the drainage area generates. */
+export function calculateGeneratedLb(area: DrainageArea, factors: LoadFactors): PollutantAmounts {
+  return applyRates(area, factors.getGeneratedRates);
+}
+
+/** What the BMP removes on its own. */
+export function calculateLoadLb(bmp: LoadInputs, factors: LoadFactors): PollutantAmounts {
+  return applyRates(bmp, factors.getRemoval(bmp.bmpTypeId).getRemovedRates);
 }
 
 /** Rounds half up to 0.1 lb/yr. */
@@ -131,7 +132,7 @@ export function subtractRoundedLoads(totalLb: FixedPoint, earlierLb: FixedPoint)
 }
 
 export function estimateLoads(bmp: LoadInputs, factors: LoadFactors): BmpLoads {
-  const { sediment, nitrogen, phosphorus } = calculateExactLoads(bmp, factors).loadLb;
+  const { sediment, nitrogen, phosphorus } = calculateLoadLb(bmp, factors);
   return {
     loadSedimentLb: roundLoadLb(sediment),
     loadNLb: roundLoadLb(nitrogen),

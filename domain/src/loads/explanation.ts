@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { formatList, normalizeText } from '../text';
-import { calculateExactLoads, formatQuantity, roundLoadLb, splitDrainageArea } from './estimate';
+import { calculateLoadLb, formatQuantity, roundLoadLb, splitDrainageArea } from './estimate';
 import type { LoadFactors, LoadInputs } from './estimate';
 import { POLLUTANTS } from './pollutants';
 import type { Pollutant } from './pollutants';
@@ -70,9 +70,9 @@ export function listMissingLoadInputs(bmp: LoadInputs, factors: LoadFactors): st
 }
 
 export function explainLoads(bmp: LoadInputs, factors: LoadFactors): LoadExplanation {
-  const exactLoads = calculateExactLoads(bmp, factors);
+  const exactLoads = calculateLoadLb(bmp, factors);
   const lines = POLLUTANTS.map((pollutant): LoadLine => {
-    const loadLb = exactLoads.loadLb[pollutant.key];
+    const loadLb = exactLoads[pollutant.key];
     return {
       label: pollutant.label,
       loadLb: roundLoadLb(loadLb),
