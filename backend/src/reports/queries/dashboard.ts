@@ -1,3 +1,4 @@
+import type { CalendarDate } from '@siltline/domain/dates';
 import { getRecentMonths, summarizeBmps } from '@siltline/domain/reports';
 import type { DashboardInputs } from '@siltline/domain/reports';
 import { OPEN_WORK_ITEM_STATUSES } from '@siltline/domain/schemas';
@@ -19,13 +20,11 @@ function countRecentInspections(
     GROUP BY 1, 2`);
 }
 
-export async function readDashboardInputs(
-  { store, readInParallel, readInventory }: ReportTransaction,
-  context: OrganizationContext,
-): Promise<DashboardInputs> {
-  const [inspectionCounts, bmps, sites, openWorkItems, openComplaints] = await Promise.all([
-    readInParallel((parallelStore) => countRecentInspections(parallelStore, context)),
-    readInventory().then((inventory) => summarizeBmps(inventory, context.settings, context.today)),
+async function readOpenWork(
+  store: RecordStore,
+  today: CalendarDate,
+): Promise<Pick<DashboardInputs, 'sites' | 'openWorkItems' | 'openComplaintCount'>> {
+  const [sites, openWorkItems, openComplaints] = await Promise.all([
     store.listFields(
       'projects',
       ['status', 'statusHistory', 'inspectionIntervalDays', 'lastInspectedDate'],
@@ -39,14 +38,22 @@ export async function readDashboardInputs(
     store.listFields(
       'complaints',
       ['id'],
-      sql`record.resolved_date IS NULL AND record.received_date <= ${context.today}::date`,
+      sql`record.resolved_date IS NULL AND record.received_date <= ${today}::date`,
     ),
   ]);
-  return {
-    bmps,
-    sites,
-    openWorkItems,
-    openComplaintCount: openComplaints.length,
-    inspectionCounts,
-  };
+  return { sites, openWorkItems, openComplaintCount: openComplaints.length };
+}
+
+export async function readDashboardInputs(
+  { readInParallel, readInventory }: ReportTransaction,
+  context: OrganizationContext,
+): Promise<DashboardInputs> {
+  const { settings, today } = context;
+  // PostgreSQL answers the other queries while the BMPs are summarized.
+  const [bmps, inspectionCounts, openWork] = await Promise.all([
+    readInventory().then((inventory) => summarizeBmps(inventory, settings, today)),
+    readInParallel((store) => countRecentInspections(store, context)),
+    readInParallel((store) => readOpenWork(store, today)),
+  ]);
+  return { bmps, inspectionCounts, ...openWork };
 }

@@ -22,22 +22,31 @@ function buildSiteQuery({ store, parameters }: ReportScope, sinceDate: string): 
       AND ${buildIdCondition(sql`project.assigned_inspector_id`, parameters.inspectorId)}`;
 }
 
-export function readInspectedSites(scope: ReportScope): Promise<InspectedSite[]> {
+export async function readInspectedSites(scope: ReportScope): Promise<InspectedSite[]> {
   const { parameters, settings } = scope;
   const { startTime, endTime } = buildTimeRange(parameters, settings.timeZone);
   const completedInspections = sql`inspections WHERE project_id = site.id
     AND deleted_at IS NULL AND status = 'submitted' AND NOT site_inaccessible`;
-  const query = sql`
-    SELECT site.*, ARRAY(
+  const sites = sql`(${buildSiteQuery(scope, parameters.startDate)}) site`;
+  const daysQuery = sql`
+    SELECT site.id, ARRAY(
       SELECT ${buildLocalDate(sql`date`)} - DATE '1970-01-01' FROM ${completedInspections}
         AND date < ${endTime}
         AND date >= coalesce(
           (SELECT max(date) FROM ${completedInspections} AND date < ${startTime}), ${startTime})
       ORDER BY inspections.date
-    ) AS "inspectionDays"
-    FROM (${buildSiteQuery(scope, parameters.startDate)}) site
-    ORDER BY site.name, site.id`;
-  return scope.readInParallel((store) => store.queryRows(query));
+    ) AS days
+    FROM ${sites}`;
+  const [siteRows, dayRows] = await Promise.all([
+    scope.readInParallel((store) =>
+      store.queryRows<Site>(sql`SELECT * FROM ${sites} ORDER BY name, id`),
+    ),
+    scope.readInParallel((store) => store.queryRows<{ id: string; days: number[] }>(daysQuery)),
+  ]);
+  const daysBySiteId = new Map(dayRows.map(({ id, days }) => [id, days]));
+  return siteRows.map((site) =>
+    Object.assign(site, { inspectionDays: daysBySiteId.get(site.id) ?? [] }),
+  );
 }
 
 export async function readWorkloadInputs(scope: ReportScope): Promise<WorkloadInputs> {
