@@ -6,14 +6,17 @@ export type Bounds = [west: number, south: number, east: number, north: number];
 
 /** `positions` must not be empty. */
 export function calculateBounds(positions: readonly Position[]): Bounds {
-  const bounds: Bounds = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const position of positions) {
-    bounds[0] = Math.min(bounds[0], position[0]);
-    bounds[1] = Math.min(bounds[1], position[1]);
-    bounds[2] = Math.max(bounds[2], position[0]);
-    bounds[3] = Math.max(bounds[3], position[1]);
+  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
+  // The phone has no JIT, so `Math.min` or an iterator would be a call for every vertex on the map.
+  for (let index = 0; index < positions.length; index++) {
+    const longitude = positions[index]![0];
+    const latitude = positions[index]![1];
+    if (longitude < west) west = longitude;
+    if (longitude > east) east = longitude;
+    if (latitude < south) south = latitude;
+    if (latitude > north) north = latitude;
   }
-  return bounds;
+  return [west, south, east, north];
 }
 
 export function getGeometryBounds(geometry: Geometry): Bounds {

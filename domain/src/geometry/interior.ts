@@ -6,12 +6,13 @@ import type { AreaGeometry, Geometry, Position } from './types';
 function findCrossingLongitudes(rings: Position[][], latitude: number): number[] {
   const longitudes: number[] = [];
   for (const ring of rings) {
-    ring.forEach((end, index) => {
-      const start = ring.at(index - 1) ?? end;
-      if (start[1] > latitude === end[1] > latitude) return;
+    for (let index = 0; index < ring.length; index++) {
+      const start = ring[index]!;
+      const end = ring[(index + 1) % ring.length]!;
+      if (start[1] > latitude === end[1] > latitude) continue;
       const fraction = (latitude - start[1]) / (end[1] - start[1]);
       longitudes.push(start[0] + fraction * (end[0] - start[0]));
-    });
+    }
   }
   return longitudes.sort((first, second) => first - second);
 }

@@ -1,11 +1,10 @@
 import {
-  MAP_LAYERS,
   PHONE_REGION_MARGIN_DEGREES,
   createPlacementSet,
   hasSamePlacements,
   listPlacements,
 } from '@siltline/domain/map';
-import type { MapRecords, PlacementSet } from '@siltline/domain/map';
+import type { MapLayer, MapRecords, Placement, PlacementSet } from '@siltline/domain/map';
 import { useMemo, useState } from 'react';
 import { useFocusedValue } from '../../navigation/use-focused-value';
 import { useRecords, useToday } from '../../sync';
@@ -24,12 +23,17 @@ export function useMapRecords(): MapRecords {
   return useFocusedValue(latestRecords);
 }
 
+function usePlacements(layer: MapLayer, records: MapRecords): Placement[] {
+  const layerRecords = records[layer];
+  return useMemo(() => listPlacements(layer, layerRecords), [layer, layerRecords]);
+}
+
 /** Keeps its indexes until a record is added, moved or removed. */
 export function usePlacementSet(records: MapRecords): PlacementSet {
-  const placements = useMemo(
-    () => MAP_LAYERS.flatMap((layer) => listPlacements(layer, records[layer])),
-    [records],
-  );
+  const projects = usePlacements('projects', records);
+  const bmps = usePlacements('bmps', records);
+  const complaints = usePlacements('complaints', records);
+  const placements = useMemo(() => projects.concat(bmps, complaints), [projects, bmps, complaints]);
   const [placementSet, setPlacementSet] = useState(() =>
     createPlacementSet(placements, PHONE_REGION_MARGIN_DEGREES),
   );
