@@ -5,9 +5,14 @@ import {
 } from '@siltline/domain/checklists';
 import type { QuestionGroup, ResponseChange } from '@siltline/domain/checklists';
 import { formatCount } from '@siltline/domain/text';
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { AppText, Button } from '../../../components';
+
+/** Every answer renders this row while it is mounted. */
+const MemoizedButton = memo(Button);
 
 interface BulkPassButtonProps {
   group: QuestionGroup;
@@ -27,6 +32,7 @@ export function BulkPassButton({
   const title = getGroupTitle(group);
   const passChanges = createBulkPassChanges(group);
   const undoChanges = createBulkPassUndoChanges(group, appliedChanges);
+  const passRemainingItems = useLatestCallback(() => onPass(passChanges));
   return (
     <>
       {undoChanges.length > 0 && (
@@ -44,12 +50,12 @@ export function BulkPassButton({
         </View>
       )}
       {passChanges.length > 0 && (
-        <Button
+        <MemoizedButton
           variant="secondary"
           icon="checkmark-done-outline"
           label="Pass the rest of this section"
           accessibilityLabel={`Pass the rest of ${title}`}
-          onPress={() => onPass(passChanges)}
+          onPress={passRemainingItems}
         />
       )}
     </>
