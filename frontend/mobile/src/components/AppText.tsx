@@ -1,32 +1,28 @@
 import { memo } from 'react';
 import type { ReactElement } from 'react';
-import { Text } from 'react-native';
-import type { TextProps, TextStyle } from 'react-native';
-import { createStylesHook } from '../theme/create-styles-hook';
+import { StyleSheet, Text } from 'react-native';
+import type { TextProps } from 'react-native';
+import { usePalette } from '../theme/use-palette';
 
-type TextVariant = 'title' | 'heading' | 'body' | 'label' | 'detail' | 'caption';
+const VARIANT_STYLES = StyleSheet.create({
+  title: { fontSize: 22, lineHeight: 28, fontWeight: '700' },
+  heading: { fontSize: 17, lineHeight: 22, fontWeight: '600' },
+  body: { fontSize: 16, lineHeight: 22 },
+  label: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
+  detail: { fontSize: 14, lineHeight: 20 },
+  caption: { fontSize: 13, lineHeight: 18 },
+});
 
-function createVariantStyles(color: string): Record<TextVariant, TextStyle> {
-  return {
-    title: { color, fontSize: 22, lineHeight: 28, fontWeight: '700' },
-    heading: { color, fontSize: 17, lineHeight: 22, fontWeight: '600' },
-    body: { color, fontSize: 16, lineHeight: 22 },
-    label: { color, fontSize: 14, lineHeight: 20, fontWeight: '600' },
-    detail: { color, fontSize: 14, lineHeight: 20 },
-    caption: { color, fontSize: 13, lineHeight: 18 },
-  };
-}
-
-const useStyles = createStylesHook((palette) => ({
-  default: createVariantStyles(palette.text),
-  secondary: createVariantStyles(palette.secondaryText),
-  primary: createVariantStyles(palette.primary),
-  danger: createVariantStyles(palette.danger),
-}));
+const COLOR_TOKENS = {
+  default: 'text',
+  secondary: 'secondaryText',
+  primary: 'primary',
+  danger: 'danger',
+} as const;
 
 interface AppTextProps extends Omit<TextProps, 'style'> {
-  variant?: TextVariant;
-  color?: keyof ReturnType<typeof useStyles>;
+  variant?: keyof typeof VARIANT_STYLES;
+  color?: keyof typeof COLOR_TOKENS;
 }
 
 export const AppText = memo(function AppText({
@@ -34,11 +30,11 @@ export const AppText = memo(function AppText({
   color = 'default',
   ...textProps
 }: AppTextProps): ReactElement {
-  const styles = useStyles();
+  const palette = usePalette();
   return (
     <Text
       {...textProps}
-      style={styles[color][variant]}
+      style={[VARIANT_STYLES[variant], { color: palette[COLOR_TOKENS[color]] }]}
       // NativeWind's wrapper takes longer to mount than the text, so only class names get one.
       cssInterop={textProps.className !== undefined}
     />
