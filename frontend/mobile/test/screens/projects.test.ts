@@ -1,13 +1,16 @@
 import { getPhotoUrl } from '@siltline/domain/schemas';
 import type { Role } from '@siltline/domain/schemas';
+import { RefreshControl } from 'react-native';
 import {
   chooseOption,
   createOffice,
   enterText,
   enterTexts,
+  fireEvent,
   press,
   pressBack,
   pressInOrder,
+  runAction,
   screen,
   startPhone,
 } from '../support';
@@ -60,6 +63,14 @@ describe('the project list', () => {
 
     expect(screen.queryByText('No matches')).toBeNull();
     expect(listVisibleProjects()).toEqual(['Elm Court', 'Oak Ridge']);
+  });
+
+  it('syncs when it is pulled down', async () => {
+    await office.createProject({ name: 'Birch Lane' });
+
+    await runAction(() => fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh'));
+
+    expect(screen.getByText('Birch Lane')).toBeVisible();
   });
 
   it('combines the assignment and status filters', async () => {
