@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import type { DynamicModule } from '@nestjs/common';
 import { LoggerModule } from 'nestjs-pino';
 import { AuthModule } from './auth/auth.module';
+import { CachePreloader } from './cache-preloader';
 import { ChangesModule } from './changes/changes.module';
 import { Configuration } from './configuration';
 import { ContactsModule } from './contacts/contacts.module';
@@ -40,6 +41,7 @@ import { UsersModule } from './users/users.module';
     // Last, because `/:resource` matches every path that no earlier module has taken.
     RecordsModule,
   ],
+  providers: [CachePreloader],
 })
 export class AppModule {
   static forRoot(configuration: Configuration): DynamicModule {

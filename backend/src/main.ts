@@ -1,10 +1,10 @@
 import { access, constants, mkdir } from 'node:fs/promises';
 import { Logger } from 'nestjs-pino';
+import { CachePreloader } from './cache-preloader';
 import { Configuration } from './configuration';
 import { createApp } from './create-app';
 import { applyMigrations } from './database/migrations';
 import { limitHeapGrowth } from './heap-growth';
-import { preloadCaches } from './preload-caches';
 import { runProgram } from './run-program';
 
 async function checkStorageDirectory(storageDirectory: string): Promise<void> {
@@ -28,7 +28,7 @@ async function startServer(): Promise<void> {
 
   const app = await createApp(configuration);
   app.enableShutdownHooks(['SIGTERM', 'SIGINT'], { useProcessExit: true });
-  await preloadCaches(app);
+  await app.get(CachePreloader).startPreloading();
   const { port, host } = configuration;
   await (host ? app.listen(port, host) : app.listen(port));
   app.get(Logger).log(`Siltline is listening on port ${port}`);

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 import { createTestOrganization } from '@siltline/dev/testing/organization';
 import { withConnection } from '@siltline/dev/testing/postgres';
 import { getSharedServer } from '@siltline/dev/testing/shared-server';
@@ -67,4 +68,11 @@ export async function createOrganization(options = {}, server = getSharedServer(
 export async function queryDatabase(statement, values = [], server = getSharedServer()) {
   return (await withConnection(server.databaseUrl, (client) => client.query(statement, values)))
     .rows;
+}
+
+const WAIT_TIMEOUT_MS = 20_000;
+
+export async function waitUntil(isSatisfied) {
+  const signal = AbortSignal.timeout(WAIT_TIMEOUT_MS);
+  while (!(await isSatisfied())) await setTimeout(10, null, { signal });
 }

@@ -1,16 +1,14 @@
 import { mkdir, mkdtemp, readdir, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { setTimeout } from 'node:timers/promises';
 import { brotliCompressSync } from 'node:zlib';
 import { getDatabaseUrl } from '@siltline/dev/testing/database';
 import { withConnection } from '@siltline/dev/testing/postgres';
 import { startServer, startTestServer } from '@siltline/dev/testing/server';
 import { PhotoStorage } from '../src/photos/photo-storage';
-import { createAnonymousClient, createOrganization, queryDatabase } from './harness';
+import { createAnonymousClient, createOrganization, queryDatabase, waitUntil } from './harness';
 import { createJpeg } from './record-fixtures';
 
-const WAIT_TIMEOUT_MS = 20_000;
 const SERVER_CONNECTIONS =
   "pg_stat_activity WHERE datname = current_database() AND application_name = 'siltline'";
 
@@ -27,11 +25,6 @@ afterAll(async () => {
   await server.stop();
   await rm(webDirectory, { recursive: true });
 });
-
-async function waitUntil(isSatisfied) {
-  const signal = AbortSignal.timeout(WAIT_TIMEOUT_MS);
-  while (!(await isSatisfied())) await setTimeout(10, null, { signal });
-}
 
 async function waitForLogEntry({ headers }) {
   const findLine = () =>

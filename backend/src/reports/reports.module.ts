@@ -7,6 +7,6 @@ import { ReportsService } from './reports.service';
 @Module({
   controllers: [ReportsController],
   providers: [BmpInventoryCache, DashboardService, ReportsService],
-  exports: [BmpInventoryCache],
+  exports: [BmpInventoryCache, DashboardService, ReportsService],
 })
 export class ReportsModule {}
