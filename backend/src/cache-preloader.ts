@@ -1,3 +1,4 @@
+import { performance } from 'node:perf_hooks';
 import { Injectable } from '@nestjs/common';
 import type { OnModuleDestroy } from '@nestjs/common';
 import { getLocalDate } from '@siltline/domain/dates';
@@ -14,6 +15,8 @@ import { ReportsService } from './reports/reports.service';
 /** Fewer BMPs load within a request, without a noticeable delay. */
 const MIN_PRELOAD_BMP_COUNT = 2000;
 const POLL_INTERVAL_MS = 2000;
+/** Above this, preloading would take time and memory from a running import or export. */
+const MAX_EVENT_LOOP_UTILIZATION = 0.3;
 
 /**
  * Fills the inventory and map caches of each large organization, so that no user waits for that:
@@ -39,8 +42,11 @@ export class CachePreloader implements OnModuleDestroy {
     for (const [organizationId, version] of await this.readVersions()) {
       await this.preloadOrganization(organizationId, version);
     }
+    let previousSample = performance.eventLoopUtilization();
     this.timer = setInterval(() => {
-      if (this.mutex.isLocked()) return;
+      const { utilization } = performance.eventLoopUtilization(previousSample);
+      previousSample = performance.eventLoopUtilization();
+      if (this.mutex.isLocked() || utilization > MAX_EVENT_LOOP_UTILIZATION) return;
       this.mutex
         .runExclusive(() => this.preloadIdleOrganizations())
         .catch((error) => this.logger.error(error));
