@@ -34,9 +34,7 @@ export function PagedList<Item>({ data, ...listProps }: PagedListProps<Item>): R
   const [itemLimit, setItemLimit] = useState(PAGE_SIZE);
   const drawDistanceProps = useDrawDistance(data);
   const getLoadedItems = useShallow((items: readonly Item[]) => items.slice(0, itemLimit));
-  const addPage = useLatestCallback(() => {
-    if (itemLimit < data.length) setItemLimit(itemLimit + PAGE_SIZE);
-  });
+  const addPage = useLatestCallback(() => setItemLimit(itemLimit + PAGE_SIZE));
 
   return (
     <FlashList
@@ -45,7 +43,8 @@ export function PagedList<Item>({ data, ...listProps }: PagedListProps<Item>): R
       data={getLoadedItems(data)}
       maxItemsInRecyclePool={RECYCLE_POOL_SIZE}
       renderScrollComponent={renderScrollView}
-      onEndReached={addPage}
+      // FlashList calls this only once for the same items, so it must wait until a next page exists.
+      onEndReached={itemLimit < data.length ? addPage : undefined}
       onEndReachedThreshold={NEXT_PAGE_THRESHOLD}
     />
   );

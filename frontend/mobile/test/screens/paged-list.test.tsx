@@ -70,3 +70,13 @@ it('reaches the last row through its pages', () => {
 
   expect(screen.getByText('Row 119')).toBeOnTheScreen();
 });
+
+it('shows a row that is added after a full last page', () => {
+  screen.rerender(createList(NAMES.slice(0, 50)));
+  scrollToRow(49);
+
+  screen.rerender(createList(NAMES.slice(0, 51)));
+  scrollToRow(49);
+
+  expect(screen.getByText('Row 50')).toBeOnTheScreen();
+});
