@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { readdir, rm } from 'node:fs/promises';
+import { mkdir, readdir, rm } from 'node:fs/promises';
 import { getSharedServer } from '@siltline/dev/testing/shared-server';
 import { MAX_UPLOAD_BYTES } from '@siltline/domain/schemas';
 import sharp from 'sharp';
@@ -81,6 +81,23 @@ it('resizes a photo that has no stored thumbnail', async () => {
   const response = await reviewer.get(url, { size: 'thumbnail' });
 
   expect(await sharp(response.body).metadata()).toMatchObject({ width: 480, height: 360 });
+});
+
+it('accepts an upload whose thumbnail cannot be stored', async () => {
+  await mkdir(getThumbnailPath(), { recursive: true });
+
+  const response = await reviewer.uploadFile(photo.id, await createJpeg());
+
+  expect(response.body).toEqual({ url });
+  expect((await reviewer.get(url, { size: 'thumbnail' })).type).toBe('image/jpeg');
+});
+
+it('refuses the stored thumbnail of a deleted photo', async () => {
+  await reviewer.uploadFile(photo.id, await createJpeg());
+
+  await reviewer.delete(`/photo-records/${photo.id}`).expect(200);
+
+  expect((await reviewer.get(url, { size: 'thumbnail' })).status).toBe(404);
 });
 
 it('refuses a thumbnail of a truncated photo', async () => {

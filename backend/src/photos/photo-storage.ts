@@ -56,8 +56,12 @@ export class PhotoStorage {
   /** The photo's file must be stored first. */
   async storeThumbnail(organizationId: string, photoId: string, content: Buffer): Promise<void> {
     const temporaryPath = path.join(this.temporaryDirectory, randomUUID());
-    await writeFile(temporaryPath, content, { flush: true });
-    await rename(temporaryPath, this.getThumbnailPath(organizationId, photoId));
+    try {
+      await writeFile(temporaryPath, content, { flush: true });
+      await rename(temporaryPath, this.getThumbnailPath(organizationId, photoId));
+    } finally {
+      await rm(temporaryPath, { force: true });
+    }
   }
 
   readThumbnail(organizationId: string, photoId: string): Promise<Buffer | null> {

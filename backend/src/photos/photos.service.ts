@@ -1,6 +1,6 @@
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
-import { Injectable, StreamableFile } from '@nestjs/common';
+import { Injectable, Logger, StreamableFile } from '@nestjs/common';
 import { createNotFoundError, createRuleError } from '@siltline/domain/errors';
 import { checkPhotoAccess } from '@siltline/domain/resources';
 import { getPhotoUrl } from '@siltline/domain/schemas';
@@ -28,6 +28,8 @@ async function createThumbnail(filePath: string, contentType: string): Promise<B
 
 @Injectable()
 export class PhotosService {
+  private readonly logger = new Logger(PhotosService.name);
+
   constructor(
     private readonly database: Database,
     private readonly storage: PhotoStorage,
@@ -48,7 +50,12 @@ export class PhotosService {
     const contentType = await detectContentType(filePath);
     // A page asks for dozens of thumbnails at once, and resizing takes tens of milliseconds each.
     const thumbnail = await createThumbnail(filePath, contentType);
-    if (thumbnail) await this.storage.storeThumbnail(organizationId, id, thumbnail);
+    if (thumbnail) {
+      // `openThumbnail` works without this file, so a failure must not refuse the photo.
+      await this.storage
+        .storeThumbnail(organizationId, id, thumbnail)
+        .catch((error) => this.logger.error(error));
+    }
     await this.database.runWriteTransaction(organizationId, async (transaction) => {
       const photo = await requireRecord(transaction.store, 'photo-records', id);
       if (photo.url) return;
