@@ -28,6 +28,7 @@ export class CachePreloader implements OnModuleDestroy {
   private readonly loadedVersions = new Map<string, string>();
   private polledVersions = new Map<string, string>();
   private timer?: NodeJS.Timeout;
+  private isStopping = false;
 
   constructor(
     private readonly database: Database,
@@ -53,7 +54,9 @@ export class CachePreloader implements OnModuleDestroy {
     }, POLL_INTERVAL_MS);
   }
 
+  /** Waits only for the organization that is being preloaded. */
   onModuleDestroy(): Promise<void> {
+    this.isStopping = true;
     clearInterval(this.timer);
     return this.mutex.waitForUnlock();
   }
@@ -69,6 +72,7 @@ export class CachePreloader implements OnModuleDestroy {
     const previousVersions = this.polledVersions;
     this.polledVersions = await this.readVersions();
     for (const [organizationId, version] of this.polledVersions) {
+      if (this.isStopping) return;
       const isIdle = version === previousVersions.get(organizationId);
       const isLoaded = version === this.loadedVersions.get(organizationId);
       if (isIdle && !isLoaded) await this.preloadOrganization(organizationId, version);
