@@ -32,6 +32,20 @@ describe('parseCsvRows', () => {
     );
   });
 
+  it('reads CRLF in quoted and last cells, wherever a chunk ends', () => {
+    const ending = 'a,"b\r\nc"\r\nd,e\r\nf,""\r\ng,h';
+    for (let cutIndex = 0; cutIndex < ending.length; cutIndex++) {
+      const text = `${'x'.repeat(199_998 - cutIndex)}\r\n${ending}`;
+
+      expect([...parseCsvRows(text, ',')].slice(1)).toEqual([
+        { rowNumber: 2, cells: ['a', 'b\nc'] },
+        { rowNumber: 3, cells: ['d', 'e'] },
+        { rowNumber: 4, cells: ['f', ''] },
+        { rowNumber: 5, cells: ['g', 'h'] },
+      ]);
+    }
+  });
+
   it('keeps a cell that spans several chunks', () => {
     const notes = 'Clear, "dry"\n'.repeat(100_000);
     const rows = [
