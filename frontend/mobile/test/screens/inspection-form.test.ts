@@ -414,3 +414,30 @@ it('renders only the answered item, and not the form around it', async () => {
   expect(itemSpy.mock.calls.map(([{ question }]) => question.item.text)).toEqual(['Inlets']);
   expect(formSpy).not.toHaveBeenCalled();
 });
+
+describe('an open draft', () => {
+  let office, phone, inspectionId;
+  beforeEach(async () => {
+    const draft = await openDraft();
+    ({ office, phone } = draft);
+    await phone.syncNow();
+    inspectionId = (await draft.getInspection()).id;
+  });
+
+  it('shows an answer that a sync brings', async () => {
+    const responses = [{ key: FENCE.key, answer: 'fail' }];
+    await office.updateRecord('inspections', inspectionId, { responses });
+
+    await phone.syncNow();
+
+    expect(screen.getByLabelText('Fail: Silt fence')).toBeChecked();
+  });
+
+  it('closes when a sync brings its deletion', async () => {
+    await office.deleteRecord('inspections', inspectionId);
+
+    await phone.syncNow();
+
+    expect(screen.queryByLabelText('Fail: Silt fence')).toBeNull();
+  });
+});

@@ -73,6 +73,17 @@ describe('the project list', () => {
     expect(screen.getByText('Birch Lane')).toBeVisible();
   });
 
+  it('shows a match that a sync brings for a search without matches', async () => {
+    await enterText('Search name or permit', 'birch');
+    await office.createProject({ name: 'Birch Lane' });
+
+    const overlayControl = screen.UNSAFE_getAllByType(RefreshControl).at(-1);
+    await runAction(() => fireEvent(overlayControl, 'refresh'));
+
+    expect(screen.getByText('Birch Lane')).toBeVisible();
+    expect(screen.queryByText('Elm Court')).toBeNull();
+  });
+
   it('combines the assignment and status filters', async () => {
     await press('Assigned to me');
     expect(listVisibleProjects()).toEqual(['Elm Court']);
