@@ -1,6 +1,7 @@
 import { POLLUTANTS } from '@siltline/domain/loads';
 import type { ReactElement } from 'react';
-import { NumberField, TextAreaField, TextField } from '../../components';
+import { NumberField, TextField } from '../../components';
+import { SourceField } from './SourceField';
 
 export function BmpTypeFields(): ReactElement {
   return (
@@ -23,13 +24,7 @@ export function BmpTypeFields(): ReactElement {
         unit="days"
         isOptional
       />
-      <TextAreaField
-        name="source"
-        label="Source"
-        hint="Where the figures come from."
-        rows={2}
-        isOptional
-      />
+      <SourceField />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { POLLUTANTS } from '@siltline/domain/loads';
 import type { ReactElement } from 'react';
-import { NumberField, TextAreaField, TextField } from '../../components';
+import { NumberField, TextField } from '../../components';
+import { SourceField } from './SourceField';
 
 export function LoadingRateFields({ isNew }: { isNew: boolean }): ReactElement {
   return (
@@ -21,13 +22,7 @@ export function LoadingRateFields({ isNew }: { isNew: boolean }): ReactElement {
           />
         ))}
       </div>
-      <TextAreaField
-        name="source"
-        label="Source"
-        hint="Where the figures come from."
-        rows={2}
-        isOptional
-      />
+      <SourceField />
     </>
   );
 }
