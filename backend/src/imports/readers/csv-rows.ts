@@ -11,6 +11,11 @@ function describeQuoteError(cells: string[]): string {
   return `This row has a quotation mark without its pair${effect}. Correct it in the original file.`;
 }
 
+/** Few cells have one, and the search takes a fraction of the time of a replacement. */
+function removeCarriageReturns(cell: string): string {
+  return cell.includes('\r') ? cell.replaceAll('\r', '') : cell;
+}
+
 /**
  * Parses `text`, whose lines end with LF or CRLF, one chunk at a time. Papa's own chunks hide a row
  * until it is complete, by when one with millions of cells has taken hundreds of megabytes.
@@ -35,7 +40,7 @@ export function* parseCsvRows(text: string, delimiter: string): Generator<Source
     const cutRow = endIndex < text.length ? rows.pop() : undefined;
     if (cutRow) startIndex = endIndex - (cutRow.meta.cursor - (rows.at(-1)?.meta.cursor ?? 0));
     for (const { data, errors } of rows) {
-      const cells = data.map((cell) => cell.replaceAll('\r', ''));
+      const cells = data.map(removeCarriageReturns);
       rowNumber += 1;
       yield { rowNumber, cells, error: errors.length > 0 ? describeQuoteError(cells) : undefined };
     }
