@@ -16,7 +16,7 @@ import { splitIntoBatches } from '../database/batches';
 import { buildComplaints, buildPlanReviews, buildWorkItems } from './queries/cases';
 import { ROW_BATCH_SIZE } from './queries/cursor';
 import { buildFees, readBondBatches } from './queries/finance';
-import { buildChecklistFindings } from './queries/findings';
+import { readChecklistFindings } from './queries/findings';
 import { buildMissingData } from './queries/incomplete-records';
 import { buildInspectionLog } from './queries/inspections';
 import { readLoadChanges } from './queries/load-changes';
@@ -43,7 +43,7 @@ const REPORT_SOURCES: Record<ReportType, ReportSource> = {
     calculateInspectionFrequency(await readInspectedSites(scope), scope),
   'inspection-workload': async (scope) =>
     calculateInspectionWorkload(await readWorkloadInputs(scope), scope),
-  'checklist-findings': buildChecklistFindings,
+  'checklist-findings': readChecklistFindings,
   'work-items': buildWorkItems,
   'plan-reviews': buildPlanReviews,
   complaints: buildComplaints,

@@ -1,3 +1,4 @@
+export { sumColumns } from './calculations/aggregate';
 export * from './calculations/annual-summary';
 export * from './calculations/bmp-loads';
 export * from './calculations/bonds';

@@ -1,17 +1,17 @@
+import { sumColumns } from '@siltline/domain/reports';
+import type { ReportData, ReportRow } from '@siltline/domain/reports';
 import { sql } from '../../database/sql';
 import type { Sql } from '../../database/sql';
 import { buildInspectionCondition } from './inspections';
 import { buildOwnerCondition, buildLocalDate } from './scope';
 import type { ReportScope } from './scope';
-import type { SqlTable } from './sql-table';
-
-const AGGREGATES = { failureCount: sql`coalesce(sum("failureCount"), 0)` };
 
 /** An item keeps its key across template versions, and is named by its newest wording. */
 function buildSharedTables(scope: ReportScope): Sql {
   const { itemKey } = scope.parameters;
+  // Parallel workers cannot read a materialized table.
   return sql`
-    WITH completed AS (
+    WITH completed AS NOT MATERIALIZED (
       SELECT template_id, template_version_id, project_id, date, failed_item_keys
       FROM inspections inspection
       WHERE ${buildInspectionCondition(scope)} AND NOT inspection.site_inaccessible
@@ -35,9 +35,8 @@ function buildSharedTables(scope: ReportScope): Sql {
     )`;
 }
 
-function buildItemTable(scope: ReportScope): SqlTable {
-  return {
-    query: sql`${buildSharedTables(scope)}
+function buildItemQuery(scope: ReportScope): Sql {
+  return sql`${buildSharedTables(scope)}
       SELECT template_id AS "templateId", template_name AS "templateName",
              item_key AS "itemKey", item_text AS "itemText",
              failure_count AS "failureCount", inspection_count AS "inspectionCount",
@@ -48,15 +47,12 @@ function buildItemTable(scope: ReportScope): SqlTable {
                count(*) FILTER (WHERE failure_count > 1) AS repeat_site_count
         FROM site_failure GROUP BY 1, 2
       ) item_failure
-      JOIN item USING (template_id, item_key)`,
-    order: sql`"failureCount" DESC, "templateId", "itemKey"`,
-    aggregates: AGGREGATES,
-  };
+      JOIN item USING (template_id, item_key)
+      ORDER BY "failureCount" DESC, "templateId", "itemKey"`;
 }
 
-function buildRepeatSiteTable(scope: ReportScope): SqlTable {
-  return {
-    query: sql`${buildSharedTables(scope)}
+function buildRepeatSiteQuery(scope: ReportScope): Sql {
+  return sql`${buildSharedTables(scope)}
       SELECT template_id AS "templateId", template_name AS "templateName",
              item_key AS "itemKey", item_text AS "itemText", failure_count AS "failureCount",
              project_id AS "projectId", project.name AS "projectName",
@@ -65,12 +61,15 @@ function buildRepeatSiteTable(scope: ReportScope): SqlTable {
       FROM site_failure
       JOIN item USING (template_id, item_key)
       JOIN projects project ON project.id = project_id
-      WHERE failure_count > 1`,
-    order: sql`"failureCount" DESC, "lastDate" DESC, "projectId", "templateId", "itemKey"`,
-    aggregates: AGGREGATES,
-  };
+      WHERE failure_count > 1
+      ORDER BY "failureCount" DESC, "lastDate" DESC, "projectId", "templateId", "itemKey"`;
 }
 
-export function buildChecklistFindings(scope: ReportScope): SqlTable {
-  return scope.parameters.groupBy === 'site' ? buildRepeatSiteTable(scope) : buildItemTable(scope);
+/** The query is costly and its rows are few, so it runs once for both the page and the totals. */
+export async function readChecklistFindings(scope: ReportScope): Promise<ReportData> {
+  const isBySite = scope.parameters.groupBy === 'site';
+  const rows = await scope.store.queryRows<ReportRow>(
+    isBySite ? buildRepeatSiteQuery(scope) : buildItemQuery(scope),
+  );
+  return { rows, totals: sumColumns(rows, ['failureCount']) };
 }
