@@ -4,7 +4,7 @@ import { CachePreloader } from './cache-preloader';
 import { Configuration } from './configuration';
 import { createApp } from './create-app';
 import { applyMigrations } from './database/migrations';
-import { limitHeapGrowth } from './heap-growth';
+import { configureGarbageCollection } from './garbage-collection';
 import { runProgram } from './run-program';
 
 async function checkStorageDirectory(storageDirectory: string): Promise<void> {
@@ -21,7 +21,7 @@ async function checkStorageDirectory(storageDirectory: string): Promise<void> {
 async function startServer(): Promise<void> {
   // The workbook reader takes a date and time without a zone to be in the zone of the process.
   process.env.TZ = 'UTC';
-  limitHeapGrowth();
+  configureGarbageCollection();
   const configuration = new Configuration(process.env);
   await checkStorageDirectory(configuration.storageDirectory);
   await applyMigrations(configuration.databaseUrl);
