@@ -9,21 +9,22 @@ import type { ReportScope } from './scope';
 /** An item keeps its key across template versions, and is named by its newest wording. */
 function buildSharedTables(scope: ReportScope): Sql {
   const { itemKey } = scope.parameters;
-  // Parallel workers cannot read a materialized table.
+  // Parallel workers cannot read a materialized `completed`. With stale statistics, a plan would
+  // repeat an inlined `usage` for each version.
   return sql`
     WITH completed AS NOT MATERIALIZED (
       SELECT template_id, template_version_id, project_id, date, failed_item_keys
       FROM inspections inspection
       WHERE ${buildInspectionCondition(scope)} AND NOT inspection.site_inaccessible
+    ), usage AS MATERIALIZED (
+      SELECT template_version_id, count(*) AS inspection_count FROM completed GROUP BY 1
     ), item AS (
       SELECT version.template_id, template.name AS template_name, entry ->> 'key' AS item_key,
              (array_agg(entry ->> 'text' ORDER BY version.version DESC))[1] AS item_text,
              sum(usage.inspection_count) AS inspection_count
       FROM template_versions version
       JOIN templates template ON template.id = version.template_id
-      LEFT JOIN (
-        SELECT template_version_id, count(*) AS inspection_count FROM completed GROUP BY 1
-      ) usage ON usage.template_version_id = version.id
+      LEFT JOIN usage ON usage.template_version_id = version.id
       CROSS JOIN jsonb_array_elements(version.items) AS entry
       WHERE ${buildOwnerCondition('version', scope.store)}
       GROUP BY 1, 2, 3
