@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { createStarPolygon } from '@siltline/dev/testing/star-polygon';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { clickButton, fillFields, getDialog } from './support/forms';
 
@@ -179,6 +180,15 @@ test('zooms into a cluster, switches a layer off, and returns to that view', asy
   await page.goBack();
 
   await expect(markers).toHaveAccessibleName('Project: Mill Creek, Submitted');
+});
+
+test('draws a jagged boundary of 20,000 vertices', async ({ page, api }) => {
+  const project = await api.createProject({ boundary: createStarPolygon(20_000) });
+
+  await page.goto(`/app/projects/${project.id}`);
+
+  const map = page.getByRole('application', { name: 'Map of this record' });
+  await expect(map.locator('path')).toBeVisible();
 });
 
 test("shows bundled tiles until the agency's tile server is set", async ({

@@ -22,7 +22,9 @@ export function AreaLayer({ geometry, color, isReference }: AreaLayerProps): nul
     const style = isReference
       ? { weight: 1, fillOpacity: 0.08 }
       : { weight: 2.5, fillOpacity: 0.22 };
-    const layer = polygon(latLngs, { color, interactive: false, ...style }).addTo(map);
+    // Leaflet's simplification is recursive, and overflows the stack on a long jagged outline.
+    const options = { color, interactive: false, smoothFactor: 0, ...style };
+    const layer = polygon(latLngs, options).addTo(map);
     if (isReference) layer.bringToBack();
     return () => void layer.remove();
   }, [map, geometry, color, isReference]);
