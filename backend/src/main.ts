@@ -4,7 +4,6 @@ import { CachePreloader } from './cache-preloader';
 import { Configuration } from './configuration';
 import { createApp } from './create-app';
 import { applyMigrations } from './database/migrations';
-import { configureGarbageCollection } from './garbage-collection';
 import { runProgram } from './run-program';
 
 async function checkStorageDirectory(storageDirectory: string): Promise<void> {
@@ -21,7 +20,6 @@ async function checkStorageDirectory(storageDirectory: string): Promise<void> {
 async function startServer(): Promise<void> {
   // The workbook reader takes a date and time without a zone to be in the zone of the process.
   process.env.TZ = 'UTC';
-  configureGarbageCollection();
   const configuration = new Configuration(process.env);
   await checkStorageDirectory(configuration.storageDirectory);
   await applyMigrations(configuration.databaseUrl);

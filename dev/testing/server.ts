@@ -7,12 +7,16 @@ import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { BACKEND_DIRECTORY } from '@siltline/backend/paths';
+import rootPackage from '../../package.json';
 import { createEmptyDatabase } from './database';
 import type { ServerAddress } from './shared-server';
 
 export const TEST_JWT_SECRET = 'a-secret-that-only-test-servers-use';
 
 const MAX_OUTPUT_CHUNK_COUNT = 1000;
+const NPM_START_OPTIONS = rootPackage.scripts.start
+  .split(' ')
+  .filter((word) => word.startsWith('--'));
 const ENTRY_ARGUMENTS = {
   source: ['--require', '@swc-node/register', 'src/main.ts'],
   build: ['dist/main.js'],
@@ -73,7 +77,8 @@ export async function startServer(options: ServerOptions): Promise<TestServer> {
   const port = options.port ?? (await findFreePort());
   const storageDirectory =
     options.storageDirectory ?? (await mkdtemp(path.join(tmpdir(), 'siltline-storage-')));
-  const child = spawn(process.execPath, [...nodeArguments, ...ENTRY_ARGUMENTS[entry]], {
+  const allArguments = [...NPM_START_OPTIONS, ...nodeArguments, ...ENTRY_ARGUMENTS[entry]];
+  const child = spawn(process.execPath, allArguments, {
     cwd: BACKEND_DIRECTORY,
     env: {
       ...process.env,
