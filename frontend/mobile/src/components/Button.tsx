@@ -11,6 +11,8 @@ export interface Action {
   onPress: () => void;
 }
 
+export const BUTTON_METRICS = { borderRadius: 12, minHeight: 48, fontSize: 16 };
+
 const PAPER_MODES = {
   primary: 'contained',
   secondary: 'contained-tonal',
@@ -84,8 +86,8 @@ export function IconButton({
 }
 
 const styles = StyleSheet.create({
-  button: { borderRadius: 12 },
-  content: { minHeight: 48 },
-  label: { fontSize: 16, fontWeight: '600', letterSpacing: 0 },
+  button: { borderRadius: BUTTON_METRICS.borderRadius },
+  content: { minHeight: BUTTON_METRICS.minHeight },
+  label: { fontSize: BUTTON_METRICS.fontSize, fontWeight: '600', letterSpacing: 0 },
   iconButton: { width: 48, height: 48, borderRadius: 24, margin: 0 },
 });

@@ -2,7 +2,7 @@
 // Uses styles, not class names: NativeWind's wrappers would slow every answer.
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, Text } from 'react-native';
-import { Icon } from '../../../components';
+import { BUTTON_METRICS, Icon } from '../../../components';
 import { usePalette } from '../../../theme/use-palette';
 
 const LABEL = 'Create work item';
@@ -27,16 +27,16 @@ export function CreateWorkItemButton({ onPress }: { onPress: () => void }): Reac
 
 const styles = StyleSheet.create({
   button: {
-    minHeight: 48,
+    minHeight: BUTTON_METRICS.minHeight,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 8,
-    borderRadius: 12,
+    borderRadius: BUTTON_METRICS.borderRadius,
     paddingVertical: 10,
     paddingLeft: 16,
     paddingRight: 24,
   },
   pressed: { opacity: 0.6 },
-  label: { flexShrink: 1, fontSize: 16, lineHeight: 20, fontWeight: '600' },
+  label: { flexShrink: 1, fontSize: BUTTON_METRICS.fontSize, lineHeight: 20, fontWeight: '600' },
 });
