@@ -59,7 +59,7 @@ export function readJsonLines(store: RecordStore, selection: RowSelection): Asyn
 }
 
 /** Selects the stored form of records that are not deleted. */
-export function selectRecordRows(
+export function buildRowSelection(
   store: RecordStore,
   { resource, fields, condition = sql`TRUE` }: RecordSelection,
 ): RowSelection {
@@ -76,5 +76,5 @@ export function readRecordPages(
   store: RecordStore,
   selection: RecordSelection,
 ): AsyncGenerator<AnyRecord[]> {
-  return readPages(store, selectRecordRows(store, selection));
+  return readPages(store, buildRowSelection(store, selection));
 }

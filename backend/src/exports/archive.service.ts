@@ -9,7 +9,7 @@ import type { PhotoRecord } from '@siltline/domain/schemas';
 import { ZipFile } from 'yazl';
 import type { Actor } from '../auth/actor';
 import { Database } from '../database/database';
-import { readJsonLines, selectRecordRows } from '../database/record-pages';
+import { buildRowSelection, readJsonLines } from '../database/record-pages';
 import type { RowSelection } from '../database/record-pages';
 import type { RecordStore } from '../database/record-store';
 import { formatTimestampSql, sql } from '../database/sql';
@@ -79,7 +79,7 @@ export class ArchiveService {
     for (const resource of RESOURCE_NAMES) {
       await addEntry(
         `records/${resource}.jsonl`,
-        readJsonLines(store, selectRecordRows(store, { resource })),
+        readJsonLines(store, buildRowSelection(store, { resource })),
       );
     }
     await addEntry('records/history.jsonl', readJsonLines(store, HISTORY));

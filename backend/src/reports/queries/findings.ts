@@ -36,7 +36,7 @@ function buildSharedTables(scope: ReportScope): Sql {
     )`;
 }
 
-function buildItemQuery(scope: ReportScope): Sql {
+function buildFailedItemQuery(scope: ReportScope): Sql {
   return sql`${buildSharedTables(scope)}
       SELECT template_id AS "templateId", template_name AS "templateName",
              item_key AS "itemKey", item_text AS "itemText",
@@ -66,11 +66,11 @@ function buildRepeatSiteQuery(scope: ReportScope): Sql {
       ORDER BY "failureCount" DESC, "lastDate" DESC, "projectId", "templateId", "itemKey"`;
 }
 
-/** The query is costly and its rows are few, so it runs once for both the page and the totals. */
+/** The aggregation costs more than reading all its rows, so it runs once for both the page and the totals. */
 export async function readChecklistFindings(scope: ReportScope): Promise<ReportData> {
   const isBySite = scope.parameters.groupBy === 'site';
   const rows = await scope.store.queryRows<ReportRow>(
-    isBySite ? buildRepeatSiteQuery(scope) : buildItemQuery(scope),
+    isBySite ? buildRepeatSiteQuery(scope) : buildFailedItemQuery(scope),
   );
   return { rows, totals: sumColumns(rows, ['failureCount']) };
 }
