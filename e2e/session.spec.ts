@@ -36,6 +36,8 @@ test.describe('signed out', () => {
 
     await expect(page.getByRole('link', { name: 'Noor Haddad Administrator' })).toBeVisible();
     await expect(page.getByRole('region', { name: 'Set up Siltline' })).toContainText('0 of 5');
+    await page.getByRole('link', { name: 'Check your settings' }).click();
+    await expect(page.getByLabel('Reporting year starts in')).toBeVisible();
   });
 
   test('keeps the email after a wrong password', async ({ page, organization }) => {

@@ -20,7 +20,8 @@ const SETUP_STEPS = [
   {
     resource: 'projects',
     title: 'Add your projects',
-    description: 'Create the first one, or bring in a spreadsheet under Import in the web app.',
+    description:
+      "Create the first one. The web app's Import page takes spreadsheets of projects and BMPs.",
     minimumCount: 1,
   },
   {
@@ -30,6 +31,22 @@ const SETUP_STEPS = [
     minimumCount: 2,
   },
 ] as const;
+
+/** The defaults may be right, so these are never complete or incomplete. */
+export const OPTIONAL_SETUP_STEPS = [
+  {
+    resource: 'settings',
+    title: 'Check your settings',
+    description: 'The first month of your reporting year, and the days between site inspections.',
+  },
+  {
+    resource: 'watersheds',
+    title: 'Add watersheds',
+    description: 'With their reduction targets, if your permit sets any.',
+  },
+] as const;
+
+export type OptionalSetupResource = (typeof OPTIONAL_SETUP_STEPS)[number]['resource'];
 
 export type SetupResource = (typeof SETUP_STEPS)[number]['resource'];
 

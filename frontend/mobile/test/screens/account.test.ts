@@ -305,6 +305,14 @@ describe('administration', () => {
     expect(screen.getByLabelText('Project name')).toBeVisible();
   });
 
+  it('leads from the setup steps to the reporting year', async () => {
+    await startPhone(office);
+
+    await pressInOrder('Set up Siltline', /Check your settings/);
+
+    expect(screen.getByText('Reporting year starts in')).toBeVisible();
+  });
+
   it('shares an invitation with which a new inspector signs in', async () => {
     const phone = await startPhone(office);
 

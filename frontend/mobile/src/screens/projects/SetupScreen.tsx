@@ -1,17 +1,22 @@
-import { listSetupSteps } from '@siltline/domain/projects';
-import type { SetupResource, SetupStep } from '@siltline/domain/projects';
+import { OPTIONAL_SETUP_STEPS, listSetupSteps } from '@siltline/domain/projects';
+import type { OptionalSetupResource, SetupResource, SetupStep } from '@siltline/domain/projects';
 import type { ReactElement } from 'react';
-import { Badge, ListCard, Screen } from '../../components';
+import { Badge, ListCard, Screen, SectionHeader } from '../../components';
 import { useAppNavigation } from '../../navigation/param-list';
 import type { AppNavigation } from '../../navigation/param-list';
 import { useCurrentUser, useRecords, useFirstSyncStatus } from '../../sync';
 
-const STEP_OPENERS: Record<SetupResource, (navigation: AppNavigation) => void> = {
+const STEP_OPENERS: Record<
+  SetupResource | OptionalSetupResource,
+  (navigation: AppNavigation) => void
+> = {
   'bmp-types': (navigation) => navigation.navigate('BmpTypes'),
   'loading-rates': (navigation) => navigation.navigate('LoadingRates'),
   templates: (navigation) => navigation.navigate('Templates'),
   projects: (navigation) => navigation.navigate('ProjectForm', {}),
   users: (navigation) => navigation.navigate('Users'),
+  settings: (navigation) => navigation.navigate('OrganizationSettings'),
+  watersheds: (navigation) => navigation.navigate('Watersheds'),
 };
 
 /** Empty for anyone but an administrator, and until the first sync has shown what exists. */
@@ -53,6 +58,15 @@ export function SetupScreen(): ReactElement {
           title={`${index + 1}. ${title}`}
           subtitle={description}
           badges={isComplete && <Badge label="Done" tone="success" icon="checkmark-outline" />}
+          onPress={() => STEP_OPENERS[resource](navigation)}
+        />
+      ))}
+      <SectionHeader title="Optional" />
+      {OPTIONAL_SETUP_STEPS.map(({ resource, title, description }) => (
+        <ListCard
+          key={resource}
+          title={title}
+          subtitle={description}
           onPress={() => STEP_OPENERS[resource](navigation)}
         />
       ))}

@@ -1,4 +1,4 @@
-import { SETUP_RESOURCES, listSetupSteps } from '@siltline/domain/projects';
+import { OPTIONAL_SETUP_STEPS, SETUP_RESOURCES, listSetupSteps } from '@siltline/domain/projects';
 import type { SetupStep } from '@siltline/domain/projects';
 import { useQuery } from '@tanstack/react-query';
 import clsx from 'clsx';
@@ -83,6 +83,16 @@ export function SetupChecklist(): ReactNode {
           </li>
         ))}
       </ol>
+      <ul aria-label="Optional steps" className="space-y-1 border-t px-card py-3 text-secondary">
+        {OPTIONAL_SETUP_STEPS.map(({ resource, title, description }) => (
+          <li key={resource}>
+            <Link to={`/${resource}`} className="link">
+              {title}
+            </Link>
+            . {description}
+          </li>
+        ))}
+      </ul>
     </Card>
   );
 }
