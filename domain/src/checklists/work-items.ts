@@ -2,8 +2,9 @@ import { addCalendarDays } from '../dates';
 import type { CalendarDate } from '../dates';
 import { isWorkItemOpen } from '../schemas';
 import type { BaseRecord, Inspection, Project, WorkItem } from '../schemas';
-import type { Question } from './layout';
+import type { Question, QuestionGroup } from './layout';
 import { doSubjectsOverlap } from './subject';
+import { listFailures } from './submission';
 import { describeValue } from './wording';
 
 export const DEFAULT_DAYS_TO_FIX = 7;
@@ -20,6 +21,18 @@ export function findUnverifiedWorkItem(
       bmp ? bmpId === bmp.id : doSubjectsOverlap(subjectBmpIds, bmpId ? [bmpId] : []),
     );
   return matches.find(isWorkItemOpen) ?? matches.find(({ status }) => status === 'done') ?? null;
+}
+
+/** The failed questions that no open work item covers. They flag no BMP. */
+export function listUntrackedFailures(
+  groups: QuestionGroup[],
+  subjectBmpIds: readonly string[],
+  projectWorkItems: readonly WorkItem[],
+): Question[] {
+  const openWorkItems = projectWorkItems.filter(isWorkItemOpen);
+  return listFailures(groups).filter(
+    (question) => !findUnverifiedWorkItem(question, subjectBmpIds, openWorkItems),
+  );
 }
 
 interface WorkItemContext {

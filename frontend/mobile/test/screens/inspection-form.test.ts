@@ -113,7 +113,45 @@ describe.each(API_KINDS)('with the %s', (apiKind) => {
   });
 });
 
+describe('the confirmation', () => {
+  async function failBothPonds() {
+    const { office, createBmp } = await createSite(BMP_CHECKLIST);
+    await createBmp('North pond');
+    await createBmp('South pond');
+    await startPhone(office, 'inspector');
+    await openProjectInspections();
+    await pressInOrder('Start inspection', 'Select all 2 BMPs', 'Start');
+    await pressInOrder('Fail: Outlet, North pond', 'Create work item', 'Save');
+    await press('Fail: Outlet, South pond');
+  }
+
+  it('counts the failures that have no work item', async () => {
+    await failBothPonds();
+
+    await press('Submit');
+
+    expect(screen.getByText(/1 failure has no work item/)).toBeVisible();
+  });
+
+  it('mentions no work items when every failure has one', async () => {
+    await failBothPonds();
+
+    await pressInOrder('Create work item', 'Save', 'Submit');
+
+    expect(screen.getByText(/^Result:/)).not.toHaveTextContent(/work item/);
+  });
+});
+
 describe('answering', () => {
+  it('shows no overall result before the first answer', async () => {
+    await openDraft();
+    expect(screen.getByText('Overall result so far: —')).toBeVisible();
+
+    await press('Pass: Silt fence');
+
+    expect(screen.getByText('Overall result so far: Compliant')).toBeVisible();
+  });
+
   it('passes the rest of a section, and undoes only that', async () => {
     await openDraft({ items: [FENCE, INLET, DEPTH] });
 

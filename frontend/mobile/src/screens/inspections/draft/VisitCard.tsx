@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, Card } from '../../../components';
 import { useRecord, useSettings } from '../../../sync';
+import { useChecklistState } from '../checklist/checklist-store';
 import type { Visit } from '../use-visit';
 import { useDraft, useSuggestedResult } from './draft-context';
 import { VisitInputs } from './VisitInputs';
@@ -12,9 +13,13 @@ import type { VisitInputsProps } from './VisitInputs';
 
 function ResultText({ result }: Pick<Visit, 'result'>): ReactElement {
   const suggestedResult = useSuggestedResult();
+  const hasAnswers = useChecklistState(useDraft().checklistStore, ({ groups }) =>
+    groups.some(({ questions }) => questions.some(({ answer }) => answer)),
+  );
+  const resultText = result || hasAnswers ? formatEnumValue(result ?? suggestedResult) : '—';
   return (
     <AppText variant="detail" color="secondary">
-      {`Overall result so far: ${formatEnumValue(result ?? suggestedResult)}`}
+      {`Overall result so far: ${resultText}`}
     </AppText>
   );
 }

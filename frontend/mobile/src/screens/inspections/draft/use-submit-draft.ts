@@ -1,22 +1,24 @@
 import {
-  buildQuestionGroups,
+  buildVisitGroups,
   findSubmissionErrors,
+  listUntrackedFailures,
   suggestResult,
 } from '@siltline/domain/checklists';
+import type { QuestionGroup } from '@siltline/domain/checklists';
 import { DomainError } from '@siltline/domain/errors';
 import type { FieldErrors } from '@siltline/domain/errors';
 import { certificationSchema } from '@siltline/domain/schemas';
-import type { Inspection, TemplateContent } from '@siltline/domain/schemas';
-import { formatEnumValue } from '@siltline/domain/text';
+import type { Inspection } from '@siltline/domain/schemas';
+import { formatCount, formatEnumValue } from '@siltline/domain/text';
 import { useCallback } from 'react';
 import { showErrorToast, showToast, useConfirm } from '../../../components';
 import { useAccount } from '../../../sync';
 import { getCertificationInput } from './CertificationCard';
 import type { Draft } from './draft-context';
 
-function describeResult(inspection: Inspection, template: TemplateContent): string {
+function describeResult(inspection: Inspection, groups: QuestionGroup[]): string {
   if (inspection.siteInaccessible) return 'The site could not be accessed.';
-  const suggestedResult = suggestResult(buildQuestionGroups(template, inspection));
+  const suggestedResult = suggestResult(groups);
   const result = inspection.result ?? suggestedResult;
   const resultText = `Result: ${formatEnumValue(result)}.`;
   return result === suggestedResult
@@ -26,7 +28,7 @@ function describeResult(inspection: Inspection, template: TemplateContent): stri
 
 /** Returns a function that checks the draft, asks for confirmation and submits it. */
 export function useSubmitDraft(
-  { editor, template }: Draft,
+  { editor, template, subjectBmpIds }: Draft,
   onInvalid: (errors: FieldErrors) => void,
 ): () => Promise<void> {
   const account = useAccount();
@@ -44,8 +46,17 @@ export function useSubmitDraft(
     };
     if (Object.keys(errors).length > 0) return onInvalid(errors);
 
+    const groups = buildVisitGroups(template, inspection);
+    const workItems = account.repository.findRecords(
+      'work-items',
+      'projectId',
+      inspection.projectId,
+    );
+    const untrackedCount = listUntrackedFailures(groups, subjectBmpIds, workItems).length;
     const paragraphs = [
-      describeResult(inspection, template),
+      describeResult(inspection, groups),
+      untrackedCount > 0 &&
+        `${formatCount(untrackedCount, 'failure has', 'failures have')} no work item, so no repair will be tracked.`,
       statement && `“${statement}”`,
       'Once it is submitted, only an administrator can reopen it.',
     ];
@@ -66,5 +77,5 @@ export function useSubmitDraft(
       if (error instanceof DomainError && error.body.fieldErrors) onInvalid(error.body.fieldErrors);
       else showErrorToast(error);
     }
-  }, [account, confirm, editor, template, onInvalid]);
+  }, [account, confirm, editor, template, subjectBmpIds, onInvalid]);
 }
