@@ -1,4 +1,9 @@
-import { formatCell, getMonthRange, getReportingYear } from '../src/reports';
+import {
+  describeUnfinishedPeriod,
+  formatCell,
+  getMonthRange,
+  getReportingYear,
+} from '../src/reports';
 
 describe('getReportingYear', () => {
   it.each([
@@ -10,6 +15,32 @@ describe('getReportingYear', () => {
     'from %s with start month %i and offset %i is %s to %s',
     (date, month, offset, startDate, endDate) => {
       expect(getReportingYear(date, month, offset)).toEqual({ startDate, endDate });
+    },
+  );
+});
+
+describe('describeUnfinishedPeriod', () => {
+  const parameters = { startDate: '2026-01-01', endDate: '2026-12-31' };
+
+  it.each(['annual-summary', 'load-credits'] as const)(
+    'warns about %s before its last day',
+    (reportType) => {
+      expect(describeUnfinishedPeriod({ reportType, parameters }, '2026-12-30')).toBe(
+        'The period runs until Dec 31, 2026. These figures include only what was recorded by Dec 30, 2026.',
+      );
+    },
+  );
+
+  it('is silent on the last day', () => {
+    expect(
+      describeUnfinishedPeriod({ reportType: 'annual-summary', parameters }, '2026-12-31'),
+    ).toBeNull();
+  });
+
+  it.each(['inspection-workload', 'maintenance-due'] as const)(
+    'is silent for %s, which does not look back',
+    (reportType) => {
+      expect(describeUnfinishedPeriod({ reportType, parameters }, '2026-06-01')).toBeNull();
     },
   );
 });

@@ -1,8 +1,9 @@
-import { formatTimestamp } from '@siltline/domain/dates';
+import { formatTimestamp, getLocalDate } from '@siltline/domain/dates';
 import {
   REPORTS,
   describeFiling,
   describeReportRange,
+  describeUnfinishedPeriod,
   formatCell,
   listAppliedFilters,
   listSections,
@@ -25,6 +26,7 @@ function drawTitle(pdf: Pdf, report: Report, settings: Settings): void {
     .text(escapeMissingGlyphs(settings.organizationName));
   const details = [
     describeReportRange(report, settings.timeZone),
+    describeUnfinishedPeriod(report, getLocalDate(report.generatedAt, settings.timeZone)),
     ...listAppliedFilters(report).map(({ text }) => text),
     ...(report.snapshot ? [`Filed as "${report.snapshot.name}"`] : []),
   ];
@@ -32,7 +34,7 @@ function drawTitle(pdf: Pdf, report: Report, settings: Settings): void {
     .moveDown(0.2)
     .fontSize(10)
     .fillColor(PDF_COLORS.secondaryText)
-    .text(escapeMissingGlyphs(details.join('\n')));
+    .text(escapeMissingGlyphs(details.filter(Boolean).join('\n')));
 }
 
 function drawHeading(pdf: Pdf, heading: string, followingRowCount: number): void {

@@ -1,3 +1,4 @@
+import { readPdfPages } from '../pdf-text';
 import { YEAR, backdateWrite, createAgency, pickCells } from './fixtures';
 
 const LOCATION = { type: 'Point', coordinates: [-77.9, 38.55] };
@@ -86,6 +87,15 @@ describe('annual-summary', () => {
 
     expect(response.type).toBe('application/pdf');
     expect(response.body.toString('latin1').match(/\/Type \/Page\n/g)).toHaveLength(2);
+  });
+
+  it('says in the PDF that its period has not ended', async () => {
+    const query = { ...YEAR, endDate: '2099-12-31', format: 'pdf' };
+
+    const response = await agency.admin.get('/reports/annual-summary', query);
+
+    const [firstPage] = await readPdfPages(response.body);
+    expect(firstPage).toContain('The period runs until Dec 31, 2099.');
   });
 });
 

@@ -1,11 +1,13 @@
 import { z } from 'zod';
+import { formatDate } from '../dates';
+import type { CalendarDate } from '../dates';
 import { OFFICE_STAFF } from '../resources';
 import { createRequiredTextSchema, idSchema } from '../schemas';
 import { REPORTS, getReportView } from './catalog';
 import type { ReportView } from './catalog';
 import { reportParametersSchema } from './query';
 import { FILED_INPUT_REPORT_TYPES, REPORT_TYPES } from './types';
-import type { ReportSnapshot, ReportType } from './types';
+import type { ReportHeader, ReportSnapshot, ReportType } from './types';
 
 export const snapshotNameSchema = z.object({
   name: createRequiredTextSchema('Enter a name for the filed report.'),
@@ -34,6 +36,18 @@ export const FILING_TIMEOUT_MS = 2 * 60_000;
 
 export const FILING_NOTICE =
   'A filed report keeps all its rows and inputs as they are now. It cannot be changed or deleted.';
+
+/** A warning for a report on past events whose period runs past `today`, else `null`. */
+export function describeUnfinishedPeriod(
+  { reportType, parameters: { endDate } }: Pick<ReportHeader, 'reportType' | 'parameters'>,
+  today: CalendarDate,
+): string | null {
+  const { period } = REPORTS[reportType];
+  const isUnfinished = (period === 'range' || period === 'endDate') && endDate > today;
+  return isUnfinished
+    ? `The period runs until ${formatDate(endDate)}. These figures include only what was recorded by ${formatDate(today)}.`
+    : null;
+}
 
 export const FILED_NOTICE = 'These figures never change. A linked record opens as it is today.';
 

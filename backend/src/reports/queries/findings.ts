@@ -6,6 +6,9 @@ import { buildInspectionCondition } from './inspections';
 import { buildOwnerCondition, buildLocalDate } from './scope';
 import type { ReportScope } from './scope';
 
+const COUNTING_NOTE =
+  'An item counts once in an inspection, however many BMPs failed it. A repeat site is a project, not one BMP.';
+
 /** An item keeps its key across template versions, and is named by its newest wording. */
 function buildSharedTables(scope: ReportScope): Sql {
   const { itemKey } = scope.parameters;
@@ -72,5 +75,5 @@ export async function readChecklistFindings(scope: ReportScope): Promise<ReportD
   const rows = await scope.store.queryRows<ReportRow>(
     isBySite ? buildRepeatSiteQuery(scope) : buildFailedItemQuery(scope),
   );
-  return { rows, totals: sumColumns(rows, ['failureCount']) };
+  return { rows, totals: sumColumns(rows, ['failureCount']), notes: [COUNTING_NOTE] };
 }

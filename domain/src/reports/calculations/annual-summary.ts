@@ -3,6 +3,8 @@ import type { AnnualMeasure, ReportView } from '../catalog';
 import type { ReportData, ReportType } from '../types';
 import { groupItems } from './aggregate';
 
+const IMPORTED_DATES_NOTE = 'An imported last inspection date does not count as an inspection.';
+
 type ReportSummary = Pick<ReportData, 'totals' | 'notes'>;
 
 /** `view` has only the figures that the summary needs. */
@@ -29,9 +31,10 @@ export async function calculateAnnualSummary(readReport: ReportReader): Promise<
     const value = summariesByView.get(getSourceView(measure))?.totals[totalKey] ?? null;
     return { key, section, measure: label, value, unit };
   });
+  const sourceNotes = [...summariesByView.values()].flatMap(({ notes = [] }) => notes);
   return {
     rows,
     totals: Object.fromEntries(rows.map(({ key, value }) => [key, value])),
-    notes: [...summariesByView.values()].flatMap(({ notes = [] }) => notes),
+    notes: [...sourceNotes, IMPORTED_DATES_NOTE],
   };
 }

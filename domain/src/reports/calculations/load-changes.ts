@@ -183,6 +183,7 @@ export function calculateLoadChanges(
     totals,
     notes: [
       `The filed totals are the credits on ${formatDate(filed.date)}.`,
+      ...(groupBy === 'bmp' ? ['Each row is rounded, so the rows may not add up as shown.'] : []),
       ...describeUnknownLoads(unknownCount + sumCounts(parts, (part) => part.unknownCountChange)),
     ],
   };

@@ -39,19 +39,19 @@ export const workItems: ReportDefinition = {
         createCountFigure('overdueCount', 'Overdue', { isOverdue: true }),
         createDaysColumn('averageDaysToClose', 'Average time to close'),
         ...[
-          createCountFigure('siteOpenedCount', 'Raised during construction', {
+          createCountFigure('siteOpenedCount', 'Corrections required', {
             phase: 'construction',
             isOpenedInRange: true,
           }),
-          createCountFigure('siteClosedCount', 'Construction items closed', {
+          createCountFigure('siteClosedCount', 'Corrections completed', {
             phase: 'construction',
             isClosedInRange: true,
           }),
-          createCountFigure('maintenanceOpenedCount', 'Raised after construction', {
+          createCountFigure('maintenanceOpenedCount', 'Repairs required', {
             phase: 'post_construction',
             isOpenedInRange: true,
           }),
-          createCountFigure('maintenanceClosedCount', 'Post-construction items closed', {
+          createCountFigure('maintenanceClosedCount', 'Repairs completed', {
             phase: 'post_construction',
             isClosedInRange: true,
           }),

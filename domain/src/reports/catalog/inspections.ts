@@ -67,8 +67,8 @@ export const inspectionLog: ReportDefinition = {
         { key: 'inspectionCount', label: 'Inspections', kind: 'count' },
       ],
       figures: [
-        createCountFigure('bmpCount', 'BMPs inspected', {}),
-        createCountFigure('installedBmpCount', 'Inspected after installation', {
+        createCountFigure('bmpCount', 'BMPs inspected at any stage', {}),
+        createCountFigure('installedBmpCount', 'BMPs inspected once installed', {
           wasInstalled: true,
         }),
       ],

@@ -100,7 +100,7 @@ export const loadCredits: ReportDefinition = {
         createCountFigure('inServiceCount', 'BMPs in service', {}),
         UNKNOWN_CREDIT_FIGURE,
         ...[
-          createCountFigure('installedCount', 'Installed in the range', { isNew: true }),
+          createCountFigure('installedCount', 'BMPs brought into service', { isNew: true }),
           createCountFigure('publicCount', 'Publicly owned', { ownership: 'public' }),
           createCountFigure('privateCount', 'Privately owned', { ownership: 'private' }),
           createCountFigure('unknownOwnershipCount', 'Ownership not recorded', { ownership: null }),

@@ -147,6 +147,19 @@ describe('reports', () => {
     expect(screen.queryByRole('button', { name: 'File' })).toBeNull();
   });
 
+  it('warns before a year that has not ended is filed', async () => {
+    const { office } = await createOfficeWithBmps('real server');
+    const [settings] = await office.listRecords('settings');
+    const reportingYearStartMonth = Number(office.today.slice(5, 7));
+    await office.updateRecord('settings', settings.id, { reportingYearStartMonth });
+    await startPhone(office, 'reviewer');
+    await openReport('Annual summary');
+
+    await press('File');
+
+    expect(screen.getByText(/^The period runs until/)).toBeVisible();
+  });
+
   it("opens a filed annual summary's count as the records that it counted", async () => {
     const { office, garden } = await createOfficeWithBmps('real server');
     await startPhone(office, 'reviewer');

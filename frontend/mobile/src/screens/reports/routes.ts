@@ -1,5 +1,5 @@
 import { FILING_ROLES } from '@siltline/domain/reports';
-import type { ReportQuery, ReportType, SnapshotRequest } from '@siltline/domain/reports';
+import type { Report, ReportQuery, ReportType } from '@siltline/domain/reports';
 import type { FeatureRoutes } from '../../navigation/feature-routes';
 import { FileReportScreen } from './FileReportScreen';
 import { ReportScreen } from './ReportScreen';
@@ -9,7 +9,7 @@ export type ReportParams = {
   Reports: undefined;
   /** With `snapshotId`, shows the report as it was filed. */
   Report: { reportType: ReportType; query?: ReportQuery; snapshotId?: string };
-  FileReport: Omit<SnapshotRequest, 'id'>;
+  FileReport: Pick<Report, 'reportType' | 'parameters'> & { name: string };
 };
 
 export const REPORT_ROUTES: FeatureRoutes<ReportParams> = {

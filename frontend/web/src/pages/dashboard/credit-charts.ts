@@ -15,7 +15,7 @@ function createTargetBar(row: ReportRow): ChartBar {
     values: [secureLb, Number(row.atRiskLb), Number(row.plannedLb)].map(
       (amountLb) => Math.round((amountLb / targetLb) * 1000) / 10,
     ),
-    totalText: `${Math.floor((expectedLb * 100) / targetLb)}% if built`,
+    totalText: row.plannedLb ? `${Math.floor((expectedLb * 100) / targetLb)}% if built` : '',
     target: { reportType: 'target-progress', query: { watershedId: String(row.watershedId) } },
   };
 }

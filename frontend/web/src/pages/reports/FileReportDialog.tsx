@@ -1,6 +1,7 @@
 import {
   FILING_NOTICE,
   FILING_TIMEOUT_MS,
+  describeUnfinishedPeriod,
   snapshotNameSchema,
   suggestSnapshotName,
 } from '@siltline/domain/reports';
@@ -26,13 +27,13 @@ interface FileReportDialogProps {
 }
 
 export function FileReportDialog({ report, onClose }: FileReportDialogProps): ReactElement {
-  const { timeZone } = useSession().settings;
+  const { settings, today } = useSession();
   const apiClient = useApiClient();
   const navigate = useNavigate();
   const invalidateQueries = useInvalidateQueries();
   const [id] = useState(() => generateId());
   const form = useSchemaForm(snapshotNameSchema, {
-    defaultValues: { name: suggestSnapshotName(report, timeZone) },
+    defaultValues: { name: suggestSnapshotName(report, settings.timeZone) },
     async onSubmit({ name }) {
       const { reportType, parameters } = report;
       const body: SnapshotRequest = { id, name, reportType, parameters };
@@ -46,9 +47,11 @@ export function FileReportDialog({ report, onClose }: FileReportDialogProps): Re
       await invalidateQueries();
     },
   });
+  const periodWarning = describeUnfinishedPeriod(report, today);
   return (
     <FormDialog form={form} title="Save as filed" submitLabel="File report" onClose={onClose}>
       <TextField name="name" label="Name" />
+      {periodWarning && <Notice tone="warning">{periodWarning}</Notice>}
       <Notice>{FILING_NOTICE}</Notice>
     </FormDialog>
   );
