@@ -1,6 +1,22 @@
-import { createImportFixture } from './harness';
+import { createImportFixture, importColumn } from './harness';
 
 describe('imported BMPs', () => {
+  it.each([
+    ['Active', 'installed'],
+    ['Existing', 'installed'],
+    ['In service', 'installed'],
+    ['Operational', 'installed'],
+    ['Constructed', 'installed'],
+    ['As-built', 'installed'],
+    ['Demolished', 'removed'],
+  ])('reads the status "%s" as %s', async (text, expectedStatus) => {
+    expect((await importColumn('status', [text])).values).toEqual([expectedStatus]);
+  });
+
+  it.each(['Inactive', 'Abandoned'])('rejects the ambiguous status "%s"', async (text) => {
+    expect((await importColumn('status', [text])).rejectedCount).toBe(1);
+  });
+
   it.each([
     [{}, 'installed'],
     [{ installDate: '2020-01-01' }, 'installed'],

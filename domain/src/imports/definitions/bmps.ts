@@ -91,9 +91,16 @@ export const bmps: ImportDefinition = {
       choices: RECORDED_BMP_STATUSES,
       emptyLabel: 'From the dates, or else Installed',
       choiceSynonyms: new Map([
+        ['active', 'installed'],
+        ['existing', 'installed'],
+        ['inservice', 'installed'],
+        ['operational', 'installed'],
+        ['constructed', 'installed'],
+        ['asbuilt', 'installed'],
         ['needsmaintenance', 'installed'],
         ['proposed', 'planned'],
         ['decommissioned', 'removed'],
+        ['demolished', 'removed'],
       ]),
     },
     {
