@@ -18,6 +18,15 @@ async function chooseFile(page: Page, name: string, content: string | Buffer) {
     .setInputFiles({ name, mimeType: '', buffer: Buffer.from(content) });
 }
 
+async function previewProjects(page: Page, content: string) {
+  await page.goto('/app/imports');
+  await page.getByRole('radio', { name: /^Projects/ }).check();
+  await chooseFile(page, 'projects.csv', content);
+  await page.getByLabel('Area unit').selectOption('Acres');
+  await clickButton(page, 'Continue');
+  await clickButton(page, 'Preview');
+}
+
 async function downloadFile(page: Page, buttonName: string) {
   const [download] = await Promise.all([
     page.waitForEvent('download'),
@@ -60,7 +69,7 @@ test('imports an old inventory through every step', async ({ page, api }) => {
   await test.step('the preview saves nothing, and the date order can be changed', async () => {
     await expect(page.getByLabel('Date order')).toHaveValue('month_first');
     await page.getByLabel('Date order').selectOption('day_first');
-    await expect(getFigure(page, 'Total acres')).toHaveText('3.000');
+    await expect(getFigure(page, 'Total acres')).toHaveText('3');
     await expectAccessible(page);
     expect(await api.listAllRecords('bmps')).toEqual([]);
   });
@@ -124,4 +133,16 @@ test('keeps the matched columns when the connection drops', async ({ page, conte
   await clickButton(page, 'Back');
 
   await expect(page.getByLabel('Area unit').locator('option:checked')).toHaveText('Square feet');
+});
+
+test('rounds total acres to two decimals, without trailing zeros', async ({ page }) => {
+  await previewProjects(page, 'Permit number,Disturbed acres\nA,1200\nB,18.302');
+
+  await expect(getFigure(page, 'Total acres')).toHaveText('1,218.3');
+});
+
+test('names the row of an outlying position', async ({ page }) => {
+  await previewProjects(page, 'Permit,Acres,Lat,Long\nA,1,41,-73\nB,1,41,-73\nC,1,41,73');
+
+  await expect(page.getByText('Check the position in row 4. It is over 100 miles')).toBeVisible();
 });

@@ -12,13 +12,20 @@ const FOLLOW_UPS: Partial<Record<ResourceName, string>> = {
   'loading-rates': 'Loads stay unknown until pounds per acre are entered.',
 };
 
+function describeOutliers(rowNumbers: number[]): string {
+  const rowList = formatList(rowNumbers.map(String));
+  return rowNumbers.length === 1
+    ? `Check the position in row ${rowList}. It is over 100 miles from the rest.`
+    : `Check the positions in rows ${rowList}. They are over 100 miles from the rest.`;
+}
+
 function Figure({
   label,
   value,
   note,
 }: {
   label: string;
-  value: number | string;
+  value: number;
   note?: string;
 }): ReactElement {
   return (
@@ -51,7 +58,8 @@ export function ImportSummary({ title, resource, result }: ImportSummaryProps): 
         {area && (
           <Figure
             label="Total acres"
-            value={area.totalAcres.toFixed(3)}
+            // Three decimals can be misread as a thousands group.
+            value={Number(area.totalAcres.toFixed(2))}
             note={`in ${formatCount(area.rowCount, 'row')} with an area`}
           />
         )}
@@ -73,8 +81,7 @@ export function ImportSummary({ title, resource, result }: ImportSummaryProps): 
       })}
       {outlierRowNumbers.length > 0 && (
         <Notice tone="warning" className="mt-3">
-          Check {formatCount(outlierRowNumbers.length, 'row')} with a position over 100 miles from
-          the rest: {formatList(outlierRowNumbers.map(String))}.
+          {describeOutliers(outlierRowNumbers)}
         </Notice>
       )}
     </Card>
