@@ -18,6 +18,12 @@ async function chooseFile(page: Page, name: string, content: string | Buffer) {
     .setInputFiles({ name, mimeType: '', buffer: Buffer.from(content) });
 }
 
+async function chooseCorrectedFile(page: Page, content: string) {
+  await clickButton(page, 'Choose a corrected file');
+  await chooseFile(page, 'corrected.csv', content);
+  await expect(page.getByRole('heading', { name: 'corrected.csv' })).toBeVisible();
+}
+
 async function previewProjects(page: Page, content: string) {
   await page.goto('/app/imports');
   await page.getByRole('radio', { name: /^Projects/ }).check();
@@ -145,4 +151,83 @@ test('names the row of an outlying position', async ({ page }) => {
   await previewProjects(page, 'Permit,Acres,Lat,Long\nA,1,41,-73\nB,1,41,-73\nC,1,41,73');
 
   await expect(page.getByText('Check the position in row 4. It is over 100 miles')).toBeVisible();
+});
+
+test.describe('a corrected file', () => {
+  const CORRECTED_CSV = INVENTORY_CSV.replace('someday', '7/8/2013');
+
+  test.beforeEach(async ({ page, api }) => {
+    await api.createRecord('bmp-types', { name: 'Wet pond' });
+    await api.createProject({ name: 'Old inventory' });
+    await page.goto('/app/imports');
+    await chooseFile(page, 'inventory.csv', INVENTORY_CSV);
+    await page.getByLabel('Area unit').selectOption('Square feet');
+    await clickButton(page, 'Continue');
+    await fillFields(page.getByRole('main'), {
+      Project: 'Old inventory',
+      'BMP type for Ponds': 'Wet pond',
+      'BMP type for 10': 'Wet pond',
+    });
+  });
+
+  test('keeps the choices after the preview', async ({ page }) => {
+    await clickButton(page, 'Preview');
+
+    await chooseCorrectedFile(page, CORRECTED_CSV);
+
+    await expect(page.getByText('Your choices for inventory.csv are kept.')).toBeVisible();
+    await expect(page.getByLabel('Area unit')).toHaveValue('square_feet');
+    await clickButton(page, 'Continue');
+    await expect(page.getByLabel('Project', { exact: true })).toHaveValue(/Old inventory/);
+    await expect(page.getByLabel('BMP type for Ponds')).toHaveValue('Wet pond');
+    await expectAccessible(page);
+  });
+
+  test('may be the downloaded rejected rows of the result', async ({ page }) => {
+    await clickButton(page, 'Preview');
+    await clickButton(page, 'Import 3 rows');
+    await expect(page.getByText('Imported 3 rows from inventory.csv.')).toBeVisible();
+    const rejectedRows = String(await downloadFile(page, 'Download rejected rows'));
+
+    await chooseCorrectedFile(page, rejectedRows.replaceAll('someday', '7/8/2013'));
+    await clickButton(page, 'Continue');
+    await clickButton(page, 'Preview');
+    await clickButton(page, 'Import 1 row');
+
+    await expect(page.getByText('Imported 1 row from corrected.csv.')).toBeVisible();
+  });
+
+  test('does not keep the choice to erase values', async ({ page }) => {
+    await page.getByLabel('Let an empty cell erase').check();
+    await clickButton(page, 'Preview');
+
+    await chooseCorrectedFile(page, CORRECTED_CSV);
+    await clickButton(page, 'Continue');
+
+    await expect(page.getByLabel('Let an empty cell erase')).not.toBeChecked();
+    await expect(page.getByText('Erasing with empty cells is off again.')).toBeVisible();
+  });
+
+  test('gets a warning when its dates are read in another order', async ({ page }) => {
+    await clickButton(page, 'Preview');
+    await page.getByLabel('Date order').selectOption('day_first');
+
+    await chooseCorrectedFile(page, CORRECTED_CSV);
+    await clickButton(page, 'Continue');
+    await clickButton(page, 'Preview');
+
+    await expect(page.getByLabel('Date order')).toHaveValue('month_first');
+    await expect(page.getByText(/differs from inventory.csv.*Day first/)).toBeVisible();
+  });
+
+  test('keeps nothing for another kind of record', async ({ page }) => {
+    await clickButton(page, 'Preview');
+    await clickButton(page, 'Choose a corrected file');
+
+    await page.getByRole('radio', { name: /^Contacts/ }).check();
+    await chooseFile(page, 'corrected.csv', CORRECTED_CSV);
+
+    await expect(page.getByLabel('Column for Email')).toBeVisible();
+    await expect(page.getByText('are kept')).toBeHidden();
+  });
 });

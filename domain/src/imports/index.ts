@@ -5,6 +5,7 @@ export { IRREGULAR_TEXT_PATTERN, toMatchKey } from './cells/text';
 export type { Cell } from './cells/text';
 export type { ImportEnvironment, ImportWrite } from './change-set';
 export { compactShape } from './compact-shape';
+export * from './corrected-file';
 export * from './definitions';
 export * from './evaluate-import';
 export * from './file-formats';

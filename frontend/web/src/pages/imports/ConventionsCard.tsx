@@ -1,7 +1,8 @@
 import type { Conventions } from '@siltline/domain/imports';
 import type { ReactElement } from 'react';
-import { Card, FieldFrame, Select } from '../../components';
+import { Card, FieldFrame, Notice, Select } from '../../components';
 import type { SelectOption } from '../../components';
+import type { PreviousDraft } from './draft';
 
 const CONVENTION_FIELDS: { name: keyof Conventions; label: string; options: SelectOption[] }[] = [
   {
@@ -32,11 +33,13 @@ const CONVENTION_FIELDS: { name: keyof Conventions; label: string; options: Sele
 
 interface ConventionsCardProps {
   conventions: Conventions;
+  reusedDraft?: PreviousDraft;
   onChange: (changes: Conventions) => void;
 }
 
 export function ConventionsCard({
   conventions,
+  reusedDraft,
   onChange,
 }: ConventionsCardProps): ReactElement | null {
   const fields = CONVENTION_FIELDS.filter(({ name }) => conventions[name]);
@@ -60,6 +63,15 @@ export function ConventionsCard({
           </FieldFrame>
         ))}
       </div>
+      {fields.map(({ name, label, options }) => {
+        const previousOption = options.find(({ value }) => value === reusedDraft?.options[name]);
+        if (!previousOption || previousOption.value === conventions[name]) return null;
+        return (
+          <Notice key={name} tone="warning" className="mt-3">
+            “{label}” differs from {reusedDraft?.fileName}, which used “{previousOption.label}”.
+          </Notice>
+        );
+      })}
     </Card>
   );
 }

@@ -11,6 +11,7 @@ interface DraftStepsProps extends DraftProps {
   isReading: boolean;
   onStepChange: (step: Step) => void;
   onSourceChange: (source: SourceOptions) => void;
+  onCorrect: (result: ImportResult) => void;
   onImported: (result: ImportResult) => void;
 }
 
@@ -20,6 +21,7 @@ export function DraftSteps({
   isReading,
   onStepChange,
   onSourceChange,
+  onCorrect,
   onImported,
   ...draftProps
 }: DraftStepsProps): ReactElement {
@@ -47,6 +49,7 @@ export function DraftSteps({
         <PreviewStep
           {...draftProps}
           onBack={() => onStepChange('Values')}
+          onCorrect={onCorrect}
           onImported={onImported}
         />
       );

@@ -59,7 +59,14 @@ export function FileStep({ draft, isReading, onFile, onNext }: FileStepProps): R
           ))}
         </fieldset>
       </Card>
-      <Card title="File">
+      <Card
+        title="File"
+        description={
+          draft?.options.resource === resource
+            ? `A file with the same columns keeps your choices for ${draft.file.name}.`
+            : undefined
+        }
+      >
         {isReading ? (
           <LoadingState label="Reading the file…" />
         ) : (

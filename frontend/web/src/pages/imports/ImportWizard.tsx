@@ -19,8 +19,9 @@ import {
   useUnsavedChangesGuard,
 } from '../../components';
 import { createDraft } from './draft';
-import type { ImportDraft } from './draft';
+import type { ImportDraft, PreviousDraft } from './draft';
 import { FileStep } from './FileStep';
+import { KeptChoicesNotice } from './KeptChoicesNotice';
 import { analyzeFile } from './requests';
 import { ResultStep } from './ResultStep';
 import { StepList } from './StepList';
@@ -35,22 +36,30 @@ async function loadFile(file: File): Promise<File> {
   return new File([await file.arrayBuffer()], file.name);
 }
 
+interface AnalysisRequest {
+  file: File;
+  source: SourceOptions;
+  previousDraft?: PreviousDraft;
+}
+
 export function ImportWizard({ onRestart }: { onRestart: () => void }): ReactElement {
   const apiClient = useApiClient();
   const [step, setStep] = useState<Step>('File');
   const [draft, setDraft] = useState<ImportDraft | null>(null);
+  // Unlike `draft.reusedDraft`, this outlasts a sheet or header row whose columns do not match.
+  const [previousDraft, setPreviousDraft] = useState<PreviousDraft>();
   const [result, setResult] = useState<ImportResult | null>(null);
   useUnsavedChangesGuard(draft !== null && result === null);
 
   const analysis = useMutation({
-    async mutationFn({ file, source }: { file: File; source: SourceOptions }) {
-      const loadedFile = await loadFile(file);
-      setDraft(createDraft(loadedFile, source, await analyzeFile(apiClient, loadedFile, source)));
+    async mutationFn(request: AnalysisRequest) {
+      const file = await loadFile(request.file);
+      const fileAnalysis = await analyzeFile(apiClient, file, request.source);
+      setDraft(createDraft(file, request.source, fileAnalysis, request.previousDraft));
+      setPreviousDraft(request.previousDraft);
       setStep('Columns');
     },
   });
-
-  if (draft && result) return <ResultStep draft={draft} result={result} onRestart={onRestart} />;
 
   function showStep(nextStep: Step): void {
     analysis.reset();
@@ -62,15 +71,41 @@ export function ImportWizard({ onRestart }: { onRestart: () => void }): ReactEle
     setDraft((current) => current && { ...current, options: { ...current.options, ...changes } });
   }
 
+  function chooseFile(file: File, source: SourceOptions): void {
+    analysis.mutate({
+      file,
+      source,
+      previousDraft: draft
+        ? { fileName: draft.file.name, analysis: draft.analysis, options: draft.options }
+        : undefined,
+    });
+  }
+
+  function startCorrection({ conventions }: ImportResult): void {
+    // The corrected file's preview compares its conventions with these, including inferred ones.
+    changeOptions(conventions);
+    setResult(null);
+    showStep('File');
+  }
+
+  if (draft && result) {
+    return (
+      <ResultStep draft={draft} result={result} onCorrect={startCorrection} onRestart={onRestart} />
+    );
+  }
+
   return (
     <div className="space-y-4">
       <StepList currentStep={step} />
       {analysis.isError && <Notice tone="error">{getErrorMessage(analysis.error)}</Notice>}
+      {draft?.reusedDraft && (step === 'Columns' || step === 'Values') && (
+        <KeptChoicesNotice reusedDraft={draft.reusedDraft} options={draft.options} />
+      )}
       {step === 'File' && (
         <FileStep
           draft={draft}
           isReading={analysis.isPending}
-          onFile={(file, source) => analysis.mutate({ file, source })}
+          onFile={chooseFile}
           onNext={() => showStep('Columns')}
         />
       )}
@@ -81,8 +116,11 @@ export function ImportWizard({ onRestart }: { onRestart: () => void }): ReactEle
             draft={draft}
             isReading={analysis.isPending}
             onStepChange={showStep}
-            onSourceChange={(source) => analysis.mutate({ file: draft.file, source })}
+            onSourceChange={(source) =>
+              analysis.mutate({ file: draft.file, source, previousDraft })
+            }
             onOptionsChange={changeOptions}
+            onCorrect={startCorrection}
             onImported={setResult}
           />
         </LazyBoundary>

@@ -13,6 +13,7 @@ import {
   useInvalidateQueries,
 } from '../../components';
 import { ConventionsCard } from './ConventionsCard';
+import { CorrectedFileButton } from './CorrectedFileButton';
 import type { DraftProps } from './draft';
 import { ImportSummary } from './ImportSummary';
 import { ProblemCards } from './ProblemCards';
@@ -25,6 +26,7 @@ const INTERRUPTED_MESSAGE =
 
 interface PreviewStepProps extends DraftProps {
   onBack: () => void;
+  onCorrect: (result: ImportResult) => void;
   onImported: (result: ImportResult) => void;
 }
 
@@ -32,6 +34,7 @@ export function PreviewStep({
   draft,
   onOptionsChange,
   onBack,
+  onCorrect,
   onImported,
 }: PreviewStepProps): ReactElement {
   const apiClient = useApiClient();
@@ -71,7 +74,11 @@ export function PreviewStep({
               resource={draft.options.resource}
               result={result}
             />
-            <ConventionsCard conventions={result.conventions} onChange={onOptionsChange} />
+            <ConventionsCard
+              conventions={result.conventions}
+              reusedDraft={draft.reusedDraft}
+              onChange={onOptionsChange}
+            />
             <ProblemCards draft={draft} result={result} />
           </>
         )}
@@ -80,6 +87,7 @@ export function PreviewStep({
         {preview.data && changeCount === 0 && (
           <span className="text-secondary">This import would change nothing.</span>
         )}
+        {preview.data && <CorrectedFileButton result={preview.data} onCorrect={onCorrect} />}
         <Button variant="primary" disabled={changeCount === 0} onClick={() => save.mutate()}>
           Import {changeCount > 0 && formatCount(changeCount, 'row')}
         </Button>

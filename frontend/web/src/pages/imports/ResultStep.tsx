@@ -3,6 +3,7 @@ import type { ImportResult } from '@siltline/domain/imports';
 import { formatCount } from '@siltline/domain/text';
 import type { ReactElement } from 'react';
 import { Button, ButtonLink, Notice } from '../../components';
+import { CorrectedFileButton } from './CorrectedFileButton';
 import type { ImportDraft } from './draft';
 import { ImportSummary } from './ImportSummary';
 import { ProblemCards } from './ProblemCards';
@@ -11,10 +12,11 @@ import { StepActions } from './StepActions';
 interface ResultStepProps {
   draft: ImportDraft;
   result: ImportResult;
+  onCorrect: (result: ImportResult) => void;
   onRestart: () => void;
 }
 
-export function ResultStep({ draft, result, onRestart }: ResultStepProps): ReactElement {
+export function ResultStep({ draft, result, onCorrect, onRestart }: ResultStepProps): ReactElement {
   const { resource } = draft.options;
   return (
     <div className="space-y-4">
@@ -25,6 +27,7 @@ export function ResultStep({ draft, result, onRestart }: ResultStepProps): React
       <ImportSummary title="Result" resource={resource} result={result} />
       <ProblemCards draft={draft} result={result} />
       <StepActions>
+        <CorrectedFileButton result={result} onCorrect={onCorrect} />
         <Button onClick={onRestart}>Import another file</Button>
         <ButtonLink variant="primary" to={`/${resource}`}>
           View {getImportDefinition(resource).pluralLabel}

@@ -1,10 +1,20 @@
+import { findReusableOptions } from '@siltline/domain/imports';
 import type { FileAnalysis, ImportOptions, SourceOptions } from '@siltline/domain/imports';
+
+/** The draft of the file that a corrected file replaces. */
+export interface PreviousDraft {
+  fileName: string;
+  analysis: FileAnalysis;
+  options: ImportOptions;
+}
 
 /** What the user has chosen so far. */
 export interface ImportDraft {
   file: File;
   analysis: FileAnalysis;
   options: ImportOptions;
+  /** Set when `options` started from the choices for another file. */
+  reusedDraft?: PreviousDraft;
 }
 
 export interface DraftProps {
@@ -16,10 +26,16 @@ export function createDraft(
   file: File,
   source: SourceOptions,
   analysis: FileAnalysis,
+  previousDraft?: PreviousDraft,
 ): ImportDraft {
+  const reusedOptions =
+    previousDraft?.options.resource === source.resource
+      ? findReusableOptions(previousDraft, analysis)
+      : null;
   return {
     file,
     analysis,
+    reusedDraft: reusedOptions ? previousDraft : undefined,
     options: {
       resource: source.resource,
       delimiter: source.delimiter,
@@ -32,6 +48,7 @@ export function createDraft(
       createMissing: [],
       clearEmptyFields: false,
       dryRun: false,
+      ...reusedOptions,
     },
   };
 }
