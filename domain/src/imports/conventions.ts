@@ -60,9 +60,10 @@ function inferDecimalSeparator(
 
 function inferPercentScale(listCells: ListCells, stated: Conventions): Conventions['percentScale'] {
   const values = listCells('percent').flatMap((cell) => parseNumberCell(cell, stated).value ?? []);
+  if (values.every((value) => value === 0)) return undefined;
   const areFractions =
     values.some((value) => value > 0 && value < 1) && values.every((value) => value <= 1);
-  return stated.percentScale ?? (areFractions ? 'fraction' : undefined);
+  return stated.percentScale ?? (areFractions ? 'fraction' : 'percent');
 }
 
 /** A `stated` convention takes precedence. One that no cell depends on is left `undefined`. */

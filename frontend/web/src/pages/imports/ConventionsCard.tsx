@@ -1,8 +1,9 @@
 import type { Conventions } from '@siltline/domain/imports';
 import type { ReactElement } from 'react';
-import { Card, FieldFrame, Notice, Select } from '../../components';
+import { Card, FieldFrame, Select } from '../../components';
 import type { SelectOption } from '../../components';
-import type { PreviousDraft } from './draft';
+import { listUndecidedConventions } from './draft';
+import type { ImportDraft } from './draft';
 
 const CONVENTION_FIELDS: { name: keyof Conventions; label: string; options: SelectOption[] }[] = [
   {
@@ -33,45 +34,46 @@ const CONVENTION_FIELDS: { name: keyof Conventions; label: string; options: Sele
 
 interface ConventionsCardProps {
   conventions: Conventions;
-  reusedDraft?: PreviousDraft;
+  draft: ImportDraft;
   onChange: (changes: Conventions) => void;
 }
 
 export function ConventionsCard({
   conventions,
-  reusedDraft,
+  draft,
   onChange,
 }: ConventionsCardProps): ReactElement | null {
   const fields = CONVENTION_FIELDS.filter(({ name }) => conventions[name]);
   if (fields.length === 0) return null;
+  const undecidedNames = listUndecidedConventions(draft, conventions);
+  const { reusedDraft } = draft;
   return (
     <Card
       title="How the file was read"
       description="Some cells can be read in two ways. Change the reading if it is wrong."
     >
       <div className="grid gap-4 sm:grid-cols-2">
-        {fields.map(({ name, label, options }) => (
-          <FieldFrame key={name} name={name} label={label}>
-            {(controlProps) => (
-              <Select
-                {...controlProps}
-                value={conventions[name]}
-                options={options}
-                onChange={(event) => onChange({ [name]: event.target.value })}
-              />
-            )}
-          </FieldFrame>
-        ))}
+        {fields.map(({ name, label, options }) => {
+          const isUndecided = undecidedNames.includes(name);
+          const previousOption = options.find(({ value }) => value === reusedDraft?.options[name]);
+          const errorMessage = isUndecided
+            ? `${reusedDraft?.fileName} was read as “${previousOption?.label}”, but this file suggests otherwise. Choose one.`
+            : undefined;
+          return (
+            <FieldFrame key={name} name={name} label={label} errorMessage={errorMessage}>
+              {(controlProps) => (
+                <Select
+                  {...controlProps}
+                  value={isUndecided ? '' : conventions[name]}
+                  blankLabel={isUndecided ? 'Choose…' : undefined}
+                  options={options}
+                  onChange={(event) => onChange({ [name]: event.target.value })}
+                />
+              )}
+            </FieldFrame>
+          );
+        })}
       </div>
-      {fields.map(({ name, label, options }) => {
-        const previousOption = options.find(({ value }) => value === reusedDraft?.options[name]);
-        if (!previousOption || previousOption.value === conventions[name]) return null;
-        return (
-          <Notice key={name} tone="warning" className="mt-3">
-            “{label}” differs from {reusedDraft?.fileName}, which used “{previousOption.label}”.
-          </Notice>
-        );
-      })}
     </Card>
   );
 }

@@ -23,6 +23,13 @@ interface FileStepProps {
   onNext: () => void;
 }
 
+function describeReplacement({ file, isImported }: ImportDraft): string {
+  const keptText = `A file with the same columns keeps your choices for ${file.name}.`;
+  return isImported
+    ? keptText
+    : `${keptText} None of its rows is imported yet, so choose the whole corrected file, not only its rejected rows.`;
+}
+
 export function FileStep({ draft, isReading, onFile, onNext }: FileStepProps): ReactElement {
   const { user } = useSession();
   const [resource, setResource] = useState(draft?.options.resource ?? 'bmps');
@@ -61,11 +68,7 @@ export function FileStep({ draft, isReading, onFile, onNext }: FileStepProps): R
       </Card>
       <Card
         title="File"
-        description={
-          draft?.options.resource === resource
-            ? `A file with the same columns keeps your choices for ${draft.file.name}.`
-            : undefined
-        }
+        description={draft?.options.resource === resource ? describeReplacement(draft) : undefined}
       >
         {isReading ? (
           <LoadingState label="Reading the file…" />

@@ -84,6 +84,9 @@ export function ImportWizard({ onRestart }: { onRestart: () => void }): ReactEle
   function startCorrection({ conventions }: ImportResult): void {
     // The corrected file's preview compares its conventions with these, including inferred ones.
     changeOptions(conventions);
+    setDraft(
+      (current) => current && { ...current, isImported: current.isImported || result !== null },
+    );
     setResult(null);
     showStep('File');
   }

@@ -14,6 +14,7 @@ import {
 } from '../../components';
 import { ConventionsCard } from './ConventionsCard';
 import { CorrectedFileButton } from './CorrectedFileButton';
+import { listUndecidedConventions } from './draft';
 import type { DraftProps } from './draft';
 import { ImportSummary } from './ImportSummary';
 import { ProblemCards } from './ProblemCards';
@@ -57,6 +58,7 @@ export function PreviewStep({
   if (save.isPending) return <ProgressCard progress={progress} />;
 
   const changeCount = preview.data ? preview.data.createdCount + preview.data.updatedCount : 0;
+  const isUndecided = listUndecidedConventions(draft, preview.data?.conventions ?? {}).length > 0;
   return (
     <>
       {save.isError && (
@@ -76,19 +78,24 @@ export function PreviewStep({
             />
             <ConventionsCard
               conventions={result.conventions}
-              reusedDraft={draft.reusedDraft}
+              draft={draft}
               onChange={onOptionsChange}
             />
-            <ProblemCards draft={draft} result={result} />
+            <ProblemCards draft={draft} result={result} isPreview />
           </>
         )}
       </QueryState>
       <StepActions onBack={onBack}>
-        {preview.data && changeCount === 0 && (
+        {isUndecided && <span className="text-secondary">Choose how the file is read.</span>}
+        {preview.data && changeCount === 0 && !isUndecided && (
           <span className="text-secondary">This import would change nothing.</span>
         )}
         {preview.data && <CorrectedFileButton result={preview.data} onCorrect={onCorrect} />}
-        <Button variant="primary" disabled={changeCount === 0} onClick={() => save.mutate()}>
+        <Button
+          variant="primary"
+          disabled={changeCount === 0 || isUndecided}
+          onClick={() => save.mutate()}
+        >
           Import {changeCount > 0 && formatCount(changeCount, 'row')}
         </Button>
       </StepActions>

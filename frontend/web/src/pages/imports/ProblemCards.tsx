@@ -84,9 +84,11 @@ function ProblemTable({
 export function ProblemCards({
   draft,
   result,
+  isPreview = false,
 }: {
   draft: ImportDraft;
   result: ImportResult;
+  isPreview?: boolean;
 }): ReactElement {
   const apiClient = useApiClient();
   const { resource } = draft.options;
@@ -99,7 +101,11 @@ export function ProblemCards({
         <Card
           isFlush
           title={formatCount(result.rejectedCount, 'rejected row')}
-          description="A rejected row is left out. Correct it and import it again."
+          description={
+            isPreview
+              ? 'Nothing is imported yet. Import the other rows now, or correct the whole file first.'
+              : 'A rejected row is left out. Correct it and import it again.'
+          }
           actions={
             <Button
               icon={IoDownloadOutline}

@@ -1,5 +1,10 @@
 import { findReusableOptions } from '@siltline/domain/imports';
-import type { FileAnalysis, ImportOptions, SourceOptions } from '@siltline/domain/imports';
+import type {
+  Conventions,
+  FileAnalysis,
+  ImportOptions,
+  SourceOptions,
+} from '@siltline/domain/imports';
 
 /** The draft of the file that a corrected file replaces. */
 export interface PreviousDraft {
@@ -13,6 +18,8 @@ export interface ImportDraft {
   file: File;
   analysis: FileAnalysis;
   options: ImportOptions;
+  /** Set when the user has come back from this file's result. */
+  isImported?: boolean;
   /** Set when `options` started from the choices for another file. */
   reusedDraft?: PreviousDraft;
 }
@@ -61,4 +68,15 @@ export function setEntry<Value>(
 ): Record<string, Value> {
   const { [key]: _previous, ...otherEntries } = entries;
   return value ? { ...otherEntries, [key]: value } : otherEntries;
+}
+
+/** The conventions that differ from those of the replaced file, and that the user has not chosen. */
+export function listUndecidedConventions(
+  { options, reusedDraft }: ImportDraft,
+  conventions: Conventions,
+): (keyof Conventions)[] {
+  return (Object.keys(conventions) as (keyof Conventions)[]).filter((name) => {
+    const previousValue = reusedDraft?.options[name];
+    return !options[name] && previousValue && previousValue !== conventions[name];
+  });
 }
