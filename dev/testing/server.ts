@@ -16,7 +16,7 @@ export const TEST_JWT_SECRET = 'a-secret-that-only-test-servers-use';
 const MAX_OUTPUT_CHUNK_COUNT = 1000;
 const NPM_START_OPTIONS = rootPackage.scripts.start
   .split(' ')
-  .filter((word) => word.startsWith('--'));
+  .filter((argument) => argument.startsWith('--'));
 const ENTRY_ARGUMENTS = {
   source: ['--require', '@swc-node/register', 'src/main.ts'],
   build: ['dist/main.js'],

@@ -130,7 +130,7 @@ describe('the confirmation', () => {
 
     await press('Submit');
 
-    expect(screen.getByText(/1 failure has no work item/)).toBeVisible();
+    expect(screen.getByText(/1 failure has no open work item/)).toBeVisible();
   });
 
   it('mentions no work items when every failure has one', async () => {

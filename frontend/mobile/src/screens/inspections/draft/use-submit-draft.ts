@@ -56,7 +56,7 @@ export function useSubmitDraft(
     const paragraphs = [
       describeResult(inspection, groups),
       untrackedCount > 0 &&
-        `${formatCount(untrackedCount, 'failure has', 'failures have')} no work item, so no repair will be tracked.`,
+        `${formatCount(untrackedCount, 'failure has', 'failures have')} no open work item, so no repair will be tracked.`,
       statement && `“${statement}”`,
       'Once it is submitted, only an administrator can reopen it.',
     ];
