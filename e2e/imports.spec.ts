@@ -205,6 +205,16 @@ test.describe('a corrected file', () => {
     await expect(page.getByText('None of its rows is imported yet')).toBeVisible();
   });
 
+  test('need not be the whole file after the import', async ({ page }) => {
+    await clickButton(page, 'Preview');
+    await clickButton(page, 'Import 3 rows');
+    await expect(page.getByText('Imported 3 rows from inventory.csv.')).toBeVisible();
+
+    await clickButton(page, 'Choose a corrected file');
+
+    await expect(page.getByText(/keeps your choices for inventory\.csv\.$/)).toBeVisible();
+  });
+
   test('does not keep the choice to erase values', async ({ page }) => {
     await page.getByLabel('Let an empty cell erase').check();
     await clickButton(page, 'Preview');

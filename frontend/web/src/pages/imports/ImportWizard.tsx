@@ -81,12 +81,14 @@ export function ImportWizard({ onRestart }: { onRestart: () => void }): ReactEle
     });
   }
 
+  function showResult(importResult: ImportResult): void {
+    setDraft((current) => current && { ...current, isImported: true });
+    setResult(importResult);
+  }
+
   function startCorrection({ conventions }: ImportResult): void {
     // The corrected file's preview compares its conventions with these, including inferred ones.
     changeOptions(conventions);
-    setDraft(
-      (current) => current && { ...current, isImported: current.isImported || result !== null },
-    );
     setResult(null);
     showStep('File');
   }
@@ -124,7 +126,7 @@ export function ImportWizard({ onRestart }: { onRestart: () => void }): ReactEle
             }
             onOptionsChange={changeOptions}
             onCorrect={startCorrection}
-            onImported={setResult}
+            onImported={showResult}
           />
         </LazyBoundary>
       )}

@@ -18,7 +18,7 @@ export interface ImportDraft {
   file: File;
   analysis: FileAnalysis;
   options: ImportOptions;
-  /** Set when the user has come back from this file's result. */
+  /** Set once this file has been imported. */
   isImported?: boolean;
   /** Set when `options` started from the choices for another file. */
   reusedDraft?: PreviousDraft;
